@@ -1,0 +1,105 @@
+import type { ByCase, DupeGroup, Grouping, Matches, SearchOptions } from '../types/search';
+import type { Track } from '../types/track';
+import { appendTo } from '../utils/collections';
+import { forEachInSteps, sortInSteps, stage, STEP_SIZE, type Steps } from '../utils/steps';
+import { siftCandidates, textFieldsOf } from './candidates';
+import { classifyByText, type TextClass } from './textClasses';
+
+const byFirstMember = (a: DupeGroup, b: DupeGroup): number => a.members[0].importOrder - b.members[0].importOrder;
+
+const spanMs = (tracks: Track[]): number => {
+    let shortest = Infinity;
+    let longest = 0;
+    for (let index = 0; index < tracks.length; index++) {
+        const { durationMs } = tracks[index];
+        if (durationMs < shortest) shortest = durationMs;
+        if (durationMs > longest) longest = durationMs;
+    }
+    return longest - shortest;
+};
+
+/** A new cluster starts when the gap from the cluster's first track passes the tolerance. Keeps the import order. */
+function* clusterByLength(tracks: Track[], toleranceMs: number): Steps<Track[][]> {
+    const lengths = yield* sortInSteps([...new Set(tracks.map((track) => track.durationMs))], (a, b) => a - b);
+    const clusters: Track[][] = [];
+    const clusterOfLength = new Map<number, Track[]>();
+    let start = -Infinity;
+    yield* forEachInSteps(lengths, (length) => {
+        if (length - start > toleranceMs) {
+            start = length;
+            clusters.push([]);
+        }
+        clusterOfLength.set(length, clusters[clusters.length - 1]);
+    });
+    yield* forEachInSteps(tracks, (track) => clusterOfLength.get(track.durationMs)?.push(track));
+    return clusters;
+}
+
+function* splitBySpelling({ tracks, otherSpellings }: TextClass): Steps<Track[][]> {
+    const spellings = new Map<string | undefined, Track[]>();
+    yield* forEachInSteps(tracks, (track) => appendTo(spellings, otherSpellings?.get(track), track));
+    return [...spellings.values()];
+}
+
+function* formGroups(
+    classes: TextClass[],
+    toleranceMs: number,
+    markedIds: ReadonlySet<string>,
+): Steps<ByCase<Grouping>> {
+    const ignoring = { groups: [] as DupeGroup[], hiddenByMarks: 0 };
+    const respecting = { groups: [] as DupeGroup[], hiddenByMarks: 0 };
+    const both = [ignoring, respecting];
+
+    const addGroup = (cluster: Track[], targets: typeof both, spellings: TextClass['otherSpellings']): void => {
+        if (cluster.length < 2) return;
+        const members = markedIds.size > 0 ? cluster.filter((track) => !markedIds.has(track.id)) : cluster;
+        const dependsOnCase = !!spellings && members.some((one) => spellings.get(one) !== spellings.get(members[0]));
+        const group = { members, dependsOnCase };
+        for (let index = 0; index < targets.length; index++) {
+            if (members.length < 2) targets[index].hiddenByMarks++;
+            else targets[index].groups.push(group);
+        }
+    };
+
+    function* addClusters(tracks: Track[], targets: typeof both, spellings: TextClass['otherSpellings']): Steps<void> {
+        if (spanMs(tracks) <= toleranceMs) return addGroup(tracks, targets, spellings);
+        yield* forEachInSteps(yield* clusterByLength(tracks, toleranceMs), (one) => addGroup(one, targets, spellings));
+    }
+
+    for (let index = 0, sinceYield = 0; index < classes.length; index++) {
+        const { tracks, otherSpellings } = classes[index];
+        if (tracks.length < 2) continue;
+        if (!otherSpellings) {
+            yield* addClusters(tracks, both, null);
+        } else {
+            yield* addClusters(tracks, [ignoring], otherSpellings);
+            // Respecting case clusters each spelling afresh, since a cluster's first track can change.
+            for (const sameSpelling of tracks.length > 2 ? yield* splitBySpelling(classes[index]) : []) {
+                yield* addClusters(sameSpelling, [respecting], null);
+            }
+        }
+        if ((sinceYield += tracks.length) >= STEP_SIZE) {
+            sinceYield = 0;
+            yield index / classes.length;
+        }
+    }
+    for (const grouping of both) {
+        grouping.groups = yield* sortInSteps(grouping.groups, byFirstMember);
+    }
+    return { ignoringCase: ignoring, respectingCase: respecting };
+}
+
+/** Groups `tracks`, which are in import order, under both case settings. Marked tracks are taken out of groups. */
+export function* findMatches(
+    tracks: readonly Track[],
+    { criteria, toleranceSec }: Pick<SearchOptions, 'criteria' | 'toleranceSec'>,
+    markedIds: ReadonlySet<string>,
+): Steps<Matches> {
+    const toleranceMs = criteria.includes('duration') ? toleranceSec * 1000 : Infinity;
+    const candidates = yield* stage(siftCandidates(tracks, criteria, toleranceMs), 0, 0.6);
+    const classes = yield* stage(classifyByText(candidates, textFieldsOf(criteria)), 0.6, 0.8);
+    return { ...(yield* stage(formGroups(classes, toleranceMs, markedIds), 0.8, 1)), leftOut: candidates.leftOut };
+}
+
+export const underSetting = <T>(both: ByCase<T>, caseSensitive: boolean): T =>
+    caseSensitive ? both.respectingCase : both.ignoringCase;

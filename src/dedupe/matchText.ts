@@ -1,0 +1,30 @@
+const SPACE_RUN = /\p{White_Space}+/gu;
+const VISIBLE = /\P{White_Space}/u;
+const NOT_TIDY_ASCII = /[^ -~]|^ | $| {2}/;
+const NOT_ASCII = /[^ -~]/;
+/** Final sigma, a Greek letter with accents, and an i with marks, one of which may be the dot of İ. */
+const CASE_LEFTOVER = /[α-ϳi][\u0300-\u036f]+|ς/g;
+
+/** The text that is compared when case is respected: trimmed, single-spaced and in NFC. */
+export const tidy = (text: string): string =>
+    NOT_TIDY_ASCII.test(text) ? text.replace(SPACE_RUN, ' ').replace(/^ | $/g, '').normalize('NFC') : text;
+
+export const isBlank = (text: string): boolean => !VISIBLE.test(text);
+
+const dropLeftover = (letter: string): string => {
+    if (letter[0] === 'i') return letter.replace(/\u0307/g, '');
+    return letter[0] === 'ς' ? 'σ' : letter[0];
+};
+
+/**
+ * One spelling for all the case forms of a tidy text, the same in every locale. It is a key, not for display.
+ * Going through upper case joins ß with ss and ı with i; lower case goes first because ẞ is already a capital.
+ */
+export const foldCase = (text: string): string => {
+    if (!NOT_ASCII.test(text)) return text.toLowerCase();
+    return text.normalize('NFD').toLowerCase().toUpperCase().toLowerCase().replace(CASE_LEFTOVER, dropLeftover);
+};
+
+/** The text that is compared when case is ignored. */
+export const caselessKey = (text: string): string =>
+    NOT_TIDY_ASCII.test(text) ? foldCase(tidy(text)) : text.toLowerCase();

@@ -1,0 +1,27 @@
+import type { SortField, Track, TrackOrder } from '../types/track';
+import { memoize } from '../utils/collections';
+import { forEachInSteps, sortInSteps, type Steps } from '../utils/steps';
+import { caselessKey } from './matchText';
+
+export const IMPORT_ORDER: TrackOrder = { field: 'importOrder', descending: false };
+
+/** Files É with E. A folded text is decomposed, so its accents are separate marks. */
+const alphabetKey = (text: string): string => caselessKey(text).replace(/[\u0300-\u036f]/g, '');
+
+const sortKeyMaker = (field: SortField): ((track: Track) => string | number) => {
+    if (field === 'title') return (track) => alphabetKey(track.title);
+    if (field !== 'artist' && field !== 'album') return (track) => track[field] ?? -1;
+    const keyOf = memoize(alphabetKey);
+    return (track) => keyOf(track[field]);
+};
+
+/** Sorts tracks that are in import order, which breaks ties. Keys are made once: `localeCompare` is slow on Android. */
+export function* sortTracks(tracks: readonly Track[], { field, descending }: TrackOrder): Steps<readonly Track[]> {
+    if (field === 'importOrder') return descending ? tracks.slice().reverse() : tracks;
+    const keyOf = sortKeyMaker(field);
+    const keyed: { key: string | number; track: Track }[] = [];
+    yield* forEachInSteps(tracks, (track) => keyed.push({ key: keyOf(track), track }));
+    const sign = descending ? -1 : 1;
+    const sorted = yield* sortInSteps(keyed, (a, b) => (a.key < b.key ? -sign : a.key === b.key ? 0 : sign));
+    return sorted.map(({ track }) => track);
+}

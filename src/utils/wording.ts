@@ -1,0 +1,32 @@
+import type { Track } from '../types/track';
+
+/** Seconds round down, and minutes don't roll over into hours. */
+export const clockTime = (ms: number): string => {
+    const seconds = Math.floor(ms / 1000);
+    return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+};
+
+export const withCommas = (count: number): string => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+
+export const counted = (count: number, noun: string, plural = `${noun}s`): string =>
+    `${withCommas(count)} ${count === 1 ? noun : plural}`;
+
+export const baseName = (path: string): string => path.slice(path.lastIndexOf('/') + 1);
+
+/** A file name stands in for a blank title on screen only; it is never matched. */
+export const shownTitle = ({ title, filePath }: Track): string =>
+    title.trim() ? title : baseName(filePath ?? '') || 'Untitled';
+
+export const messageOf = (error: unknown): string =>
+    typeof error === 'object' && error !== null && 'message' in error ? String(error.message) : String(error);
+
+/** `base`, or else the first of "base (2)", "base (3)" and so on that is free. `ending` stays last. */
+export const freeName = async (
+    base: string,
+    isTaken: (name: string) => boolean | Promise<boolean>,
+    ending = '',
+): Promise<string> => {
+    let name = base + ending;
+    for (let attempt = 2; await isTaken(name); attempt++) name = `${base} (${attempt})${ending}`;
+    return name;
+};

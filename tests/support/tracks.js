@@ -1,0 +1,31 @@
+export const makeTrack = (fields, index = 0) => ({
+    id: `t${index}`,
+    title: 'Tide',
+    artist: 'Band',
+    album: 'First',
+    durationMs: 200_000,
+    bitRateKbps: null,
+    sizeBytes: null,
+    playCount: 0,
+    dateAdded: '2020-01-01T00:00:00.000Z',
+    importOrder: index + 1,
+    source: 'export',
+    status: 'dead',
+    rootId: null,
+    filePath: null,
+    cloudId: null,
+    lastCheckedAt: null,
+    ...fields,
+});
+
+export const makeTracks = (list) => list.map(makeTrack);
+
+export const idsOf = (tracks) => tracks.map((track) => track.id);
+
+/** Runs pausable work to its end. */
+export const finish = (steps) => {
+    for (;;) {
+        const { done, value } = steps.next();
+        if (done) return value;
+    }
+};
