@@ -40,7 +40,7 @@ export interface Folder {
 export interface TrashEntry {
     /** Also the name of the file in the trash folder. */
     id: string;
-    /** The record as it was, which holds the original place. While restoring, the place it is going to. */
+    /** The record as it was, which holds the original place. */
     track: Track;
     /** `moving` and `restoring` are intents, written before any file is touched. */
     state: 'moving' | 'trashed' | 'restoring';
@@ -48,6 +48,8 @@ export interface TrashEntry {
     keeperId: string | null;
     /** Tracks whose files must outlive the move, or it is undone. */
     witnessIds: readonly string[];
+    /** Where the file is going, while it is being restored. */
+    restoreTo: Pick<Track, 'rootId' | 'filePath'> | null;
 }
 
 export interface Records {
