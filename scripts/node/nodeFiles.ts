@@ -1,0 +1,63 @@
+import { constants } from 'node:fs';
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+import { MUSIC_ROOT, TRASH_ROOT, type FileAccess, type Place } from '../../src/types/files';
+
+const orNullIfMissing = (error: NodeJS.ErrnoException): null => {
+    if (error.code === 'ENOENT' || error.code === 'ENOTDIR') return null;
+    throw error;
+};
+
+export const placeOfPath = (file: string): Place => ({ root: pathToFileURL(file).href, path: '' });
+
+export const folderAt = (folder: string) => ({ name: path.basename(folder), uri: pathToFileURL(folder).href });
+
+/** File access for the scripts and tests. The app's own two folders are made under `home` when first written to. */
+export const createNodeFiles = (home: string): FileAccess => {
+    const isOwn = (root: string) => root === MUSIC_ROOT || root === TRASH_ROOT;
+    const locate = (place: Place): string =>
+        path.resolve(isOwn(place.root) ? path.join(home, place.root) : fileURLToPath(place.root), place.path);
+
+    return {
+        canRead: async (root) => {
+            if (isOwn(root)) return true;
+            const folder = await fs.opendir(fileURLToPath(root)).catch(() => null);
+            await folder?.close();
+            return folder !== null;
+        },
+        list: async (folder) => {
+            const names = (await fs.readdir(locate(folder)).catch(orNullIfMissing)) ?? [];
+            return Promise.all(
+                names.map(async (name) => {
+                    const stats = await fs.stat(path.join(locate(folder), name)).catch(() => null);
+                    return { name, isFolder: stats?.isDirectory() ?? false };
+                }),
+            );
+        },
+        sizeOf: async (file) => {
+            const stats = await fs.stat(locate(file)).catch(orNullIfMissing);
+            return stats?.isFile() ? stats.size : null;
+        },
+        identify: (place) => fs.realpath(locate(place)).catch(() => locate(place)),
+        reading: async (file, use) => {
+            const handle = await fs.open(locate(file), constants.O_RDONLY | constants.O_NONBLOCK);
+            try {
+                const { size } = await handle.stat();
+                const read = async (offset: number, length: number) => {
+                    const bytes = new Uint8Array(Math.max(0, Math.min(length, size - offset)));
+                    return bytes.subarray(0, (await handle.read(bytes, 0, bytes.length, offset)).bytesRead);
+                };
+                return await use({ size, read });
+            } finally {
+                await handle.close();
+            }
+        },
+        copy: async (from, to) => {
+            await fs.mkdir(path.dirname(locate(to)), { recursive: true });
+            await fs.copyFile(locate(from), locate(to), constants.COPYFILE_EXCL);
+        },
+        remove: (file) => fs.rm(locate(file), { force: true }),
+        lend: async (file) => ({ uri: pathToFileURL(locate(file)).href, release: () => undefined }),
+    };
+};

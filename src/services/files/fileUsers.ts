@@ -1,0 +1,35 @@
+import { caselessKey } from '../../dedupe/matchText';
+import type { Place } from '../../types/files';
+import type { Track } from '../../types/track';
+import { appendTo } from '../../utils/collections';
+import type { Pacer } from '../../utils/steps';
+import type { Workbench } from '../workbench';
+
+export interface FileUsers {
+    /** Tracks known to use this very file. */
+    certain: Track[];
+    /** Tracks whose path differs only in case or Unicode form, which is the same file on some disks. */
+    possible: Track[];
+}
+
+/** Indexes the library by file. The answers leave out tracks that have been removed since. */
+export const indexFileUsers = async (
+    { catalog, files }: Workbench,
+    pacer: Pacer,
+): Promise<(place: Place) => Promise<FileUsers>> => {
+    const index = new Map<string, { id: string; identity: string }[]>();
+    for (const track of catalog.all('tracks')) {
+        const place = catalog.placeOf(track);
+        if (!place) continue;
+        const identity = await files.identify(place);
+        appendTo(index, caselessKey(identity), { id: track.id, identity });
+        await pacer.breathe();
+    }
+    return async (place) => {
+        const identity = await files.identify(place);
+        const alike = index.get(caselessKey(identity)) ?? [];
+        const users = (same: boolean) =>
+            catalog.tracksOf(alike.filter((user) => (user.identity === identity) === same).map(({ id }) => id));
+        return { certain: users(true), possible: users(false) };
+    };
+};

@@ -1,0 +1,9 @@
+import type { FileAccess, TagReader } from '../types/files';
+import type { Catalog } from './catalog';
+
+/** What the operations work on. */
+export interface Workbench {
+    catalog: Catalog;
+    files: FileAccess;
+    tags: TagReader;
+}
