@@ -1,5 +1,7 @@
-import type { Criterion, FilterRule, LeftOutReason, Matches } from '../types/search';
-import { counted, withCommas } from '../utils/wording';
+import { underSetting } from '../dedupe/findMatches';
+import { tidy } from '../dedupe/matchText';
+import type { Criterion, DupeGroup, FilterRule, LeftOutReason, Matches } from '../types/search';
+import { clockTime, counted, withCommas } from '../utils/wording';
 
 export const CRITERION_LABELS: Record<Criterion, string> = {
     title: 'Title',
@@ -32,3 +34,18 @@ export const caseSetting = (caseSensitive: boolean): string => (caseSensitive ? 
 
 export const bothCounts = ({ ignoringCase, respectingCase }: Matches): string =>
     `${counted(ignoringCase.groups.length, 'group')} ignoring case, ${withCommas(respectingCase.groups.length)} respecting it`;
+
+/** What a group's members have in common, as its first member spells it. */
+export const matchKeyOf = ({ members: [first] }: DupeGroup, criteria: readonly Criterion[]): string =>
+    criteria
+        .map((criterion) => (criterion === 'duration' ? clockTime(first.durationMs) : tidy(first[criterion])))
+        .filter(Boolean)
+        .join(' • ');
+
+export const searchNotes = (matches: Matches, caseSensitive: boolean): string[] => {
+    const { hiddenByMarks } = underSetting(matches, caseSensitive);
+    const hidden = hiddenByMarks > 0 ? [`${counted(hiddenByMarks, 'group')} hidden by intentional marks`] : [];
+    return [...hidden, ...leftOutLines(matches.leftOut)];
+};
+
+export const NO_CRITERIA = 'Choose at least one field to match on.';

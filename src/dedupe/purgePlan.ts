@@ -6,6 +6,7 @@ import type { KeeperOf } from './keepers';
 
 export type SkipReason = 'noKeeper' | 'deadKeeper' | 'keeperFileMissing' | 'fileChanged' | 'libraryChanged' | 'marked';
 export type SpareReason = 'keeperInCloud' | 'keeperOnlyInApp' | 'unreachable' | 'alreadyQueued';
+export type CloudSpareReason = 'keeperGone' | 'nowKeeper' | 'marked';
 export type Fate = 'removeDead' | 'removeLocal' | 'trash' | 'queue' | SpareReason;
 export type Tally<K extends string> = Partial<Record<K, number>>;
 

@@ -61,7 +61,7 @@ export class Job extends Pacer {
     }
 }
 
-interface OperationsState {
+export interface OperationsState {
     /** The operation that is running, or else the last one. */
     current: Progress | null;
     /** The one that a kill cut short, found at launch. */

@@ -30,3 +30,5 @@ export const freeName = async (
     for (let attempt = 2; await isTaken(name); attempt++) name = `${base} (${attempt})${ending}`;
     return name;
 };
+
+export const megabytes = (bytes: number): string => `${(bytes / 1e6).toFixed(1)} MB`;

@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { countIn, type Tally } from '../../dedupe/purgePlan';
+import { countIn, type CloudSpareReason, type Tally } from '../../dedupe/purgePlan';
 import type { Playlist } from '../../types/records';
 import type { Track } from '../../types/track';
 import { freeName } from '../../utils/wording';
@@ -11,8 +11,6 @@ import { newPlaylist, playlistNameProblem } from '../playlists';
 import { removalOf } from '../removal';
 import type { Findings } from '../searching';
 import type { Workbench } from '../workbench';
-
-export type CloudSpareReason = 'keeperGone' | 'nowKeeper' | 'marked';
 
 export interface CloudSummary {
     removed: number;

@@ -1,0 +1,125 @@
+import assert from 'node:assert/strict';
+import { importExample, journey } from './journey';
+
+for (const look of ['dark', 'light']) {
+    journey(`every screen and shortcut, ${look}`, { look }, async (app, shot) => {
+        const press = (keys) => app.page.keyboard.press(keys);
+        await app.sees('Your library is empty');
+        await shot('01-empty');
+        await importExample(app);
+        await shot('02-library');
+        await app.tap('Sort');
+        await shot('03-sort');
+        await app.tap('Title');
+
+        await app.control(/^A Very Long Goodbye/).click({ delay: 700 });
+        await app.control(/^Große Straße/, 'checkbox').click();
+        await shot('04-selection');
+        await app.tap('Add to new playlist');
+        await press('Control+g');
+        await app.tap('Save');
+        await app.sees('Enter a name.');
+        await shot('05-name');
+        await app.page.getByRole('textbox').pressSequentially('Long drive');
+        await press('Enter');
+        await app.sees('2 tracks added');
+
+        await press('ArrowDown');
+        await press('Control+i');
+        await app.sees('1 of 18');
+        await shot('06-info');
+        await press('Space');
+        await app.sees('File missing');
+        await shot('07-missing');
+        await app.tap('Close');
+        for (let step = 0; step < 17; step++) await app.tap('Next');
+        await app.tap('Show in library');
+        await app.page.waitForFunction(() => {
+            const box = document.querySelector('[data-testid=cursor]')?.getBoundingClientRect();
+            return (
+                box?.top > 68 &&
+                box.bottom < 680 &&
+                document.elementFromPoint(150, box.top + 20).textContent.includes('春風')
+            );
+        });
+
+        await press('Control+g');
+        await app.sees('Match on');
+        await shot('08-get');
+        await app.tap('Run');
+        await app.sees('6 groups ignoring case, 3 respecting it');
+        await press('Control+f');
+        await app.tap(/^Add a tie-breaker/);
+        await app.tap('Highest bit rate');
+        await shot('09-filter');
+        await app.tap('Apply');
+        await app.page.getByText('Search finished').waitFor({ state: 'hidden' });
+        await shot('10-duplicates');
+        await app.control(/^Show only 3 groups/, 'checkbox').click();
+        await app.sees('Purge and Export still cover all 6');
+        await shot('11-case-only');
+        assert.equal(
+            String(await app.downloaded(() => press('Control+e')))
+                .trimEnd()
+                .split('\n').length,
+            13,
+        );
+        await app.flip('Case-sensitive');
+        await app.sees('3 groups, respecting case');
+        await shot('12-respecting');
+        await app.flip('Case-sensitive');
+
+        for (const key of ['ArrowDown', 'ArrowDown', 'ArrowDown', 'ArrowUp']) await press(key);
+        await press('Control+i');
+        await app.sees('2 of 13');
+        await app.tap('Back');
+        await app.tap('Mark intentional');
+        await app.sees('1 group hidden by intentional marks');
+        await press('Control+Backspace');
+        await app.sees('Purge duplicates?');
+        await shot('13-confirm');
+        await app.tap('Confirm');
+        await app.sees('Holds 3 cloud tracks');
+        await shot('14-summary');
+        await app.tap('Done');
+
+        await app.tap('Open menu');
+        await shot('15-drawer');
+        await app.tap('Playlists');
+        await app.sees('Long drive');
+        await shot('16-playlists');
+        await app.tap(/^Cloud purge/);
+        await shot('17-playlist');
+        await app.tap('Delete playlist');
+        await shot('18-delete');
+        await app.tap('Delete');
+        await app.sees('3 cloud tracks removed');
+
+        await app.goTo('Dead Tracks');
+        await app.sees('Salt & Copper');
+        await shot('19-dead');
+        await app.goTo('Intentional Duplicates');
+        const row = app.control('Unmark Harbour Lights');
+        await row.hover();
+        await shot('20-intentional');
+        const { y } = await row.boundingBox();
+        await app.page.mouse.move(280, y + 20);
+        await app.page.mouse.down();
+        await app.page.mouse.move(40, y + 20, { steps: 12 });
+        await app.page.mouse.up();
+        await app.sees('Nothing is marked');
+
+        await app.goTo('Settings');
+        await shot('21-settings');
+        await app.page.getByText('Ctrl+G').scrollIntoViewIfNeeded();
+        await shot('22-settings-end');
+        await app.tap(/^Trash/);
+        await app.sees('The trash is empty');
+        await app.tap('Back');
+        await app.goTo('Help');
+        await shot('23-help');
+        await app.tap('Matching and letter case');
+        await app.sees('Switching during a search');
+        await shot('24-help-topic');
+    });
+}

@@ -1,0 +1,45 @@
+import { useEffect, useRef } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, Text } from 'react-native';
+import { bothCounts, caseSetting } from '../content/searchWording';
+import { underSetting } from '../dedupe/findMatches';
+import { switchCase } from '../store/actions/searching';
+import type { Matches } from '../types/search';
+import { counted } from '../utils/wording';
+import { SwitchRow } from './SwitchRow';
+
+interface CaseSwitchProps {
+    caseSensitive: boolean;
+    /** Null while the search runs. */
+    matches: Matches | null;
+}
+
+/** Changes the current search at once, and tells a screen reader the new setting and count. */
+export const CaseSwitch = ({ caseSensitive, matches }: CaseSwitchProps) => {
+    const count = matches ? `: ${counted(underSetting(matches, caseSensitive).groups.length, 'group')}` : '';
+    const spoken = `Now ${caseSetting(caseSensitive)}${count}`;
+    const announced = useRef(caseSensitive);
+    useEffect(() => {
+        if (announced.current !== caseSensitive) AccessibilityInfo.announceForAccessibility(spoken);
+        announced.current = caseSensitive;
+    }, [caseSensitive, spoken]);
+
+    return (
+        <>
+            <SwitchRow
+                title="Case-sensitive"
+                detail={matches ? bothCounts(matches) : 'Changes this search at once'}
+                value={caseSensitive}
+                onChange={switchCase}
+            />
+            {Platform.OS === 'web' && (
+                <Text aria-live="polite" style={styles.spokenOnly}>
+                    {spoken}
+                </Text>
+            )}
+        </>
+    );
+};
+
+const styles = StyleSheet.create({
+    spokenOnly: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', opacity: 0 },
+});

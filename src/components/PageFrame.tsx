@@ -1,0 +1,72 @@
+import { DrawerActions, useNavigation } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useShortcuts } from '../hooks/useShortcuts';
+import { openGetDuplicates } from '../store/actions/searching';
+import { GUTTER, useLook } from '../theme/look';
+import { Caption } from './Caption';
+import { IconAction } from './IconAction';
+
+interface PageFrameProps {
+    title: string;
+    subtitle?: string;
+    /** The page lies over the drawer, so it has Back in place of the menu button. */
+    stacked?: boolean;
+    /** The page is a column of cards rather than a list of its own. */
+    scrolls?: boolean;
+    actions?: ReactNode;
+    footer?: ReactNode;
+    children: ReactNode;
+}
+
+export const PageFrame = ({ title, subtitle, stacked, scrolls, actions, footer, children }: PageFrameProps) => {
+    const { colors } = useLook();
+    const navigation = useNavigation();
+    useShortcuts({ get: openGetDuplicates });
+    return (
+        <LinearGradient colors={[colors.background, colors.backgroundEnd]} style={styles.fill}>
+            <SafeAreaView style={styles.fill}>
+                <View style={styles.header}>
+                    {stacked ? (
+                        <IconAction icon="arrow-back" label="Back" onPress={navigation.goBack} />
+                    ) : (
+                        <IconAction
+                            icon="menu"
+                            label="Open menu"
+                            onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
+                        />
+                    )}
+                    <View style={styles.titles}>
+                        <Text
+                            variant={stacked || title.length > 12 ? 'titleLarge' : 'headlineMedium'}
+                            role="heading"
+                            numberOfLines={2}
+                            maxFontSizeMultiplier={1.4}
+                        >
+                            {title}
+                        </Text>
+                        {!!subtitle && <Caption>{subtitle}</Caption>}
+                    </View>
+                    {actions}
+                </View>
+                {scrolls ? (
+                    <ScrollView contentContainerStyle={styles.column}>{children}</ScrollView>
+                ) : (
+                    <View style={styles.fill}>{children}</View>
+                )}
+                {footer && <View style={styles.footer}>{footer}</View>}
+            </SafeAreaView>
+        </LinearGradient>
+    );
+};
+
+const styles = StyleSheet.create({
+    fill: { flex: 1 },
+    header: { flexDirection: 'row', alignItems: 'center', minHeight: 68, paddingHorizontal: 9, paddingVertical: 6 },
+    titles: { flex: 1, marginLeft: 4 },
+    column: { padding: GUTTER, paddingTop: 4, gap: 18 },
+    footer: { paddingHorizontal: GUTTER, paddingVertical: 12 },
+});

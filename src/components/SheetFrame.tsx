@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GUTTER, MAX_CARD_WIDTH, useLook } from '../theme/look';
+import { IconAction } from './IconAction';
+import { Scrim } from './Scrim';
+
+interface SheetFrameProps {
+    title: string;
+    onClose: () => void;
+    children: ReactNode;
+}
+
+export const SheetFrame = ({ title, onClose, children }: SheetFrameProps) => {
+    const { colors } = useLook();
+    const { bottom } = useSafeAreaInsets();
+    return (
+        <Scrim align="flex-end" onDismiss={onClose}>
+            <View
+                role="dialog"
+                aria-label={title}
+                style={[styles.sheet, { backgroundColor: colors.sheet, borderColor: colors.hairline }]}
+            >
+                <View style={[styles.handle, { backgroundColor: colors.quietText }]} />
+                <View style={styles.header}>
+                    <Text variant="titleLarge" role="heading" numberOfLines={2} style={styles.title}>
+                        {title}
+                    </Text>
+                    <IconAction icon="close" label="Close" onPress={onClose} />
+                </View>
+                <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + GUTTER }]}>
+                    {children}
+                </ScrollView>
+            </View>
+        </Scrim>
+    );
+};
+
+const styles = StyleSheet.create({
+    sheet: {
+        width: '100%',
+        maxWidth: MAX_CARD_WIDTH,
+        flexShrink: 1,
+        borderTopLeftRadius: 36,
+        borderTopRightRadius: 36,
+        borderWidth: 1,
+        borderBottomWidth: 0,
+    },
+    handle: { width: 36, height: 4, borderRadius: 2, alignSelf: 'center', marginTop: 12, opacity: 0.4 },
+    header: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        paddingLeft: GUTTER + 4,
+        paddingRight: 12,
+        paddingVertical: 8,
+    },
+    title: { flex: 1 },
+    content: { paddingHorizontal: GUTTER, gap: 14 },
+});

@@ -1,0 +1,36 @@
+import { Platform, StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
+import { useLook } from '../theme/look';
+import { OptionRow, type OptionRowProps } from './OptionRow';
+import { Tap } from './Tap';
+
+interface SwitchRowProps extends Omit<OptionRowProps, 'onPress' | 'children'> {
+    value: boolean;
+    onChange: (value: boolean) => void;
+}
+
+/** The whole row takes the tap. The switch is what a screen reader and the Tab key reach. */
+export const SwitchRow = ({ value, onChange, ...row }: SwitchRowProps) => {
+    const { colors } = useLook();
+    const thumbOn = Platform.OS === 'ios' ? colors.onPrimary : colors.primary;
+    return (
+        <Tap role="none" accessible={false} tabIndex={-1} onPress={() => onChange(!value)}>
+            <OptionRow {...row}>
+                <View style={styles.control}>
+                    <Switch
+                        aria-label={row.title}
+                        accessibilityHint={row.detail}
+                        value={value}
+                        onValueChange={onChange}
+                        thumbColor={value ? thumbOn : '#8a8a8a'}
+                        trackColor={{ true: Platform.OS === 'ios' ? colors.primary : '#8a8a8a', false: colors.tint }}
+                    />
+                </View>
+            </OptionRow>
+        </Tap>
+    );
+};
+
+const styles = StyleSheet.create({
+    control: { marginRight: 8, pointerEvents: Platform.OS === 'web' ? 'none' : 'auto' },
+});

@@ -1,0 +1,39 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { useToast } from '../store/toast';
+
+const SHOWN_MS = 4000;
+/** Clears the toolbar and the footer buttons. */
+const LIFT = 68;
+
+export const ToastHost = () => {
+    const { message, serial } = useToast();
+    useEffect(() => {
+        if (!message) return;
+        // Elsewhere the snackbar is a live region.
+        if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+        const timer = setTimeout(() => useToast.setState({ message: null }), SHOWN_MS);
+        return () => clearTimeout(timer);
+    }, [message, serial]);
+    return (
+        message && (
+            <Snackbar
+                visible
+                duration={Infinity}
+                elevation={0}
+                onDismiss={() => undefined}
+                pointerEvents="none"
+                wrapperStyle={styles.wrapper}
+                style={styles.toast}
+            >
+                {message}
+            </Snackbar>
+        )
+    );
+};
+
+const styles = StyleSheet.create({
+    wrapper: { bottom: LIFT },
+    toast: { borderRadius: 16, marginHorizontal: 20 },
+});

@@ -1,0 +1,88 @@
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { memo, useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { useCursor } from '../hooks/useCursor';
+import { openTrackInfo } from '../store/actions/tracks';
+import type { IconName } from '../types/icons';
+import type { Track } from '../types/track';
+import { shownTitle } from '../utils/wording';
+import { IconAction } from './IconAction';
+import { TrackRow } from './TrackRow';
+
+export interface RowAction {
+    icon: IconName;
+    verb: string;
+    run: (track: Track, position: number) => void;
+}
+
+interface TrackListProps {
+    tracks: readonly Track[];
+    header?: ReactElement;
+    rowAction?: RowAction;
+    /** Multi-select is on while this holds any id. */
+    checkedIds?: ReadonlySet<string>;
+    onToggle?: (track: Track) => void;
+    /** A track to scroll to and highlight. */
+    reveal?: { trackId: string } | null;
+}
+
+interface LineProps extends Pick<TrackListProps, 'rowAction' | 'onToggle'> {
+    track: Track;
+    position: number;
+    highlighted: boolean;
+    checked?: boolean;
+    onOpen: (position: number) => void;
+}
+
+const Line = memo(function Line({ track, position, rowAction, onToggle, onOpen, ...state }: LineProps) {
+    return (
+        <TrackRow
+            {...state}
+            track={track}
+            onPress={() => (state.checked === undefined ? onOpen(position) : onToggle?.(track))}
+            onLongPress={onToggle && (() => onToggle(track))}
+            trailing={
+                rowAction && (
+                    <IconAction
+                        icon={rowAction.icon}
+                        label={`${rowAction.verb} ${shownTitle(track)}`}
+                        onPress={() => rowAction.run(track, position)}
+                    />
+                )
+            }
+        />
+    );
+});
+
+const itself = (track: Track): Track => track;
+
+export const TrackList = ({ tracks, header, rowAction, checkedIds, onToggle, reveal }: TrackListProps) => {
+    const list = useRef<FlashListRef<Track>>(null);
+    const openInfo = useCallback((position: number) => openTrackInfo(tracks, position), [tracks]);
+    const { cursor, moveTo } = useCursor(list, tracks, itself, openInfo);
+
+    const revealed = useRef(reveal);
+    useEffect(() => {
+        if (!reveal || reveal === revealed.current) return;
+        const position = tracks.findIndex(({ id }) => id === reveal.trackId);
+        if (position < 0) return;
+        // A list that was hidden until now has no size before the next frame.
+        const frame = requestAnimationFrame(() => {
+            revealed.current = reveal;
+            moveTo(position, tracks[position]);
+        });
+        return () => cancelAnimationFrame(frame);
+    }, [reveal, tracks, moveTo]);
+
+    const renderItem: ListRenderItem<Track> = ({ item, index }) => (
+        <Line
+            track={item}
+            position={index}
+            highlighted={index === cursor}
+            checked={checkedIds?.size ? checkedIds.has(item.id) : undefined}
+            rowAction={rowAction}
+            onToggle={onToggle}
+            onOpen={openInfo}
+        />
+    );
+    return <FlashList ref={list} data={tracks} renderItem={renderItem} ListHeaderComponent={header} />;
+};

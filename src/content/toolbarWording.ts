@@ -1,0 +1,10 @@
+import type { IconName } from '../types/icons';
+import type { ToolbarAction } from '../types/records';
+
+export const TOOLBAR_ITEMS: Record<ToolbarAction, { label: string; icon: IconName }> = {
+    get: { label: 'Get', icon: 'search-outline' },
+    filter: { label: 'Filter', icon: 'funnel-outline' },
+    purge: { label: 'Purge', icon: 'trash-outline' },
+    export: { label: 'Export', icon: 'share-outline' },
+    markIntentional: { label: 'Mark intentional', icon: 'shield-checkmark-outline' },
+};

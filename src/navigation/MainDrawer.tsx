@@ -1,0 +1,51 @@
+import { createDrawerNavigator } from '@react-navigation/drawer';
+import type { ComponentType } from 'react';
+import { Glyph } from '../components/Glyph';
+import { DeadTracksPage } from '../screens/DeadTracksPage';
+import { DuplicatesPage } from '../screens/DuplicatesPage';
+import { HelpPage } from '../screens/HelpPage';
+import { IntentionalPage } from '../screens/IntentionalPage';
+import { LibraryPage } from '../screens/LibraryPage';
+import { PlaylistsPage } from '../screens/PlaylistsPage';
+import { SettingsPage } from '../screens/SettingsPage';
+import { FONTS, useLook } from '../theme/look';
+import type { IconName } from '../types/icons';
+import type { DrawerRoutes } from '../types/routes';
+
+const Drawer = createDrawerNavigator<DrawerRoutes>();
+
+const PAGES: [name: keyof DrawerRoutes, title: string, icon: IconName, page: ComponentType][] = [
+    ['Library', 'Library', 'musical-notes-outline', LibraryPage],
+    ['Duplicates', 'Duplicates', 'copy-outline', DuplicatesPage],
+    ['DeadTracks', 'Dead Tracks', 'unlink-outline', DeadTracksPage],
+    ['Playlists', 'Playlists', 'list-outline', PlaylistsPage],
+    ['Intentional', 'Intentional Duplicates', 'shield-checkmark-outline', IntentionalPage],
+    ['Settings', 'Settings', 'settings-outline', SettingsPage],
+    ['Help', 'Help', 'help-circle-outline', HelpPage],
+];
+
+export const MainDrawer = () => {
+    const { colors } = useLook();
+    return (
+        <Drawer.Navigator
+            screenOptions={{
+                headerShown: false,
+                drawerType: 'front',
+                overlayColor: colors.backdrop,
+                drawerStyle: { width: 296, backgroundColor: colors.sheet },
+                drawerActiveTintColor: colors.text,
+                drawerInactiveTintColor: colors.quietText,
+                drawerLabelStyle: { fontFamily: FONTS.semibold, fontWeight: '400', fontSize: 15 },
+            }}
+        >
+            {PAGES.map(([name, title, icon, page]) => (
+                <Drawer.Screen
+                    key={name}
+                    name={name}
+                    component={page}
+                    options={{ title, drawerIcon: ({ color }) => <Glyph name={icon} size={22} color={color} /> }}
+                />
+            ))}
+        </Drawer.Navigator>
+    );
+};

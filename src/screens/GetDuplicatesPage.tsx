@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { Caption } from '../components/Caption';
+import { CriteriaRows } from '../components/CriteriaRows';
+import { IconAction } from '../components/IconAction';
+import { OptionRow } from '../components/OptionRow';
+import { PageFrame } from '../components/PageFrame';
+import { Pill } from '../components/Pill';
+import { RowGroup } from '../components/RowGroup';
+import { SwitchRow } from '../components/SwitchRow';
+import { NO_CRITERIA } from '../content/searchWording';
+import { runSearch } from '../store/actions/searching';
+import { usePreferences } from '../store/preferences';
+import { DEFAULT_SEARCH, MAX_TOLERANCE_SEC, type SearchOptions } from '../types/search';
+import { counted } from '../utils/wording';
+
+export const GetDuplicatesPage = () => {
+    const defaultCriteria = usePreferences((settings) => settings.defaultCriteria);
+    const [options, setOptions] = useState<SearchOptions>({ ...DEFAULT_SEARCH, criteria: defaultCriteria });
+    const change = (fields: Partial<SearchOptions>) => setOptions({ ...options, ...fields });
+    const { criteria, toleranceSec } = options;
+    const timed = criteria.includes('duration');
+
+    return (
+        <PageFrame
+            stacked
+            scrolls
+            title="Get Duplicates"
+            footer={
+                <Pill tone="main" label="Run" disabled={criteria.length === 0} onPress={() => runSearch(options)} />
+            }
+        >
+            <RowGroup heading="Match on">
+                <CriteriaRows criteria={criteria} onChange={(chosen) => change({ criteria: chosen })} />
+            </RowGroup>
+            {criteria.length === 0 && (
+                <Caption warning role="alert">
+                    {NO_CRITERIA}
+                </Caption>
+            )}
+            <RowGroup heading="How closely">
+                <SwitchRow
+                    title="Case-sensitive"
+                    detail={`"Song" and "song" ${options.caseSensitive ? 'differ' : 'match'}. You can switch this during the search too.`}
+                    value={options.caseSensitive}
+                    onChange={(caseSensitive) => change({ caseSensitive })}
+                />
+                <OptionRow
+                    title="Fuzzy time"
+                    detail={timed ? `Within ${counted(toleranceSec, 'second')}` : 'Not used without Duration'}
+                >
+                    <IconAction
+                        icon="remove"
+                        label="Less tolerance"
+                        disabled={!timed || toleranceSec === 0}
+                        onPress={() => change({ toleranceSec: toleranceSec - 1 })}
+                    />
+                    <IconAction
+                        icon="add"
+                        label="More tolerance"
+                        disabled={!timed || toleranceSec === MAX_TOLERANCE_SEC}
+                        onPress={() => change({ toleranceSec: toleranceSec + 1 })}
+                    />
+                </OptionRow>
+                <SwitchRow
+                    title="Skip intentional duplicates"
+                    value={options.skipIntentional}
+                    onChange={(skipIntentional) => change({ skipIntentional })}
+                />
+            </RowGroup>
+        </PageFrame>
+    );
+};

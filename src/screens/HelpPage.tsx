@@ -1,0 +1,20 @@
+import { OptionRow } from '../components/OptionRow';
+import { PageFrame } from '../components/PageFrame';
+import { RowGroup } from '../components/RowGroup';
+import { HELP_TOPICS } from '../content/helpTopics';
+import { router } from '../store/router';
+
+export const HelpPage = () => (
+    <PageFrame scrolls title="Help">
+        <RowGroup heading="Contents">
+            {HELP_TOPICS.map(({ title, icon }, position) => (
+                <OptionRow
+                    key={title}
+                    icon={icon}
+                    title={title}
+                    onPress={() => router.navigate('HelpTopic', { position })}
+                />
+            ))}
+        </RowGroup>
+    </PageFrame>
+);

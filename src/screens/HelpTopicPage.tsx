@@ -1,0 +1,22 @@
+import { View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { Caption } from '../components/Caption';
+import { PageFrame } from '../components/PageFrame';
+import { HELP_TOPICS } from '../content/helpTopics';
+import type { PageProps } from '../types/routes';
+
+export const HelpTopicPage = ({ route }: PageProps<'HelpTopic'>) => {
+    const { title, sections } = HELP_TOPICS[route.params.position];
+    return (
+        <PageFrame stacked scrolls title={title}>
+            {sections.map(([heading, text]) => (
+                <View key={heading}>
+                    <Text variant="titleMedium" role="heading">
+                        {heading}
+                    </Text>
+                    <Caption large>{text}</Caption>
+                </View>
+            ))}
+        </PageFrame>
+    );
+};

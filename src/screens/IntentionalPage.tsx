@@ -1,0 +1,25 @@
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { EmptyNote } from '../components/EmptyNote';
+import { IntentionalRow } from '../components/IntentionalRow';
+import { PageFrame } from '../components/PageFrame';
+import { useShelf } from '../store/session';
+import type { IntentionalSet } from '../types/records';
+
+const renderSet: ListRenderItem<IntentionalSet> = ({ item }) => <IntentionalRow set={item} />;
+
+export const IntentionalPage = () => {
+    const sets = useShelf((shelves) => shelves.intentionalSets);
+    return (
+        <PageFrame title="Intentional Duplicates" subtitle={sets.length > 0 ? 'Swipe left to unmark' : undefined}>
+            {sets.length === 0 ? (
+                <EmptyNote
+                    icon="shield-checkmark-outline"
+                    title="Nothing is marked"
+                    detail="In Duplicates, tap a group's heading and then Mark intentional."
+                />
+            ) : (
+                <FlashList data={sets} renderItem={renderSet} />
+            )}
+        </PageFrame>
+    );
+};

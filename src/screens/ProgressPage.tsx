@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
+import { Caption } from '../components/Caption';
+import { CardFrame } from '../components/CardFrame';
+import { CaseSwitch } from '../components/CaseSwitch';
+import { Pill } from '../components/Pill';
+import { RowGroup } from '../components/RowGroup';
+import type { Progress } from '../services/operations';
+import { openedEngine, useOperations, useSearchState } from '../store/session';
+import { megabytes, withCommas } from '../utils/wording';
+
+const countOf = ({ done, total, unit }: Progress): string => {
+    if (unit === 'percent') return `${done}%`;
+    const show = unit === 'bytes' ? megabytes : withCommas;
+    return total > 0 ? `${show(done)} / ${show(total)}` : ' ';
+};
+
+const cancel = () => openedEngine().operations.cancel();
+
+export const ProgressPage = () => {
+    const progress = useOperations((state) => state.current);
+    const caseSensitive = useSearchState((state) => state.runningCaseSensitive ?? state.search?.caseSensitive ?? false);
+    if (!progress) return null;
+    const cancelling = progress.state === 'cancelling';
+    return (
+        <CardFrame
+            sticky
+            title={cancelling ? 'Cancelling' : progress.label}
+            onDismiss={cancel}
+            buttons={[<Pill key="cancel" label="Cancel" disabled={cancelling} onPress={cancel} />]}
+        >
+            <Caption large style={styles.count}>
+                {countOf(progress)}
+            </Caption>
+            <View style={styles.bar}>
+                <ProgressBar aria-label={progress.label} animatedValue={progress.done / (progress.total || 1)} />
+            </View>
+            {progress.kind === 'search' && (
+                <RowGroup>
+                    <CaseSwitch caseSensitive={caseSensitive} matches={null} />
+                </RowGroup>
+            )}
+        </CardFrame>
+    );
+};
+
+const styles = StyleSheet.create({
+    count: { textAlign: 'center', fontVariant: ['tabular-nums'] },
+    bar: { height: 4, borderRadius: 2, overflow: 'hidden' },
+});

@@ -1,0 +1,86 @@
+import { FactRows } from '../components/FactRows';
+import { IconAction } from '../components/IconAction';
+import { PageFrame } from '../components/PageFrame';
+import { Pill } from '../components/Pill';
+import { PillRow } from '../components/PillRow';
+import { dayOf, lengthOf, momentOf } from '../content/trackWording';
+import { useShortcuts } from '../hooks/useShortcuts';
+import { showFile } from '../store/actions/exporting';
+import { audition, showInLibrary } from '../store/actions/tracks';
+import { useBrowsing } from '../store/browsing';
+import { openedEngine, useShelf } from '../store/session';
+import { MUSIC_ROOT } from '../types/files';
+import type { Folder } from '../types/records';
+import type { PageProps } from '../types/routes';
+import type { Track } from '../types/track';
+import { baseName, megabytes, withCommas } from '../utils/wording';
+
+const NOT_SET = '–';
+
+const locationOf = ({ rootId, filePath }: Track, folders: readonly Folder[]): string => {
+    if (!filePath) return NOT_SET;
+    if (rootId === MUSIC_ROOT) return `In this app: ${baseName(filePath)}`;
+    const folder = folders.find(({ id }) => id === rootId);
+    return folder ? `${folder.name}/${filePath}` : filePath;
+};
+
+export const TrackInfoPage = ({ route, navigation }: PageProps<'TrackInfo'>) => {
+    const { position } = route.params;
+    const tracks = useBrowsing((state) => state.tracks);
+    const folders = useShelf((shelves) => shelves.folders);
+    // The list is as it was when this page opened; a check may have changed the track since.
+    const track = useShelf(() => openedEngine().catalog.get('tracks', tracks[position].id)) ?? tracks[position];
+    const stepper = (by: number) =>
+        tracks[position + by] ? () => navigation.setParams({ position: position + by }) : undefined;
+    const [previous, next] = [stepper(-1), stepper(1)];
+    useShortcuts({ up: previous, down: next, audition: () => audition(track) });
+
+    return (
+        <PageFrame
+            stacked
+            scrolls
+            title="Track Info"
+            subtitle={`${withCommas(position + 1)} of ${withCommas(tracks.length)}`}
+            actions={
+                <>
+                    <IconAction icon="chevron-up" label="Previous" disabled={!previous} onPress={() => previous?.()} />
+                    <IconAction icon="chevron-down" label="Next" disabled={!next} onPress={() => next?.()} />
+                </>
+            }
+            footer={<Pill tone="main" icon="play" label="Audition" onPress={() => audition(track)} />}
+        >
+            <FactRows
+                facts={[
+                    ['Title', track.title || NOT_SET],
+                    ['Artist', track.artist || NOT_SET],
+                    ['Album', track.album || NOT_SET],
+                    ['Duration', lengthOf(track)],
+                    ['Plays', withCommas(track.playCount)],
+                    ['Added', dayOf(track.dateAdded)],
+                ]}
+            />
+            <PillRow>
+                <Pill label="Show file" disabled={track.status !== 'local'} onPress={() => showFile(track)} />
+                <Pill label="Show in library" onPress={() => showInLibrary(track)} />
+            </PillRow>
+            <FactRows
+                facts={[
+                    ['Status', track.status],
+                    ['Location', locationOf(track, folders)],
+                    ['Bit rate', track.bitRateKbps === null ? NOT_SET : `${track.bitRateKbps} kbps`],
+                    [
+                        'Size',
+                        track.sizeBytes === null
+                            ? NOT_SET
+                            : `${megabytes(track.sizeBytes)} (${withCommas(track.sizeBytes)} bytes)`,
+                    ],
+                    ['Source', track.source === 'file' ? 'Audio file' : 'Library export'],
+                    ['Import order', withCommas(track.importOrder)],
+                    ['Last checked', track.lastCheckedAt ? momentOf(track.lastCheckedAt) : NOT_SET],
+                    ['Cloud ID', track.cloudId ?? NOT_SET],
+                    ['ID', track.id],
+                ]}
+            />
+        </PageFrame>
+    );
+};

@@ -1,0 +1,39 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import type { NoticePermission } from '../../types/device';
+
+const CHANNEL = 'completion';
+
+// While the app is in front its toast says the same, so the notice only goes to the list.
+Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+        shouldShowBanner: false,
+        shouldShowList: true,
+        shouldPlaySound: false,
+        shouldSetBadge: false,
+    }),
+});
+
+const makeChannel = async (): Promise<void> => {
+    if (Platform.OS !== 'android') return;
+    const importance = Notifications.AndroidImportance.DEFAULT;
+    await Notifications.setNotificationChannelAsync(CHANNEL, { name: 'Finished work', importance });
+};
+
+export const noticePermission = async (): Promise<NoticePermission> => {
+    const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+    // Android 13 reports "denied" before it has ever asked.
+    return status !== 'granted' && canAskAgain ? 'undetermined' : status;
+};
+
+export const askNoticePermission = async (): Promise<NoticePermission> => {
+    // Android shows its prompt only once a channel exists.
+    await makeChannel();
+    return (await Notifications.requestPermissionsAsync()).status;
+};
+
+export const postNotice = async (title: string, body: string): Promise<void> => {
+    await makeChannel();
+    const trigger = Platform.OS === 'android' ? { channelId: CHANNEL } : null;
+    await Notifications.scheduleNotificationAsync({ content: { title, body }, trigger });
+};

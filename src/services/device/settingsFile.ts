@@ -1,0 +1,44 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { TOOLBAR_ACTIONS, type Settings } from '../../types/records';
+import { CRITERIA, MAX_RULES, RULE_FIELDS, type FilterRule } from '../../types/search';
+
+export const SETTINGS_KEY = 'settings';
+
+export const DEFAULT_SETTINGS: Settings = {
+    defaultCriteria: CRITERIA,
+    toolbarOrder: TOOLBAR_ACTIONS,
+    toolbarHidden: [],
+    notificationsOn: true,
+    filterRules: [{ position: 1, field: 'playCount', direction: 'max' }],
+};
+
+const listed = (value: unknown): unknown[] => (Array.isArray(value) ? value : []);
+
+const known = <T>(value: unknown, allowed: readonly T[]): T[] =>
+    [...new Set(listed(value))].filter((item): item is T => allowed.includes(item as T));
+
+const isRule = (value: unknown): value is FilterRule => {
+    const { field, direction } = (value ?? {}) as Partial<FilterRule>;
+    return RULE_FIELDS.some((name) => name === field) && (direction === 'max' || direction === 'min');
+};
+
+/** A failed read gives the defaults, and so does each part that is missing or unusable. */
+export const readSettings = async (): Promise<Settings> => {
+    try {
+        const stored = JSON.parse((await AsyncStorage.getItem(SETTINGS_KEY)) ?? '{}') as Record<string, unknown>;
+        const criteria = known(stored.defaultCriteria, CRITERIA);
+        const rules = listed(stored.filterRules).filter(isRule).slice(0, MAX_RULES);
+        return {
+            defaultCriteria: criteria.length > 0 ? criteria : DEFAULT_SETTINGS.defaultCriteria,
+            toolbarOrder: known([...listed(stored.toolbarOrder), ...TOOLBAR_ACTIONS], TOOLBAR_ACTIONS),
+            toolbarHidden: known(stored.toolbarHidden, TOOLBAR_ACTIONS),
+            notificationsOn: stored.notificationsOn !== false,
+            filterRules: rules.length > 0 ? rules : DEFAULT_SETTINGS.filterRules,
+        };
+    } catch {
+        return DEFAULT_SETTINGS;
+    }
+};
+
+export const writeSettings = (settings: Settings): Promise<void> =>
+    AsyncStorage.setItem(SETTINGS_KEY, JSON.stringify(settings));

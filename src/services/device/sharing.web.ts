@@ -1,0 +1,18 @@
+import type { Loan, Place } from '../../types/files';
+import { deviceFiles } from './files.web';
+
+const DOWNLOAD_GRACE_MS = 60_000;
+
+const download = (name: string, { uri, release }: Loan): boolean => {
+    Object.assign(document.createElement('a'), { href: uri, download: name }).click();
+    setTimeout(release, DOWNLOAD_GRACE_MS);
+    return true;
+};
+
+export const shareText = async (name: string, text: string): Promise<boolean> => {
+    const uri = URL.createObjectURL(new Blob([text], { type: 'text/plain;charset=utf-8' }));
+    return download(name, { uri, release: () => URL.revokeObjectURL(uri) });
+};
+
+export const shareFile = async (name: string, place: Place): Promise<boolean> =>
+    download(name, await deviceFiles.lend(place));

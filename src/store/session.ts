@@ -1,0 +1,30 @@
+import { create, useStore } from 'zustand';
+import type { Shelves } from '../services/catalog';
+import type { Engine } from '../services/engine';
+import type { OperationsState } from '../services/operations';
+import type { SearchState } from '../services/searching';
+import type { Folder } from '../types/records';
+
+interface Session {
+    engine: Engine | null;
+    /** Why the library couldn't be opened. */
+    failure: string | null;
+    unreachableFolders: readonly Folder[];
+}
+
+export const useSession = create<Session>(() => ({ engine: null, failure: null, unreachableFolders: [] }));
+
+/** For screens and actions, which exist only while the library is open. */
+export const openedEngine = (): Engine => {
+    const { engine } = useSession.getState();
+    if (!engine) throw new Error('The library is not open.');
+    return engine;
+};
+
+export const useShelf = <T>(select: (shelves: Shelves) => T): T => useStore(openedEngine().catalog.shown, select);
+
+export const useSearchState = <T>(select: (state: SearchState) => T): T =>
+    useStore(openedEngine().searching.state, select);
+
+export const useOperations = <T>(select: (state: OperationsState) => T): T =>
+    useStore(openedEngine().operations.state, select);
