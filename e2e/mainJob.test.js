@@ -62,14 +62,12 @@ journey('the list holds its place across the case switch', {}, async (app) => {
     const topHeading = async () => {
         await settled();
         const { y: top } = await list.boundingBox();
-        const headings = await list
-            .getByRole('radio')
-            .evaluateAll((all) =>
-                all.map((heading) => ({
-                    song: Number(/\d+/.exec(heading.textContent)),
-                    y: heading.getBoundingClientRect().top,
-                })),
-            );
+        const headings = await list.getByRole('radio').evaluateAll((all) =>
+            all.map((heading) => ({
+                song: Number(/\d+/.exec(heading.textContent)),
+                y: heading.getBoundingClientRect().top,
+            })),
+        );
         return headings
             .filter(({ y }) => y >= top - 1)
             .sort((a, b) => a.y - b.y)
@@ -92,7 +90,8 @@ journey('the list holds its place across the case switch', {}, async (app) => {
     for (let flips = 0; flips < 2; flips++) {
         await app.flip('Case-sensitive');
         await settled();
-        assert.ok(Math.abs((await offsetOf(song - 1)) - before) <= 2, 'a group that stays does not move');
+        const moved = (await offsetOf(song - 1)) - before;
+        assert.ok(Math.abs(moved) <= 2, `a group that stays moved by ${moved}`);
     }
 
     const leaving = (await scrollToGroup(1)).song - 1;

@@ -5,7 +5,7 @@ import type { Track } from '../../types/track';
 import { counted } from '../../utils/wording';
 import { showFailure } from '../dialogs';
 import { closeIfOpen, goHome, router } from '../router';
-import { showToast } from '../toast';
+import { showToast, useToast } from '../toast';
 import { action, announce, withProgress } from './running';
 import { changeSettings } from './settings';
 
@@ -20,7 +20,11 @@ export const runSearch = action(async ({ searching }, options: SearchOptions) =>
     announce('Search', outcome, `${counted(search.groupCount, 'group')}, ${caseSetting(search.caseSensitive)}`);
 });
 
-export const switchCase = action(({ searching }, caseSensitive: boolean) => searching.setCaseSensitive(caseSensitive));
+export const switchCase = action(({ searching }, caseSensitive: boolean) => {
+    // A toast may still give the count for the other setting.
+    useToast.setState({ message: null });
+    return searching.setCaseSensitive(caseSensitive);
+});
 
 export const pickKeeper = action(({ searching }, group: DupeGroup, track: Track) => searching.pick(group, track));
 
