@@ -40,7 +40,7 @@ export const createNodeFiles = (home: string): FileAccess => {
             return stats?.isFile() ? stats.size : null;
         },
         identify: (place) => fs.realpath(locate(place)).catch(() => locate(place)),
-        reading: async (file, use) => {
+        reading: async (file, work) => {
             const handle = await fs.open(locate(file), constants.O_RDONLY | constants.O_NONBLOCK);
             try {
                 const { size } = await handle.stat();
@@ -48,7 +48,7 @@ export const createNodeFiles = (home: string): FileAccess => {
                     const bytes = new Uint8Array(Math.max(0, Math.min(length, size - offset)));
                     return bytes.subarray(0, (await handle.read(bytes, 0, bytes.length, offset)).bytesRead);
                 };
-                return await use({ size, read });
+                return await work({ size, read });
             } finally {
                 await handle.close();
             }

@@ -1,6 +1,8 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useLayoutEffect, useRef, type RefObject } from 'react';
+import { useLayoutEffect, useRef, type RefObject } from 'react';
 import { placeOfRow, type DupeRow } from '../dedupe/dupeRows';
+
+const SETTLING_FRAMES = 15;
 
 /**
  * Keeps the top row where it is when the groups re-form. FlashList can do that only while the row stays in the list,
@@ -9,20 +11,42 @@ import { placeOfRow, type DupeRow } from '../dedupe/dupeRows';
 export const useHeldPlace = (list: RefObject<FlashListRef<DupeRow> | null>, rows: readonly DupeRow[]): (() => void) => {
     const anchor = useRef<{ row: DupeRow; offset: number } | null>(null);
 
+    const restoring = useRef(false);
+
     useLayoutEffect(() => {
-        if (!anchor.current || rows.length === 0) return;
+        const view = list.current;
+        if (!view || !anchor.current || rows.length === 0) return;
         const { row, offset } = anchor.current;
         const index = placeOfRow(rows, row);
-        void list.current?.scrollToIndex({ index, viewOffset: rows[index].key === row.key ? offset : 0 });
+        const viewOffset = rows[index].key === row.key ? offset : 0;
+        void view.scrollToIndex({ index, viewOffset });
+
+        // Rows above are measured over the next frames, which moves the anchor, so it is followed until they are.
+        let framesLeft = SETTLING_FRAMES;
+        const follow = (): void => {
+            const top = view.getLayout(index)?.y;
+            const wanted = (top ?? 0) + viewOffset + view.getFirstItemOffset();
+            if (top !== undefined && Math.abs(wanted - view.getAbsoluteLastScrollOffset()) > 1) {
+                view.scrollToOffset({ offset: wanted, animated: false, skipFirstItemOffset: true });
+            }
+            restoring.current = --framesLeft > 0;
+            if (restoring.current) frame = requestAnimationFrame(follow);
+        };
+        restoring.current = true;
+        let frame = requestAnimationFrame(follow);
+        return () => {
+            cancelAnimationFrame(frame);
+            restoring.current = false;
+        };
     }, [list, rows]);
 
-    return useCallback(() => {
+    return () => {
         const view = list.current;
-        if (!view) return;
+        if (!view || restoring.current) return;
         const scrolled = view.getAbsoluteLastScrollOffset() - view.getFirstItemOffset();
         const index = view.getFirstVisibleIndex();
         const top = view.getLayout(index)?.y;
         anchor.current =
             scrolled > 0 && rows[index] && top !== undefined ? { row: rows[index], offset: scrolled - top } : null;
-    }, [list, rows]);
+    };
 };

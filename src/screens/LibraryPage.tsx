@@ -27,7 +27,8 @@ export const LibraryPage = () => {
     const tracks = useShelf((shelves) => shelves.tracks);
     const reveal = useBrowsing((state) => state.reveal);
     const [order, openSortMenu] = useTrackOrder('Sort by');
-    const sorted = useInSteps(useCallback(() => sortTracks(tracks, order), [tracks, order])) ?? tracks;
+    const sorting = useCallback(() => sortTracks(tracks, order), [tracks, order]);
+    const sorted = useInSteps(sorting) ?? tracks;
 
     const [checkedIds, setCheckedIds] = useState(NONE);
     const toggle = useCallback(({ id }: Track) => setCheckedIds((ids) => new Set(toggled([...ids], id))), []);

@@ -29,8 +29,8 @@ export interface FileAccess {
     sizeOf(file: Place): Promise<number | null>;
     /** The same text for two places that are known to be one file. */
     identify(place: Place): Promise<string>;
-    /** Opens the file for as long as `use` takes. */
-    reading<T>(file: Place, use: (source: ByteSource) => Promise<T>): Promise<T>;
+    /** Opens the file for as long as `work` takes. */
+    reading<T>(file: Place, work: (source: ByteSource) => Promise<T>): Promise<T>;
     /** Makes the folders that it needs, and fails rather than overwrite. */
     copy(from: Place, to: Place): Promise<void>;
     /** Does nothing when there is no such file. */

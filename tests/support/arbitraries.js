@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { CRITERIA } from '../../src/types/search';
 import { makeTracks } from './tracks';
 

@@ -61,7 +61,7 @@ export const deviceFiles: FileAccess = {
     },
     identify: async (place) =>
         documentIn(place.root, place.path)?.id ?? decodeURIComponent(uriOf(place)).replace(/\/$/, ''),
-    reading: async (place, use) => {
+    reading: async (place, work) => {
         const handle = new File(uriOf(place)).open(FileMode.ReadOnly);
         try {
             const size = handle.size ?? 0;
@@ -70,7 +70,7 @@ export const deviceFiles: FileAccess = {
                 handle.offset = offset;
                 return handle.readBytes(Math.min(length, size - offset));
             };
-            return await use({ size, read });
+            return await work({ size, read });
         } finally {
             handle.close();
         }

@@ -35,9 +35,9 @@ export const deviceFiles: FileAccess = {
     },
     sizeOf: async (place) => (await find(place))?.size ?? null,
     identify: async (place) => keyOf(place),
-    reading: async (place, use) => {
+    reading: async (place, work) => {
         const blob = await blobAt(place);
-        return use({
+        return work({
             size: blob.size,
             read: async (offset, length) => new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
         });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { markCaseDifferences } from '../../../src/dedupe/caseMarks';
 import { layOutMatches, placeOfRow } from '../../../src/dedupe/dupeRows';
 import { findMatches } from '../../../src/dedupe/findMatches';
