@@ -42,9 +42,14 @@ const readAll = async <C extends Collection>(sql: SqlConnection, table: C): Prom
 };
 
 export const openSqliteStore = async (sql: SqlConnection): Promise<LibraryStore> => {
-    // A file is removed only after its intent is committed, so a commit must survive a power cut.
-    await sql.exec('PRAGMA page_size = 16384; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
-    await migrate(sql);
+    try {
+        // A file is removed only after its intent is committed, so a commit must survive a power cut.
+        await sql.exec('PRAGMA page_size = 16384; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+        await migrate(sql);
+    } catch (error) {
+        await sql.close();
+        throw error;
+    }
     const queue = createQueue();
     return storeOver({
         get: async <C extends Collection>(table: C, id: string) => {

@@ -1,0 +1,130 @@
+import { screen, within } from '@testing-library/react-native';
+import fs from 'node:fs';
+import { onDisk, phone } from '../support/phone/phone';
+import * as app from '../support/renderedApp';
+import { SONG } from '../support/songs';
+
+const THREE = [
+    { title: 'B', artist: 'c', album: 'a', durationMs: 2000, playCount: 3, bitRateKbps: 128, status: 'dead' },
+    { title: 'a', artist: 'B', album: 'C', durationMs: 3000, playCount: 1, dateAdded: '2021-03-04T12:00:00.000Z' },
+    { title: 'C', artist: 'a', album: 'b', durationMs: 1000, playCount: 2, bitRateKbps: 96 },
+];
+
+beforeEach(app.launch);
+
+test('a row gives every listed field and the status', async () => {
+    await app.importTracks([{ playCount: 7, bitRateKbps: 256, dateAdded: '2021-03-04T12:00:00.000Z' }]);
+    for (const text of ['Tide', 'Band • First', '3:20', '7 plays • 256 kbps • 4 Mar 2021', 'cloud'])
+        await app.sees(text);
+});
+
+test('sorts by each field, and reverses on a second choice', async () => {
+    await app.importTracks(THREE);
+    const orders = { Title: 'aBC', Artist: 'CaB', Album: 'BCa', Duration: 'CBa', Plays: 'aCB' };
+    Object.assign(orders, { 'Date added': 'BCa', 'Bit rate': 'aCB', Status: 'aCB', 'Import order': 'BaC' });
+    for (const [field, order] of [...Object.entries(orders), [/^Import order/, 'CaB']]) {
+        await app.tap('Sort');
+        await app.tap(field);
+        expect([field, app.titles().join('')]).toEqual([field, order]);
+    }
+});
+
+test('Delete asks first, and leaves no id in a group, a playlist or an intentional set', async () => {
+    await app.importTracks([{}, {}, { title: 'Ebb' }, { title: 'Ebb' }]);
+    await app.makePlaylist('Mix', [/^Tide/, /^Ebb/]);
+    await app.search();
+    await app.tap('Keep Ebb');
+    await app.tap(/^Tide • Band/, { role: 'radio' });
+    await app.tap('Mark intentional');
+    await app.goTo('Library');
+    await app.select([/^Tide/, /^Ebb/]);
+    await app.tap('Delete');
+    await app.tap('Cancel');
+    expect(app.rows()).toHaveLength(4);
+    await app.tap('Delete');
+    await app.sees('Delete 2 tracks?');
+    const going = [1, 3].map((index) => app.stored('tracks')[index].id);
+    await app.tap('Delete');
+    await app.sees('2 tracks deleted');
+    expect(app.titles()).toEqual(['Tide', 'Ebb']);
+    await app.goTo('Duplicates');
+    await app.sees('No duplicates found');
+    const everything = JSON.stringify(
+        ['tracks', 'searches', 'playlists', 'intentionalSets'].map((table) =>
+            phone.database.prepare(`SELECT * FROM ${table}`).all(),
+        ),
+    );
+    expect(going.filter((id) => everything.includes(id))).toEqual([]);
+});
+
+describe('Track Info', () => {
+    test('gives every field, and steps through the list that it was opened from', async () => {
+        await app.importTracks([
+            { ...THREE[0], sizeBytes: 4_200_000, cloudId: 'AB12', filePath: '/Music/B.m4a' },
+            THREE[1],
+        ]);
+        await app.tap('Sort');
+        await app.tap('Title');
+        await app.tap(/^a, /);
+        expect(screen.getByRole('button', { name: 'Previous' })).toBeDisabled();
+        expect(screen.getByRole('button', { name: 'Show file' })).toBeDisabled();
+        await app.tap('Next');
+        const facts = `Title: B|Artist: c|Album: a|Duration: 0:02|Plays: 3|Status: dead|Location: /Music/B.m4a|\
+Bit rate: 128 kbps|Size: 4.2 MB (4,200,000 bytes)|Source: Library export|Import order: 1|Cloud ID: AB12`;
+        for (const fact of [...facts.split('|'), /^Added: /, /^Last checked: /, /^ID: /]) await app.seesFact(fact);
+        expect(screen.getByRole('button', { name: 'Show file' })).toBeDisabled();
+        expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
+        await app.tap('Previous');
+        await app.seesFact('Title: a');
+    });
+
+    test('Show in library highlights the row', async () => {
+        await app.importTracks([THREE[1], {}, { playCount: 4 }]);
+        await app.search();
+        await app.tap(/^Tide, .*4 plays/);
+        await app.sees('2 of 2');
+        await app.tap('Show in library');
+        await app.sees('3 tracks');
+        expect(within(await screen.findByRole('button', { selected: true })).getByText(/^4 plays/)).toBeOnTheScreen();
+    });
+
+    test('Show file shares the file, or says that sharing is unavailable', async () => {
+        await app.importMusic({ 'Été/100% #1.mp3': SONG });
+        await app.tap(/^Tête-à-tête/);
+        await app.seesFact('Location: Music/Été/100% #1.mp3');
+        await app.tap('Show file');
+        expect(await app.lastShared()).toEqual({ name: '100% #1.mp3', mimeType: 'audio/mpeg', bytes: SONG });
+        phone.canShare = false;
+        await app.tap('Show file');
+        await app.sees("Sharing isn't available on this device.");
+    });
+});
+
+describe('the player', () => {
+    beforeEach(async () => {
+        await app.importMusic({ 'a.mp3': SONG });
+        await app.tap(/^Tête-à-tête/);
+    });
+
+    test('plays, pauses, seeks, and stops when the sheet closes', async () => {
+        await app.tap('Audition');
+        await app.tap('Pause');
+        const [player] = phone.players;
+        expect([player.file, player.status.playing]).toEqual([onDisk(app.MUSIC, 'a.mp3'), false]);
+        await app.fire(screen.getByLabelText('Seek'), 'slidingComplete', 61);
+        await app.sees('1:01 / 2:05');
+        await app.tap('Play');
+        expect(player.status.playing).toBe(true);
+        await app.tap('Close');
+        expect([player.status.playing, player.removed]).toEqual([false, true]);
+    });
+
+    test.each([
+        ['is gone', fs.rmSync],
+        ["won't load", fs.truncateSync],
+    ])('says "File missing" when the file %s', async (_, damage) => {
+        damage(onDisk(app.MUSIC, 'a.mp3'));
+        await app.tap('Audition');
+        await app.sees('File missing');
+    });
+});

@@ -1,0 +1,31 @@
+import { spawnSync } from 'node:child_process';
+
+const EXAMPLE = 'examples/cluttered-library.xml';
+const report = (...args) => spawnSync('npm', ['run', '--silent', 'report', '--', ...args], { encoding: 'utf8' });
+
+test("prints only the text export, with the app's defaults, and the counts on standard error", () => {
+    const { status, stdout, stderr } = report(EXAMPLE, EXAMPLE);
+    expect(status).toBe(0);
+    expect(stdout).toMatch(/^(Group [1-6]\tDUP(\t[^\t\n]*){3}\t\d+:\d\d\t(cloud|dead)\n){13}$/);
+    expect(stderr).toMatch(/18 added, 0 skipped, 0 failed\n.*0 added, 18 skipped, 0 failed\n6 groups/);
+});
+
+test('takes the search and keeper options', () => {
+    const { stdout } = report(EXAMPLE, '--case-sensitive', '--keep', 'playCount:max,dateAdded:min');
+    expect(stdout.match(/^Group \d\tKEEP/gm)).toHaveLength(3);
+    expect(
+        report('tests/fixtures/audio', '--by', 'title', '--tolerance', '0').stdout.match(/^Group 1\t/gm),
+    ).toHaveLength(10);
+});
+
+test('--tracks prints one Track a line', () => {
+    const lines = report('tests/fixtures/audio/tone.flac', '--tracks').stdout.trimEnd().split('\n');
+    expect(lines.map((line) => JSON.parse(line))).toMatchObject([{ title: 'Tête-à-tête', status: 'local' }]);
+});
+
+test.each([
+    [[EXAMPLE, 'package.json'], 1, "This file isn't a library export"],
+    [[EXAMPLE, '--tolerance', '11'], 2, 'from 0 to 10'],
+])('refuses %j', (args, status, message) => {
+    expect(report(...args)).toMatchObject({ status, stdout: '', stderr: expect.stringContaining(message) });
+});

@@ -1,0 +1,42 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { resetPhone, wipeDisk } from './phone';
+
+jest.mock('../../../node_modules/expo-sqlite/build/ExpoSQLite', () => require('./sqlite').nativeSqlite);
+jest.mock('../../../node_modules/expo-sqlite/build/SQLiteDevToolsClient');
+jest.mock('../../../node_modules/expo-file-system/src/ExpoFileSystem', () => require('./fileSystem').nativeFileSystem);
+jest.mock('../../../node_modules/react-native/Libraries/Utilities/warnOnce', () => ({ default: () => undefined }));
+jest.mock('expo-document-picker', () => require('./system').documentPicker);
+jest.mock('expo-sharing', () => require('./system').sharing);
+jest.mock('expo-notifications', () => require('./system').notifications);
+jest.mock('expo-audio', () => require('./system').audio);
+jest.mock('@react-native-async-storage/async-storage', () =>
+    require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+// Metro takes this from its source, where Babel can find the worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+    require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+    const box = (height) => () => ({ x: 0, y: 0, width: 360, height });
+    return {
+        ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+        measureParentSize: box(900),
+        measureFirstChildLayout: box(900),
+        measureItemLayout: box(72),
+    };
+});
+
+// A phone has no Buffer. Where @exodus/bytes sees one as it loads, it takes Expo's UTF-8-only TextDecoder for Node's.
+const nodeBuffer = globalThis.Buffer;
+globalThis.Buffer = undefined;
+require('@exodus/bytes/utf16.js');
+require('@exodus/bytes/utf8.js');
+globalThis.Buffer = nodeBuffer;
+
+beforeEach(async () => {
+    wipeDisk();
+    resetPhone();
+    await AsyncStorage.clear();
+});
+afterAll(wipeDisk);

@@ -1,0 +1,171 @@
+import { act, cleanupAsync, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { pathToFileURL } from 'node:url';
+import { App } from '../../App';
+import { exportXml } from '../../bench/exportXml';
+import { closeLibrary } from '../../src/store/actions/launch';
+import { openedEngine } from '../../src/store/session';
+import { onDisk, phone, writeOnDisk } from './phone/phone';
+import { makeTracks } from './tracks';
+
+configure({ asyncUtilTimeout: 4_000 });
+
+const spies = [];
+
+/** A spy that ends with the test. Jest's own restoring would also reset the presets' mocks. */
+export const spyOn = (object, method) => spies[spies.push(jest.spyOn(object, method)) - 1];
+
+/** Runs `work` and lets what it starts go on for a moment. */
+export const doing = async (work) => {
+    await act(async () => void work());
+    await act(() => new Promise((resume) => setTimeout(resume, 0)));
+};
+
+export const launch = async () => {
+    render(<App />);
+    await screen.findByRole('button', { name: 'Open menu' });
+};
+
+export const quit = async () => {
+    await cleanupAsync();
+    await closeLibrary();
+};
+
+export const relaunch = async () => {
+    await quit();
+    await launch();
+};
+
+beforeEach(() => {
+    // Operations run on real timers and change the screen whenever they get there, so tests wait for what they expect.
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+    spyOn(console, 'error');
+});
+
+afterEach(async () => {
+    await quit();
+    const errors = console.error.mock.calls;
+    spies.splice(0).forEach((spy) => spy.mockRestore());
+    expect(errors).toEqual([]);
+});
+
+/** Waits for enabled controls of that name. */
+export const controls = (name, role = 'button') => screen.findAllByRole(role, { name, disabled: false });
+
+export const fire = (element, event, ...args) => doing(() => fireEvent(element, event, ...args));
+
+/** Where a card lies over a page with the same button, the card's comes last. */
+export const tap = async (name, { role, nth = -1, event = 'press' } = {}) => {
+    await fire((await controls(name, role)).at(nth), event);
+};
+
+export const flip = async (name) => {
+    const control = (await controls(name, 'switch')).at(-1);
+    await fire(control, 'valueChange', !control.props.value);
+};
+
+export const sees = async (text) => expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
+export const seesNo = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
+export const seesFact = async (fact) => expect(await screen.findByLabelText(fact)).toBeOnTheScreen();
+
+/** The drawer never slides in under Jest, so its items stay hidden. */
+export const goTo = (name) => {
+    const texts = screen.getAllByText(name, { includeHiddenElements: true });
+    return doing(() => fireEvent.press(texts.find(({ props }) => props.role !== 'heading')));
+};
+
+/** What a screen reader says of each track row in view. */
+export const rows = () =>
+    screen.queryAllByLabelText(/, (local|cloud|dead)(,|$)/).map((row) => row.props.accessibilityLabel);
+
+export const titles = () => rows().map((row) => row.split(', ')[0]);
+
+/** Whether each member row in view is starred. */
+export const stars = () =>
+    screen.queryAllByLabelText(/^Keep(er:)? /).map((star) => star.props.accessibilityLabel.startsWith('Keeper'));
+
+export const stored = (collection) => openedEngine().catalog.all(collection);
+
+export const startImport = async (kind) => {
+    if (screen.queryByRole('button', { name: 'Import' })) await tap('Import');
+    await tap(kind);
+};
+
+/** Imports an export of these tracks, which are cloud tracks unless they say otherwise. */
+export const importTracks = async (list) => {
+    const tracks = makeTracks(list.map((fields) => ({ status: 'cloud', ...fields })));
+    phone.picked = [writeOnDisk('Library.xml', exportXml(tracks))];
+    await startImport('Import library export');
+    if (tracks.some(({ status }) => status === 'dead')) await tap('OK');
+    await sees(`Import finished: ${list.length} added, 0 skipped, 0 failed`);
+};
+
+export const MUSIC = 'storage/Music';
+
+/** Writes the files into the folder `MUSIC`, and starts to import it. */
+export const importMusic = async (files, uri = pathToFileURL(onDisk(MUSIC)).href) => {
+    for (const [name, content] of Object.entries(files)) writeOnDisk(`${MUSIC}/${name}`, content);
+    phone.picked = uri;
+    await startImport('Import audio files');
+    await tap(/^A folder/);
+};
+
+/** Long-presses the first of these Library rows, and ticks the rest. */
+export const select = async ([first, ...rest]) => {
+    await tap(first, { event: 'longPress' });
+    for (const name of rest) await tap(name, { role: 'checkbox' });
+};
+
+export const saveName = async (name) => {
+    await fire(await screen.findByLabelText('Name'), 'changeText', name);
+    await tap('Save');
+};
+
+export const makePlaylist = async (name, rowNames) => {
+    await select(rowNames);
+    await tap('Add to new playlist');
+    await saveName(name);
+    await controls('Get duplicates');
+};
+
+export const search = async ({ flips = [], taps = [] } = {}) => {
+    await tap(/^Get( duplicates)?$/);
+    for (const name of flips) await flip(name);
+    for (const name of taps) await tap(name);
+    await tap('Run');
+    await seesNo('Match on');
+    await controls('Get');
+};
+
+export const applyFilter = async ({ override = false } = {}) => {
+    await tap('Filter');
+    if (override) await flip('Override manual keepers');
+    await tap('Apply');
+    await seesNo('Override manual keepers');
+};
+
+export const purge = async ({ trash = false } = {}) => {
+    await tap('Purge');
+    if (trash) await flip('Also move local files to trash');
+    await tap('Confirm');
+    await controls('Done');
+};
+
+export const lastShared = async () => {
+    await waitFor(() => expect(phone.shared).not.toEqual([]));
+    return phone.shared.pop();
+};
+
+/** Makes the nth call of an async method wait. The result waits for that call, runs `meanwhile`, and lets it go on. */
+export const holdAtCall = (object, method, nth) => {
+    const original = object[method];
+    let [calls, resume] = [0, null];
+    spyOn(object, method).mockImplementation(async function (...args) {
+        if (++calls === nth) await new Promise((resolve) => (resume = resolve));
+        return original.apply(this, args);
+    });
+    return async (meanwhile) => {
+        await waitFor(() => expect(resume).not.toBeNull());
+        await meanwhile();
+        await doing(resume);
+    };
+};
