@@ -98,7 +98,7 @@ export const HELP_TOPICS: HelpTopic[] = [
             ],
             [
                 'Restoring',
-                'Open Settings > Trash. Restore brings back the record and the file, adding " (2)" to a name that is taken. Files are deleted after 30 days, but one whose song has no other track left is held until you delete it. Uninstalling the app deletes its trash and its copies of chosen files.',
+                'Open Settings > Trash. Restore brings back the record and the file, adding " (2)" to a name that is taken. Files are deleted after 30 days, but one is held for as long as no other copy of its song can be found. Uninstalling the app deletes its trash and its copies of chosen files.',
             ],
         ],
     },

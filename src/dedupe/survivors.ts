@@ -7,16 +7,16 @@ import { caselessKey, isBlank } from './matchText';
 const songKey = (track: Track): string => `${caselessKey(track.title)}\n${caselessKey(track.artist)}`;
 
 /**
- * Tells whether a purged track's song is still in the library, as a local or cloud track with its title and artist:
- * its keeper, or another of about its length. A keeper found without comparing titles may be a different song.
+ * Finds what is left of a purged track's song in the library, as local or cloud tracks with its title and artist:
+ * its keeper, and others of about its length. A keeper found without comparing titles may be a different song.
  */
-export function* survivorFinder(tracks: readonly Track[]): Steps<(purged: Track, keeperId: string | null) => boolean> {
+export function* survivorFinder(tracks: readonly Track[]): Steps<(purged: Track, keeperId: string | null) => Track[]> {
     const living = new Map<string, Track[]>();
     yield* forEachInSteps(tracks, (track) => {
         if (track.status !== 'dead' && !isBlank(track.title)) appendTo(living, songKey(track), track);
     });
     return (purged, keeperId) =>
-        (living.get(songKey(purged)) ?? []).some(
+        (living.get(songKey(purged)) ?? []).filter(
             ({ id, durationMs }) =>
                 id === keeperId || Math.abs(durationMs - purged.durationMs) <= MAX_TOLERANCE_SEC * 1000,
         );

@@ -13,7 +13,7 @@ import type { TrashEntry } from '../types/records';
 import { baseName, counted, shownTitle } from '../utils/wording';
 
 const RULE =
-    'A file is deleted after 30 days, unless its song has no other track left. Then it is held until you delete it.';
+    'A file is deleted after 30 days, unless no other copy of its song can be found. Then it is held until you delete it.';
 
 const standingOf = (entry: TrashEntry): string => {
     if (entry.state !== 'trashed') return 'Interrupted. Restore puts it right.';

@@ -37,11 +37,13 @@ export const openEngine = async (
 };
 
 /** Old trash goes last, and only after a whole check, so that a keeper that has just died holds its duplicates. */
+export const checkFilesAndTrash = async (engine: Engine, job: Job): Promise<void> => {
+    await checkFiles(engine, job, 'changed');
+    await emptyOldTrash(engine, job);
+};
+
 export const runLaunchChecks = (engine: Engine): Promise<Operation> =>
-    engine.operations.runInBackground('deadCheck', async (job) => {
-        await checkFiles(engine, job, 'changed');
-        await emptyOldTrash(engine, job);
-    });
+    engine.operations.runInBackground('deadCheck', (job) => checkFilesAndTrash(engine, job));
 
 export const runPurge = async (engine: Engine, plan: PreparedPurge): Promise<[Operation, PurgeSummary]> => {
     const summary = emptySummary(plan);

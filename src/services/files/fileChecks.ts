@@ -29,12 +29,15 @@ export const copyWhole = async (files: FileAccess, from: Place, to: Place, size:
     if ((await files.sizeOf(to)) !== size) throw new Error('The copy came out incomplete.');
 };
 
-/** Whether the track's file can be found now, with the size that was recorded for it. */
-export const isIntact = async ({ catalog, files }: Workbench, track: Track): Promise<boolean> => {
+/** Whether the track's file is there now, with the size that was recorded for it. Throws if the disk won't say. */
+export const hasRecordedSize = async ({ catalog, files }: Workbench, track: Track): Promise<boolean> => {
     const place = catalog.placeOf(track);
-    const size = place && (await files.sizeOf(place).catch(() => null));
+    const size = place && (await files.sizeOf(place));
     return size !== null && size === track.sizeBytes;
 };
+
+export const isIntact = (bench: Workbench, track: Track): Promise<boolean> =>
+    hasRecordedSize(bench, track).catch(() => false);
 
 export const unreachableRootIds = async ({ catalog, files }: Workbench): Promise<Set<string>> => {
     const ids = new Set<string>();

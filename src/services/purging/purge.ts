@@ -4,9 +4,10 @@ import type { ExportedGroup } from '../../formats/textExport';
 import type { Search } from '../../types/search';
 import { StorageFull } from '../../types/storage';
 import type { Track } from '../../types/track';
+import { appendTo } from '../../utils/collections';
 import { Pacer } from '../../utils/steps';
 import { BATCH_SIZE } from '../catalog';
-import { isIntact, unreachableRootIds } from '../files/fileChecks';
+import { hasRecordedSize, isIntact, unreachableRootIds } from '../files/fileChecks';
 import { indexFileUsers } from '../files/fileUsers';
 import { markedIds } from '../intentional';
 import type { Job } from '../operations';
@@ -16,7 +17,10 @@ import { namingDiskFull } from '../storage/diskFull';
 import type { Workbench } from '../workbench';
 import { noteNewKeepers, queueCloudTracks, queuedIds } from './cloudQueue';
 import { moveToTrash } from './trashMove';
-import { settleTrash } from './trashRestore';
+import { settleTrash, unsettledEntries } from './trashRestore';
+
+/** Keeps a huge group of like files from costing the square of its size. The keeper is always watched. */
+const MAX_TWINS = 16;
 
 export interface PreparedPurge extends PurgePlan {
     search: Search;
@@ -93,8 +97,7 @@ export class PurgeRun {
         );
         await settleTrash(bench);
         await noteNewKeepers(catalog, new Set(plan.groups.map(({ keeper }) => keeper.id)));
-        const unsettled = catalog.all('trash').filter(({ state }) => state !== 'trashed');
-        this.unsettledIds = new Set(unsettled.map(({ track }) => track.id));
+        this.unsettledIds = new Set(unsettledEntries(catalog).map(({ track }) => track.id));
         const marked = markedIds(catalog.all('intentionalSets'), plan.search.waivedSetIds);
         const queued = queuedIds(catalog);
         try {
@@ -125,8 +128,10 @@ export class PurgeRun {
     }
 
     private async purgeGroup({ keeper, others }: GroupPlan, queued: Set<string>): Promise<void> {
+        const bySize = new Map<number | null, Track[]>();
+        for (const { track } of others) if (track.status === 'local') appendTo(bySize, track.sizeBytes, track);
         for (const { track, fate } of others) {
-            if (fate === 'trash') await this.trash(track, keeper);
+            if (fate === 'trash') await this.trash(track, keeper, bySize.get(track.sizeBytes)?.slice(-MAX_TWINS) ?? []);
             else if (fate === 'removeDead' || fate === 'removeLocal') this.removals.set(track.id, keeper.id);
             else if (fate === 'queue' && !queued.has(track.id)) this.queue.set(track.id, keeper.id);
             else countIn(this.summary.spared, fate === 'queue' ? 'alreadyQueued' : fate);
@@ -135,13 +140,14 @@ export class PurgeRun {
         }
     }
 
-    private async trash(track: Track, keeper: Track): Promise<void> {
+    /** `twins` are members of the track's size: any of them may be the same file behind a link that can't be seen. */
+    private async trash(track: Track, keeper: Track, twins: Track[]): Promise<void> {
         this.usersOf ??= await indexFileUsers(this.bench, this.job);
         try {
             const place = this.bench.catalog.placeOf(track);
             const users = place ? await this.usersOf(place) : { certain: [], possible: [] };
             const shared = users.certain.some(({ id }) => id !== track.id);
-            if (!shared && (await this.move(track, keeper, users.possible)) === 'trashed') {
+            if (!shared && (await this.move(track, keeper, [...users.possible, ...twins])) === 'trashed') {
                 this.summary.trashed++;
                 this.noteRemoved(track.id);
             } else if (keeper.status === 'local' && !(await isIntact(this.bench, keeper))) {
@@ -159,7 +165,9 @@ export class PurgeRun {
 
     private async move(track: Track, keeper: Track, possibleUsers: Track[]) {
         const witnessIds = keeper.status === 'local' ? [keeper.id] : [];
-        for (const user of possibleUsers) if (await isIntact(this.bench, user)) witnessIds.push(user.id);
+        for (const user of this.bench.catalog.tracksOf(possibleUsers.map(({ id }) => id))) {
+            if (user.id !== track.id && (await hasRecordedSize(this.bench, user))) witnessIds.push(user.id);
+        }
         return moveToTrash(this.bench, track, keeper.id, witnessIds);
     }
 

@@ -2,7 +2,7 @@ import { TRASH_ROOT, type Place } from '../../types/files';
 import type { TrashEntry } from '../../types/records';
 import type { Track } from '../../types/track';
 import { newId } from '../../utils/ids';
-import { compareFiles, copyWhole, isIntact } from '../files/fileChecks';
+import { compareFiles, copyWhole, hasRecordedSize } from '../files/fileChecks';
 import { removalOf } from '../removal';
 import type { Workbench } from '../workbench';
 
@@ -19,7 +19,8 @@ export const discardEntry = async ({ catalog, files }: Workbench, entry: TrashEn
 
 const witnessesSurvive = async (bench: Workbench, entry: TrashEntry): Promise<boolean> => {
     if (entry.keeperId && !bench.catalog.get('tracks', entry.keeperId)) return false;
-    for (const witness of bench.catalog.tracksOf(entry.witnessIds)) if (!(await isIntact(bench, witness))) return false;
+    for (const witness of bench.catalog.tracksOf(entry.witnessIds))
+        if (!(await hasRecordedSize(bench, witness))) return false;
     return true;
 };
 
@@ -62,15 +63,14 @@ export const settleMove = async (bench: Workbench, entry: TrashEntry): Promise<M
         await copyWhole(files, copy, home, track.sizeBytes);
         await discardEntry(bench, entry);
     };
-    if (!(await witnessesSurvive(bench, entry))) {
-        await putBack();
-        return 'undone';
-    }
-    await commitMove(bench, entry).catch(async (error: unknown) => {
+    try {
+        if (await witnessesSurvive(bench, entry)) return await commitMove(bench, entry).then(() => 'trashed');
+    } catch (error) {
         await putBack();
         throw error;
-    });
-    return 'trashed';
+    }
+    await putBack();
+    return 'undone';
 };
 
 /** Records the intent, copies, checks the size, removes the source and commits. Throws if the move failed. */

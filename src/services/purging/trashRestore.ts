@@ -2,6 +2,7 @@ import { splitEnding } from '../../formats/fileNames';
 import type { TrashEntry } from '../../types/records';
 import type { Track } from '../../types/track';
 import { freeName } from '../../utils/wording';
+import type { Catalog } from '../catalog';
 import { compareFiles } from '../files/fileChecks';
 import type { Workbench } from '../workbench';
 import { settleMove, trashPlaceOf } from './trashMove';
@@ -33,9 +34,12 @@ const settle = async (bench: Workbench, entry: TrashEntry | undefined): Promise<
     if (entry?.state === 'restoring') await settleRestore(bench, entry);
 };
 
+export const unsettledEntries = (catalog: Catalog): TrashEntry[] =>
+    catalog.all('trash').filter(({ state }) => state !== 'trashed');
+
 /** Finishes what a kill or a failure left half done. An entry that still can't be settled waits for the next time. */
 export const settleTrash = async (bench: Workbench): Promise<void> => {
-    for (const entry of bench.catalog.all('trash')) await settle(bench, entry).catch(() => undefined);
+    for (const entry of unsettledEntries(bench.catalog)) await settle(bench, entry).catch(() => undefined);
 };
 
 /** Brings back the record and the file, to its own folder unless given another. Never overwrites. */

@@ -1,5 +1,5 @@
-import { checkFiles } from '../../services/deadCheck';
 import { chooseFolder } from '../../services/device/pickers';
+import { checkFilesAndTrash } from '../../services/engine';
 import { forgetFolder, relinkFolder } from '../../services/folders';
 import type { Folder } from '../../types/records';
 import { ask } from '../dialogs';
@@ -14,7 +14,8 @@ export const pickFolderAgain = action(async (engine, folder: Folder) => {
                 `That is another folder\nNone of the files of "${folder.name}" is in it. Nothing was changed.`,
             );
         }
-        await checkFiles(engine, job, 'changed');
+        // On iOS no picked folder can be read at launch, so this is when its launch checks run.
+        await checkFilesAndTrash(engine, job);
     });
 });
 

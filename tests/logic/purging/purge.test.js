@@ -1,0 +1,211 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { runPurge } from '../../../src/services/engine';
+import { markIntentional } from '../../../src/services/intentional';
+import { createPlaylist } from '../../../src/services/playlists';
+import { deleteTracks } from '../../../src/services/removal';
+import { SONG } from '../../support/songs';
+import { TestLibrary } from '../../support/testLibrary';
+
+const [A, B, C, D] = ['a/01.mp3', 'b/01.mp3', 'c/01.mp3', 'd/01.mp3'];
+const cloud = (cloudId, playCount) => ({ cloudId, playCount, status: 'cloud' });
+const dead = (cloudId, playCount) => ({ cloudId, playCount, filePath: `/Users/me/${cloudId}.mp3` });
+
+const searched = async (...names) => {
+    const library = await TestLibrary.with(names);
+    await library.search();
+    return library;
+};
+
+describe('choosing what goes', () => {
+    test('with trash off, only records go', async () => {
+        const library = await searched(A, B);
+        expect(await library.purge(await library.plan(false))).toMatchObject({ removed: 1, trashed: 0 });
+        expect(library.remains).toEqual({ records: [A], files: [A, B], trash: 0 });
+    });
+
+    test('the only real file is the keeper, though a dead entry has more plays', async () => {
+        const library = await TestLibrary.with([A]);
+        await library.importEntries(dead('DEAD', 9));
+        await library.search();
+        expect(await library.purge()).toMatchObject({ removed: 1, trashed: 0 });
+        expect(library.remains).toEqual({ records: [A], files: [A], trash: 0 });
+    });
+
+    test('a dead keeper picked by hand beside a real file skips its group', async () => {
+        const library = await searched(A);
+        await library.importEntries(dead('DEAD', 9));
+        await library.star('DEAD');
+        expect(await library.purge()).toMatchObject({ removed: 0, skipped: { deadKeeper: 1 } });
+        expect(library.remains).toEqual({ records: [A, 'DEAD'], files: [A], trash: 0 });
+    });
+
+    test('the only file stays when a rule stars a cloud entry, and goes when a hand does', async () => {
+        const library = await searched(A);
+        await library.importEntries(cloud('CLOUD', 9));
+        expect(await library.purge()).toMatchObject({ removed: 0, spared: { keeperInCloud: 1 } });
+        expect(library.remains).toEqual({ records: [A, 'CLOUD'], files: [A], trash: 0 });
+        await library.star('CLOUD');
+        expect((await library.plan()).cloudOnlySongs).toBe(1);
+        await library.purge();
+        expect(library.remains).toEqual({ records: ['CLOUD'], files: [], trash: 1 });
+    });
+
+    test("the owner's file stays when a rule stars a copy that only the app holds", async () => {
+        const library = await searched();
+        library.write(A);
+        await library.importChosen(A);
+        await library.importFolder();
+        expect(await library.purge()).toMatchObject({ removed: 0, spared: { keeperOnlyInApp: 1 } });
+        expect(library.remains).toEqual({ records: [expect.any(String), A], files: [A], trash: 0 });
+    });
+
+    test.each([
+        ['a', { skipped: { keeperFileMissing: 1 } }],
+        ['b', { spared: { unreachable: 1 } }],
+    ])('nothing is purged for or from a folder that cannot be read (%s)', async (folder, summary) => {
+        const library = await searched();
+        for (const name of [A, B]) library.write(name);
+        for (const name of ['a', 'b']) await library.importFolder(name);
+        fs.renameSync(library.at(folder), library.at('away'));
+        expect(await library.purge(await library.plan(false))).toMatchObject({ removed: 0, ...summary });
+        expect(library.all('tracks')).toHaveLength(2);
+    });
+
+    test('playlist [X, duplicate, Y] becomes [X, keeper, Y]', async () => {
+        const library = await searched(A, B);
+        await library.importEntries({ ...cloud('X'), title: 'X' }, { ...cloud('Y'), title: 'Y' });
+        const idsOf = (...names) => names.map((name) => library.track(name).id);
+        await createPlaylist(library.engine.catalog, 'Mix', idsOf('X', B, 'Y'));
+        await library.purge();
+        await library.launch();
+        expect(library.all('playlists')[0].trackIds).toEqual(idsOf('X', A, 'Y'));
+    });
+});
+
+describe('a plan that has grown old', () => {
+    test.each([
+        ["the keeper's file is deleted", (file) => fs.rmSync(file(A)), 'keeperFileMissing', [B, C]],
+        [
+            "the keeper's file is cut short",
+            (file) => fs.truncateSync(file(A), 100),
+            'keeperFileMissing',
+            [`${A}*`, B, C],
+        ],
+        ["a duplicate's file is replaced", (file) => fs.writeFileSync(file(C), 'new'), 'fileChanged', [A, B, `${C}*`]],
+    ])('the group is skipped and nothing moves when %s', async (_, damage, reason, files) => {
+        const library = await searched(A, B, C);
+        damage(library.at);
+        expect(await library.purge()).toMatchObject({ removed: 0, failed: 0, skipped: { [reason]: 1 } });
+        expect(library.remains).toEqual({ records: [A, B, C], files, trash: 0 });
+    });
+
+    test("the group is skipped when the keeper's record has gone", async () => {
+        const library = await searched(A, B);
+        const plan = await library.plan(false);
+        await library.run('purge', (job) =>
+            deleteTracks(library.engine.catalog, job, [library.track(A).id], { deleted: 0 }),
+        );
+        expect(await library.purge(plan)).toMatchObject({ removed: 0, skipped: { libraryChanged: 1 } });
+        expect(library.remains).toEqual({ records: [B], files: [A, B], trash: 0 });
+    });
+
+    test('the group is skipped when it has since been marked intentional', async () => {
+        const library = await searched(A, B);
+        const plan = await library.plan();
+        await markIntentional(library.engine.catalog, plan.groups[0]);
+        expect(await library.purge(plan)).toMatchObject({ removed: 0, skipped: { marked: 1 } });
+        expect(library.remains).toEqual({ records: [A, B], files: [A, B], trash: 0 });
+    });
+
+    test('a plan for the other case setting is refused', async () => {
+        const library = await searched(A, B);
+        const plan = await library.plan();
+        await library.engine.searching.setCaseSensitive(true);
+        expect((await runPurge(library.engine, plan))[0].error).toMatch('The search changed');
+        expect(library.remains).toEqual({ records: [A, B], files: [A, B], trash: 0 });
+    });
+});
+
+describe('one file reached by two paths', () => {
+    const withLink = async (link, target) => {
+        const library = await searched(A, B, C);
+        fs.rmSync(library.at(link));
+        fs.symlinkSync(library.at(target), library.at(link));
+        return library;
+    };
+
+    test('a file that the keeper links to is never moved', async () => {
+        const library = await withLink(A, B);
+        const remove = jest.spyOn(library.engine.files, 'remove');
+        expect(await library.purge()).toMatchObject({ removed: 2, trashed: 1, sharedFiles: 1 });
+        expect(library.remains).toEqual({ records: [A], files: [A, B], trash: 1 });
+        expect(remove.mock.calls.map(([{ path }]) => path)).toEqual([C]);
+    });
+
+    test('where the link cannot be seen, the move is undone and the keeper still plays', async () => {
+        const library = await withLink(A, B);
+        library.engine.files.identify = async (place) => place.path;
+        expect(await library.purge()).toMatchObject({ removed: 2, trashed: 1, sharedFiles: 1 });
+        expect(library.remains).toEqual({ records: [A], files: [A, B], trash: 1 });
+    });
+
+    test('on a disk that ignores case, a file that a track outside the group uses is put back', async () => {
+        const library = await searched(A, B, 'B/01.mp3');
+        await library.star(A);
+        await library.engine.catalog.commit(() => ({
+            put: { tracks: [{ ...library.track('B/01.mp3'), title: 'Other' }] },
+        }));
+        fs.rmSync(library.at('B'), { recursive: true });
+        fs.symlinkSync(library.at('b'), library.at('B'));
+        library.engine.files.identify = async (place) => place.path;
+        expect(await library.purge()).toMatchObject({ removed: 1, trashed: 0, sharedFiles: 1 });
+        expect(fs.readFileSync(library.at('B/01.mp3'))).toEqual(SONG);
+    });
+
+    test('a folder and its subfolder give one track, or else the keeper still plays', async () => {
+        const library = await searched(A);
+        expect(await library.importFolder('a')).toMatchObject({ added: 0, skipped: 1 });
+        library.engine.files.identify = async ({ root, path }) => `${root} ${path}`;
+        expect(await library.importFolder('a')).toMatchObject({ added: 1 });
+        expect(await library.purge()).toMatchObject({ removed: 1, trashed: 0, sharedFiles: 1 });
+        expect(library.remains).toEqual({ records: [A], files: [A], trash: 0 });
+    });
+});
+
+describe('a move that goes wrong', () => {
+    test.each([
+        ['fails', () => Promise.reject(new Error('I/O error'))],
+        ['comes out empty', (file) => fs.promises.writeFile(file, '')],
+        ['comes out short', (file) => fs.promises.writeFile(file, SONG.subarray(1))],
+    ])('when the second of three copies %s, its record and file stay', async (_, misbehave) => {
+        const library = await searched(A, B, C, D);
+        const { copy } = library.engine.files;
+        library.engine.files.copy = (from, to) =>
+            from.path === C ? misbehave(path.join(library.home, to.root, to.path)) : copy(from, to);
+        expect(await library.purge()).toMatchObject({ removed: 2, trashed: 2, failed: 1 });
+        expect(library.remains).toEqual({ records: [A, C], files: [A, C], trash: 2 });
+    });
+
+    test('a source that cannot be removed keeps its record, and leaves no copy', async () => {
+        const library = await searched(A, B);
+        const { remove } = library.engine.files;
+        library.engine.files.remove = (place) =>
+            place.path === B ? Promise.reject(new Error('Read-only')) : remove(place);
+        expect(await library.purge()).toMatchObject({ removed: 0, failed: 1 });
+        expect(library.remains).toEqual({ records: [A, B], files: [A, B], trash: 0 });
+    });
+
+    test('a card pulled out after a move keeps the copy until it is back', async () => {
+        const library = await searched(A, B);
+        const { remove } = library.engine.files;
+        library.engine.files.remove = (place) =>
+            remove(place).then(() => fs.renameSync(library.at(), library.at('../away')));
+        expect(await library.purge()).toMatchObject({ removed: 0, failed: 1 });
+        await library.launch();
+        expect(library.remains).toEqual({ records: [A, B], files: [], trash: 1 });
+        fs.renameSync(library.at('../away'), library.at());
+        await library.launch();
+        expect(library.remains).toEqual({ records: [A], files: [A], trash: 1 });
+    });
+});

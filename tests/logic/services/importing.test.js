@@ -1,0 +1,116 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { checkFiles, deleteDeadTracks } from '../../../src/services/deadCheck';
+import { createPlaylist } from '../../../src/services/playlists';
+import { filesUnder, SONG } from '../../support/songs';
+import { TestLibrary } from '../../support/testLibrary';
+
+const statuses = (library) => library.all('tracks').map(({ status }) => status);
+
+test('a folder import ignores hidden files, fails what it cannot read, goes on, and skips known paths', async () => {
+    const library = await TestLibrary.with([]);
+    for (const name of ['._a.mp3', '.hidden/a.mp3', 'cover.jpg', 'deep/er/B.MP3', 'z.mp3']) library.write(name);
+    library.write('broken.mp3', 'not audio');
+    fs.symlinkSync(library.at(), library.at('deep/loop'));
+    expect(await library.importFolder()).toMatchObject({ added: 2, skipped: 0, failed: 2 });
+    expect(await library.importFolder()).toMatchObject({ added: 0, skipped: 2, failed: 2 });
+    expect(library.all('tracks').map(({ filePath }) => filePath)).toEqual(['deep/er/B.MP3', 'z.mp3']);
+});
+
+test('a chosen file is skipped only if an earlier import kept its name and bytes', async () => {
+    const library = await TestLibrary.with([]);
+    for (const name of ['a/1.mp3', 'b/1.mp3', 'a/2.mp3']) library.write(name);
+    library.write('c/1.mp3', Buffer.concat([SONG.subarray(0, -1), Buffer.of(7)]));
+    expect(await library.importChosen('a/1.mp3', 'b/1.mp3')).toMatchObject({ added: 2 });
+    expect(await library.importChosen('a/1.mp3', 'a/2.mp3', 'c/1.mp3')).toMatchObject({ added: 2, skipped: 1 });
+    expect([filesUnder(path.join(library.home, 'music')).length, library.remains.files.length]).toEqual([4, 4]);
+});
+
+test('when the disk fills while chosen files are copied, the import says so and earlier ones stay', async () => {
+    const library = await TestLibrary.with([]);
+    const names = ['1.mp3', '2.mp3', '3.mp3', '4.mp3'];
+    for (const name of names) library.write(name);
+    const { copy } = library.engine.files;
+    library.engine.files.copy = async (from, to) => {
+        await copy(from, to);
+        if (to.path.endsWith('3.mp3')) throw new Error('ENOSPC: no space left on device');
+    };
+    await expect(library.importChosen(...names)).rejects.toThrow('Storage is full');
+    await library.launch();
+    expect(statuses(library)).toEqual(['local', 'local']);
+    expect(library.remains.records).toEqual(filesUnder(path.join(library.home, 'music')));
+});
+
+test('an export skips a known cloud id or path, however the path is written', async () => {
+    const library = await TestLibrary.with(['a.mp3']);
+    await library.importEntries({ cloudId: 'A', filePath: '/Café.mp3' });
+    const again = [{ cloudId: 'A' }, { cloudId: 'B', filePath: '/Cafe\u0301.mp3' }, { filePath: library.at('a.mp3') }];
+    expect(await library.importEntries(...again, { cloudId: 'C' }, { cloudId: 'C' })).toMatchObject({
+        added: 1,
+        skipped: 4,
+    });
+});
+
+test("an export's Location never gives access to a file outside the music folders, such as the database", async () => {
+    const library = await TestLibrary.with(['a.mp3']);
+    const outside = ['library.db', 'secret.mp3'].map((name) => path.join(library.home, name));
+    for (const file of outside) fs.writeFileSync(file, SONG);
+    fs.symlinkSync(library.home, library.at('out'));
+    library.write('notes.db');
+    library.write('inside.mp3');
+    const locations = [
+        ...outside,
+        `${library.at()}/../secret.mp3`,
+        library.at('out/secret.mp3'),
+        library.at('notes.db'),
+    ];
+    await library.importEntries(...[...locations, library.at('inside.mp3')].map((filePath) => ({ filePath })));
+    const places = library.all('tracks').map((track) => library.engine.catalog.placeOf(track)?.path);
+    expect(places).toEqual(['a.mp3', ...locations.map(() => undefined), 'inside.mp3']);
+    await library.search();
+    expect(await library.purge()).toMatchObject({ removed: 6, trashed: 1 });
+    for (const file of [...outside, library.at('notes.db')]) expect(fs.readFileSync(file)).toEqual(SONG);
+});
+
+describe('the dead check', () => {
+    test('a folder that is unreadable at launch, then back, turns nothing dead and loses nothing', async () => {
+        const library = await TestLibrary.with(['a.mp3']);
+        library.write('b.mp3');
+        await library.importEntries({ filePath: library.at('b.mp3'), playCount: 9 });
+        await createPlaylist(
+            library.engine.catalog,
+            'Mix',
+            library.all('tracks').map(({ id }) => id),
+        );
+        const everything = () => [library.all('tracks'), library.all('playlists')];
+        const before = everything();
+        for (const [from, to] of [
+            ['', '../away'],
+            ['../away', ''],
+        ]) {
+            fs.renameSync(library.at(from), library.at(to));
+            await library.launch();
+            expect(everything()).toEqual(before);
+        }
+        expect(before[0]).toMatchObject([{ status: 'local' }, { status: 'local', playCount: 9 }]);
+    });
+
+    test('a card pulled out during the check turns nothing dead', async () => {
+        const library = await TestLibrary.with(['a.mp3']);
+        const { sizeOf } = library.engine.files;
+        library.engine.files.sizeOf = (place) => (fs.renameSync(library.at(), library.at('../away')), sizeOf(place));
+        await library.run('deadCheck', (job) => checkFiles(library.engine, job, 'all'));
+        expect(statuses(library)).toEqual(['local']);
+    });
+
+    test('Delete all checks again first, and keeps a track whose file is back', async () => {
+        const library = await TestLibrary.with(['a.mp3', 'b.mp3']);
+        for (const name of ['a.mp3', 'b.mp3']) fs.rmSync(library.at(name));
+        await library.launch();
+        expect(statuses(library)).toEqual(['dead', 'dead']);
+        library.write('b.mp3');
+        const ids = library.all('tracks').map(({ id }) => id);
+        await library.run('purge', (job) => deleteDeadTracks(library.engine, job, ids, { deleted: 0 }));
+        expect([library.remains.records, statuses(library)]).toEqual([['b.mp3'], ['local']]);
+    });
+});
