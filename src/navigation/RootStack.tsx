@@ -14,6 +14,7 @@ import { TrashPage } from '../screens/TrashPage';
 import { router } from '../store/router';
 import { useLook } from '../theme/look';
 import type { StackRoutes } from '../types/routes';
+import './coveredPages.css';
 import { MainDrawer } from './MainDrawer';
 
 const Stack = createNativeStackNavigator<StackRoutes>();

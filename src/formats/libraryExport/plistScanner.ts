@@ -1,3 +1,4 @@
+import { decodeXML } from 'entities/decode';
 import { Tokenizer, type TokenizerCallbacks } from 'htmlparser2';
 import { LIMITS, notAnExport, pastLimit } from './refusals';
 
@@ -12,13 +13,15 @@ export interface PlistVisitor {
  * htmlparser2's tokenizer, since that library's parser silently repairs missing and stray closing tags.
  */
 export class PlistScanner implements TokenizerCallbacks {
-    private readonly tokenizer = new Tokenizer({ xmlMode: true }, this);
+    /** Most text is not wanted, and without a JIT the tokenizer is nearly twice as fast when it leaves entities alone. */
+    private readonly tokenizer = new Tokenizer({ xmlMode: true, decodeEntities: false }, this);
     private readonly openTags: string[] = [];
     /** The input from position `heldFrom` on. The tokenizer reports positions in the whole input. */
     private held = '';
     private heldFrom = 0;
     private readTo = 0;
     private valueFrom = 0;
+    /** The wanted element's text so far, with its entities still encoded. */
     private text = '';
     private wanted = false;
     private phase: 'start' | 'doctype' | 'root' | 'end' = 'start';
@@ -49,7 +52,7 @@ export class PlistScanner implements TokenizerCallbacks {
 
     private closeTop(): void {
         const tag = this.openTags.pop() as string;
-        this.visitor.close(tag, this.openTags.length, this.text);
+        this.visitor.close(tag, this.openTags.length, this.text.includes('&') ? decodeXML(this.text) : this.text);
         this.wanted = false;
         this.text = '';
         if (this.openTags.length === 0) this.phase = 'end';
@@ -90,12 +93,9 @@ export class PlistScanner implements TokenizerCallbacks {
         else this.readTo = end;
     }
 
-    ontextentity(codePoint: number): void {
-        if (this.wanted) this.text += String.fromCodePoint(codePoint);
-    }
-
     oncdata(start: number, end: number, closerLength: number): void {
-        this.ontext(start, end - closerLength);
+        const text = this.take(start, end - closerLength);
+        if (this.wanted) this.text += text.replaceAll('&', '&amp;');
     }
 
     /** What a DOCTYPE declares is passed over, so its entities stay as they are written and nothing is fetched. */
@@ -111,4 +111,5 @@ export class PlistScanner implements TokenizerCallbacks {
     onend(): void {}
     onopentagend(): void {}
     onprocessinginstruction(): void {}
+    ontextentity(): void {}
 }

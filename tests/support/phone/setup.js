@@ -5,6 +5,7 @@ jest.mock('../../../node_modules/expo-sqlite/build/ExpoSQLite', () => require('.
 jest.mock('../../../node_modules/expo-sqlite/build/SQLiteDevToolsClient');
 jest.mock('../../../node_modules/expo-file-system/src/ExpoFileSystem', () => require('./fileSystem').nativeFileSystem);
 jest.mock('../../../node_modules/react-native/Libraries/Utilities/warnOnce', () => ({ default: () => undefined }));
+jest.mock('../../../src/navigation/coveredPages.css', () => ({}));
 jest.mock('expo-document-picker', () => require('./system').documentPicker);
 jest.mock('expo-sharing', () => require('./system').sharing);
 jest.mock('expo-notifications', () => require('./system').notifications);
