@@ -24,17 +24,10 @@ const whyLeftOut = (track: Track, fields: TextField[], timed: boolean): LeftOutR
     return timed && track.durationMs <= 0 ? 'noLength' : null;
 };
 
-/** Numbers the texts that differ when case is ignored; blank is 0. Cheap for artists and albums, which repeat. */
-const textNumberer = (): ((text: string) => number) => {
-    let next = 1;
-    const numberOfKey = memoize((key: string) => (key ? next++ : 0));
-    return memoize((text: string) => numberOfKey(caselessKey(text)));
-};
-
 /**
  * Sifts out the tracks that can't be in a group, so that few need a match key.
  *
- * Each track is tallied in a slot given by a print of its first two chosen fields, plus its length in units of the
+ * Each track falls in a slot given by a print of its first two chosen fields, plus its length in units of the
  * tolerance. Two tracks that match are in the same slot or in adjacent ones. A track with no such neighbour is a
  * cluster of its own and moves no other cluster's start, so dropping it changes nothing.
  */
@@ -47,25 +40,43 @@ export function* siftCandidates(
     const [first, second] = [fields.at(0), fields.at(1)];
     const timed = criteria.includes('duration');
     const unit = toleranceMs + 1;
-    const numberOf = textNumberer();
     const leftOut = { noTitle: 0, noArtistOrAlbum: 0, noText: 0, noLength: 0 };
 
+    // The second field is an artist or an album, which repeat, so each text is numbered once. Blank is 0.
+    const numbers = new Map<string, number>();
+    let next = 1;
+    const numberOfKey = memoize((key: string) => (key ? next++ : 0));
+    const learnNumber = (text: string): number => {
+        const number = numberOfKey(caselessKey(text));
+        numbers.set(text, number);
+        return number;
+    };
+
+    // A hash table with a chain for each slot. Tracks are known by their place, counted from 1, and 0 ends a chain.
     const count = tracks.length;
-    const mask = 2 ** Math.min(22, Math.ceil(Math.log2(count + 1)) + 6) - 1;
-    const prints = new Int32Array(count);
-    const slots = new Int32Array(count);
-    // Slot 0 is for the tracks left out. The rest start at 2, so that it is nobody's neighbour.
-    const tally = new Uint8Array(mask + 4);
+    const mask = 2 ** Math.min(20, Math.ceil(Math.log2(count + 1)) + 2) - 1;
+    const heads = new Int32Array(mask + 1);
+    const links = new Int32Array(count + 1);
+    const prints = new Int32Array(count + 1);
+    const hasNeighbour = new Uint8Array(count + 1);
     const { imul } = Math;
 
-    // These loops meet every track. They are written out because calls are dear without a JIT.
-    for (let start = 0; start < count; start += 4 * STEP_SIZE) {
+    /** Looks along a chain for a track with the same print, and notes that the two are neighbours. */
+    const meets = (place: number, head: number): boolean => {
+        let other = head;
+        while (other !== 0 && prints[other] !== prints[place]) other = links[other];
+        if (other !== 0) hasNeighbour[place] = hasNeighbour[other] = 1;
+        return other !== 0;
+    };
+
+    // This loop meets every track. It is written out because calls are dear without a JIT.
+    for (let start = 0; start < count; start += 2 * STEP_SIZE) {
         yield start / count;
-        for (let index = start, end = Math.min(count, start + 4 * STEP_SIZE); index < end; index++) {
-            const track = tracks[index];
+        for (let place = start, end = Math.min(count, start + 2 * STEP_SIZE); place < end; ) {
+            const track = tracks[place++];
             const { durationMs } = track;
             const ending = first ? fingerprint(track[first]) : 1;
-            const number = second ? numberOf(track[second]) : 1;
+            const number = second ? (numbers.get(track[second]) ?? learnNumber(track[second])) : 1;
             if (ending === 0 || number === 0 || durationMs <= 0) {
                 const reason = whyLeftOut(track, fields, timed);
                 if (reason) {
@@ -73,25 +84,24 @@ export function* siftCandidates(
                     continue;
                 }
             }
-            const print = (prints[index] = (number << FINGERPRINT_BITS) | ending);
-            const slot = (slots[index] = 2 + (((imul(print, -0x61c8864f) >>> 10) + ((durationMs / unit) | 0)) & mask));
-            tally[slot] = tally[slot] ? 2 : 1;
+            const print = (prints[place] = (number << FINGERPRINT_BITS) | ending);
+            const slot = ((imul(print, -0x61c8864f) >>> 10) + ((durationMs / unit) | 0)) & mask;
+            const below = heads[(slot - 1) & mask];
+            const here = heads[slot];
+            const above = heads[(slot + 1) & mask];
+            if (below) meets(place, below);
+            if (above) meets(place, above);
+            // One track stands for its print in a slot, so a huge group makes no long chain.
+            if (here && meets(place, here)) continue;
+            links[place] = here;
+            heads[slot] = place;
         }
     }
-    // The ends of the table are neighbours too.
-    tally[1] = tally[mask + 2];
-    tally[mask + 3] = tally[2];
 
     const candidates: Candidates = { tracks: [], prints: [], leftOut };
-    for (let start = 0; start < count; start += 4 * STEP_SIZE) {
-        yield;
-        for (let index = start, end = Math.min(count, start + 4 * STEP_SIZE); index < end; index++) {
-            const slot = slots[index];
-            if (slot !== 0 && tally[slot - 1] + tally[slot] + tally[slot + 1] > 1) {
-                candidates.tracks.push(tracks[index]);
-                candidates.prints.push(prints[index]);
-            }
-        }
+    for (let place = hasNeighbour.indexOf(1, 1); place > 0; place = hasNeighbour.indexOf(1, place + 1)) {
+        candidates.tracks.push(tracks[place - 1]);
+        if (candidates.prints.push(prints[place]) % (8 * STEP_SIZE) === 0) yield;
     }
     return candidates;
 }

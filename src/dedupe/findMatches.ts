@@ -48,7 +48,7 @@ function* formGroups(
 ): Steps<ByCase<Grouping>> {
     const ignoring = { groups: [] as DupeGroup[], hiddenByMarks: 0 };
     const respecting = { groups: [] as DupeGroup[], hiddenByMarks: 0 };
-    const both = [ignoring, respecting];
+    const [both, onlyIgnoring, onlyRespecting] = [[ignoring, respecting], [ignoring], [respecting]];
 
     const addGroup = (cluster: Track[], targets: typeof both, spellings: TextClass['otherSpellings']): void => {
         if (cluster.length < 2) return;
@@ -62,20 +62,23 @@ function* formGroups(
     };
 
     function* addClusters(tracks: Track[], targets: typeof both, spellings: TextClass['otherSpellings']): Steps<void> {
-        if (spanMs(tracks) <= toleranceMs) return addGroup(tracks, targets, spellings);
         yield* forEachInSteps(yield* clusterByLength(tracks, toleranceMs), (one) => addGroup(one, targets, spellings));
     }
 
     for (let index = 0, sinceYield = 0; index < classes.length; index++) {
         const { tracks, otherSpellings } = classes[index];
         if (tracks.length < 2) continue;
-        if (!otherSpellings) {
-            yield* addClusters(tracks, both, null);
-        } else {
-            yield* addClusters(tracks, [ignoring], otherSpellings);
+        const targets = otherSpellings ? onlyIgnoring : both;
+        // Most classes are one cluster, and starting a generator for each would cost more than the rest of the work.
+        const isOneCluster = spanMs(tracks) <= toleranceMs;
+        if (isOneCluster) addGroup(tracks, targets, otherSpellings);
+        else yield* addClusters(tracks, targets, otherSpellings);
+
+        if (otherSpellings && tracks.length > 2) {
             // Respecting case clusters each spelling afresh, since a cluster's first track can change.
-            for (const sameSpelling of tracks.length > 2 ? yield* splitBySpelling(classes[index]) : []) {
-                yield* addClusters(sameSpelling, [respecting], null);
+            for (const sameSpelling of yield* splitBySpelling(classes[index])) {
+                if (isOneCluster) addGroup(sameSpelling, onlyRespecting, null);
+                else yield* addClusters(sameSpelling, onlyRespecting, null);
             }
         }
         if ((sinceYield += tracks.length) >= STEP_SIZE) {

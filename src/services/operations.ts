@@ -19,6 +19,8 @@ export interface Progress extends Operation {
 /** What a running operation is handed: its progress and its pace. */
 export class Job extends Pacer {
     private shownAt = -Infinity;
+    /** Ahead of `progress` between two redraws. */
+    private done = 0;
 
     constructor(
         public progress: Progress,
@@ -28,13 +30,14 @@ export class Job extends Pacer {
     }
 
     update(fields: Partial<Progress>): void {
-        this.progress = { ...this.progress, ...fields };
+        this.progress = { ...this.progress, done: this.done, ...fields };
         this.shownAt = performance.now();
         this.show(this.progress);
     }
 
     begin(label: string, total: number, unit: Unit = 'items'): void {
-        this.update({ label, total, unit, done: 0 });
+        this.done = 0;
+        this.update({ label, total, unit });
     }
 
     /** Records progress, then breathes: the place between two items where a cancelled operation stops. */
@@ -56,7 +59,7 @@ export class Job extends Pacer {
     }
 
     private note(done: number): void {
-        this.progress = { ...this.progress, done };
+        this.done = done;
         if (performance.now() - this.shownAt >= REDRAW_MS) this.update({});
     }
 }

@@ -8,16 +8,22 @@ const SLICE_MS = 16;
 
 export class Cancelled extends Error {}
 
+/** The timer is set as the slice starts, so it is due by the end: the screen gets its turn, and no time is idled away. */
+const startSlice = () => ({
+    end: performance.now() + SLICE_MS,
+    nextTurn: new Promise((resume) => setTimeout(resume, 0)),
+});
+
 /** Shares the JS thread with the screen, and is where long work learns that it was cancelled. */
 export class Pacer {
     cancelled = false;
-    private sliceEnd = performance.now() + SLICE_MS;
+    private slice = startSlice();
 
     /** Call between items. Lets the screen run once a slice of time is used up; throws `Cancelled` if asked to stop. */
     async breathe(): Promise<void> {
-        if (performance.now() >= this.sliceEnd) {
-            await new Promise((resume) => setTimeout(resume, 0));
-            this.sliceEnd = performance.now() + SLICE_MS;
+        if (performance.now() >= this.slice.end) {
+            await this.slice.nextTurn;
+            this.slice = startSlice();
         }
         if (this.cancelled) throw new Cancelled();
     }
