@@ -9,6 +9,9 @@ const SKIPPED = /[\p{White_Space}\p{M}\p{Cs}]/u;
 const codes = new Uint16Array(0x110000);
 const widths = new Uint8Array(0x110000);
 
+/** The codes of those that are one UTF-16 unit and one letter. */
+const plainCodes = new Uint8Array(0x10000);
+
 const learnWidth = (codePoint: number): number => {
     let width = 1;
     for (const letter of foldCase(String.fromCodePoint(codePoint))) {
@@ -16,6 +19,7 @@ const learnWidth = (codePoint: number): number => {
         codes[codePoint] = (codes[codePoint] << LETTER_BITS) | (1 + ((letter.codePointAt(0) as number) % 31));
         width += LETTER_BITS;
     }
+    if (width === 1 + LETTER_BITS && codePoint < 0x10000) plainCodes[codePoint] = codes[codePoint];
     return (widths[codePoint] = width);
 };
 
@@ -25,8 +29,15 @@ const learnWidth = (codePoint: number): number => {
  * Texts that don't match may share one too. A blank text gives 0.
  */
 export const fingerprint = (text: string): number => {
+    // Nearly every text ends in three plain letters, and without a JIT it pays to take those in one go.
+    const end = text.length;
+    const last = plainCodes[text.charCodeAt(end - 1)];
+    const second = plainCodes[text.charCodeAt(end - 2)];
+    const third = plainCodes[text.charCodeAt(end - 3)];
+    if (last && second && third) return last | (second << LETTER_BITS) | (third << (2 * LETTER_BITS));
+
     let packed = 0;
-    for (let bits = 0, index = text.length; bits < FINGERPRINT_BITS && index > 0;) {
+    for (let bits = 0, index = end; bits < FINGERPRINT_BITS && index > 0;) {
         const codePoint = text.codePointAt(--index) as number;
         const width = widths[codePoint] || learnWidth(codePoint);
         packed |= codes[codePoint] << bits;

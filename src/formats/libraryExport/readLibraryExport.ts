@@ -4,7 +4,7 @@ import { ENTRY_KEYS, toEntry, type ExportEntry } from './exportEntry';
 import { PlistScanner, type PlistVisitor } from './plistScanner';
 import { LIMITS, notAnExport, pastLimit } from './refusals';
 
-const READ_BYTES = 1024 * 1024;
+const READ_BYTES = 256 * 1024;
 const STEP_BYTES = 32 * 1024;
 
 /** How deep each part lies: plist > dict > Tracks dict > track dict > value. */

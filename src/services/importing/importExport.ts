@@ -7,7 +7,7 @@ import { BATCH_SIZE } from '../catalog';
 import { indexFileUsers } from '../files/fileUsers';
 import type { Job } from '../operations';
 import type { Workbench } from '../workbench';
-import { takingIn, type ImportTally } from './intake';
+import { takingIn, type Arrival, type ImportTally } from './intake';
 
 /** An export's path is trusted only when it leads to an audio file that really lies inside a picked music folder. */
 const findInFolders = async ({ catalog, files }: Workbench, location: string) => {
@@ -21,6 +21,22 @@ const findInFolders = async ({ catalog, files }: Workbench, location: string) =>
     }
     return null;
 };
+
+const arrivalOf = (entry: ExportEntry, found: Awaited<ReturnType<typeof findInFolders>>): Arrival => ({
+    title: entry.title,
+    artist: entry.artist,
+    album: entry.album,
+    durationMs: entry.durationMs,
+    bitRateKbps: entry.bitRateKbps,
+    playCount: entry.playCount,
+    cloudId: entry.cloudId,
+    dateAdded: entry.dateAdded ?? undefined,
+    source: 'export',
+    status: entry.inCloud ? 'cloud' : found?.size ? 'local' : 'dead',
+    sizeBytes: found?.size ?? entry.sizeBytes,
+    rootId: found?.rootId,
+    filePath: found?.place.path ?? entry.location,
+});
 
 export const importLibraryExport = async (
     bench: Workbench,
@@ -45,28 +61,24 @@ export const importLibraryExport = async (
         }),
     );
     const usersOf = await indexFileUsers(bench, job);
+    const hasFolders = catalog.all('folders').length > 0;
     const isKnown = ({ cloudId, location }: ExportEntry): boolean =>
         (cloudId !== null && cloudIds.has(cloudId)) || (location !== null && locations.has(location));
 
     await takingIn(catalog, tally, BATCH_SIZE, async (add) => {
-        for (const [index, entry] of entries.entries()) {
+        // Each entry is let go as it becomes a track, so the library is never in memory twice.
+        entries.reverse();
+        for (let index = 0, entry; (entry = entries.pop()); index++) {
             await job.reach(index);
-            const found = entry.location && !entry.inCloud ? await findInFolders(bench, entry.location) : null;
+            const { location, inCloud } = entry;
+            const found = hasFolders && location && !inCloud ? await findInFolders(bench, location) : null;
             if (isKnown(entry) || (found && (await usersOf(found.place)).certain.length > 0)) {
                 tally.skipped++;
                 continue;
             }
             cloudIds.add(entry.cloudId);
-            locations.add(entry.location);
-            await add({
-                ...entry,
-                dateAdded: entry.dateAdded ?? undefined,
-                source: 'export',
-                status: entry.inCloud ? 'cloud' : found?.size ? 'local' : 'dead',
-                sizeBytes: found?.size ?? entry.sizeBytes,
-                rootId: found?.rootId,
-                filePath: found?.place.path ?? entry.location,
-            });
+            locations.add(location);
+            await add(arrivalOf(entry, found));
         }
     });
 };
