@@ -30,6 +30,7 @@ export class TestLibrary {
 
     /** `wrap` can put something between the app and its SQLite connection or its files. */
     async launch(wrap = (adapter) => adapter) {
+        await this.engine?.searching.findings();
         this.engine = await openEngine(await openSqliteStore(wrap(this.sql)), wrap(createNodeFiles(this.home)));
         await runLaunchChecks(this.engine);
         return this;

@@ -2,6 +2,7 @@ import type { Collection, Records } from '../../types/records';
 import { COLLECTIONS_STORED, type Change, type LibraryStore, type SqlConnection } from '../../types/storage';
 import { createQueue } from '../../utils/queue';
 import { namingDiskFull } from './diskFull';
+import { rowFormOf } from './rowForms';
 import { inTransaction, migrate } from './schema';
 import { storeOver } from './storeOver';
 
@@ -16,10 +17,11 @@ const write = async (sql: SqlConnection, change: Change): Promise<void> => {
         }
         const records = change.put?.[table];
         if (records?.length) {
+            const { idPath, pack } = rowFormOf(table);
             await sql.run(
-                `INSERT INTO ${table} (id, data) SELECT value ->> 'id', value FROM json_each(?) WHERE true
+                `INSERT INTO ${table} (id, data) SELECT value ->> '${idPath}', value FROM json_each(?) WHERE true
                  ON CONFLICT (id) DO UPDATE SET data = excluded.data`,
-                [JSON.stringify(records)],
+                [JSON.stringify(records.map(pack))],
             );
         }
     }
@@ -34,9 +36,10 @@ const readAll = async <C extends Collection>(sql: SqlConnection, table: C): Prom
         );
         return page;
     };
+    const { unpack } = rowFormOf(table);
     const records: Records[C][] = [];
     for (let page = await readPage(0); page.last !== null && page.rows !== null; page = await readPage(page.last)) {
-        for (const record of JSON.parse(page.rows) as Records[C][]) records.push(record);
+        for (const data of JSON.parse(page.rows) as unknown[]) records.push(unpack(data));
     }
     return records;
 };
@@ -54,7 +57,7 @@ export const openSqliteStore = async (sql: SqlConnection): Promise<LibraryStore>
     return storeOver({
         get: async <C extends Collection>(table: C, id: string) => {
             const rows = await queue(() => sql.run<{ data: string }>(`SELECT data FROM ${table} WHERE id = ?`, [id]));
-            return rows.length > 0 ? (JSON.parse(rows[0].data) as Records[C]) : null;
+            return rows.length > 0 ? rowFormOf(table).unpack(JSON.parse(rows[0].data)) : null;
         },
         query: (table) => queue(() => readAll(sql, table)),
         transaction: (change) =>
