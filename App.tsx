@@ -20,7 +20,7 @@ import { ToastHost } from './src/components/ToastHost';
 import { RootStack } from './src/navigation/RootStack';
 import { closeLibrary, openLibrary } from './src/store/actions/launch';
 import { useSession } from './src/store/session';
-import { blackLook, FONTS, lightLook } from './src/theme/look';
+import { blackLook, lightLook } from './src/theme/look';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -28,10 +28,10 @@ export const App = () => {
     const look = useColorScheme() === 'light' ? lightLook : blackLook;
     const { engine, failure } = useSession();
     const [fontsLoaded, fontFailure] = useFonts({
-        [FONTS.regular]: PlusJakartaSans_400Regular,
-        [FONTS.medium]: PlusJakartaSans_500Medium,
-        [FONTS.semibold]: PlusJakartaSans_600SemiBold,
-        [FONTS.bold]: PlusJakartaSans_700Bold,
+        PlusJakartaSans_400Regular,
+        PlusJakartaSans_500Medium,
+        PlusJakartaSans_600SemiBold,
+        PlusJakartaSans_700Bold,
         ...Ionicons.font,
     });
     const ready = (fontsLoaded || !!fontFailure) && (!!engine || !!failure);

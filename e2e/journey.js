@@ -4,13 +4,27 @@ import { AppInBrowser } from '../scripts/browser/appInBrowser';
 
 export const EXAMPLE = 'examples/cluttered-library.xml';
 
+/** The controls in view that have no name, or are under 44 points either way. */
+const poorControls = (page) =>
+    page
+        .locator('[role=button], [role=checkbox], [role=radio], [role=slider]')
+        .filter({ visible: true })
+        .evaluateAll((controls) =>
+            controls
+                .filter(
+                    (one) => !(one.ariaLabel ?? one.textContent) || Math.min(one.offsetWidth, one.offsetHeight) < 44,
+                )
+                .map((one) => one.outerHTML.slice(0, 200)),
+        );
+
 /** A test on a fresh install, which fails on any console error or request that leaves localhost. */
 export const journey = (name, options, steps) =>
     test(name, { skip: options.skip }, async () => {
         const look = options.look ?? 'dark';
         const app = await AppInBrowser.open(look);
-        /** With SHOTS=1, saves a picture of the screen in shots/. */
+        /** Checks the screen's controls. With SHOTS=1, also saves a picture of it in shots/. */
         const shot = async (label) => {
+            assert.deepEqual(await poorControls(app.page), [], label);
             if (!process.env.SHOTS) return;
             await app.page.waitForTimeout(450);
             await app.page.screenshot({ path: `shots/${look}-${label}.png` });

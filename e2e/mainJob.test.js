@@ -8,6 +8,14 @@ import { journey } from './journey';
 
 const REAL_EXPORT = '../shared/samples/exports/musicapp-1.1-cloud-large.xml';
 
+const importMadeUp = async (app, titles) => {
+    const file = path.join(fs.mkdtempSync(path.join(os.tmpdir(), 'export-')), 'library.xml');
+    fs.writeFileSync(file, exportXml(makeTracks(titles.map((title) => ({ title, status: 'cloud' })))));
+    await app.pick('Import library export', [file]);
+    await app.sees('Import finished');
+    fs.rmSync(path.dirname(file), { recursive: true });
+};
+
 journey(
     'a real export: search, switch case, filter, purge and export',
     { skip: !fs.existsSync(REAL_EXPORT) },
@@ -50,9 +58,7 @@ journey(
 journey('the list holds its place across the case switch', {}, async (app) => {
     // Two groups in three depend on case, so the rows above any place change a great deal.
     const titles = Array.from({ length: 900 }, (_, n) => [`Song ${n}`, n % 3 ? `SONG ${n}` : `Song ${n}`]).flat();
-    const file = path.join(fs.mkdtempSync(path.join(os.tmpdir(), 'export-')), 'library.xml');
-    fs.writeFileSync(file, exportXml(makeTracks(titles.map((title) => ({ title, status: 'cloud' })))));
-    await app.pick('Import library export', [file]);
+    await importMadeUp(app, titles);
     await app.tap('Get duplicates');
     await app.tap('Run');
     await app.sees('900 groups ignoring case, 300 respecting it');
@@ -97,5 +103,28 @@ journey('the list holds its place across the case switch', {}, async (app) => {
     const leaving = (await scrollToGroup(1)).song - 1;
     await app.flip('Case-sensitive');
     assert.equal((await topHeading()).song, leaving + 2, 'a group that goes gives its place to the next');
-    fs.rmSync(path.dirname(file), { recursive: true });
+});
+
+journey('a covered Library renders no more rows, and keeps its place and its order', {}, async (app) => {
+    await importMadeUp(
+        app,
+        Array.from({ length: 2000 }, (_, n) => `Song ${2999 - n}`),
+    );
+    const rows = app.page.locator('[aria-label^="Song "]');
+    await app.tap('Sort');
+    await app.tap('Title');
+    await app.control(/^Song 1000,/).hover();
+    await app.tap('Sort');
+    await app.tap('Import order');
+    await app.control(/^Song 2999,/).hover();
+    await app.page.mouse.wheel(0, 40_000);
+    await app.page.waitForTimeout(500);
+    const rowInView = () => app.page.evaluate(`document.elementFromPoint(180, 300).closest('[aria-label]').ariaLabel`);
+    const before = await rowInView();
+    await app.tap('Get duplicates');
+    await app.sees('Match on');
+    assert.ok((await rows.count()) < 100);
+    await app.tap('Back');
+    assert.equal(await rowInView(), before);
+    assert.doesNotMatch(before, /^Song 299/);
 });

@@ -6,6 +6,9 @@ import { Caption } from './Caption';
 import { IconTile } from './IconTile';
 import { Tap } from './Tap';
 
+/** For a list of these rows outside a card, to line them up with the page's gutter. */
+export const OPTION_LIST = { paddingLeft: 4 };
+
 export interface OptionRowProps {
     title: string;
     detail?: string;

@@ -41,7 +41,13 @@ export const PageFrame = ({ title, subtitle, stacked, scrolls, actions, footer, 
                     )}
                     <View style={styles.titles}>
                         <Text
-                            variant={stacked || title.length > 12 ? 'titleLarge' : 'headlineMedium'}
+                            variant={
+                                title.length > 24
+                                    ? 'titleMedium'
+                                    : stacked || title.length > 12
+                                      ? 'titleLarge'
+                                      : 'headlineMedium'
+                            }
                             role="heading"
                             numberOfLines={2}
                             maxFontSizeMultiplier={1.4}

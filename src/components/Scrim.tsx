@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../hooks/useBackButton';
+import { keepToastsClear } from '../store/toast';
 import { GUTTER, useLook } from '../theme/look';
 
 interface ScrimProps {
@@ -17,6 +18,7 @@ export const Scrim = ({ align, onDismiss, sticky, children }: ScrimProps) => {
     const { colors } = useLook();
     const { top } = useSafeAreaInsets();
     useBackButton(onDismiss);
+    useEffect(keepToastsClear, []);
     return (
         <KeyboardAvoidingView
             behavior="padding"

@@ -1,19 +1,21 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
-import { useToast } from '../store/toast';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { hideToast, useToast } from '../store/toast';
 
 const SHOWN_MS = 4000;
 /** Clears the toolbar and the footer buttons. */
 const LIFT = 68;
 
 export const ToastHost = () => {
-    const { message, serial } = useToast();
+    const { message, serial, overlays } = useToast();
+    const { top } = useSafeAreaInsets();
     useEffect(() => {
         if (!message) return;
         // Elsewhere the snackbar is a live region.
         if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
-        const timer = setTimeout(() => useToast.setState({ message: null }), SHOWN_MS);
+        const timer = setTimeout(hideToast, SHOWN_MS);
         return () => clearTimeout(timer);
     }, [message, serial]);
     return (
@@ -24,7 +26,7 @@ export const ToastHost = () => {
                 elevation={0}
                 onDismiss={() => undefined}
                 pointerEvents="none"
-                wrapperStyle={styles.wrapper}
+                wrapperStyle={overlays > 0 ? { top, bottom: 'auto' } : styles.wrapper}
                 style={styles.toast}
             >
                 {message}

@@ -72,7 +72,7 @@ export function* siftCandidates(
     // This loop meets every track. It is written out because calls are dear without a JIT.
     for (let start = 0; start < count; start += 2 * STEP_SIZE) {
         yield start / count;
-        for (let place = start, end = Math.min(count, start + 2 * STEP_SIZE); place < end; ) {
+        for (let place = start, end = Math.min(count, start + 2 * STEP_SIZE); place < end;) {
             const track = tracks[place++];
             const { durationMs } = track;
             const ending = first ? fingerprint(track[first]) : 1;

@@ -32,7 +32,7 @@ export const PlaylistPage = ({ route }: PageProps<'Playlist'>) => {
             stacked
             title={playlist.name}
             subtitle={counted(tracks.length, 'track')}
-            actions={<IconAction icon="pencil-outline" label="Rename" onPress={() => renameOnePlaylist(playlist)} />}
+            actions={<IconAction icon="create-outline" label="Rename" onPress={() => renameOnePlaylist(playlist)} />}
             footer={
                 <PillRow>
                     <Pill

@@ -1,7 +1,7 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { EmptyNote } from '../components/EmptyNote';
 import { IconAction } from '../components/IconAction';
-import { OptionRow } from '../components/OptionRow';
+import { OPTION_LIST, OptionRow } from '../components/OptionRow';
 import { PageFrame } from '../components/PageFrame';
 import { deleteOnePlaylist } from '../store/actions/playlists';
 import { router } from '../store/router';
@@ -31,7 +31,7 @@ export const PlaylistsPage = () => {
                     detail="Long-press a track in Library to start one."
                 />
             ) : (
-                <FlashList data={playlists} renderItem={renderPlaylist} />
+                <FlashList data={playlists} renderItem={renderPlaylist} contentContainerStyle={OPTION_LIST} />
             )}
         </PageFrame>
     );

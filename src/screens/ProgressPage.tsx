@@ -7,11 +7,11 @@ import { Pill } from '../components/Pill';
 import { RowGroup } from '../components/RowGroup';
 import type { Progress } from '../services/operations';
 import { openedEngine, useOperations, useSearchState } from '../store/session';
-import { megabytes, withCommas } from '../utils/wording';
+import { fileSize, withCommas } from '../utils/wording';
 
 const countOf = ({ done, total, unit }: Progress): string => {
     if (unit === 'percent') return `${done}%`;
-    const show = unit === 'bytes' ? megabytes : withCommas;
+    const show = unit === 'bytes' ? fileSize : withCommas;
     return total > 0 ? `${show(done)} / ${show(total)}` : ' ';
 };
 

@@ -13,7 +13,7 @@ import { MUSIC_ROOT } from '../types/files';
 import type { Folder } from '../types/records';
 import type { PageProps } from '../types/routes';
 import type { Track } from '../types/track';
-import { baseName, megabytes, withCommas } from '../utils/wording';
+import { baseName, fileSize, withCommas } from '../utils/wording';
 
 const NOT_SET = '–';
 
@@ -72,7 +72,7 @@ export const TrackInfoPage = ({ route, navigation }: PageProps<'TrackInfo'>) => 
                         'Size',
                         track.sizeBytes === null
                             ? NOT_SET
-                            : `${megabytes(track.sizeBytes)} (${withCommas(track.sizeBytes)} bytes)`,
+                            : `${fileSize(track.sizeBytes)} (${withCommas(track.sizeBytes)} bytes)`,
                     ],
                     ['Source', track.source === 'file' ? 'Audio file' : 'Library export'],
                     ['Import order', withCommas(track.importOrder)],

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { EmptyNote } from '../components/EmptyNote';
 import { IconAction } from '../components/IconAction';
 import { NoteLines } from '../components/NoteLines';
-import { OptionRow } from '../components/OptionRow';
+import { OPTION_LIST, OptionRow } from '../components/OptionRow';
 import { PageFrame } from '../components/PageFrame';
 import { bylineOf, dayOf } from '../content/trackWording';
 import { expiryOf } from '../services/purging/trashUpkeep';
@@ -49,6 +49,8 @@ export const TrashPage = () => {
                 <FlashList
                     data={newestFirst}
                     renderItem={renderEntry}
+                    contentContainerStyle={OPTION_LIST}
+                    ListHeaderComponentStyle={{ marginLeft: -OPTION_LIST.paddingLeft }}
                     ListHeaderComponent={<NoteLines overList lines={[RULE]} />}
                 />
             )}

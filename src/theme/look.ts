@@ -1,10 +1,14 @@
+import { Platform } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
 
+/** For a script that the font lacks, a phone falls back to its own font, but a browser would take a serif. */
+const family = (name: string): string => (Platform.OS === 'web' ? `${name}, system-ui, sans-serif` : name);
+
 export const FONTS = {
-    regular: 'PlusJakartaSans_400Regular',
-    medium: 'PlusJakartaSans_500Medium',
-    semibold: 'PlusJakartaSans_600SemiBold',
-    bold: 'PlusJakartaSans_700Bold',
+    regular: family('PlusJakartaSans_400Regular'),
+    medium: family('PlusJakartaSans_500Medium'),
+    semibold: family('PlusJakartaSans_600SemiBold'),
+    bold: family('PlusJakartaSans_700Bold'),
 };
 
 export const GUTTER = 20;

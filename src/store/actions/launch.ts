@@ -10,7 +10,7 @@ import { useBrowsing } from '../browsing';
 import { useDialog } from '../dialogs';
 import { usePreferences } from '../preferences';
 import { useSession } from '../session';
-import { useToast } from '../toast';
+import { hideToast } from '../toast';
 import { refreshFolders } from './running';
 
 const inTurn = createQueue();
@@ -41,6 +41,6 @@ export const closeLibrary = (): Promise<void> =>
         await useSession.getState().engine?.close();
         useSession.setState(useSession.getInitialState());
         useDialog.setState(useDialog.getInitialState());
-        useToast.setState(useToast.getInitialState());
+        hideToast();
         useBrowsing.setState(useBrowsing.getInitialState());
     });

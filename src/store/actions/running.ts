@@ -71,6 +71,6 @@ const notify = (name: string, outcome: Operation, detail: string): void => {
 
 /** Says how an operation ended, in a toast and a notification. */
 export const announce = (name: string, outcome: Operation, detail: string): void => {
-    showToast(`${endingOf(name, outcome)}: ${detail}`);
+    showToast(`${endingOf(name, outcome)}:\n${detail}`);
     notify(name, outcome, detail);
 };

@@ -5,7 +5,7 @@ import type { Track } from '../../types/track';
 import { counted } from '../../utils/wording';
 import { showFailure } from '../dialogs';
 import { closeIfOpen, goHome, router } from '../router';
-import { showToast, useToast } from '../toast';
+import { hideToast, showToast } from '../toast';
 import { action, announce, withProgress } from './running';
 import { changeSettings } from './settings';
 
@@ -22,7 +22,7 @@ export const runSearch = action(async ({ searching }, options: SearchOptions) =>
 
 export const switchCase = action(({ searching }, caseSensitive: boolean) => {
     // A toast may still give the count for the other setting.
-    useToast.setState({ message: null });
+    hideToast();
     return searching.setCaseSensitive(caseSensitive);
 });
 
