@@ -1,17 +1,54 @@
 const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 
+/** Top down. A folder may import from the layers below its own. */
+const LAYERS = [
+    ['navigation'],
+    ['screens'],
+    ['components'],
+    ['hooks'],
+    ['store'],
+    ['services'],
+    ['content'],
+    ['dedupe', 'formats'],
+    ['theme', 'utils'],
+    ['types'],
+];
+
+const inSource = (folders) => folders.map((folder) => `./src/${folder}`);
+const zones = LAYERS.map((layer, depth) => ({
+    target: inSource(layer),
+    from: [...inSource(LAYERS.slice(0, depth).flat()), './App.tsx', './scripts', './bench', './tests'],
+    message: 'Imports point down the layers.',
+}));
+
 module.exports = [
     { ignores: ['dist/', '.expo/', '.cache/'] },
     ...expo,
     { files: ['**/*.js'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
-    { files: ['**/*.ts', '**/*.tsx'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+    {
+        files: ['**/*.ts', '**/*.tsx'],
+        rules: {
+            '@typescript-eslint/no-explicit-any': 'error',
+            'import/no-cycle': ['error', { ignoreExternal: true }],
+        },
+    },
     {
         files: ['src/**'],
         rules: {
+            'import/no-restricted-paths': ['error', { zones }],
             'no-restricted-properties': [
                 'error',
                 ...['toSorted', 'groupBy'].map((property) => ({ property, message: 'Hermes lacks it.' })),
+            ],
+        },
+    },
+    {
+        files: ['src/dedupe/**', 'src/formats/**'],
+        rules: {
+            'no-restricted-imports': [
+                'error',
+                { patterns: [{ regex: '^@?(react|expo)', message: 'This layer is pure.' }] },
             ],
         },
     },

@@ -8,7 +8,7 @@ import { RowGroup } from '../components/RowGroup';
 import { SwitchRow } from '../components/SwitchRow';
 import { exceptionLines, planWarnings } from '../content/purgeWording';
 import { caseSetting } from '../content/searchWording';
-import type { PreparedPurge } from '../services/purging/purge';
+import type { PreparedPurge } from '../services/purging/purgeOutline';
 import { confirmPurge, planCurrentPurge } from '../store/actions/purging';
 import { useSearchState } from '../store/session';
 import type { PageProps } from '../types/routes';

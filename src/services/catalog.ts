@@ -11,9 +11,6 @@ type Held = (typeof HELD)[number];
 
 export type Shelves = { [C in Held]: readonly Records[C][] };
 
-/** How many records go in one transaction. */
-export const BATCH_SIZE = 500;
-
 /** The library, held in memory and written through: memory changes only once the store has. */
 export class Catalog {
     /** What screens show. It follows every commit, except that it waits for the end of `quietly`. */

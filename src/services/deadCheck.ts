@@ -1,5 +1,5 @@
 import type { Track, TrackStatus } from '../types/track';
-import { BATCH_SIZE } from './catalog';
+import { inBatches } from './batches';
 import { unreachableRootIds } from './files/fileChecks';
 import type { Job } from './operations';
 import { settleTrash } from './purging/trashRestore';
@@ -16,11 +16,9 @@ export const checkFiles = async (bench: Workbench, job: Job, write: 'all' | 'cha
     const unreachable = await unreachableRootIds(bench);
     const tracks = catalog.all('tracks').filter(({ rootId }) => rootId && !unreachable.has(rootId));
     const lastCheckedAt = new Date().toISOString();
-    job.begin('Checking files', tracks.length);
-
-    for (let start = 0; start < tracks.length; start += BATCH_SIZE) {
+    await inBatches(job, 'Checking files', tracks, async (batch, start) => {
         const checked: Track[] = [];
-        for (const [index, track] of tracks.slice(start, start + BATCH_SIZE).entries()) {
+        for (const [index, track] of batch.entries()) {
             await job.reach(start + index);
             const place = catalog.placeOf(track);
             const size = place && (await files.sizeOf(place).catch(() => undefined));
@@ -28,11 +26,11 @@ export const checkFiles = async (bench: Workbench, job: Job, write: 'all' | 'cha
             const status: TrackStatus = size === null ? 'dead' : 'local';
             if (write === 'all' || status !== track.status) checked.push({ ...track, status, lastCheckedAt });
         }
-        if (checked.length === 0) continue;
+        if (checked.length === 0) return;
         // A card pulled out just now would have made its files look missing.
         const lost = await unreachableRootIds(bench);
         await catalog.commit(() => ({ put: { tracks: checked.filter(({ rootId }) => !lost.has(rootId ?? '')) } }));
-    }
+    });
 };
 
 /** Of the tracks that the user saw as dead, deletes those that a fresh check still finds dead. */

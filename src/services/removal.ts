@@ -1,6 +1,7 @@
 import type { Playlist } from '../types/records';
 import type { Change } from '../types/storage';
-import { BATCH_SIZE, type Catalog } from './catalog';
+import { inBatches } from './batches';
+import type { Catalog } from './catalog';
 import type { Job } from './operations';
 
 /** Each track to remove, with the keeper that takes its places in user playlists, if any does. */
@@ -41,11 +42,8 @@ export const deleteTracks = async (
     ids: readonly string[],
     tally: { deleted: number },
 ): Promise<void> => {
-    job.begin('Deleting tracks', ids.length);
-    for (let start = 0; start < ids.length; start += BATCH_SIZE) {
-        await job.reach(start);
-        const heirs = new Map(ids.slice(start, start + BATCH_SIZE).map((id) => [id, null]));
-        await catalog.commit(() => removalOf(catalog, heirs));
-        tally.deleted += heirs.size;
-    }
+    await inBatches(job, 'Deleting tracks', ids, async (batch) => {
+        await catalog.commit(() => removalOf(catalog, new Map(batch.map((id) => [id, null]))));
+        tally.deleted += batch.length;
+    });
 };

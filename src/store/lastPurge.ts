@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import type { PreparedPurge, PurgeSummary } from '../services/purging/purge';
+import type { PreparedPurge, PurgeSummary } from '../services/purging/purgeOutline';
 import type { Operation } from '../types/records';
 
 interface LastPurge {

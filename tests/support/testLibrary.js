@@ -8,7 +8,7 @@ import { importChosenFiles, importFolder } from '../../src/services/importing/im
 import { importLibraryExport } from '../../src/services/importing/importExport';
 import { emptyTally } from '../../src/services/importing/intake';
 import { deleteCloudPlaylist } from '../../src/services/purging/cloudQueue';
-import { preparePurge } from '../../src/services/purging/purge';
+import { preparePurge } from '../../src/services/purging/purgeOutline';
 import { openSqliteStore } from '../../src/services/storage/sqliteStore';
 import { DEFAULT_SEARCH } from '../../src/types/search';
 import { scratchFolder } from './scratch';

@@ -3,7 +3,7 @@ import { plainLocation, type ExportEntry } from '../../formats/libraryExport/exp
 import { readLibraryExport } from '../../formats/libraryExport/readLibraryExport';
 import type { Place } from '../../types/files';
 import { forEachInSteps } from '../../utils/steps';
-import { BATCH_SIZE } from '../catalog';
+import { BATCH_SIZE } from '../batches';
 import { indexFileUsers } from '../files/fileUsers';
 import type { Job } from '../operations';
 import type { Workbench } from '../workbench';

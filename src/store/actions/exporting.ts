@@ -3,7 +3,7 @@ import { groupsText, tracksText } from '../../formats/textExport';
 import { shareFile, shareText } from '../../services/device/sharing';
 import { duplicateListText } from '../../services/engine';
 import type { Job } from '../../services/operations';
-import { purgedGroups } from '../../services/purging/purge';
+import { purgedGroups } from '../../services/purging/purgeOutline';
 import type { Playlist } from '../../types/records';
 import type { Track } from '../../types/track';
 import { baseName, counted } from '../../utils/wording';

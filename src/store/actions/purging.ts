@@ -1,5 +1,5 @@
 import { runPurge } from '../../services/engine';
-import { preparePurge, type PreparedPurge } from '../../services/purging/purge';
+import { preparePurge, type PreparedPurge } from '../../services/purging/purgeOutline';
 import { withCommas } from '../../utils/wording';
 import { useLastPurge } from '../lastPurge';
 import { closeIfOpen, router } from '../router';

@@ -1,81 +1,28 @@
-import { countIn, planPurge } from '../../dedupe/purgePlan';
-import type { GroupPlan, PurgePlan, SkipReason, SpareReason, Tally } from '../../dedupe/purgePlan';
-import type { ExportedGroup } from '../../formats/textExport';
-import type { Search } from '../../types/search';
+import { countIn, type GroupPlan, type SkipReason } from '../../dedupe/purgePlan';
 import { StorageFull } from '../../types/storage';
 import type { Track } from '../../types/track';
 import { appendTo } from '../../utils/collections';
-import { Pacer } from '../../utils/steps';
-import { BATCH_SIZE } from '../catalog';
-import { hasRecordedSize, isIntact, unreachableRootIds } from '../files/fileChecks';
+import { sortInSteps } from '../../utils/steps';
+import { inBatches } from '../batches';
+import { hasRecordedSize, isIntact } from '../files/fileChecks';
 import { indexFileUsers } from '../files/fileUsers';
 import { markedIds } from '../intentional';
 import type { Job } from '../operations';
-import { removalOf } from '../removal';
-import type { Findings } from '../searching';
+import { removalOf, type Heirs } from '../removal';
 import { namingDiskFull } from '../storage/diskFull';
 import type { Workbench } from '../workbench';
 import { noteNewKeepers, queueCloudTracks, queuedIds } from './cloudQueue';
+import type { PreparedPurge, PurgeSummary } from './purgeOutline';
 import { moveToTrash } from './trashMove';
 import { settleTrash, unsettledEntries } from './trashRestore';
 
 /** Keeps a huge group of like files from costing the square of its size. The keeper is always watched. */
 const MAX_TWINS = 16;
 
-export interface PreparedPurge extends PurgePlan {
-    search: Search;
-}
-
-export interface PurgeSummary {
-    removed: number;
-    trashed: number;
-    failed: number;
-    /** Records removed whose file stayed, because a remaining track uses it. */
-    sharedFiles: number;
-    queued: number;
-    cloudPlaylist: string | null;
-    skipped: Tally<SkipReason>;
-    spared: Tally<SpareReason>;
-    /** The tracks removed or queued. */
-    purgedIds: Set<string>;
-}
-
-export const emptySummary = (plan: PurgePlan): PurgeSummary => ({
-    removed: 0,
-    trashed: 0,
-    failed: 0,
-    sharedFiles: 0,
-    queued: 0,
-    cloudPlaylist: null,
-    skipped: { ...plan.skipped },
-    spared: {},
-    purgedIds: new Set(),
-});
-
-/** Each group that lost a track, as its keeper and the tracks that went. */
-export const purgedGroups = (plan: PurgePlan, { purgedIds }: PurgeSummary): ExportedGroup[] =>
-    plan.groups
-        .map(({ keeper, members }) => ({
-            keeper,
-            members: members.filter((one) => one === keeper || purgedIds.has(one.id)),
-        }))
-        .filter(({ members }) => members.length > 1);
-
-export const preparePurge = async (bench: Workbench, findings: Findings, trash: boolean): Promise<PreparedPurge> => {
-    const { search, groups, keeperOf } = findings;
-    const context = {
-        trash,
-        unreachableRootIds: await unreachableRootIds(bench),
-        queuedIds: queuedIds(bench.catalog),
-        markedIds: markedIds(bench.catalog.all('intentionalSets'), search.waivedSetIds),
-    };
-    return { ...(await new Pacer().run(planPurge(groups, keeperOf, context))), search };
-};
-
 /** One run of a plan. The summary is filled in as it goes, so it is right after a cancel or a failure too. */
 export class PurgeRun {
-    /** Records waiting to be removed, and cloud tracks waiting to be queued, each with its keeper. */
-    private removals = new Map<string, string>();
+    /** Records waiting to be removed, and cloud tracks waiting to be queued, each with its keeper's id. */
+    private readonly removals: [Track, string][] = [];
     private readonly queue = new Map<string, string>();
     private usersOf: Awaited<ReturnType<typeof indexFileUsers>> | null = null;
     private unsettledIds = new Set<string>();
@@ -108,9 +55,9 @@ export class PurgeRun {
                 await job.reach((this.done += reason ? group.others.length : 0));
             }
         } finally {
-            await this.writeRemovals();
             await this.writeQueue();
         }
+        await this.writeRemovals();
     }
 
     /** The plan may be old by now, so each group is checked again as its turn comes. */
@@ -132,10 +79,9 @@ export class PurgeRun {
         for (const { track } of others) if (track.status === 'local') appendTo(bySize, track.sizeBytes, track);
         for (const { track, fate } of others) {
             if (fate === 'trash') await this.trash(track, keeper, bySize.get(track.sizeBytes)?.slice(-MAX_TWINS) ?? []);
-            else if (fate === 'removeDead' || fate === 'removeLocal') this.removals.set(track.id, keeper.id);
+            else if (fate === 'removeDead' || fate === 'removeLocal') this.removals.push([track, keeper.id]);
             else if (fate === 'queue' && !queued.has(track.id)) this.queue.set(track.id, keeper.id);
             else countIn(this.summary.spared, fate === 'queue' ? 'alreadyQueued' : fate);
-            if (this.removals.size >= BATCH_SIZE) await this.writeRemovals();
             await this.job.reach(++this.done);
         }
     }
@@ -153,8 +99,7 @@ export class PurgeRun {
             } else if (keeper.status === 'local' && !(await isIntact(this.bench, keeper))) {
                 this.summary.failed++;
             } else {
-                this.removals.set(track.id, keeper.id);
-                await this.writeRemovals();
+                await this.removeRecords(new Map([[track.id, keeper.id]]));
                 this.summary.sharedFiles++;
             }
         } catch (error) {
@@ -176,12 +121,18 @@ export class PurgeRun {
         this.summary.purgedIds.add(id);
     }
 
-    private async writeRemovals(): Promise<void> {
-        const heirs = this.removals;
-        if (heirs.size === 0) return;
-        this.removals = new Map();
+    private async removeRecords(heirs: Heirs): Promise<void> {
         await this.bench.catalog.commit(() => removalOf(this.bench.catalog, heirs));
         for (const id of heirs.keys()) this.noteRemoved(id);
+    }
+
+    /** In import order, which is their order on disk: a batch then rewrites a few pages, not one for each record. */
+    private async writeRemovals(): Promise<void> {
+        if (this.removals.length === 0) return;
+        const sorted = await this.job.run(sortInSteps(this.removals, (a, b) => a[0].importOrder - b[0].importOrder));
+        await inBatches(this.job, 'Removing records', sorted, (batch) =>
+            this.removeRecords(new Map(batch.map(([{ id }, keeperId]) => [id, keeperId]))),
+        );
     }
 
     private async writeQueue(): Promise<void> {
