@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { AppInBrowser } from '../scripts/browser/appInBrowser';
 
-export const EXAMPLE = 'examples/cluttered-library.xml';
+const EXAMPLE = 'examples/cluttered-library.xml';
 
 /** The controls in view that have no name, or are under 44 points either way. */
 const poorControls = (page) =>

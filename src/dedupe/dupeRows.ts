@@ -13,7 +13,7 @@ export interface DupeRow {
     track: Track;
 }
 
-export interface DupeLists extends ByCase<DupeRow[]> {
+interface DupeLists extends ByCase<DupeRow[]> {
     /** Only the groups that depend on ignoring case. */
     caseOnly: DupeRow[];
     caseOnlyCount: number;

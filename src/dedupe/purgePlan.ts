@@ -10,7 +10,7 @@ export type CloudSpareReason = 'keeperGone' | 'nowKeeper' | 'marked';
 export type Fate = 'removeDead' | 'removeLocal' | 'trash' | 'queue' | SpareReason;
 export type Tally<K extends string> = Partial<Record<K, number>>;
 
-export interface PurgeContext {
+interface PurgeContext {
     trash: boolean;
     unreachableRootIds: ReadonlySet<string>;
     /** Tracks that are in a cloud purge playlist. */

@@ -4,7 +4,7 @@ export interface Frame {
     sampleRate: number;
 }
 
-export type FrameParser<F extends Frame> = (data: Uint8Array, at: number) => F | null;
+type FrameParser<F extends Frame> = (data: Uint8Array, at: number) => F | null;
 
 const PROOF_FRAMES = 4;
 

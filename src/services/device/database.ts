@@ -1,7 +1,7 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 import type { SqlConnection } from '../../types/storage';
 
-export const DATABASE_NAME = 'library.db';
+const DATABASE_NAME = 'library.db';
 
 export const openDeviceSql = async (): Promise<SqlConnection> => {
     const database = await openDatabaseAsync(DATABASE_NAME);

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { TOOLBAR_ACTIONS, type Settings } from '../../types/records';
 import { CRITERIA, MAX_RULES, RULE_FIELDS, type FilterRule } from '../../types/search';
 
-export const SETTINGS_KEY = 'settings';
+const SETTINGS_KEY = 'settings';
 
 export const DEFAULT_SETTINGS: Settings = {
     defaultCriteria: CRITERIA,

@@ -5,7 +5,7 @@ import { appendTo } from '../../utils/collections';
 import type { Pacer } from '../../utils/steps';
 import type { Workbench } from '../workbench';
 
-export interface FileUsers {
+interface FileUsers {
     /** Tracks known to use this very file. */
     certain: Track[];
     /** Tracks whose path differs only in case or Unicode form, which is the same file on some disks. */

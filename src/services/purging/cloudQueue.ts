@@ -12,7 +12,7 @@ import { removalOf } from '../removal';
 import type { Findings } from '../searching';
 import type { Workbench } from '../workbench';
 
-export interface CloudSummary {
+interface CloudSummary {
     removed: number;
     spared: Tally<CloudSpareReason>;
 }

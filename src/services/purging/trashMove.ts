@@ -7,7 +7,7 @@ import { removalOf } from '../removal';
 import type { Workbench } from '../workbench';
 
 /** `stayed`: the file never left. `undone`: it was put back. `waiting`: a folder can't be read, so the copy is kept. */
-export type MoveOutcome = 'trashed' | 'stayed' | 'undone' | 'waiting';
+type MoveOutcome = 'trashed' | 'stayed' | 'undone' | 'waiting';
 
 export const trashPlaceOf = (entry: TrashEntry): Place => ({ root: TRASH_ROOT, path: entry.id });
 

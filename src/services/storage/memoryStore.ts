@@ -2,7 +2,7 @@ import type { Collection, Records } from '../../types/records';
 import { COLLECTIONS_STORED, type Change, type LibraryStore } from '../../types/storage';
 import { storeOver } from './storeOver';
 
-export type Tables = { [C in Collection]: Map<string, Records[C]> };
+type Tables = { [C in Collection]: Map<string, Records[C]> };
 
 export const emptyTables = (): Tables =>
     Object.fromEntries(COLLECTIONS_STORED.map((collection) => [collection, new Map()])) as Tables;

@@ -41,11 +41,11 @@ const importChosen = async (
     for (const { place } of chosen) await files.remove(place).catch(() => undefined);
 };
 
-export const importExportFile = action((engine) =>
+const importExportFile = action((engine) =>
     importChosen(engine, false, (job, [{ place }], tally) => importLibraryExport(engine, job, place, tally)),
 );
 
-export const importAudioFiles = action(async (engine) => {
+const importAudioFiles = action(async (engine) => {
     const pickFolder = chooseFolder;
     const folderWay = pickFolder && {
         icon: 'folder-open-outline' as const,
