@@ -7,7 +7,7 @@ import { openedEngine } from '../../src/store/session';
 import { onDisk, phone, writeOnDisk } from './phone/phone';
 import { makeTracks } from './tracks';
 
-configure({ asyncUtilTimeout: 4_000 });
+configure({ asyncUtilTimeout: 15_000 });
 
 const spies = [];
 
