@@ -39,7 +39,7 @@ export class PurgeRun {
         const { bench, job, plan } = this;
         const { catalog } = bench;
         job.begin(
-            'Purging',
+            plan.fates.trash ? 'Moving files to the trash' : 'Checking groups',
             plan.groups.reduce((total, { others }) => total + others.length, 0),
         );
         await settleTrash(bench);

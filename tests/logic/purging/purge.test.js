@@ -209,3 +209,33 @@ describe('a move that goes wrong', () => {
         expect(library.remains).toEqual({ records: [A], files: [A], trash: 1 });
     });
 });
+
+describe('Cancel keeps what is done, and the summary counts just that', () => {
+    const cancelAfter = (library, adapter, method, matches) => {
+        const original = adapter[method].bind(adapter);
+        adapter[method] = async (argument) => {
+            await original(argument);
+            if (matches(argument)) library.engine.operations.cancel();
+        };
+    };
+
+    test('among files', async () => {
+        const library = await searched(A, B, C, D);
+        cancelAfter(library, library.engine.files, 'remove', ({ path }) => path === B);
+        const outcome = await runPurge(library.engine, await library.plan());
+        expect(outcome).toMatchObject([{ state: 'cancelled' }, { removed: 1, trashed: 1, failed: 0 }]);
+        expect(library.remains).toEqual({ records: [A, C, D], files: [A, C, D], trash: 1 });
+    });
+
+    test('among records', async () => {
+        const library = await searched(A);
+        await library.importEntries(...Array.from({ length: 1200 }, (_, n) => dead(`D${n}`, 0)));
+        cancelAfter(library, library.engine.catalog, 'commit', () => !library.track('D0'));
+        expect(await runPurge(library.engine, await library.plan())).toMatchObject([
+            { state: 'cancelled' },
+            { removed: 500 },
+        ]);
+        await library.launch();
+        expect([library.all('tracks').length, library.remains.files]).toEqual([701, [A]]);
+    });
+});
