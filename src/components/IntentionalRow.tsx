@@ -8,7 +8,7 @@ import { GUTTER, useLook } from '../theme/look';
 import type { IntentionalSet } from '../types/records';
 import { counted, shownTitle } from '../utils/wording';
 import { IconAction } from './IconAction';
-import { OptionRow } from './OptionRow';
+import { OPTION_LIST, OptionRow } from './OptionRow';
 
 const ACTIONS = [{ name: 'unmark', label: 'Unmark' }];
 
@@ -54,6 +54,6 @@ export const IntentionalRow = ({ set }: IntentionalRowProps) => {
 };
 
 const styles = StyleSheet.create({
-    row: { paddingLeft: 4, paddingVertical: 6 },
+    row: { ...OPTION_LIST, paddingVertical: 6 },
     behind: { justifyContent: 'center', paddingHorizontal: GUTTER + 8 },
 });

@@ -10,6 +10,11 @@ import { GUTTER, useLook } from '../theme/look';
 import { Caption } from './Caption';
 import { IconAction } from './IconAction';
 
+const titleVariant = ({ length }: string, stacked?: boolean) => {
+    if (length > 24) return 'titleMedium';
+    return stacked || length > 12 ? 'titleLarge' : 'headlineMedium';
+};
+
 interface PageFrameProps {
     title: string;
     subtitle?: string;
@@ -41,13 +46,7 @@ export const PageFrame = ({ title, subtitle, stacked, scrolls, actions, footer, 
                     )}
                     <View style={styles.titles}>
                         <Text
-                            variant={
-                                title.length > 24
-                                    ? 'titleMedium'
-                                    : stacked || title.length > 12
-                                      ? 'titleLarge'
-                                      : 'headlineMedium'
-                            }
+                            variant={titleVariant(title, stacked)}
                             role="heading"
                             numberOfLines={2}
                             maxFontSizeMultiplier={1.4}

@@ -12,43 +12,40 @@ export interface TextClass {
     otherSpellings: Map<Track, string> | null;
 }
 
-interface Forms {
-    tidied: typeof tidy;
-    folded: typeof foldCase;
-}
-
-/** Adds the track to the class if its text matches there, and says whether it did. */
-const join = (track: Track, textClass: TextClass, fields: TextField[], { tidied, folded }: Forms): boolean => {
-    const leader = textClass.tracks[0];
-    let spelling = '';
-    for (let index = 0; index < fields.length; index++) {
-        const field = fields[index];
-        if (track[field] === leader[field]) continue;
-        const text = tidied(track[field]);
-        const leaderText = tidied(leader[field]);
-        if (text === leaderText) continue;
-        if (folded(text) !== folded(leaderText)) return false;
-        spelling += `${index}${text}\n`;
-    }
-    if (spelling) (textClass.otherSpellings ??= new Map()).set(track, spelling);
-    textClass.tracks.push(track);
-    return true;
-};
-
 /** Sorts tracks into classes of matching text, noting the differences of case within each. */
 export function* classifyByText({ tracks, prints }: Candidates, fields: TextField[]): Steps<TextClass[]> {
     const classes = new Map<number | string, TextClass>();
-    const forms = { tidied: memoize(tidy), folded: memoize(foldCase) };
+    const tidied = memoize(tidy);
+    const folded = memoize(foldCase);
+
+    /** Adds the track to the class if its text matches there, and says whether it did. */
+    const join = (track: Track, textClass: TextClass): boolean => {
+        const leader = textClass.tracks[0];
+        let spelling = '';
+        for (let index = 0; index < fields.length; index++) {
+            const field = fields[index];
+            if (track[field] === leader[field]) continue;
+            const text = tidied(track[field]);
+            const leaderText = tidied(leader[field]);
+            if (text === leaderText) continue;
+            if (folded(text) !== folded(leaderText)) return false;
+            spelling += `${index}${text}\n`;
+        }
+        if (spelling) (textClass.otherSpellings ??= new Map()).set(track, spelling);
+        textClass.tracks.push(track);
+        return true;
+    };
+
     // A tidy text has no line break, so fields joined by one never run together.
-    const keyOf = (track: Track): string => fields.map((field) => forms.folded(forms.tidied(track[field]))).join('\n');
+    const keyOf = (track: Track): string => fields.map((field) => folded(tidied(track[field]))).join('\n');
 
     // Most duplicates match the first track with their print, and never need a key.
     yield* forEachInSteps(tracks, (track, index) => {
         const byPrint = classes.get(prints[index]);
-        if (byPrint && join(track, byPrint, fields, forms)) return;
+        if (byPrint && join(track, byPrint)) return;
         const name = byPrint ? keyOf(track) : prints[index];
         const byKey = byPrint && classes.get(name);
-        if (byKey) join(track, byKey, fields, forms);
+        if (byKey) join(track, byKey);
         else classes.set(name, { tracks: [track], otherSpellings: null });
     });
     return [...classes.values()];

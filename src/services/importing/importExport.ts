@@ -68,7 +68,7 @@ export const importLibraryExport = async (
     await takingIn(catalog, tally, BATCH_SIZE, async (add) => {
         // Each entry is let go as it becomes a track, so the library is never in memory twice.
         entries.reverse();
-        for (let index = 0, entry; (entry = entries.pop()); index++) {
+        for (let index = 0, entry: ExportEntry | undefined; (entry = entries.pop()); index++) {
             await job.reach(index);
             const { location, inCloud } = entry;
             const found = hasFolders && location && !inCloud ? await findInFolders(bench, location) : null;
