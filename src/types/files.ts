@@ -1,4 +1,4 @@
-import type { Tags } from './track';
+import type { FileTags } from './track';
 
 /** The app's own two folders. Any other root is the URI of a picked folder or file. */
 export const MUSIC_ROOT = 'music';
@@ -51,6 +51,9 @@ export interface ChosenFile {
 }
 
 export interface TagReader {
-    /** Throws when the file is not audio that it can read. */
-    read(source: ByteSource): Promise<Tags>;
+    /**
+     * Throws when the file is not audio that it can read. It samples a large file for damage, unless `thorough` asks
+     * it to read the file through.
+     */
+    read(source: ByteSource, options?: { thorough?: boolean }): Promise<FileTags>;
 }

@@ -27,12 +27,6 @@ export interface LibraryStore {
     close(): Promise<void>;
 }
 
-export class StorageFull extends Error {
-    constructor() {
-        super('Storage is full\nWhat was already done is kept. Free some space and try again.');
-    }
-}
-
 export interface SqlConnection {
     /** Runs statements that take no values and give no rows. */
     exec(sql: string): Promise<void>;

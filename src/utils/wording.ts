@@ -1,3 +1,4 @@
+import { AppError } from '../types/errors';
 import type { Track } from '../types/track';
 
 /** Seconds round down, and minutes don't roll over into hours. */
@@ -18,7 +19,11 @@ export const shownTitle = ({ title, filePath }: Track): string =>
     title.trim() ? title : baseName(filePath ?? '') || 'Untitled';
 
 export const messageOf = (error: unknown): string =>
-    typeof error === 'object' && error !== null && 'message' in error ? String(error.message) : String(error);
+    error instanceof AppError
+        ? `${error.title}\n${error.message}`
+        : typeof error === 'object' && error !== null && 'message' in error
+          ? String(error.message)
+          : String(error);
 
 /** `base`, or else the first of "base (2)", "base (3)" and so on that is free. `ending` stays last. */
 export const freeName = async (

@@ -1,20 +1,16 @@
+import { TRACK_DEFAULTS } from '../../src/types/track';
+
 export const makeTrack = (fields, index = 0) => ({
+    ...TRACK_DEFAULTS,
     id: `t${index}`,
     title: 'Tide',
     artist: 'Band',
     album: 'First',
     durationMs: 200_000,
-    bitRateKbps: null,
-    sizeBytes: null,
-    playCount: 0,
     dateAdded: '2020-01-01T00:00:00.000Z',
     importOrder: index + 1,
     source: 'export',
     status: 'dead',
-    rootId: null,
-    filePath: null,
-    cloudId: null,
-    lastCheckedAt: null,
     ...fields,
 });
 

@@ -49,6 +49,8 @@ export const tagReader: TagReader = {
             const isFlac = (await file.at(start, 4)).has(0, 'fLaC');
             return {
                 ...{ title: '', artist: '', album: '' },
+                ...{ format: null, discNumber: null, trackNumber: null, advisory: null, video: false },
+                ...{ titleMayBeCut: false, damaged: false },
                 ...(isFlac ? { ...id3, ...text } : { ...text, ...id3 }),
                 durationMs: wholeOrZero(seconds * 1000),
                 bitRateKbps: wholeOrZero(bitsPerSecond / 1000) || null,

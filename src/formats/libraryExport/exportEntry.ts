@@ -1,6 +1,9 @@
-import type { Tags, Track } from '../../types/track';
+import type { Track } from '../../types/track';
 
-export interface ExportEntry extends Tags, Pick<Track, 'sizeBytes' | 'playCount' | 'cloudId'> {
+export interface ExportEntry extends Pick<
+    Track,
+    'title' | 'artist' | 'album' | 'durationMs' | 'bitRateKbps' | 'sizeBytes' | 'playCount' | 'cloudId'
+> {
     dateAdded: string | null;
     inCloud: boolean;
     location: string | null;

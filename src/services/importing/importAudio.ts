@@ -1,7 +1,7 @@
 import { audioTypeOf, safeFileName } from '../../formats/fileNames';
 import { MUSIC_ROOT, type ChosenFile, type Place } from '../../types/files';
 import type { Folder } from '../../types/records';
-import { StorageFull } from '../../types/storage';
+import { StorageFull } from '../../types/errors';
 import type { Track } from '../../types/track';
 import { appendTo } from '../../utils/collections';
 import { newId } from '../../utils/ids';

@@ -1,4 +1,4 @@
-import type { Tags, Track } from '../../types/track';
+import { TRACK_DEFAULTS, type Track } from '../../types/track';
 import { newId } from '../../utils/ids';
 import type { Catalog } from '../catalog';
 
@@ -12,7 +12,8 @@ export interface ImportTally {
 
 export const emptyTally = (): ImportTally => ({ added: 0, skipped: 0, failed: 0, dead: 0 });
 
-export type Arrival = Tags & Pick<Track, 'source' | 'status'> & Partial<Track>;
+export type Arrival = Pick<Track, 'title' | 'artist' | 'album' | 'durationMs' | 'bitRateKbps' | 'source' | 'status'> &
+    Partial<Track>;
 
 /** Gives each arrival the next place in the import order, which tracks in the trash still hold a part of. */
 export const trackMaker = (catalog: Catalog): ((arrival: Arrival) => Track) => {
@@ -21,6 +22,7 @@ export const trackMaker = (catalog: Catalog): ((arrival: Arrival) => Track) => {
         .all('trash')
         .reduce((last, { track }) => Math.max(last, track.importOrder), catalog.all('tracks').at(-1)?.importOrder ?? 0);
     return (arrival) => ({
+        ...TRACK_DEFAULTS,
         id: newId(),
         title: arrival.title,
         artist: arrival.artist,

@@ -1,5 +1,5 @@
 import { countIn, type GroupPlan, type SkipReason } from '../../dedupe/purgePlan';
-import { StorageFull } from '../../types/storage';
+import { StorageFull } from '../../types/errors';
 import type { Track } from '../../types/track';
 import { appendTo } from '../../utils/collections';
 import { sortInSteps } from '../../utils/steps';

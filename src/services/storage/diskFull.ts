@@ -1,4 +1,4 @@
-import { StorageFull } from '../../types/storage';
+import { StorageFull } from '../../types/errors';
 import { messageOf } from '../../utils/wording';
 
 /** How SQLite, Android and Node, iOS, and browsers say it. */

@@ -1,5 +1,5 @@
 import type { Collection, Records } from '../../types/records';
-import type { Track } from '../../types/track';
+import { TRACK_DEFAULTS, type Track } from '../../types/track';
 
 /** How a record is written as the JSON in its row. Changing a form takes a migration. */
 interface RowForm<T> {
@@ -33,6 +33,7 @@ const AS_ARRAY: RowForm<Track> = {
     idPath: '$[0]',
     pack: packTrack,
     unpack: (data: ReturnType<typeof packTrack>) => ({
+        ...TRACK_DEFAULTS,
         id: data[0],
         title: data[1],
         artist: data[2],

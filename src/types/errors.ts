@@ -1,0 +1,23 @@
+/** A failure that the app has words for. Any other error is shown under a general title. */
+export class AppError extends Error {
+    constructor(
+        readonly title: string,
+        /** The cause, and what the user can do about it. */
+        message: string,
+    ) {
+        super(message);
+    }
+}
+
+export class StorageFull extends AppError {
+    constructor() {
+        super('Storage is full', 'What was already done is kept. Free some space and try again.');
+    }
+}
+
+/** A file or an export entry that an import could not take. */
+export interface ImportFailure {
+    name: string;
+    /** A sentence for the user. */
+    cause: string;
+}
