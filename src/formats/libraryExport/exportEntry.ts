@@ -1,15 +1,19 @@
-import type { Track } from '../../types/track';
+import type { ImportFailure } from '../../types/errors';
+import { TRACK_DEFAULTS, type Tags, type Track } from '../../types/track';
+import { entryFormat } from './entryFormat';
+import { timestamp, trimmed, wholeNumber, type PlistValues } from './plistValues';
 
-export interface ExportEntry extends Pick<
-    Track,
-    'title' | 'artist' | 'album' | 'durationMs' | 'bitRateKbps' | 'sizeBytes' | 'playCount' | 'cloudId'
-> {
+export interface ExportEntry
+    extends Tags, Pick<Track, 'sizeBytes' | 'playCount' | 'cloudId' | 'appleMusic' | 'musicPlaylistIds' | 'exactPath'> {
     dateAdded: string | null;
     inCloud: boolean;
     location: string | null;
 }
 
-export const ENTRY_KEYS = new Set([
+export type ExportFailure = ImportFailure & { cloudId: string | null };
+
+/** An entry with none of these is empty. */
+const MAIN_KEYS = [
     'Name',
     'Artist',
     'Album',
@@ -21,58 +25,88 @@ export const ENTRY_KEYS = new Set([
     'Persistent ID',
     'Track Type',
     'Location',
+];
+const VIDEO_KEYS = ['Has Video', 'Music Video', 'Movie', 'TV Show'];
+
+export const ENTRY_KEYS: ReadonlySet<string> = new Set([
+    ...MAIN_KEYS,
+    ...VIDEO_KEYS,
+    'Track ID',
+    'Kind',
+    'Disc Number',
+    'Track Number',
+    'Explicit',
+    'Clean',
+    'Apple Music',
 ]);
 
-/** A location as it is compared and shown: percent-decoded, in NFC, and without a local file's scheme. */
-export const plainLocation = (url: string): string => {
-    const path = url.replace(/^file:\/\/(localhost)?(?=\/)/i, '');
+/** Leaves `/path` of a local file's URL, `/C:/path` on Windows, and `//server/path` of a network file's. */
+const FILE_SCHEME = /^file:(?:\/\/(?:localhost)?|\/(?=\/[a-z]:\/))?(?=\/)/i;
+
+const exactLocation = (url: string): string => {
+    const path = url.replace(FILE_SCHEME, '');
     try {
-        return decodeURIComponent(path).normalize('NFC');
+        return decodeURIComponent(path);
     } catch {
-        return path.normalize('NFC');
+        return path;
     }
 };
 
-/** Null when absent, NaN when unreadable. */
-const wholeNumber = (text = ''): number | null => {
-    if (!text.trim()) return null;
-    const value = Math.round(Number(text));
-    return Number.isSafeInteger(value) && value >= 0 ? value : NaN;
-};
+/** A location as it is compared and shown: percent-decoded, in NFC, and without a file's scheme. */
+export const plainLocation = (url: string): string => exactLocation(url).normalize('NFC');
 
-const ISO_DATE = /^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?)(Z|[+-]\d\d:\d\d)?)?$/;
+/**
+ * Reads the track that the export lists under `listedAs`. One that is empty, or has an unreadable text, number or date,
+ * is a failure: a guess could choose the wrong keeper.
+ */
+export const toEntry = (values: PlistValues, listedAs: string): ExportEntry | ExportFailure => {
+    let cause = MAIN_KEYS.some((key) => values.get(key)) ? '' : 'It has no Name, Location or other details.';
+    const read = (key: string, parse = wholeNumber, expected = 'a number of 0 or more'): number | null => {
+        const number = parse(values.get(key));
+        if (Number.isNaN(number)) cause = `Its ${key} is not ${expected}.`;
+        return number;
+    };
+    const durationMs = read('Total Time');
+    const bitRateKbps = read('Bit Rate');
+    const sizeBytes = read('Size');
+    const playCount = read('Play Count');
+    const discNumber = read('Disc Number');
+    const trackNumber = read('Track Number');
+    const added = read('Date Added', timestamp, 'a date');
+    values.forEach((value, key) => {
+        if (value === null) cause = `Its ${key} is not UTF-8 text.`;
+    });
 
-/** Property lists keep time in UTC, so a date without a zone is UTC too. */
-const instant = (text = ''): number | null => {
-    if (!text.trim()) return null;
-    const parts = ISO_DATE.exec(text.trim());
-    return parts ? Date.parse(`${parts[1]}T${parts[2] ?? '00:00'}${parts[3] ?? 'Z'}`) : NaN;
-};
+    const title = values.get('Name') ?? '';
+    const cloudId = trimmed(values.get('Persistent ID')) || null;
+    if (cause) {
+        const name = title.trim() || cloudId || trimmed(values.get('Track ID')) || listedAs || 'Unnamed entry';
+        return { name, cause, cloudId };
+    }
 
-const tag = (text = ''): string => (text.includes('\r') ? text.replace(/\r\n?/g, '\n') : text);
-
-/** Null for an entry that is empty or has an unreadable number or date: a guess could choose the wrong keeper. */
-export const toEntry = (values: Map<string, string>): ExportEntry | null => {
-    const durationMs = wholeNumber(values.get('Total Time'));
-    const bitRateKbps = wholeNumber(values.get('Bit Rate'));
-    const sizeBytes = wholeNumber(values.get('Size'));
-    const playCount = wholeNumber(values.get('Play Count'));
-    const added = instant(values.get('Date Added'));
-    if (values.size === 0 || [durationMs, bitRateKbps, sizeBytes, playCount, added].includes(NaN)) return null;
-
-    const type = values.get('Track Type')?.trim().toLowerCase();
-    const location = values.get('Location')?.trim();
+    const isSet = (key: string): boolean => values.get(key) === 'true';
+    const type = trimmed(values.get('Track Type')).toLowerCase();
+    const path = exactLocation(trimmed(values.get('Location')));
+    const location = path.normalize('NFC');
     return {
-        title: tag(values.get('Name')),
-        artist: tag(values.get('Artist')),
-        album: tag(values.get('Album')),
+        title,
+        artist: values.get('Artist') ?? '',
+        album: values.get('Album') ?? '',
         durationMs: durationMs ?? 0,
         bitRateKbps,
+        format: entryFormat(values.get('Kind') ?? '', path),
+        discNumber: discNumber || null,
+        trackNumber: trackNumber || null,
+        advisory: isSet('Explicit') ? 'explicit' : isSet('Clean') ? 'clean' : null,
+        video: VIDEO_KEYS.some(isSet),
         sizeBytes,
         playCount: playCount ?? 0,
         dateAdded: added === null ? null : new Date(added).toISOString(),
-        cloudId: values.get('Persistent ID')?.trim() || null,
+        cloudId,
         inCloud: type === 'remote' || type === 'url',
-        location: location ? plainLocation(location) : null,
+        appleMusic: isSet('Apple Music'),
+        location: location || null,
+        exactPath: path === location ? null : path,
+        musicPlaylistIds: TRACK_DEFAULTS.musicPlaylistIds,
     };
 };

@@ -1,82 +1,85 @@
-import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import type { ByteSource } from '../../types/files';
-import { ENTRY_KEYS, toEntry, type ExportEntry } from './exportEntry';
-import { PlistScanner, type PlistVisitor } from './plistScanner';
-import { LIMITS, notAnExport, pastLimit } from './refusals';
+import type { ExportEntry, ExportFailure } from './exportEntry';
+import { PlaylistSection, type OwnPlaylist } from './playlistSection';
+import { createPlistScanner } from './plistScanner';
+import { deepCopy, timestamp, trimmed, type PlistValues } from './plistValues';
+import { LIMITS, notAnExport, tooManyBytes } from './refusals';
+import { TrackSection } from './trackSection';
+
+export interface LibraryExport {
+    /** The Library Persistent ID, or empty if there is none. */
+    libraryId: string;
+    /** The export's Date in seconds since 1970. 0 if there is none or it is unreadable. */
+    exportedAt: number;
+    /** It has a Master playlist, so it holds the whole library and not one playlist. */
+    isWhole: boolean;
+    entries: ExportEntry[];
+    failures: ExportFailure[];
+}
 
 const READ_BYTES = 256 * 1024;
-const STEP_BYTES = 32 * 1024;
+/** How much is done between two reports of progress: a few milliseconds' work without a JIT. */
+const STEP_BYTES = 16 * 1024;
+const STEP_ITEMS = 4096;
 
-/** How deep each part lies: plist > dict > Tracks dict > track dict > value. */
-const [SECTION, TRACK, VALUE] = [2, 3, 4];
+const LIBRARY_KEYS = new Set(['Library Persistent ID', 'Date']);
 
-class TrackCollector implements PlistVisitor {
-    foundTracks = false;
-    failed = 0;
-    fresh: ExportEntry[] = [];
-    private count = 0;
-    private inTracks = false;
-    private key = '';
-    private readonly values = new Map<string, string>();
-
-    open(tag: string, depth: number): boolean {
-        if (depth === SECTION) {
-            this.inTracks = tag === 'dict' && this.key === 'Tracks';
-            this.foundTracks ||= this.inTracks;
-            return tag === 'key';
+const joinPlaylists = async (
+    { entries, trackIds }: TrackSection,
+    playlists: OwnPlaylist[],
+    pause: () => Promise<void>,
+): Promise<void> => {
+    const playlistIds = new Map<number | null, string[]>();
+    let done = 0;
+    for (const playlist of playlists) {
+        for (const trackId of playlist.trackIds) {
+            const ids = playlistIds.get(trackId);
+            if (ids) ids.push(playlist.id);
+            else playlistIds.set(trackId, [playlist.id]);
+            if (++done % STEP_ITEMS === 0) await pause();
         }
-        if (!this.inTracks || depth !== VALUE) return false;
-        return tag === 'key' || (ENTRY_KEYS.has(this.key) && tag !== 'array' && tag !== 'dict');
     }
-
-    close(tag: string, depth: number, text: string): void {
-        if (tag === 'key') {
-            this.key = text;
-            return;
-        }
-        if (this.inTracks && depth === VALUE && text) this.values.set(this.key, text);
-        else if (this.inTracks && depth === TRACK) this.finishTrack();
-        this.key = '';
+    for (let index = 0; index < entries.length; index++) {
+        const ids = playlistIds.get(trackIds[index]);
+        if (ids) entries[index].musicPlaylistIds = ids;
+        if (++done % STEP_ITEMS === 0) await pause();
     }
-
-    private finishTrack(): void {
-        if (++this.count > LIMITS.tracks) throw pastLimit('more than 500,000 tracks');
-        const entry = toEntry(this.values);
-        if (entry) this.fresh.push(entry);
-        else this.failed++;
-        this.values.clear();
-    }
-}
+};
 
 /** Reads the whole export before giving any of it, so a refused file adds nothing. */
 export const readLibraryExport = async (
     source: ByteSource,
     onProgress: (bytesRead: number) => Promise<void>,
-): Promise<{ entries: ExportEntry[]; failed: number }> => {
-    if (source.size > LIMITS.bytes) throw pastLimit('more than 1 GB');
-    const collector = new TrackCollector();
-    const scanner = new PlistScanner(collector);
-    const decoder = new TextDecoder('utf-8', { fatal: true });
-    const decode = (bytes: Uint8Array): string => {
-        try {
-            return decoder.decode(bytes, { stream: true });
-        } catch {
-            throw notAnExport('It is not UTF-8 text: it is another kind of file, or was saved in another encoding.');
-        }
-    };
+): Promise<LibraryExport> => {
+    if (source.size > LIMITS.bytes) throw tooManyBytes();
+    const values: PlistValues = new Map();
+    const playlists = new PlaylistSection();
+    let tracks: TrackSection | undefined;
+    const scanner = createPlistScanner({
+        keys: LIBRARY_KEYS,
+        value: values.set.bind(values),
+        child(key, tag) {
+            if (key === 'Tracks' && tag === 'dict') return (tracks ??= new TrackSection());
+            return key === 'Playlists' ? playlists : undefined;
+        },
+    });
 
-    const entries: ExportEntry[] = [];
     for (let offset = 0; offset < source.size; offset += READ_BYTES) {
         const bytes = await source.read(offset, READ_BYTES);
         for (let at = 0; at < bytes.length; at += STEP_BYTES) {
-            scanner.write(decode(bytes.subarray(at, at + STEP_BYTES)));
+            scanner.write(bytes.subarray(at, at + STEP_BYTES));
             await onProgress(offset + Math.min(bytes.length, at + STEP_BYTES));
         }
-        // A slice of a string can keep the whole string alive. Copying the entries lets the file's text go.
-        for (const entry of JSON.parse(JSON.stringify(collector.fresh)) as ExportEntry[]) entries.push(entry);
-        collector.fresh = [];
     }
     scanner.end();
-    if (!collector.foundTracks) throw notAnExport('It is a property list, but has no tracks section.');
-    return { entries, failed: collector.failed };
+    if (!tracks) throw notAnExport('It is a property list, but has no tracks section.');
+    await joinPlaylists(tracks, playlists.own, () => onProgress(source.size));
+
+    return {
+        libraryId: deepCopy(trimmed(values.get('Library Persistent ID'))),
+        exportedAt: Math.max(0, Math.floor((timestamp(values.get('Date')) || 0) / 1000)),
+        isWhole: playlists.hasMaster,
+        entries: tracks.entries,
+        failures: tracks.failures,
+    };
 };

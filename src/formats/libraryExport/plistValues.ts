@@ -1,0 +1,27 @@
+import type { PlistValue } from './plistScanner';
+
+/** The wanted values of one dictionary, by key. */
+export type PlistValues = Map<string, PlistValue>;
+
+/** Empty when absent or not UTF-8. */
+export const trimmed = (value?: PlistValue): string => (value ? value.trim() : '');
+
+/** Null when absent, NaN when unreadable. */
+export const wholeNumber = (value?: PlistValue): number | null => {
+    if (!value?.trim()) return null;
+    const number = Math.round(Number(value));
+    return Number.isSafeInteger(number) && number >= 0 ? number : NaN;
+};
+
+const ISO_DATE = /^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?)(Z|[+-]\d\d:\d\d)?)?$/;
+
+/** Milliseconds since 1970; null when absent, NaN when unreadable. Property lists keep time in UTC, zone or no zone. */
+export const timestamp = (value?: PlistValue): number | null => {
+    const text = trimmed(value);
+    if (!text) return null;
+    const parts = ISO_DATE.exec(text);
+    return parts ? Date.parse(`${parts[1]}T${parts[2] ?? '00:00'}${parts[3] ?? 'Z'}`) : NaN;
+};
+
+/** A slice of a string can keep the whole string alive. Keeping a copy instead lets the file's text go. */
+export const deepCopy = <T>(value: T): T => JSON.parse(JSON.stringify(value)) as T;
