@@ -1,12 +1,23 @@
+import { AppError } from '../../types/errors';
 import type { ByteSource } from '../../types/files';
 
 const BLOCK_BYTES = 4096;
 /** No single read is larger, whatever length a file declares. */
-const MAX_READ = 64 * 1024;
+export const MAX_READ = 64 * 1024;
 
-export class UnreadableAudio extends Error {}
+export class UnreadableAudio extends AppError {
+    constructor(message = 'The file is cut short or damaged.') {
+        super("This file can't be read", message);
+    }
+}
 
-/** Bytes with checked reads of numbers: reading past the end throws. */
+/** From `start` up to, but not including, `end`. */
+export interface ByteRange {
+    start: number;
+    end: number;
+}
+
+/** Bytes with checked reads of numbers: reading past the end throws `UnreadableAudio`. */
 export class Bytes {
     private readonly view: DataView;
 
@@ -19,11 +30,11 @@ export class Bytes {
     }
 
     u8(at: number): number {
-        return this.view.getUint8(at);
+        return this.view.getUint8(this.checked(at, 1));
     }
 
     u16(at: number, littleEndian = false): number {
-        return this.view.getUint16(at, littleEndian);
+        return this.view.getUint16(this.checked(at, 2), littleEndian);
     }
 
     u24(at: number): number {
@@ -31,7 +42,7 @@ export class Bytes {
     }
 
     u32(at: number, littleEndian = false): number {
-        return this.view.getUint32(at, littleEndian);
+        return this.view.getUint32(this.checked(at, 4), littleEndian);
     }
 
     u64(at: number, littleEndian = false): number {
@@ -46,6 +57,11 @@ export class Bytes {
 
     has(at: number, code: string): boolean {
         return this.code(at, code.length) === code;
+    }
+
+    private checked(at: number, length: number): number {
+        if (at < 0 || at + length > this.data.length) throw new UnreadableAudio();
+        return at;
     }
 }
 
@@ -65,12 +81,15 @@ export class ByteWindow {
         const wanted = offset < 0 ? 0 : Math.min(length, MAX_READ, this.size - offset);
         if (!(wanted > 0)) return new Bytes(new Uint8Array(0));
         if (offset < this.blockStart || offset + wanted > this.blockStart + this.block.length) {
-            this.block = await this.source.read(offset, Math.max(wanted, readAhead));
+            this.block = await this.source.read(offset, Math.min(Math.max(wanted, readAhead), this.size - offset));
             this.blockStart = offset;
         }
         return new Bytes(this.block.subarray(offset - this.blockStart, offset - this.blockStart + wanted));
     }
-}
 
-export const windowOn = (data: Uint8Array): ByteWindow =>
-    new ByteWindow({ size: data.length, read: async (offset, length) => data.subarray(offset, offset + length) });
+    /** For reading a file through: the rest of the cached block, or a new block if less than `atLeast` is left. */
+    async from(offset: number, atLeast: number): Promise<Uint8Array> {
+        const { length } = await this.at(offset, atLeast, MAX_READ);
+        return length > 0 ? this.block.subarray(offset - this.blockStart) : new Uint8Array(0);
+    }
+}

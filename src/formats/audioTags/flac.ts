@@ -1,31 +1,59 @@
-import { UnreadableAudio, type Bytes, type ByteWindow } from './byteWindow';
-import { MAX_ITEMS, type AudioFacts, type TextTags } from './tagText';
+import { MAX_ITEMS, MAX_MISSING_SECONDS, type AudioInfo, type Measurement } from './audioInfo';
+import { UnreadableAudio, type ByteRange, type ByteWindow } from './byteWindow';
+import { readEndTags } from './endTags';
+import { findLastFrame, isWholeFrame, parseStreamInfo, type StreamInfo } from './flacFrames';
+import type { Tag } from './tagFields';
 import { readVorbisComments } from './vorbisComment';
+import { hasZeroRun, zeroTailStart } from './zeroRuns';
 
 const [STREAM_INFO, COMMENTS] = [0, 4];
 
-export const streamInfo = (bytes: Bytes, at: number): { sampleRate: number; samples: number } => ({
-    sampleRate: bytes.u24(at + 10) >> 4,
-    samples: (bytes.u8(at + 13) & 0x0f) * 2 ** 32 + bytes.u32(at + 14),
-});
-
-/** `start` is where the `fLaC` marker is. */
-export const readFlac = async (file: ByteWindow, start: number): Promise<AudioFacts> => {
-    const text: TextTags = {};
-    let seconds: number | null = null;
-    let at = start + 4;
-    for (let count = 0, last = false; !last && count < MAX_ITEMS; count++) {
+const readMetadata = async (file: ByteWindow, start: number) => {
+    let tag: Tag = {};
+    let info: StreamInfo | null = null;
+    let at = start;
+    for (let count = 0, last = false; !last && count < MAX_ITEMS && at + 4 <= file.size; count++) {
         const header = await file.at(at, 4);
+        if (header.u32(0) === 0) break;
         const [type, body, size] = [header.u8(0) & 0x7f, at + 4, header.u24(1)];
-        if (type === STREAM_INFO) {
-            const { samples, sampleRate } = streamInfo(await file.at(body, size), 0);
-            seconds ??= samples / sampleRate;
-        } else if (type === COMMENTS) {
-            await readVorbisComments((offset, length) => file.at(body + offset, Math.min(length, size - offset)), text);
+        if (type === STREAM_INFO) info ??= parseStreamInfo(await file.at(body, size), 0);
+        if (type === COMMENTS) {
+            tag = await readVorbisComments((from, length) => file.at(body + from, Math.min(length, size - from)));
         }
         last = header.u8(0) >= 0x80;
         at = body + size;
     }
-    if (seconds === null || at >= file.size) throw new UnreadableAudio('The FLAC file has no audio.');
-    return { text, seconds, bitsPerSecond: ((file.size - at) * 8) / seconds };
+    return { tag, info, end: at };
+};
+
+const measure = async (file: ByteWindow, { start, end }: ByteRange, info: StreamInfo): Promise<Measurement> => {
+    const dataEnd = await zeroTailStart(file, { start, end });
+    const last = await findLastFrame(file, { start, end: dataEnd }, info);
+    const held = last ? (last.firstSample + last.samples) / info.sampleRate : 0;
+    const declared = info.samples / info.sampleRate;
+    const heldRate = last?.firstSample ? ((last.at - start) * info.sampleRate) / last.firstSample : 0;
+
+    const hasZeroTail = await hasZeroRun(file, [{ start: last?.at ?? start, end }]);
+    // Zeros after the last declared frame are padding.
+    const isPadded =
+        hasZeroTail &&
+        last !== null &&
+        declared > 0 &&
+        held >= declared &&
+        (await isWholeFrame(file, { start: last.at, end: dataEnd }));
+    const audioEnd = isPadded ? dataEnd : end;
+    const truncated = !last || declared - held > MAX_MISSING_SECONDS;
+    const seconds = declared || (hasZeroTail && heldRate ? (end - start) / heldRate : held);
+    // A file that is cut off has lost the size that would give its rate.
+    const bytesPerSecond = truncated && !hasZeroTail ? heldRate : (audioEnd - start) / seconds;
+    return { seconds, bitsPerSecond: bytesPerSecond * 8, truncated, ranges: [{ start, end: audioEnd }] };
+};
+
+/** `start` is where the `fLaC` marker is. */
+export const readFlac = async (file: ByteWindow, start: number): Promise<AudioInfo> => {
+    const { tag, info, end: audioStart } = await readMetadata(file, start + 4);
+    if (!info?.sampleRate) throw new UnreadableAudio();
+    const trailer = await readEndTags(file);
+    const audio = await measure(file, { start: Math.min(audioStart, trailer.start), end: trailer.start }, info);
+    return { ...audio, format: 'flac', tags: [tag, ...trailer.tags] };
 };

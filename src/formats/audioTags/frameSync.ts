@@ -1,42 +1,63 @@
-export interface Frame {
-    length: number;
-    samples: number;
-    sampleRate: number;
-}
-
-type FrameParser<F extends Frame> = (data: Uint8Array, at: number) => F | null;
+import { Bytes, MAX_READ, type ByteRange, type ByteWindow } from './byteWindow';
+import { isSameStream, parseFrame, type Frame } from './frameHeader';
+import { id3v2Length } from './id3v2';
 
 const PROOF_FRAMES = 4;
+/** Enough to find and prove an MP3 frame in the middle of the audio. */
+export const SYNC_BYTES = 8 * 1024;
+/** Blocks overlap, so that frames near the end of one are proved in the next. */
+const OVERLAP_BYTES = 20 * 1024;
+const LETTER_I = 0x49;
 
-/** The whole frames that follow each other from `start`, up to `limit` of them. */
-export const framesFrom = <F extends Frame>(
-    data: Uint8Array,
-    start: number,
-    parse: FrameParser<F>,
-    limit = Infinity,
-) => {
-    const frames: F[] = [];
-    let end = start;
-    for (let frame = parse(data, end); frame && frames.length < limit; frame = parse(data, end)) {
-        if (end + frame.length > data.length || frame.sampleRate !== (frames[0] ?? frame).sampleRate) break;
-        frames.push(frame);
-        end += frame.length;
-    }
-    return { frames, end };
-};
+export interface FoundFrame extends Frame {
+    at: number;
+}
 
 /**
- * Where the audio starts in `data`, or -1. Any bytes can look like one header, so several frames must follow each
- * other, or fewer if they are all that the file holds.
+ * Any bytes can look like one header, so a frame must have a Xing header or be followed by several more, or by fewer if
+ * they are all that is left of the audio.
  */
-export const findFirstFrame = (data: Uint8Array, parse: FrameParser<Frame>, isWholeFile: boolean): number => {
-    for (let at = data.indexOf(0xff); at >= 0; at = data.indexOf(0xff, at + 1)) {
-        const { frames, end } = framesFrom(data, at, parse, PROOF_FRAMES);
-        if (frames.length === PROOF_FRAMES) return at;
-        if (isWholeFile && frames.length > 0 && (end === data.length || (at === 0 && parse(data, end)))) return at;
+const isProved = (data: Uint8Array, at: number, first: Frame, isLastBlock: boolean): boolean => {
+    if (first.xing) return true;
+    let end = at + first.length;
+    for (let count = 1; count < PROOF_FRAMES; count++) {
+        if (isLastBlock && (end === data.length || (end > data.length && count > 1 && at === 0))) return true;
+        const frame = parseFrame(data, end);
+        if (!frame || !isSameStream(frame, first)) return false;
+        end += frame.length;
     }
-    return -1;
+    return true;
 };
 
-export const secondsOf = (frames: Frame[]): number =>
-    frames.reduce((sum, { samples, sampleRate }) => sum + samples / sampleRate, 0);
+const firstFrameIn = (data: Uint8Array, isLastBlock: boolean): FoundFrame | null => {
+    for (let at = data.indexOf(0xff); at >= 0; at = data.indexOf(0xff, at + 1)) {
+        const frame = parseFrame(data, at);
+        if (frame && isProved(data, at, frame, isLastBlock)) return { ...frame, at };
+    }
+    return null;
+};
+
+const firstTagIn = (data: Uint8Array): number => {
+    const bytes = new Bytes(data);
+    let at = data.indexOf(LETTER_I);
+    // The revision byte is tested too, since junk can spell "ID3".
+    while (at >= 0 && !(data[at + 4] === 0 && id3v2Length(bytes, at) > 0)) at = data.indexOf(LETTER_I, at + 1);
+    return at;
+};
+
+/** The first frame in a range, after any junk, and the first ID3v2 tag before it (-1 if there is none). */
+export const findFrame = async (
+    file: ByteWindow,
+    { start, end }: ByteRange,
+): Promise<{ frame: FoundFrame | null; tagAt: number }> => {
+    let tagAt = -1;
+    for (let at = start, length = SYNC_BYTES; ; length = MAX_READ) {
+        const { data } = await file.at(at, Math.min(length, end - at));
+        const isLastBlock = data.length < length || at + length === end;
+        const frame = firstFrameIn(data, isLastBlock);
+        const tag = tagAt < 0 ? firstTagIn(data.subarray(0, frame?.at)) : -1;
+        if (tag >= 0) tagAt = at + tag;
+        if (frame || isLastBlock) return { frame: frame && { ...frame, at: at + frame.at }, tagAt };
+        at += Math.max(0, length - OVERLAP_BYTES);
+    }
+};

@@ -1,28 +1,59 @@
-import type { TextField } from '../../types/search';
-import { windowOn, type Bytes, type ByteWindow } from './byteWindow';
-import { latin1, MAX_ITEMS, offer, utf16, utf8, type TextTags } from './tagText';
+import { MAX_ITEMS } from './audioInfo';
+import type { Bytes, ByteWindow } from './byteWindow';
+import { addValues, isAdvisoryKey, type Tag, type TagField } from './tagFields';
+import { latin1, utf16, utf8 } from './tagText';
+import { decodedWindow, undoUnsync } from './unsync';
 
-const FIELDS: Partial<Record<string, TextField>> = {
+const FIELDS: Partial<Record<string, TagField>> = {
     TT2: 'title',
     TP1: 'artist',
     TAL: 'album',
+    TPA: 'disc',
+    TRK: 'track',
     TIT2: 'title',
     TPE1: 'artist',
     TALB: 'album',
+    TPOS: 'disc',
+    TRCK: 'track',
 };
-const HEADER = 10;
+/** Frames whose text is a description and then a value, and where that text starts. Comments name a language first. */
+const DESCRIBED_TEXT_AT: Partial<Record<string, number>> = { TXX: 1, TXXX: 1, COM: 4, COMM: 4 };
+/** Enough for the advisory's description and value. */
+const DESCRIBED_BYTES = 128;
+export const ID3_HEADER = 10;
+const MAX_TAGS = 16;
 const FRAME_ID = /^[A-Z0-9]{3}[A-Z0-9 \0]?$/;
 
 const syncsafe = (bytes: Bytes, at: number): number =>
     [0, 1, 2, 3].reduce((value, index) => (value << 7) | (bytes.u8(at + index) & 0x7f), 0);
 
-const undoUnsync = (data: Uint8Array): Uint8Array => data.filter((byte, at) => byte !== 0 || data[at - 1] !== 0xff);
+/** The whole length of the tag whose header, or whose footer (`3DI`), is at `at`. 0 if there is none. */
+export const id3v2Length = (bytes: Bytes, at: number, marker: 'ID3' | '3DI' = 'ID3'): number => {
+    if (at + ID3_HEADER > bytes.length || !bytes.has(at, marker)) return 0;
+    const version = bytes.u8(at + 3);
+    if (version < 2 || version > 4) return 0;
+    return ID3_HEADER + syncsafe(bytes, at + 6) + (version === 4 && bytes.u8(at + 5) & 0x10 ? ID3_HEADER : 0);
+};
 
-const frameText = (data: Uint8Array): string => {
-    const body = data.subarray(1);
-    if (data[0] === 1) return utf16(body, body[0] !== 0xfe);
-    if (data[0] === 2) return utf16(body, false);
-    return data[0] === 3 ? utf8(body) : latin1(body);
+/** Each value can have a byte order mark of its own. One without keeps the order of the value before it. */
+const utf16Values = (data: Uint8Array, littleEndian: boolean): string[] => {
+    const values: string[] = [];
+    for (let from = 0, at = 0; from < data.length; at += 2) {
+        if (at < data.length && (data[at] !== 0 || data[at + 1] !== 0)) continue;
+        const mark = (data[from] << 8) | data[from + 1];
+        const hasMark = mark === 0xfffe || mark === 0xfeff;
+        if (hasMark) littleEndian = mark === 0xfffe;
+        values.push(utf16(data.subarray(hasMark ? from + 2 : from, at), littleEndian));
+        from = at + 2;
+    }
+    return values;
+};
+
+/** The frame's first byte names its encoding. */
+const frameValues = (data: Uint8Array, textAt: number): string[] => {
+    const text = data.subarray(textAt);
+    if (data[0] === 1 || data[0] === 2) return utf16Values(text, data[0] === 1);
+    return (data[0] === 3 ? utf8(text) : latin1(text)).split('\0');
 };
 
 /** Null when the frame is compressed or encrypted. */
@@ -43,47 +74,54 @@ const frameSize24 = async (file: ByteWindow, header: Bytes, body: number, end: n
     return FRAME_ID.test(await idAt(plain)) || (await idAt(proper)) !== '\0\0\0\0' ? plain : proper;
 };
 
-const readFrames = async (file: ByteWindow, start: number, end: number, tag: Bytes, tags: TextTags): Promise<void> => {
-    const [version, tagFlags] = [tag.u8(3), tag.u8(5)];
+const readFrames = async (file: ByteWindow, start: number, end: number, tagHeader: Bytes): Promise<Tag> => {
+    const tag: Tag = {};
+    const [version, tagFlags] = [tagHeader.u8(3), tagHeader.u8(5)];
     const [idLength, headerLength] = version === 2 ? [3, 6] : [4, 10];
     let at = start;
     if (tagFlags & 0x40) {
-        if (version === 2) return;
+        if (version === 2) return tag;
         const extended = await file.at(at, 4);
         if (!FRAME_ID.test(extended.code(0, 4))) at += version === 3 ? 4 + extended.u32(0) : syncsafe(extended, 0);
     }
     for (let count = 0; count < MAX_ITEMS && at + headerLength <= end; count++) {
         const header = await file.at(at, headerLength);
-        const id = header.code(0, idLength);
-        if (!FRAME_ID.test(id)) return;
+        if (header.length < headerLength || !FRAME_ID.test(header.code(0, idLength))) break;
         const body = at + headerLength;
         const size =
             version === 2 ? header.u24(3) : version === 3 ? header.u32(4) : await frameSize24(file, header, body, end);
-        if (body + size > end) return;
-        const field = FIELDS[id.replace(/[ \0]$/, '')];
-        const flags = version === 2 ? 0 : header.u8(9);
-        const data = field && frameBody(await file.at(body, size), version, flags, (tagFlags & 0x80) !== 0);
-        if (field && data) offer(tags, field, frameText(data));
         at = body + size;
+        if (at > end) break;
+
+        const id = header.code(0, idLength).replace(/[ \0]$/, '');
+        const [field, describedAt] = [FIELDS[id], DESCRIBED_TEXT_AT[id]];
+        if (!field && !describedAt) continue;
+        const bytes = await file.at(body, field ? size : Math.min(size, DESCRIBED_BYTES));
+        const data = frameBody(bytes, version, version === 2 ? 0 : header.u8(9), (tagFlags & 0x80) !== 0);
+        const values = data ? frameValues(data, describedAt ?? 1) : [];
+        if (field) for (const value of values) addValues(tag, field, value);
+        else if (values.length > 1 && isAdvisoryKey(values[0])) addValues(tag, 'advisory', values[1]);
     }
+    return tag;
 };
 
-/** Reads the ID3v2 tags that follow each other from `start` into `tags`, and returns where they end. */
-export const readId3v2 = async (file: ByteWindow, start: number, tags: TextTags): Promise<number> => {
+/** Reads the ID3v2 tags that follow each other from `start`, and says where they end. */
+export const readId3v2 = async (file: ByteWindow, start: number): Promise<{ tags: Tag[]; end: number }> => {
+    const tags: Tag[] = [];
     let at = start;
-    for (let count = 0; count < 16; count++) {
-        const header = await file.at(at, HEADER);
-        if (header.length < HEADER || !header.has(0, 'ID3')) break;
-        const [version, flags, size] = [header.u8(3), header.u8(5), syncsafe(header, 6)];
-        const body = at + HEADER;
-        if (version >= 2 && version < 4 && flags & 0x80) {
-            // Frames can't be skipped in a tag that is unsynchronised as a whole, so only its first 64 KB are read.
-            const plain = undoUnsync((await file.at(body, size)).data);
-            await readFrames(windowOn(plain), 0, plain.length, header, tags);
-        } else if (version >= 2 && version <= 4) {
-            await readFrames(file, body, Math.min(body + size, file.size), header, tags);
+    while (tags.length < MAX_TAGS) {
+        const header = await file.at(at, ID3_HEADER);
+        const length = id3v2Length(header, 0);
+        if (length === 0) break;
+        const body = { start: at + ID3_HEADER, end: Math.min(at + length, file.size) };
+        // Before version 2.4, frame sizes count the decoded bytes, so cover art can't be skipped without decoding it.
+        if (header.u8(3) < 4 && header.u8(5) & 0x80) {
+            const decoded = decodedWindow(file, body);
+            tags.push(await readFrames(decoded, 0, decoded.size, header));
+        } else {
+            tags.push(await readFrames(file, body.start, body.end, header));
         }
-        at = body + size + (version === 4 && flags & 0x10 ? HEADER : 0);
+        at += length;
     }
-    return at;
+    return { tags, end: at };
 };

@@ -1,106 +1,109 @@
-import type { TextField } from '../../types/search';
-import { UnreadableAudio, type ByteWindow } from './byteWindow';
-import { MAX_ITEMS, offer, utf16, utf8, type AudioFacts, type TextTags } from './tagText';
+import { MAX_MISSING_SECONDS, type AudioInfo } from './audioInfo';
+import { UnreadableAudio, type ByteRange, type ByteWindow } from './byteWindow';
+import { boxesOfType, boxOfType, childrenOf, readBoxes, type Box } from './mp4Boxes';
+import { measureFragmented } from './mp4Fragments';
+import { readMp4Tags } from './mp4Tags';
+import { readChunks, readCodec, readTiming, readTrack, type Chunk, type Mp4Track } from './mp4Tracks';
+import { zeroTailStart } from './zeroRuns';
 
-const FIELDS: Partial<Record<string, TextField>> = { '©nam': 'title', '©ART': 'artist', '©alb': 'album' };
-const UTF16_DATA = 2;
+/** A fragmented file has two boxes at the top for each fragment, far apart. */
+const TOP_LEVEL = { limit: 1_000_000, readAhead: 0 };
+const MAX_TRACKS = 64;
+/** Cover art and slides change less often than this. */
+const MIN_FRAMES_PER_SECOND = 0.5;
+/** Chunks with no more than this between them, such as a chapter's title, count as one stretch of audio. */
+const MAX_CHUNK_GAP = 1024;
+/** Any frame can end in a few zeros. */
+const MAX_FRAME_END_ZEROS = 64;
 
-interface Box {
-    type: string;
-    body: number;
-    end: number;
-}
-
-/** Calls `visit` with each box in `parent` until it returns true, and gives that box. */
-const scan = async (file: ByteWindow, parent: Box | undefined, visit: (box: Box) => boolean | Promise<boolean>) => {
-    for (let at = parent?.body ?? 0, count = 0; parent && at + 8 <= parent.end && count < MAX_ITEMS; count++) {
-        const header = await file.at(at, 16, 256);
-        const isLong = header.u32(0) === 1;
-        const size = isLong ? header.u64(8) : header.u32(0) || parent.end - at;
-        if (size < 8) break;
-        const box = { type: header.code(4, 4), body: at + (isLong ? 16 : 8), end: Math.min(at + size, parent.end) };
-        if (await visit(box)) return box;
-        at += size;
-    }
-    return undefined;
-};
-
-const descend = async (file: ByteWindow, from: Box | undefined, ...path: string[]): Promise<Box | undefined> => {
-    let box = from;
-    for (const type of path) box = await scan(file, box, (child) => child.type === type);
-    return box;
-};
-
-const readText = async (file: ByteWindow, movie: Box): Promise<TextTags> => {
-    const text: TextTags = {};
-    const meta = (await descend(file, movie, 'udta', 'meta')) ?? (await descend(file, movie, 'meta'));
-    if (!meta) return text;
-    // MP4's meta box starts with a version and flags; QuickTime's doesn't.
-    const body = meta.body + ((await file.at(meta.body, 8)).has(4, 'hdlr') ? 0 : 4);
-    await scan(file, await descend(file, { ...meta, body }, 'ilst'), async (item) => {
-        const field = FIELDS[item.type];
-        const data = field && !text[field] ? await descend(file, item, 'data') : undefined;
-        if (field && data) {
-            const value = await file.at(data.body, data.end - data.body);
-            const bytes = value.data.subarray(8);
-            offer(text, field, value.u32(0) === UTF16_DATA ? utf16(bytes, false) : utf8(bytes));
-        }
-        return false;
+const hasVideo = (tracks: Mp4Track[], isFragmented: boolean): boolean =>
+    tracks.some(({ id, handler, sampleCount, seconds }) => {
+        if (handler !== 'vide' || tracks.some(({ chapterIds }) => chapterIds.includes(id))) return false;
+        // A fragmented file lists its samples elsewhere.
+        if (isFragmented && sampleCount === 0) return true;
+        return sampleCount > 1 && sampleCount >= seconds * MIN_FRAMES_PER_SECOND;
     });
-    return text;
-};
 
-/** The time scale and duration of an mvhd or mdhd box. A duration of all ones means unknown. */
-const clockOf = async (file: ByteWindow, box: Box | undefined): Promise<{ scale: number; ticks: number }> => {
-    if (!box) return { scale: 1, ticks: 0 };
-    const bytes = await file.at(box.body, 32);
-    const [scale, ticks] = bytes.u8(0) === 1 ? [bytes.u32(20), bytes.u64(24)] : [bytes.u32(12), bytes.u32(16)];
-    return { scale, ticks: ticks === 0xffffffff ? 0 : ticks };
-};
-
-/** The average bit rate in an AAC track's decoder configuration, or 0. */
-const declaredRate = async (file: ByteWindow, media: Box): Promise<number> => {
-    const descriptions = await descend(file, media, 'minf', 'stbl', 'stsd');
-    const entry = descriptions && (await descend(file, { ...descriptions, body: descriptions.body + 8 }, 'mp4a'));
-    const esds = entry && (await descend(file, { ...entry, body: entry.body + 28 }, 'esds'));
-    if (!esds) return 0;
-    const bytes = await file.at(esds.body, 64);
-    const bodyOf = (descriptor: number): number => {
-        let at = descriptor + 1;
-        while (bytes.u8(at) & 0x80) at++;
-        return at + 1;
-    };
-    const config = bodyOf(4) + 3;
-    return bytes.u8(4) === 3 && bytes.u8(config) === 4 ? bytes.u32(bodyOf(config) + 9) : 0;
-};
-
-export const readMp4 = async (file: ByteWindow, start: number): Promise<AudioFacts> => {
-    const whole = { type: '', body: start, end: file.size };
-    const movie = await descend(file, whole, 'moov');
-    const soundTrack = await scan(file, movie, async (box) => {
-        const handler = box.type === 'trak' && (await descend(file, box, 'mdia', 'hdlr'));
-        return !!handler && (await file.at(handler.body + 8, 4)).has(0, 'soun');
-    });
-    const media = await descend(file, soundTrack, 'mdia');
-    if (!movie || !media) throw new UnreadableAudio('The MP4 file has no audio track.');
-
-    const trackClock = await clockOf(file, await descend(file, media, 'mdhd'));
-    let seconds = trackClock.ticks / trackClock.scale;
-    if (!(seconds > 0)) {
-        // A fragmented file gives its length, if at all, for the movie as a whole.
-        const { scale, ticks } = await clockOf(file, await descend(file, movie, 'mvhd'));
-        const extended = await descend(file, movie, 'mvex', 'mehd');
-        const bytes = extended && (await file.at(extended.body, 12));
-        seconds = (bytes ? (bytes.u8(0) === 1 ? bytes.u64(4) : bytes.u32(4)) : ticks) / scale;
+const joinChunks = (chunks: Chunk[], fileSize: number): ByteRange[] => {
+    const ranges: ByteRange[] = [];
+    for (const chunk of chunks) {
+        const [last, end] = [ranges[ranges.length - 1], Math.min(chunk.end, fileSize)];
+        if (last && Math.abs(chunk.start - last.end) <= MAX_CHUNK_GAP) last.end = end;
+        else if (chunk.start < end) ranges.push({ start: chunk.start, end });
     }
-    const audioBytes = async (): Promise<number> => {
-        const data = await scan(
-            file,
-            whole,
-            ({ type, body, end }) => type === 'moof' || (type === 'mdat' && end > body),
-        );
-        return data ? (data.type === 'moof' ? file.size : data.end) - data.body : 0;
+    return ranges;
+};
+
+/** The share of the samples that lie past `dataEnd`. */
+const missingShare = (chunks: Chunk[], dataEnd: number): number => {
+    let [missing, total] = [0, 0];
+    for (const { start, end, samples } of chunks) {
+        if (end > dataEnd) missing += samples * Math.min(1, (end - dataEnd) / (end - start));
+        total += samples;
+    }
+    return total > 0 ? missing / total : 1;
+};
+
+type Codec = Awaited<ReturnType<typeof readCodec>>;
+
+/** Measures a file whose moov box lists all its samples. */
+const measurePlain = async (file: ByteWindow, boxes: Box[], track: Mp4Track, codec: Codec, isAlone: boolean) => {
+    let table: Promise<Chunk[]> | undefined;
+    const chunks = () => (table ??= readChunks(file, track));
+    const media = boxesOfType(boxes, 'mdat').filter(({ body, declaredEnd }) => declaredEnd > body);
+    const last: Box | undefined = media[media.length - 1];
+    const ranges = media.map(({ body, end }) => ({ start: body, end }));
+
+    const isSized = last !== undefined && last.declaredEnd < Infinity;
+    const audioBytes = async () =>
+        isAlone && isSized
+            ? media.reduce((sum, { body, declaredEnd }) => sum + declaredEnd - body, 0)
+            : (await chunks()).reduce((sum, { start, end }) => sum + end - start, 0);
+    const bitsPerSecond = codec.declaredRate || ((await audioBytes()) * 8) / track.seconds;
+
+    let truncated = !last;
+    if (last) {
+        const dataEnd = codec.uncompressed ? last.end : await zeroTailStart(file, { start: last.body, end: last.end });
+        const isInDoubt = last.declaredEnd - dataEnd > MAX_FRAME_END_ZEROS;
+        truncated = isInDoubt && missingShare(await chunks(), dataEnd) * track.seconds > MAX_MISSING_SECONDS;
+    }
+    const exactRanges = async () => joinChunks(await chunks(), file.size);
+    return { seconds: track.seconds, bitsPerSecond, truncated, ranges, exactRanges };
+};
+
+export const readMp4 = async (file: ByteWindow, start: number): Promise<AudioInfo> => {
+    const boxes = await readBoxes(file, { body: start, end: file.size }, TOP_LEVEL);
+    const movie = await childrenOf(file, boxOfType(boxes, 'moov'));
+    if (movie.length === 0) throw new UnreadableAudio();
+    const tracks: Mp4Track[] = [];
+    for (const trak of boxesOfType(movie, 'trak').slice(0, MAX_TRACKS)) tracks.push(await readTrack(file, trak));
+    const track = tracks.find(({ handler }) => handler === 'soun');
+    if (!track) throw new UnreadableAudio('The file has no audio track.');
+
+    const codec = await readCodec(file, track);
+    const { tag, isMusicVideo } = await readMp4Tags(file, movie);
+    const isFragmented = boxOfType(movie, 'mvex') !== undefined;
+    const video = hasVideo(tracks, isFragmented);
+    const common = {
+        format: codec.format,
+        uncompressed: codec.uncompressed,
+        tags: [tag],
+        video: video || isMusicVideo,
     };
-    const bitsPerSecond = (await declaredRate(file, media)) || ((await audioBytes()) * 8) / seconds;
-    return { text: await readText(file, movie), seconds, bitsPerSecond };
+
+    if (isFragmented) {
+        const audio = await measureFragmented(file, { boxes, movie, track, video });
+        // The declared rate is written before the audio is encoded, so it is only the encoder's aim.
+        const bitsPerSecond = (audio.truncated && codec.declaredRate) || audio.bitsPerSecond || codec.declaredRate;
+        return { ...common, ...audio, bitsPerSecond, silentFrameBytes: codec.silentFrameBytesAt(bitsPerSecond) };
+    }
+    const seconds = track.seconds || (await readTiming(file, boxOfType(movie, 'mvhd'))).seconds;
+    const audio = await measurePlain(file, boxes, { ...track, seconds }, codec, tracks.length === 1);
+    return {
+        ...common,
+        ...audio,
+        silentFrameBytes: codec.silentFrameBytesAt(audio.bitsPerSecond),
+        // Between the frames of a video the audio lies in short chunks, and zeros in either are damage.
+        exactRanges: video ? undefined : audio.exactRanges,
+    };
 };

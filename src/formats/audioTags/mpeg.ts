@@ -1,80 +1,78 @@
-import type { Bytes, ByteWindow } from './byteWindow';
-import { findFirstFrame, framesFrom, secondsOf, type Frame } from './frameSync';
-import type { AudioFacts } from './tagText';
+import { MAX_MISSING_SECONDS, type Measurement } from './audioInfo';
+import type { ByteWindow } from './byteWindow';
+import { parseFrame, type XingHeader } from './frameHeader';
+import { findFrame, SYNC_BYTES, type FoundFrame } from './frameSync';
+import { ZERO_RUN_BYTES } from './zeroRuns';
 
-interface MpegFrame extends Frame {
-    kbps: number;
-    /** Where a Xing header would be: after the frame's header and side information. */
-    xingAt: number;
+const RATE_PROBES = 8;
+const HIGHEST_BYTES_PER_SECOND = 448 * 125;
+/** A byte count that is off by less than this much audio agrees with the file. */
+const SIZE_TOLERANCE_SECONDS = 0.25;
+
+export interface MpegStream {
+    first: FoundFrame;
+    /** Where any zeros at the end begin. */
+    dataEnd: number;
+    end: number;
 }
 
-const MPEG1_KBPS = [
-    [32, 64, 96, 128, 160, 192, 224, 256, 288, 320, 352, 384, 416, 448],
-    [32, 48, 56, 64, 80, 96, 112, 128, 160, 192, 224, 256, 320, 384],
-    [32, 40, 48, 56, 64, 80, 96, 112, 128, 160, 192, 224, 256, 320],
-];
-const MPEG2_KBPS = [
-    [32, 48, 56, 64, 80, 96, 112, 128, 144, 160, 176, 192, 224, 256],
-    [8, 16, 24, 32, 40, 48, 56, 64, 80, 96, 112, 128, 144, 160],
-];
-const SAMPLE_RATES = [44100, 48000, 32000];
-const VBRI_AT = 36;
-const PROBES = 12;
-const PROBE_BYTES = 8 * 1024;
+const frameNear = async (file: ByteWindow, start: number) =>
+    (await findFrame(file, { start, end: start + SYNC_BYTES })).frame;
 
-export const parseMpegFrame = (data: Uint8Array, at: number): MpegFrame | null => {
-    if (at + 4 > data.length || data[at] !== 0xff || data[at + 1] < 0xe0) return null;
-    const [version, layer] = [(data[at + 1] >> 3) & 3, 4 - ((data[at + 1] >> 1) & 3)];
-    const [kbpsIndex, rateIndex, padding] = [data[at + 2] >> 4, (data[at + 2] >> 2) & 3, (data[at + 2] >> 1) & 1];
-    if (version === 1 || layer === 4 || kbpsIndex === 0 || kbpsIndex === 15 || rateIndex === 3) return null;
-
-    const mpeg1 = version === 3;
-    const mono = data[at + 3] >> 6 === 3;
-    const kbps = (mpeg1 ? MPEG1_KBPS[layer - 1] : MPEG2_KBPS[Math.min(layer - 1, 1)])[kbpsIndex - 1];
-    const sampleRate = SAMPLE_RATES[rateIndex] / (mpeg1 ? 1 : version === 2 ? 2 : 4);
-    const samples = layer === 1 ? 384 : layer === 3 && !mpeg1 ? 576 : 1152;
-    const slot = layer === 1 ? 4 : 1;
-    const length = (Math.floor((samples * kbps * 125) / sampleRate / slot) + padding) * slot;
-    return { length, samples, sampleRate, kbps, xingAt: 4 + (mpeg1 ? (mono ? 17 : 32) : mono ? 9 : 17) };
+/** Null when the file's size or its end leaves doubt that the header describes it. */
+const measureByHeader = async (
+    file: ByteWindow,
+    { first, dataEnd, end }: MpegStream,
+    { seconds, bytes, isConstant }: XingHeader,
+): Promise<Measurement | null> => {
+    const declaredEnd = first.at + bytes;
+    const bytesPerSecond = (bytes - (isConstant ? first.length : 0)) / seconds;
+    const tolerance = bytesPerSecond * SIZE_TOLERANCE_SECONDS;
+    if (declaredEnd - end > tolerance) {
+        // Some encoders count the tags too, so only a larger shortfall is proof.
+        if (bytes - file.size <= HIGHEST_BYTES_PER_SECOND * MAX_MISSING_SECONDS) return null;
+    } else {
+        const hasMore = dataEnd - declaredEnd > tolerance;
+        if (hasMore && (await findFrame(file, { start: declaredEnd, end: dataEnd })).frame) return null;
+        if (!(await frameNear(file, Math.max(first.at, Math.min(dataEnd, declaredEnd) - SYNC_BYTES)))) return null;
+    }
+    return {
+        seconds,
+        bitsPerSecond: bytesPerSecond * 8,
+        truncated: (declaredEnd - dataEnd) / bytesPerSecond > MAX_MISSING_SECONDS,
+        ranges: [{ start: first.at, end: Math.min(end, declaredEnd) }],
+    };
 };
 
-/** The counts in a Xing, Info or VBRI header. Either is 0 when not given. */
-const declaredCounts = (head: Bytes, { xingAt }: MpegFrame): { frames: number; bytes: number } => {
-    if (head.has(xingAt, 'Xing') || head.has(xingAt, 'Info')) {
-        const flags = head.u32(xingAt + 4);
-        return {
-            frames: flags & 1 ? head.u32(xingAt + 8) : 0,
-            bytes: flags & 2 ? head.u32(xingAt + (flags & 1 ? 12 : 8)) : 0,
-        };
+/**
+ * At a constant rate every frame starts at a whole number of frame lengths. A stretch at another rate, or a tag between
+ * joined files, shifts all the frames after it, so a few probes can tell. Null when they do.
+ */
+const measureByRate = async (file: ByteWindow, { first, dataEnd, end }: MpegStream): Promise<Measurement | null> => {
+    const start = first.xing ? first.at + first.length : first.at;
+    const model = parseFrame((await file.at(start, 64)).data, 0);
+    const span = dataEnd - SYNC_BYTES - start;
+    if (!model?.kbps || span < 0) return null;
+    const padded = (model.samples * model.kbps * 125) / model.sampleRate;
+    // Some encoders never add the padding byte that keeps the average length exact.
+    let lengths = [padded, Math.floor(padded)];
+    for (let probe = 1; probe <= RATE_PROBES && lengths.length > 0; probe++) {
+        const frame = await frameNear(file, start + Math.floor((span * probe) / RATE_PROBES));
+        if (!frame && probe < RATE_PROBES) continue;
+        if (frame?.kbps !== model.kbps) return null;
+        const offset = frame.at - start;
+        lengths = lengths.filter((length) => Math.abs(offset - Math.round(offset / length) * length) <= 1.5);
     }
-    if (head.has(VBRI_AT, 'VBRI')) return { frames: head.u32(VBRI_AT + 14), bytes: head.u32(VBRI_AT + 10) };
-    return { frames: 0, bytes: 0 };
+    if (lengths.length === 0) return null;
+
+    const audioEnd = end - dataEnd >= ZERO_RUN_BYTES ? end : dataEnd;
+    const seconds = (Math.ceil((audioEnd - start - 2) / lengths[0]) * model.samples) / model.sampleRate;
+    if (first.xing?.seconds && Math.abs(first.xing.seconds - seconds) > SIZE_TOLERANCE_SECONDS) return null;
+    return { seconds, bitsPerSecond: model.kbps * 1000, truncated: false, ranges: [{ start, end: audioEnd }] };
 };
 
-/** Without a header, the rate is measured at places spread through the file: exact if it is constant. */
-const measuredRate = async (file: ByteWindow, start: number, end: number, first: MpegFrame): Promise<number> => {
-    const stride = Math.max(PROBE_BYTES, Math.ceil((end - start) / PROBES));
-    let [seconds, bytes, constant] = [0, 0, true];
-    for (let at = start; at < end; at += stride) {
-        const { data } = await file.at(at, Math.min(PROBE_BYTES, end - at));
-        const from = at === start ? 0 : findFirstFrame(data, parseMpegFrame, false);
-        const run = framesFrom(data, from, parseMpegFrame);
-        seconds += secondsOf(run.frames);
-        bytes += run.end - from;
-        constant &&= run.frames.every(({ kbps }) => kbps === first.kbps);
-    }
-    return constant ? first.kbps * 1000 : (bytes * 8) / seconds;
-};
-
-/** `start` is where the first frame is. */
-export const measureMpeg = async (file: ByteWindow, start: number, end: number): Promise<Omit<AudioFacts, 'text'>> => {
-    const head = await file.at(start, 64);
-    const first = parseMpegFrame(head.data, 0) as MpegFrame;
-    const declared = declaredCounts(head, first);
-    if (declared.frames > 0) {
-        const seconds = (declared.frames * first.samples) / first.sampleRate;
-        return { seconds, bitsPerSecond: ((declared.bytes || end - start) * 8) / seconds };
-    }
-    const bitsPerSecond = await measuredRate(file, start, end, first);
-    return { seconds: ((end - start) * 8) / bitsPerSecond, bitsPerSecond };
+/** Measures MPEG audio without reading it through. Null when its frames have to be counted. */
+export const measureMpeg = (file: ByteWindow, stream: MpegStream): Promise<Measurement | null> => {
+    const { xing, length } = stream.first;
+    return xing?.seconds && xing.bytes > length ? measureByHeader(file, stream, xing) : measureByRate(file, stream);
 };

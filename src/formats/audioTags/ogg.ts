@@ -1,91 +1,140 @@
-import { Bytes, UnreadableAudio, type ByteWindow } from './byteWindow';
-import { streamInfo } from './flac';
-import type { AudioFacts, TextTags } from './tagText';
-import { readVorbisComments, type RangeReader } from './vorbisComment';
+import type { AudioFormat } from '../../types/track';
+import { MAX_ITEMS, MAX_MISSING_SECONDS, type AudioInfo, type Measurement } from './audioInfo';
+import { UnreadableAudio, type Bytes, type ByteWindow } from './byteWindow';
+import { parseStreamInfo } from './flacFrames';
+import { bodyReader, findLastPage, pageAfter, pageAt, type Page } from './oggPages';
+import { readVorbisComments } from './vorbisComment';
+import { hasZeroRun, zeroTailStart } from './zeroRuns';
 
-const HEADER = 27;
-const LONGEST_PAGE = HEADER + 255 + 255 * 255;
 const MAX_HEADER_PAGES = 16_384;
 const OPUS_RATE = 48_000;
+/** A first page that counts more samples than it can hold is from the middle of a broadcast. */
+const MAX_PAGE_SAMPLES = 255 * 8192;
 
-interface Page {
-    serial: number;
-    startsStream: boolean;
-    body: number;
-    end: number;
+interface Codec {
+    format: AudioFormat;
+    sampleRate: number;
+    /** The length of the comment packet's own signature. */
+    commentsAt: number;
+    /** Samples at the start that are not played. */
+    preSkip?: number;
+    nominalRate?: number;
+    declaredSamples?: number;
 }
 
-/** Reads the header alone. `segments` is a guess at its length, so that a run of like pages costs one read each. */
-const pageAt = async (file: ByteWindow, at: number, segments = 0): Promise<Page> => {
-    const header = await file.at(at, HEADER, HEADER + segments);
-    if (!header.has(0, 'OggS')) throw new UnreadableAudio('An Ogg page is damaged.');
-    const sizes = (await file.at(at + HEADER, header.u8(26), 0)).data;
-    const body = at + HEADER + sizes.length;
-    const end = sizes.reduce((sum, size) => sum + size, body);
-    return { serial: header.u32(14, true), startsStream: (header.u8(5) & 2) !== 0, body, end };
+/** Streams that play together. A chained file has several links, one after another. */
+interface Link {
+    serials: Set<number>;
+    video: boolean;
+    /** The first audio stream. */
+    serial: number;
+    codec: Codec;
+    headerPages: Page[];
+    audioStart: number;
+    firstGranule: number;
+}
+
+const parseCodec = (id: Bytes): Codec | null => {
+    if (id.has(0, '\x01vorbis')) {
+        const nominalRate = Math.max(0, id.u32(20, true) | 0);
+        return { format: 'vorbis', sampleRate: id.u32(12, true), commentsAt: 7, nominalRate };
+    }
+    if (id.has(0, 'OpusHead'))
+        return { format: 'opus', sampleRate: OPUS_RATE, commentsAt: 8, preSkip: id.u16(10, true) };
+    if (!id.has(0, '\x7fFLAC')) return null;
+    const { sampleRate, samples } = parseStreamInfo(id, 17);
+    return { format: 'flac', sampleRate, commentsAt: 4, declaredSamples: samples };
 };
 
-/** Reads one stream's data after its `first` page as if it were in one piece, passing over the pages not asked for. */
-const streamReader = (file: ByteWindow, first: Page): RangeReader => {
-    const pages: (Page & { from: number })[] = [];
-    let [next, length, segments, hops, current] = [first.end, 0, 0, 0, 0];
+/** Reads the header pages from `start`. Null if they name no audio that this can read. */
+const readLink = async (file: ByteWindow, start: number): Promise<Link | null> => {
+    const serials = new Set<number>();
+    let audio: { serial: number; codec: Codec } | null = null;
+    let [video, audioStart] = [false, start];
+    let page = await pageAt(file, start);
+    for (; page?.startsStream && serials.size < MAX_ITEMS; page = await pageAfter(file, page)) {
+        const id = await file.at(page.body, 64, 0);
+        const codec = parseCodec(id);
+        if (codec) audio ??= { serial: page.serial, codec };
+        video ||= id.has(0, '\x80theora');
+        serials.add(page.serial);
+        audioStart = page.end;
+    }
+    if (!audio) return null;
 
-    return async (offset, wanted) => {
-        const out = new Uint8Array(Math.min(wanted, LONGEST_PAGE));
-        while (length < offset + out.length && next < file.size && hops++ < MAX_HEADER_PAGES) {
-            const page = await pageAt(file, next, segments);
-            segments = page.body - next - HEADER;
-            next = page.end;
-            if (page.serial !== first.serial) continue;
-            pages.push({ ...page, from: length });
-            length += page.end - page.body;
-        }
-        while (pages[current + 1]?.from <= offset) current++;
-        let filled = 0;
-        for (let index = current; index < pages.length && filled < out.length; index++) {
-            const at = pages[index].body + offset + filled - pages[index].from;
-            const { data } = await file.at(at, Math.min(out.length - filled, pages[index].end - at), 512);
-            out.set(data, filled);
-            filled += data.length;
-        }
-        return new Bytes(out.subarray(0, filled));
+    const headerPages: Page[] = [];
+    for (let count = 0; page && count < MAX_HEADER_PAGES; count++, page = await pageAfter(file, page)) {
+        if (page.serial !== audio.serial) continue;
+        // A short file can have its headers and its first audio on one page.
+        headerPages.push(page);
+        if (page.granule > 0) break;
+        if (page.granule === 0) audioStart = page.end;
+    }
+    const firstGranule = page && page.granule > MAX_PAGE_SAMPLES ? page.granule : (audio.codec.preSkip ?? 0);
+    return { ...audio, serials, video, headerPages, audioStart, firstGranule };
+};
+
+const measureLink = async (file: ByteWindow, link: Link, end: number): Promise<Measurement> => {
+    const { codec, firstGranule } = link;
+    const start = Math.min(link.audioStart, end);
+    const secondsAt = (page: Page | null) => (page ? Math.max(0, page.granule - firstGranule) / codec.sampleRate : 0);
+    const lastAudioPage = (before: number) =>
+        findLastPage(file, { start, end: before }, ({ serial, granule }) => serial === link.serial && granule > 0);
+
+    const dataEnd = await zeroTailStart(file, { start, end });
+    const last = await lastAudioPage(dataEnd);
+    const lastWhole = last && last.end > end ? await lastAudioPage(last.start) : last;
+    const held = secondsAt(lastWhole);
+    const heldRate = lastWhole ? (lastWhole.end - start) / held : (codec.nominalRate ?? 0) / 8;
+
+    // Ogg gives no total length. A page that is cut off declares its own end, and a zero tail implies one by its size.
+    const isUnfinished = !last?.endsStream;
+    const isZeroed = isUnfinished && (await hasZeroRun(file, [{ start: last?.body ?? start, end }]));
+    const endsInZeros = isUnfinished && end > Math.max(dataEnd, last?.end ?? 0);
+    const implied = (isZeroed || endsInZeros) && heldRate > 0 ? (end - start) / heldRate : 0;
+    const declared = Math.max((codec.declaredSamples ?? 0) / codec.sampleRate, secondsAt(last));
+    const expected = codec.declaredSamples ? declared : Math.max(declared, implied);
+    const truncated = !last || isZeroed || expected - held > MAX_MISSING_SECONDS;
+    return {
+        seconds: truncated ? expected : held,
+        bitsPerSecond: codec.nominalRate || (link.video ? 0 : heldRate * 8),
+        truncated,
+        ranges: [{ start, end: last?.endsStream && !link.video ? Math.min(last.end, end) : end }],
     };
 };
 
-/** The sample count at the stream's last whole page that has one. */
-const lastGranule = async (file: ByteWindow, serial: number): Promise<number> => {
-    for (const reach of [8 * 1024, LONGEST_PAGE]) {
-        const start = Math.max(0, file.size - reach);
-        const tail = await file.at(start, reach);
-        for (let at = tail.length - HEADER; at >= 0; at--) {
-            if (tail.data[at] !== 0x4f || !tail.has(at, 'OggS\0') || tail.u32(at + 14, true) !== serial) continue;
-            if (tail.u8(at + 13) !== 0xff && (await pageAt(file, start + at)).end <= file.size)
-                return tail.u64(at + 6, true);
-        }
-    }
-    return 0;
+/** Where the next link starts, or `end`. Only the headers of all the pages can tell. */
+const findLinkEnd = async (file: ByteWindow, link: Link, end: number): Promise<number> => {
+    let page = await pageAt(file, link.audioStart);
+    while (page && !page.startsStream) page = await pageAfter(file, page);
+    return page?.start ?? end;
 };
 
-/** `commentsAt` is the length of the comment packet's own signature. */
-const codecOf = (id: Bytes) => {
-    if (id.has(0, '\x01vorbis'))
-        return { rate: id.u32(12, true), skip: 0, nominal: id.u32(20, true) | 0, commentsAt: 7 };
-    if (id.has(0, 'OpusHead')) return { rate: OPUS_RATE, skip: id.u16(10, true), nominal: 0, commentsAt: 8 };
-    if (id.has(0, '\x7fFLAC')) return { rate: streamInfo(id, 17).sampleRate, skip: 0, nominal: 0, commentsAt: 4 };
-    return null;
-};
+export const readOgg = async (file: ByteWindow, start: number): Promise<AudioInfo> => {
+    const first = await readLink(file, start);
+    if (!first) throw new UnreadableAudio('The Ogg file holds no Vorbis, Opus or FLAC audio.');
+    const read = bodyReader(file, first.headerPages);
+    const tag = await readVorbisComments((offset, length) => read(first.codec.commentsAt + offset, length));
 
-export const readOgg = async (file: ByteWindow, start: number): Promise<AudioFacts> => {
-    let page = await pageAt(file, start);
-    for (let streams = 0; page.startsStream && streams < 16; streams++, page = await pageAt(file, page.end)) {
-        const codec = codecOf(await file.at(page.body, 64));
-        if (!codec) continue;
-        const read = streamReader(file, page);
-        const text: TextTags = {};
-        const tagBytes = await readVorbisComments((offset, length) => read(codec.commentsAt + offset, length), text);
-        const seconds = ((await lastGranule(file, page.serial)) - codec.skip) / codec.rate;
-        const bitsPerSecond = codec.nominal > 0 ? codec.nominal : ((file.size - page.end - tagBytes) * 8) / seconds;
-        return { text, seconds, bitsPerSecond };
+    const dataEnd = await zeroTailStart(file, { start, end: file.size });
+    const lastPage = await findLastPage(file, { start, end: dataEnd }, () => true);
+    const parts: Measurement[] = [];
+    for (let link: Link | null = first; link && parts.length < MAX_ITEMS;) {
+        const isLast = !lastPage || link.serials.has(lastPage.serial);
+        const end: number = isLast ? file.size : await findLinkEnd(file, link, file.size);
+        parts.push(await measureLink(file, link, end));
+        link = await readLink(file, end);
     }
-    throw new UnreadableAudio('The Ogg file holds no Vorbis, Opus or FLAC audio.');
+    const seconds = parts.reduce((sum, part) => sum + part.seconds, 0);
+    return {
+        format: first.codec.format,
+        tags: [tag],
+        video: first.video,
+        seconds,
+        bitsPerSecond: seconds
+            ? parts.reduce((sum, part) => sum + part.bitsPerSecond * part.seconds, 0) / seconds
+            : parts[0].bitsPerSecond,
+        truncated: parts.some((part) => part.truncated),
+        ranges: parts.flatMap((part) => part.ranges),
+    };
 };

@@ -1,62 +1,68 @@
 import type { TagReader } from '../../types/files';
-import { measureAdts, parseAdtsFrame } from './adts';
-import { ByteWindow, UnreadableAudio } from './byteWindow';
-import { readEndTags } from './endTags';
+import type { AudioInfo } from './audioInfo';
+import { ByteWindow, type Bytes } from './byteWindow';
+import { isDamaged } from './damage';
 import { readFlac } from './flac';
-import { findFirstFrame } from './frameSync';
+import { readFrameStream } from './frameStream';
 import { readId3v2 } from './id3v2';
 import { readMp4 } from './mp4';
-import { measureMpeg, parseMpegFrame } from './mpeg';
 import { readOgg } from './ogg';
-import type { AudioFacts, TextTags } from './tagText';
+import { mergeTags, type Tag } from './tagFields';
 import { readWav } from './wav';
+import { skipZeros, zeroTailStart } from './zeroRuns';
 
-/** A bare run of MP3 or AAC frames, perhaps after some padding or junk. */
-const readFrameStream = async (file: ByteWindow, start: number): Promise<AudioFacts> => {
-    const text: TextTags = {};
-    const end = await readEndTags(file, text);
-    for (const reach of [8 * 1024, 64 * 1024]) {
-        const { data } = await file.at(start, Math.min(reach, end - start));
-        const [mpeg, adts] = [parseMpegFrame, parseAdtsFrame].map((parse) =>
-            findFirstFrame(data, parse, end - start <= reach),
-        );
-        if (mpeg >= 0 && (adts < 0 || mpeg < adts)) return { text, ...(await measureMpeg(file, start + mpeg, end)) };
-        if (adts >= 0) return { text, ...(await measureAdts(file, start + adts, end)) };
-    }
-    throw new UnreadableAudio('No audio was found in the file.');
+const MAGIC_BYTES = 12;
+const MAX_PADDED_TAGS = 16;
+
+const containerReader = (magic: Bytes) => {
+    if (magic.has(0, 'fLaC')) return readFlac;
+    if (magic.has(0, 'OggS')) return readOgg;
+    if (['RIFF', 'RF64', 'BW64'].includes(magic.code(0, 4)) && magic.has(8, 'WAVE')) return readWav;
+    return magic.has(4, 'ftyp') || magic.has(4, 'moov') ? readMp4 : null;
 };
 
-const readContainer = async (file: ByteWindow, start: number): Promise<AudioFacts> => {
-    const magic = await file.at(start, 12);
-    if (magic.has(0, 'fLaC')) return readFlac(file, start);
-    if (magic.has(0, 'OggS')) return readOgg(file, start);
-    if (magic.has(0, 'RIFF') && magic.has(8, 'WAVE')) return readWav(file, start);
-    if (magic.has(4, 'ftyp') || magic.has(4, 'moov')) return readMp4(file, start);
-    return readFrameStream(file, start);
+/** A file that is zeros from `start` to its end is not read through. */
+const skipPadding = async (file: ByteWindow, start: number): Promise<number> => {
+    if ((await file.at(start, 1)).data[0] !== 0) return start;
+    const rest = { start, end: file.size };
+    return (await zeroTailStart(file, rest)) === start ? file.size : skipZeros(file, rest);
+};
+
+/** Any format can come after ID3v2 tags, and each of those can have padding that its size leaves out. */
+const readAudio = async (file: ByteWindow): Promise<AudioInfo> => {
+    const id3: Tag[] = [];
+    let [tagsEnd, at] = [0, 0];
+    for (let count = 0; count < MAX_PADDED_TAGS; count++) {
+        const { tags, end } = await readId3v2(file, at);
+        id3.push(...tags);
+        if (end > at) tagsEnd = end;
+        const read = containerReader(await file.at(end, MAGIC_BYTES));
+        if (read) {
+            const audio = await read(file, end);
+            // A container's first tag is its own kind, which outranks a stray ID3v2 tag.
+            return { ...audio, tags: [...audio.tags.slice(0, 1), ...id3, ...audio.tags.slice(1)] };
+        }
+        at = await skipPadding(file, end);
+        if (at === end) break;
+    }
+    const audio = await readFrameStream(file, { tagsEnd, dataStart: at });
+    return { ...audio, tags: [...id3, ...audio.tags] };
 };
 
 const wholeOrZero = (value: number): number => (value > 0 && value < Number.MAX_SAFE_INTEGER ? Math.round(value) : 0);
 
-/** Tells the format by a file's content, since names are often wrong. */
+/** Tells the format by a file's content, since names are often wrong. An error from `source.read` passes through. */
 export const tagReader: TagReader = {
-    async read(source) {
+    async read(source, { thorough = false } = {}) {
         const file = new ByteWindow(source);
-        try {
-            const id3: TextTags = {};
-            const start = await readId3v2(file, 0, id3);
-            const { text, seconds, bitsPerSecond } = await readContainer(file, start);
-            // FLAC's own comments outrank a stray ID3 tag. Elsewhere ID3v2 outranks the tags at the end.
-            const isFlac = (await file.at(start, 4)).has(0, 'fLaC');
-            return {
-                ...{ title: '', artist: '', album: '' },
-                ...{ format: null, discNumber: null, trackNumber: null, advisory: null, video: false },
-                ...{ titleMayBeCut: false, damaged: false },
-                ...(isFlac ? { ...id3, ...text } : { ...text, ...id3 }),
-                durationMs: wholeOrZero(seconds * 1000),
-                bitRateKbps: wholeOrZero(bitsPerSecond / 1000) || null,
-            };
-        } catch (error) {
-            throw error instanceof RangeError ? new UnreadableAudio('The file is cut short or damaged.') : error;
-        }
+        const audio = await readAudio(file);
+        return {
+            ...mergeTags(audio.tags),
+            format: audio.format,
+            video: audio.video ?? false,
+            durationMs: wholeOrZero(audio.seconds * 1000),
+            bitRateKbps: wholeOrZero(audio.bitsPerSecond / 1000) || null,
+            damaged: await isDamaged(file, audio, thorough),
+        };
     },
 };

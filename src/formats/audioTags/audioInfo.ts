@@ -1,0 +1,33 @@
+import type { AudioFormat } from '../../types/track';
+import type { ByteRange } from './byteWindow';
+import type { Tag } from './tagFields';
+
+/** A file that ends more than this before the audio that it declares is damaged. */
+export const MAX_MISSING_SECONDS = 1;
+
+/** A file with more frames, chunks or comments than this in one list is damaged; the rest are not read. */
+export const MAX_ITEMS = 4096;
+
+export interface Measurement {
+    /** The declared length, where there is one, even if the file holds less. */
+    seconds: number;
+    bitsPerSecond: number;
+    /** Over a second of the declared audio is missing. */
+    truncated: boolean;
+    /** Where the audio lies, in rising order, without the tags and padding around it. */
+    ranges: ByteRange[];
+}
+
+/** What a format's reader finds. */
+export interface AudioInfo extends Measurement {
+    format: AudioFormat;
+    /** The best tag first. */
+    tags: Tag[];
+    video?: boolean;
+    /** Plain samples, whose silence is zeros. */
+    uncompressed?: boolean;
+    /** For a codec whose frames can be all zeros: the most zeros in a row that a whole file can hold. */
+    silentFrameBytes?: number;
+    /** For a format whose `ranges` can include other data, and whose exact ranges are costly to read. */
+    exactRanges?: () => Promise<ByteRange[]>;
+}
