@@ -1,0 +1,17 @@
+import { tagReader } from '../../src/formats/audioTags/tagReader';
+import { join } from './audioBytes';
+
+/** Reads a file, and says what that cost. `tags` is the error if the file is refused. */
+export const inspect = async (file, options) => {
+    const cost = { bytes: 0, reads: 0, largest: 0 };
+    const read = async (offset, length) => {
+        const bytes = new Uint8Array(file.subarray(offset, offset + length));
+        cost.bytes += bytes.length;
+        cost.reads++;
+        cost.largest = Math.max(cost.largest, length);
+        return bytes;
+    };
+    return { tags: await tagReader.read({ size: file.length, read }, options).catch((error) => error), cost };
+};
+
+export const tagsOf = async (...parts) => (await inspect(join(...parts))).tags;
