@@ -1,23 +1,30 @@
-// The native half of expo-file-system, on a real folder. Expo's own File, Directory and Paths run on top of it.
-// A `content://` URI is a document on Android's storage, which is the disk's `storage` folder.
+// The native half of expo-file-system on a real folder, after its Kotlin and Swift sources. Expo's own JavaScript runs
+// on top of it.
 import fs from 'node:fs';
 import path from 'node:path';
-import { fileURLToPath, pathToFileURL } from 'node:url';
-import { onDisk, phone } from './phone';
+import { FileHandle } from './fileHandle';
+import { isAndroid, nativeCall, onDisk, phone } from './phone';
+import { fileUri, folderUri, isContent, mayTouch, pathOfUri, regainAccess, uriInTree } from './uris';
 
-const isContent = (uri) => uri.startsWith('content:');
-const lastId = (uri) => decodeURIComponent(uri.replace(/\/$/, '').replace(/^.*\//, ''));
+export { pathOfUri, treeUri } from './uris';
 
-export const treeUri = (folder) =>
-    `content://com.android.externalstorage.documents/tree/${encodeURIComponent(`primary:${folder}`)}`;
+const permittedPath = (uri) => {
+    if (!mayTouch(uri)) throw new Error(`Missing permission for ${uri}`);
+    return pathOfUri(uri);
+};
 
-export const pathOfUri = (uri) =>
-    isContent(uri) ? onDisk('storage', lastId(uri).replace(/^primary:/, '')) : fileURLToPath(uri);
+const statsOf = (uri) => {
+    const file = pathOfUri(uri);
+    return fs.existsSync(file) ? fs.statSync(file) : null;
+};
 
-const childUri = (uri, name) => {
-    if (!isContent(uri)) return pathToFileURL(path.join(pathOfUri(uri), name)).href;
-    const id = lastId(uri).endsWith(':') ? lastId(uri) + name : `${lastId(uri)}/${name}`;
-    return `${/^.*?\/tree\/[^/]+/.exec(uri)[0]}/document/${encodeURIComponent(id)}`;
+/** Android's storage replaces the characters that FAT refuses, and numbers a name that is taken. */
+const freeDocumentPath = (folder, name) => {
+    if (/^\.{0,2}$|[/\\]/.test(name)) throw new Error('child name must be a single path segment');
+    const wanted = path.join(permittedPath(folder), name.replace(/["*:<>?|]/g, '_'));
+    let file = wanted;
+    for (let number = 1; fs.existsSync(file); number++) file = `${wanted} (${number})`;
+    return file;
 };
 
 class Entry {
@@ -25,80 +32,83 @@ class Entry {
         this.uri = uri;
     }
     validatePath() {}
-    get stats() {
-        return fs.statSync(pathOfUri(this.uri), { throwIfNoEntry: false });
-    }
     delete() {
-        fs.rmSync(pathOfUri(this.uri), { recursive: true });
+        nativeCall('delete');
+        fs.rmSync(permittedPath(this.uri), { recursive: true });
     }
-    refuseContent(what) {
-        if (isContent(this.uri)) throw new Error(`${what} does not work with a content URI`);
+    get localPath() {
+        if (isContent(this.uri)) throw new Error('This does not work with a content URI');
+        return permittedPath(this.uri);
     }
 }
 
 class FileSystemFile extends Entry {
     get exists() {
-        return !!this.stats?.isFile();
+        nativeCall('exists');
+        return mayTouch(this.uri) && !!statsOf(this.uri)?.isFile();
     }
     get size() {
-        return this.stats.size;
+        nativeCall('size');
+        // A failed query of an Android document reads as 0.
+        if (phone.sizesUnknown) return isContent(this.uri) ? 0 : null;
+        return (mayTouch(this.uri) ? statsOf(this.uri)?.size : null) ?? null;
     }
     create() {
-        this.refuseContent('create');
-        fs.writeFileSync(pathOfUri(this.uri), '', { flag: 'wx' });
+        nativeCall('create');
+        fs.writeFileSync(this.localPath, '', { flag: 'wx' });
     }
-    write(text) {
-        fs.writeFileSync(pathOfUri(this.uri), text);
+    write(content, { append = false } = {}) {
+        nativeCall('write');
+        const file = statsOf(this.uri) ? permittedPath(this.uri) : this.localPath;
+        fs.writeFileSync(file, content, { flag: append ? 'a' : 'w' });
     }
     async copy(target) {
-        target.refuseContent('Copying to a new file');
-        fs.copyFileSync(pathOfUri(this.uri), pathOfUri(target.uri), fs.constants.COPYFILE_EXCL);
+        nativeCall('copy');
+        fs.copyFileSync(permittedPath(this.uri), target.localPath, fs.constants.COPYFILE_EXCL);
+        // Android copies as many bytes as the descriptor says that it has, which for a pipe is none.
+        if (isContent(this.uri) && phone.documentsAreStreamed) fs.truncateSync(target.localPath);
+    }
+    async move(target) {
+        nativeCall('move');
+        if (statsOf(target.uri)) throw new Error('Destination already exists');
+        fs.renameSync(this.localPath, target.localPath);
+        this.uri = target.uri;
     }
     open(mode) {
-        const descriptor = fs.openSync(pathOfUri(this.uri), mode === 'r' ? 'r' : 'r+');
-        return {
-            offset: 0,
-            size: this.size,
-            readBytes(length) {
-                const bytes = new Uint8Array(length);
-                const count = fs.readSync(descriptor, bytes, 0, length, this.offset);
-                this.offset += count;
-                return bytes.subarray(0, count);
-            },
-            writeBytes(bytes) {
-                this.offset += fs.writeSync(descriptor, bytes, 0, bytes.length, this.offset);
-            },
-            close: () => fs.closeSync(descriptor),
-        };
+        nativeCall('open');
+        if (statsOf(this.uri)?.isDirectory()) throw new Error('Is a directory');
+        return new FileHandle(permittedPath(this.uri), mode, isContent(this.uri));
     }
 }
 
 class FileSystemDirectory extends Entry {
+    /** iOS can still see a folder that it may no longer list. */
     get exists() {
-        return !!this.stats?.isDirectory();
+        nativeCall('exists');
+        return (mayTouch(this.uri) || !isAndroid) && !!statsOf(this.uri)?.isDirectory();
     }
     create({ intermediates = false, idempotent = false } = {}) {
-        this.refuseContent('create');
-        if (!(idempotent && this.exists)) fs.mkdirSync(pathOfUri(this.uri), { recursive: intermediates });
-    }
-    listAsRecords() {
-        return fs
-            .readdirSync(pathOfUri(this.uri), { withFileTypes: true })
-            .map((entry) => ({ isDirectory: entry.isDirectory(), uri: childUri(this.uri, entry.name) }));
+        nativeCall('create');
+        if (!statsOf(this.uri)) fs.mkdirSync(this.localPath, { recursive: intermediates });
+        else if (!idempotent || !fs.statSync(this.localPath).isDirectory()) throw new Error('It already exists');
     }
     createFile(name) {
-        fs.writeFileSync(path.join(pathOfUri(this.uri), name), '', { flag: 'wx' });
-        return { uri: childUri(this.uri, name) };
+        nativeCall('createFile');
+        const file = freeDocumentPath(this.uri, name);
+        fs.writeFileSync(file, '');
+        return { uri: uriInTree(this.uri, file) };
     }
     createDirectory(name) {
-        fs.mkdirSync(path.join(pathOfUri(this.uri), name));
-        return { uri: childUri(this.uri, name) };
+        nativeCall('createDirectory');
+        const folder = freeDocumentPath(this.uri, name);
+        fs.mkdirSync(folder);
+        return { uri: `${uriInTree(this.uri, folder)}/` };
     }
 }
 
 const ownFolder = (name) => {
     fs.mkdirSync(onDisk(name), { recursive: true });
-    return pathToFileURL(onDisk(name)).href;
+    return `${fileUri(onDisk(name))}/`;
 };
 
 export const nativeFileSystem = {
@@ -114,6 +124,25 @@ export const nativeFileSystem = {
     },
     async pickDirectoryAsync() {
         if (!phone.picked) throw new Error('File picking was cancelled by the user');
-        return { uri: phone.picked };
+        const uri = isContent(phone.picked) ? phone.picked : folderUri(decodeURIComponent(phone.picked.slice(7)));
+        regainAccess(pathOfUri(uri));
+        return { uri };
+    },
+};
+
+export const nativeLegacyFileSystem = {
+    async readDirectoryAsync(uri) {
+        nativeCall('readDirectory');
+        if (isContent(uri)) throw new Error("Can't read Storage Access Framework directory");
+        return fs.readdirSync(permittedPath(uri));
+    },
+    async readSAFDirectoryAsync(uri) {
+        nativeCall('readDirectory');
+        if (!isContent(uri)) throw new Error(`The URI '${uri}' is not a Storage Access Framework URI`);
+        return fs.readdirSync(permittedPath(uri)).map((name) => uriInTree(uri, path.join(pathOfUri(uri), name)));
+    },
+    async copyAsync({ from, to }) {
+        nativeCall('copy');
+        fs.copyFileSync(permittedPath(from), new FileSystemFile(to).localPath);
     },
 };

@@ -4,11 +4,17 @@ import { resetPhone, wipeDisk } from './phone';
 jest.mock('../../../node_modules/expo-sqlite/build/ExpoSQLite', () => require('./sqlite').nativeSqlite);
 jest.mock('../../../node_modules/expo-sqlite/build/SQLiteDevToolsClient');
 jest.mock('../../../node_modules/expo-file-system/src/ExpoFileSystem', () => require('./fileSystem').nativeFileSystem);
+jest.mock(
+    '../../../node_modules/expo-file-system/src/legacy/ExponentFileSystem',
+    () => require('./fileSystem').nativeLegacyFileSystem,
+);
+jest.unmock('expo-file-system/legacy');
 jest.mock('../../../node_modules/react-native/Libraries/Utilities/warnOnce', () => ({ default: () => undefined }));
 jest.mock('../../../src/navigation/coveredPages.css', () => ({}));
 jest.mock('expo-document-picker', () => require('./system').documentPicker);
 jest.mock('expo-sharing', () => require('./system').sharing);
 jest.mock('expo-notifications', () => require('./system').notifications);
+jest.mock('expo-keep-awake', () => require('./system').keepAwake);
 jest.mock('expo-audio', () => require('./system').audio);
 jest.mock('@react-native-async-storage/async-storage', () =>
     require('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -1,20 +1,27 @@
-// Stand-ins for the picker, the share sheet, notifications and the player, built from each library's types.
+// Stand-ins for the picker, the share sheet, notifications, the screen lock and the player, after each library's
+// Kotlin and Swift sources.
 import fs from 'node:fs';
 import path from 'node:path';
-import { pathToFileURL } from 'node:url';
-import { pathOfUri } from './fileSystem';
-import { phone, writeOnDisk } from './phone';
+import { isAndroid, phone, writeOnDisk } from './phone';
+import { documentUri, fileUri, mayTouch, pathOfUri } from './uris';
 
 let copies = 0;
 
+/** Asked not to copy, Android hands over the original. Its copies go to the host app's cache. iOS always copies. */
+const pickedUri = (file, copyToCacheDirectory) => {
+    if (isAndroid && !copyToCacheDirectory) return documentUri(file);
+    const folder = isAndroid ? 'host-cache' : copyToCacheDirectory ? 'cache' : 'tmp';
+    return fileUri(writeOnDisk(`${folder}/DocumentPicker/${++copies}${path.extname(file)}`, fs.readFileSync(file)));
+};
+
 export const documentPicker = {
-    /** Like the real one, it hands over temporary copies under new names. */
-    getDocumentAsync: async () => ({
+    getDocumentAsync: async ({ copyToCacheDirectory = true } = {}) => ({
         canceled: !phone.picked,
         assets:
             phone.picked?.map((file) => ({
                 name: path.basename(file),
-                uri: pathToFileURL(writeOnDisk(`cache/picked/${++copies}`, fs.readFileSync(file))).href,
+                size: fs.statSync(file).size,
+                uri: pickedUri(file, copyToCacheDirectory),
             })) ?? null,
     }),
 };
@@ -23,52 +30,88 @@ export const sharing = {
     isAvailableAsync: async () => phone.canShare,
     shareAsync: async (uri, { mimeType }) => {
         if (!uri.startsWith('file:')) throw new Error('Only local file URLs are supported');
+        if (!mayTouch(uri)) throw new Error('Not allowed to read file under given URL');
         phone.shared.push({ name: path.basename(pathOfUri(uri)), mimeType, bytes: fs.readFileSync(pathOfUri(uri)) });
     },
 };
 
+/** Android 13 says "denied" until it has asked. */
 const permission = async () => ({
-    status: phone.noticePermission,
+    status: isAndroid && phone.noticePermission === 'undetermined' ? 'denied' : phone.noticePermission,
     canAskAgain: phone.noticePermission === 'undetermined',
 });
 
 export const notifications = {
     setNotificationHandler: () => undefined,
+    AndroidImportance: { DEFAULT: 5 },
+    setNotificationChannelAsync: async (id) => {
+        if (phone.expoGo) throw new Error('null cannot be cast to non-null type NotificationsChannelsProvider');
+        if (!phone.noticeChannels.includes(id)) phone.noticeChannels.push(id);
+    },
     getPermissionsAsync: permission,
     requestPermissionsAsync: () => {
         if (phone.noticePermission === 'undetermined') phone.noticePermission = 'granted';
         return permission();
     },
-    scheduleNotificationAsync: async ({ content }) => void phone.notices.push(content),
+    scheduleNotificationAsync: async ({ content }) => {
+        if (phone.noticePermission === 'granted') phone.notices.push(content);
+    },
+};
+
+const setAwake = async (change) => {
+    if (!phone.canKeepAwake) throw new Error('The current activity is no longer available');
+    change(phone.awakeTags);
+    phone.awake = phone.awakeTags.size > 0;
+};
+
+export const keepAwake = {
+    activateKeepAwakeAsync: (tag) => setAwake((tags) => tags.add(tag)),
+    deactivateKeepAwake: (tag) => setAwake((tags) => tags.delete(tag)),
 };
 
 class Player {
     status = { isLoaded: false, playing: false, currentTime: 0, duration: 0, error: null };
     removed = false;
+    released = false;
+    requireAlive() {
+        if (this.released) throw new Error('Cannot use shared object that was already released');
+    }
     addListener(_event, listener) {
+        this.requireAlive();
         this.listener = listener;
         return { remove: () => (this.listener = null) };
     }
     report(fields) {
+        if (this.released) return;
         this.status = { ...this.status, ...fields };
         this.listener?.(this.status);
     }
     replace({ uri }) {
+        this.requireAlive();
         this.file = pathOfUri(uri);
         const playable = fs.statSync(this.file).size > 100;
         setTimeout(() => this.report(playable ? { isLoaded: true, duration: 125 } : { error: 'Source error' }));
     }
     play() {
+        this.requireAlive();
         this.report({ playing: true });
     }
     pause() {
+        this.requireAlive();
         this.report({ playing: false });
     }
     async seekTo(currentTime) {
+        this.requireAlive();
         this.report({ currentTime });
     }
+    /** Only takes the player off the module's list. It lives, and plays, on. */
     remove() {
+        this.requireAlive();
         this.removed = true;
+    }
+    release() {
+        this.status = { ...this.status, playing: false };
+        this.released = true;
     }
 }
 
