@@ -14,10 +14,14 @@ Notifications.setNotificationHandler({
     }),
 });
 
-const makeChannel = async (): Promise<void> => {
-    if (Platform.OS !== 'android') return;
+/** Whether the channel is there. Expo Go can't make one, and Android then posts to the library's default channel. */
+const makeChannel = async (): Promise<boolean> => {
+    if (Platform.OS !== 'android') return false;
     const importance = Notifications.AndroidImportance.DEFAULT;
-    await Notifications.setNotificationChannelAsync(CHANNEL, { name: 'Finished work', importance });
+    return Notifications.setNotificationChannelAsync(CHANNEL, { name: 'Finished work', importance }).then(
+        () => true,
+        () => false,
+    );
 };
 
 export const noticePermission = async (): Promise<NoticePermission> => {
@@ -33,7 +37,6 @@ export const askNoticePermission = async (): Promise<NoticePermission> => {
 };
 
 export const postNotice = async (title: string, body: string): Promise<void> => {
-    await makeChannel();
-    const trigger = Platform.OS === 'android' ? { channelId: CHANNEL } : null;
+    const trigger = (await makeChannel()) ? { channelId: CHANNEL } : null;
     await Notifications.scheduleNotificationAsync({ content: { title, body }, trigger });
 };
