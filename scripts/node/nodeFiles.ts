@@ -1,8 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import { constants } from 'node:fs';
 import fs from 'node:fs/promises';
+import os from 'node:os';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
-import { MUSIC_ROOT, TRASH_ROOT, type FileAccess, type Place } from '../../src/types/files';
+import { chosenFile } from '../../src/services/device/chosenFile';
+import { nameIsTaken, requireOwnRoots } from '../../src/services/device/fileErrors';
+import { byteSource } from '../../src/services/device/byteSource';
+import { isOwnRoot, type ChosenFile, type FileAccess, type Place } from '../../src/types/files';
 
 const orNullIfMissing = (error: NodeJS.ErrnoException): null => {
     if (error.code === 'ENOENT' || error.code === 'ENOTDIR') return null;
@@ -13,15 +18,24 @@ export const placeOfPath = (file: string): Place => ({ root: pathToFileURL(file)
 
 export const folderAt = (folder: string) => ({ name: path.basename(folder), uri: pathToFileURL(folder).href });
 
+/** A file as a picker would give it. */
+export const chosenFileAt = (file: string): ChosenFile => {
+    const copy = path.join(os.tmpdir(), `chosen-${randomUUID()}`);
+    return chosenFile(
+        path.basename(file),
+        () => fs.copyFile(file, copy).then(() => placeOfPath(copy)),
+        () => fs.rm(copy, { force: true }),
+    );
+};
+
 /** File access for the scripts and tests. The app's own two folders are made under `home` when first written to. */
 export const createNodeFiles = (home: string): FileAccess => {
-    const isOwn = (root: string) => root === MUSIC_ROOT || root === TRASH_ROOT;
     const locate = (place: Place): string =>
-        path.resolve(isOwn(place.root) ? path.join(home, place.root) : fileURLToPath(place.root), place.path);
+        path.resolve(isOwnRoot(place.root) ? path.join(home, place.root) : fileURLToPath(place.root), place.path);
 
     return {
         canRead: async (root) => {
-            if (isOwn(root)) return true;
+            if (isOwnRoot(root)) return true;
             const folder = await fs.opendir(fileURLToPath(root)).catch(() => null);
             await folder?.close();
             return folder !== null;
@@ -31,7 +45,7 @@ export const createNodeFiles = (home: string): FileAccess => {
             return Promise.all(
                 names.map(async (name) => {
                     const stats = await fs.stat(path.join(locate(folder), name)).catch(() => null);
-                    return { name, isFolder: stats?.isDirectory() ?? false };
+                    return stats ? { name, isFolder: stats.isDirectory() } : { name, isFolder: false, isBroken: true };
                 }),
             );
         },
@@ -44,11 +58,11 @@ export const createNodeFiles = (home: string): FileAccess => {
             const handle = await fs.open(locate(file), constants.O_RDONLY | constants.O_NONBLOCK);
             try {
                 const { size } = await handle.stat();
-                const read = async (offset: number, length: number) => {
-                    const bytes = new Uint8Array(Math.max(0, Math.min(length, size - offset)));
+                const readSome = async (offset: number, length: number) => {
+                    const bytes = new Uint8Array(length);
                     return bytes.subarray(0, (await handle.read(bytes, 0, bytes.length, offset)).bytesRead);
                 };
-                return await work({ size, read });
+                return await work(byteSource(size, readSome));
             } finally {
                 await handle.close();
             }
@@ -56,6 +70,13 @@ export const createNodeFiles = (home: string): FileAccess => {
         copy: async (from, to) => {
             await fs.mkdir(path.dirname(locate(to)), { recursive: true });
             await fs.copyFile(locate(from), locate(to), constants.COPYFILE_EXCL);
+            return to;
+        },
+        move: async (from, to) => {
+            requireOwnRoots(from, to);
+            if (await fs.lstat(locate(to)).catch(orNullIfMissing)) throw nameIsTaken();
+            await fs.mkdir(path.dirname(locate(to)), { recursive: true });
+            await fs.rename(locate(from), locate(to));
         },
         remove: (file) => fs.rm(locate(file), { force: true }),
         lend: async (file) => ({ uri: pathToFileURL(locate(file)).href, release: () => undefined }),

@@ -4,6 +4,8 @@ import type { FileTags } from './track';
 export const MUSIC_ROOT = 'music';
 export const TRASH_ROOT = 'trash';
 
+export const isOwnRoot = (root: string): boolean => root === MUSIC_ROOT || root === TRASH_ROOT;
+
 export interface Place {
     root: string;
     /** Relative to the root, with `/` between names. Empty for the root itself. */
@@ -18,21 +20,33 @@ export interface ByteSource {
 
 export interface FolderEntry {
     name: string;
-    isFolder: boolean;
+    /** On a phone, reading this is a blocking query of the disk. Leave it alone where the name is enough. */
+    readonly isFolder: boolean;
+    /** A link that leads nowhere. */
+    isBroken?: boolean;
 }
 
 export interface FileAccess {
     /** Whether a root can be read now. While it can't, nothing is known of the files in it. */
     canRead(root: string): Promise<boolean>;
+    /** Empty when there is no such folder. Throws when there is one that can't be listed. */
     list(folder: Place): Promise<FolderEntry[]>;
-    /** Null when there is no such file. */
+    /** Null when there is no such file. Throws when the size is unknown, as it is while iCloud holds the file. */
     sizeOf(file: Place): Promise<number | null>;
     /** The same text for two places that are known to be one file. */
     identify(place: Place): Promise<string>;
     /** Opens the file for as long as `work` takes. */
     reading<T>(file: Place, work: (source: ByteSource) => Promise<T>): Promise<T>;
-    /** Makes the folders that it needs, and fails rather than overwrite. */
-    copy(from: Place, to: Place): Promise<void>;
+    /**
+     * Makes the folders that it needs, and fails rather than overwrite. Resolves with the place that was made, since
+     * Android may give the file or a new folder another name. A failure can leave part of a file at `to`, and nowhere else.
+     */
+    copy(from: Place, to: Place): Promise<Place>;
+    /**
+     * An atomic rename between the app's own two roots, which needs no room for a copy. Makes the folders that it
+     * needs, and fails rather than overwrite.
+     */
+    move(from: Place, to: Place): Promise<void>;
     /** Does nothing when there is no such file. */
     remove(file: Place): Promise<void>;
     /** Lends a URI that the player and the share sheet can open. */
@@ -44,10 +58,13 @@ export interface Loan {
     release(): void;
 }
 
-/** A picker's temporary copy of a file. */
+/** A file that the user chose. The original is never handed out. */
 export interface ChosenFile {
     name: string;
-    place: Place;
+    /** Gives a readable temporary copy: the same one each time, until `release`. */
+    open(): Promise<Place>;
+    /** Removes the temporary copy, if there is one. Can be called twice, or without `open`, and never throws. */
+    release(): Promise<void>;
 }
 
 export interface TagReader {

@@ -1,18 +1,23 @@
-import { TRASH_ROOT } from '../../src/types/files';
+import { MUSIC_ROOT, TRASH_ROOT } from '../../src/types/files';
 
 const BYTES = Uint8Array.from({ length: 1_200_000 }, (_, index) => index % 251);
-const NAME = 'Été 100%25 #1 + ?.mp3';
+const NAME = 'Été 100%25 #1 + [Live].mp3';
 
-/** What every FileAccess must do. `open` gives the adapter, a root to work in, and a way to bring bytes to it. */
+export const PRINTABLE_ASCII = Array.from({ length: 95 }, (_, index) => String.fromCharCode(32 + index));
+
+/**
+ * What every FileAccess must do. `open` gives the adapter, a root to work in, a way to bring bytes to it, and as
+ * `refused` the characters that the root can't have in a name.
+ */
 export const fileContract = (name, open) =>
     describe(`the FileAccess contract: ${name}`, () => {
-        let files, bring, file, at;
+        let files, bring, refused, file, at;
         const contentOf = (place) =>
             files.reading(place, async (source) => Buffer.from(await source.read(0, source.size)));
 
         beforeEach(async () => {
             let root;
-            ({ files, root, bring } = await open());
+            ({ files, root, bring, refused = '' } = await open());
             at = (path) => ({ root, path });
             file = at(`a b/c/${NAME}`);
             await files.copy(bring(BYTES), file);
@@ -23,6 +28,60 @@ export const fileContract = (name, open) =>
             expect(await files.list(at(''))).toEqual([{ name: 'a b', isFolder: true }]);
             expect(await files.list(at('a b/c'))).toEqual([{ name: NAME, isFolder: false }]);
             expect(await files.list(at('a'))).toEqual([]);
+        });
+
+        test('every printable ASCII character works in a name, and a copy says where it was made', async () => {
+            for (const [index, character] of PRINTABLE_ASCII.entries()) {
+                if (character === '/') continue;
+                const nameWith = (middle) => `${index} é${middle}41`;
+                const asked = nameWith(character);
+                const given = nameWith(refused.includes(character) ? '_' : character);
+                const made = await files.copy(bring(Uint8Array.of(index)), at(`${asked}/${asked}`));
+                expect(made).toEqual(at(`${given}/${given}`));
+                expect(await files.list(at(given))).toEqual([{ name: given, isFolder: false }]);
+                expect([await files.sizeOf(made), ...(await contentOf(made))]).toEqual([1, index]);
+                await files.remove(made);
+                expect(await files.list(at(given))).toEqual([]);
+            }
+        });
+
+        test('a folder named like a song is a folder, and an empty file has size 0', async () => {
+            const empty = await files.copy(bring(new Uint8Array(0)), at('x/Album.flac/empty'));
+            expect(await files.list(at('x'))).toEqual([{ name: 'Album.flac', isFolder: true }]);
+            expect([await files.sizeOf(empty), (await contentOf(empty)).length]).toEqual([0, 0]);
+        });
+
+        describe('a move', () => {
+            const kept = { root: MUSIC_ROOT, path: `kept/${NAME}` };
+            const trashed = { root: TRASH_ROOT, path: 'new/x' };
+            beforeEach(() => files.copy(file, kept));
+
+            test('makes its folders, leaves nothing behind, and can be undone', async () => {
+                await files.move(kept, trashed);
+                expect([await files.sizeOf(kept), await files.list({ ...kept, path: 'kept' })]).toEqual([null, []]);
+                expect(await files.list({ ...trashed, path: 'new' })).toEqual([{ name: 'x', isFolder: false }]);
+                await files.move(trashed, kept);
+                expect(await files.sizeOf(trashed)).toBeNull();
+                expect((await contentOf(kept)).equals(BYTES)).toBe(true);
+            });
+
+            test('frees its old place for another file, and never overwrites', async () => {
+                await files.move(kept, trashed);
+                await files.copy(bring(Uint8Array.of(1)), kept);
+                await expect(files.move(trashed, kept)).rejects.toBeDefined();
+                expect(await files.sizeOf(kept)).toBe(1);
+                await files.remove(kept);
+                expect((await contentOf(trashed)).equals(BYTES)).toBe(true);
+            });
+
+            test("refuses a missing file, and any root but the app's own", async () => {
+                const outside = bring(Uint8Array.of(1));
+                await expect(files.move({ ...kept, path: 'none' }, trashed)).rejects.toBeDefined();
+                await expect(files.move(outside, trashed)).rejects.toThrow("app's own");
+                await expect(files.move(kept, { root: `${outside.root}2`, path: '' })).rejects.toThrow("app's own");
+                const sizes = await Promise.all([outside, kept, trashed].map((place) => files.sizeOf(place)));
+                expect(sizes).toEqual([1, BYTES.length, null]);
+            });
         });
 
         test('reads ranges, giving fewer bytes only at the end', async () => {

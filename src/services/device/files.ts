@@ -1,91 +1,98 @@
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
-import { MUSIC_ROOT, TRASH_ROOT, type FileAccess, type Place } from '../../types/files';
-import { Pacer } from '../../utils/steps';
-import { baseName } from '../../utils/wording';
+import { Directory, File, Paths } from 'expo-file-system';
+import { readDirectoryAsync, StorageAccessFramework } from 'expo-file-system/legacy';
+import { isOwnRoot, type FileAccess, type FolderEntry, type Place } from '../../types/files';
 import { documentIn, isContentUri, nameIn } from './androidTree';
+import { copyIntoTree } from './copyIntoTree';
+import { fileIsMissing, fileIsUnreadable, nameIsTaken, requireOwnRoots } from './fileErrors';
+import { childOf, parentOf, uriOf } from './fileUris';
+import { realNames, refuseEvicted } from './iCloud';
+import { readFile } from './readFile';
 
-const COPY_BYTES = 1024 * 1024;
+/** `Directory.list` would hold the JS thread while it queries each child. */
+const namesIn = async (folder: Place): Promise<string[]> =>
+    isContentUri(folder.root)
+        ? (await StorageAccessFramework.readDirectoryAsync(uriOf(folder))).map(nameIn)
+        : realNames(folder, await readDirectoryAsync(uriOf(folder)));
 
-const isOwn = (root: string): boolean => root === MUSIC_ROOT || root === TRASH_ROOT;
-
-/** Worked out at each use, since iOS moves the app's container with updates. */
-const uriOf = ({ root, path }: Place): string => {
-    const base = isOwn(root) ? Paths.join(Paths.document, root) : root;
-    return documentIn(root, path)?.uri ?? (path ? Paths.join(base, path) : base);
+/** A listing gives only names, and a folder can be named like a song, so the kind is asked for when it is first read. */
+const entryOf = (folder: Place, name: string): FolderEntry => {
+    let isFolder: boolean | undefined;
+    return {
+        name,
+        get isFolder() {
+            return (isFolder ??= new Directory(uriOf(childOf(folder, name))).exists);
+        },
+    };
 };
 
-const parentOf = ({ root, path }: Place): Place => ({ root, path: path.slice(0, Math.max(0, path.lastIndexOf('/'))) });
-
-const makeTreeFolder = (place: Place): Directory => {
-    const folder = new Directory(uriOf(place));
-    if (!folder.exists && place.path) makeTreeFolder(parentOf(place)).createDirectory(baseName(place.path));
-    return folder;
+const fileAt = (place: Place): File | null => {
+    const file = new File(uriOf(place));
+    if (file.exists) return file;
+    refuseEvicted(place);
+    return null;
 };
 
-/** In an Android tree a file can only be made through its folder, and `File.copy` would use the source's name. */
-const copyIntoTree = async (from: Place, to: Place): Promise<void> => {
-    // Any other type lets Android add an extension of its own.
-    const target = makeTreeFolder(parentOf(to)).createFile(baseName(to.path), 'application/octet-stream');
-    const handle = target.open(FileMode.WriteOnly);
-    const pacer = new Pacer();
-    try {
-        await deviceFiles.reading(from, async (source) => {
-            for (let offset = 0; offset < source.size; offset += COPY_BYTES) {
-                handle.writeBytes(await source.read(offset, COPY_BYTES));
-                await pacer.breathe();
-            }
-        });
-    } finally {
-        handle.close();
-    }
+/** The file to copy or move, once it is known to be there and `to` is known to be free. */
+const sourceFor = (from: Place, to: Place): File => {
+    const source = fileAt(from);
+    if (!source) throw fileIsMissing();
+    if (fileAt(to)) throw nameIsTaken();
+    return source;
+};
+
+const makeFoldersFor = (place: Place): File => {
+    new Directory(uriOf(parentOf(place))).create({ intermediates: true, idempotent: true });
+    return new File(uriOf(place));
 };
 
 export const deviceFiles: FileAccess = {
     canRead: async (root) => {
+        if (isOwnRoot(root)) return true;
+        const folder = { root, path: '' };
         try {
-            // iOS can say that a folder exists after access to it has lapsed, so it must also be listed.
-            const folder = isOwn(root) ? null : new Directory(uriOf({ root, path: '' }));
-            return !folder || (folder.exists && (isContentUri(root) || Array.isArray(folder.listAsRecords())));
+            if (isContentUri(root)) return new Directory(uriOf(folder)).exists;
+            // iOS can say that a folder exists after access to it has lapsed, so it must be listed.
+            await readDirectoryAsync(uriOf(folder));
+            return true;
         } catch {
             return false;
         }
     },
-    list: async (place) => {
-        const folder = new Directory(uriOf(place));
-        if (!folder.exists) return [];
-        return folder.list().map((entry) => ({ name: nameIn(entry.uri), isFolder: entry instanceof Directory }));
-    },
-    sizeOf: async (place) => {
-        const file = new File(uriOf(place));
-        return file.exists ? file.size : null;
-    },
-    identify: async (place) =>
-        documentIn(place.root, place.path)?.id ?? decodeURIComponent(uriOf(place)).replace(/\/$/, ''),
-    reading: async (place, work) => {
-        const handle = new File(uriOf(place)).open(FileMode.ReadOnly);
+    list: async (folder) => {
         try {
-            const size = handle.size ?? 0;
-            const read = async (offset: number, length: number): Promise<Uint8Array> => {
-                if (offset >= size) return new Uint8Array(0);
-                handle.offset = offset;
-                return handle.readBytes(Math.min(length, size - offset));
-            };
-            return await work({ size, read });
-        } finally {
-            handle.close();
+            return (await namesIn(folder)).map((name) => entryOf(folder, name));
+        } catch (error) {
+            // Where access has lapsed, every folder looks absent.
+            if (new Directory(uriOf(folder)).exists || !(await deviceFiles.canRead(folder.root))) throw error;
+            refuseEvicted(folder);
+            return [];
         }
     },
+    sizeOf: async (place) => {
+        const file = fileAt(place);
+        if (!file) return null;
+        // The native side gives null for a size that it doesn't know, or 0 for an Android document.
+        const size: number | null = file.size;
+        if (size === null) throw fileIsUnreadable();
+        return size || readFile(file, async (source) => source.size);
+    },
+    identify: async (place) =>
+        documentIn(place.root, place.path)?.id ?? decodeURIComponent(Paths.join(uriOf(place))).replace(/\/$/, ''),
+    reading: async (place, work) => {
+        const file = fileAt(place);
+        if (!file) throw fileIsMissing();
+        return readFile(file, work);
+    },
     copy: async (from, to) => {
-        const [source, target] = [new File(uriOf(from)), new File(uriOf(to))];
-        if (!source.exists) throw new Error('The file is missing.');
-        if (target.exists) throw new Error('A file of that name is already there.');
-        if (isContentUri(to.root)) return copyIntoTree(from, to);
-        new Directory(uriOf(parentOf(to))).create({ intermediates: true, idempotent: true });
-        await source.copy(target);
+        const source = sourceFor(from, to);
+        if (isContentUri(to.root)) return copyIntoTree(source, to);
+        await source.copy(makeFoldersFor(to));
+        return to;
     },
-    remove: async (place) => {
-        const file = new File(uriOf(place));
-        if (file.exists) file.delete();
+    move: async (from, to) => {
+        requireOwnRoots(from, to);
+        await sourceFor(from, to).move(makeFoldersFor(to));
     },
+    remove: async (place) => fileAt(place)?.delete(),
     lend: async (place) => ({ uri: uriOf(place), release: () => undefined }),
 };

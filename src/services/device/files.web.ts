@@ -1,20 +1,13 @@
-import { createStore, del, get, promisifyRequest } from 'idb-keyval';
-import type { FileAccess, Place } from '../../types/files';
-import { MUSIC_ROOT, TRASH_ROOT } from '../../types/files';
+import { isOwnRoot, type ChosenFile, type FileAccess, type Place } from '../../types/files';
 import { newId } from '../../utils/ids';
+import { blobStore } from './blobStore';
+import { chosenFile } from './chosenFile';
+import { requireOwnRoots } from './fileErrors';
 
-const kept = createStore('audio-files', 'files');
 const chosen = new Map<string, Blob>();
 
 const keyOf = ({ root, path }: Place): string => (path ? `${root}/${path}` : root);
-const find = async (place: Place): Promise<Blob | undefined> =>
-    chosen.get(keyOf(place)) ?? get<Blob>(keyOf(place), kept);
-
-const blobAt = async (place: Place): Promise<Blob> => {
-    const blob = await find(place);
-    if (!blob) throw new Error('The file is missing.');
-    return blob;
-};
+const blobAt = async (place: Place): Promise<Blob> => chosen.get(keyOf(place)) ?? blobStore.read(keyOf(place));
 
 /** Gives a file from the picker a place, which lasts until it is removed or the page closes. */
 export const placeOfBlob = (blob: Blob): Place => {
@@ -23,17 +16,24 @@ export const placeOfBlob = (blob: Blob): Place => {
     return { root, path: '' };
 };
 
-/** The browser has only the app's own two folders, kept in IndexedDB under their paths. */
+/** A page can't change a chosen file, so the file serves as its own temporary copy. */
+export const chosenBlob = (name: string, blob: Blob): ChosenFile => {
+    const place = placeOfBlob(blob);
+    return chosenFile(
+        name,
+        async () => place,
+        () => deviceFiles.remove(place),
+    );
+};
+
+/** The browser has only the app's own two folders. */
 export const deviceFiles: FileAccess = {
-    canRead: async (root) => root === MUSIC_ROOT || root === TRASH_ROOT,
+    canRead: async (root) => isOwnRoot(root),
     list: async (folder) => {
-        const prefix = `${keyOf(folder)}/`;
-        const range = IDBKeyRange.bound(prefix, `${prefix}\uffff`);
-        const keys = await kept('readonly', (store) => promisifyRequest(store.getAllKeys(range)));
-        const parts = keys.map((key) => (key as string).slice(prefix.length).split('/'));
+        const parts = (await blobStore.pathsUnder(keyOf(folder))).map((path) => path.split('/'));
         return [...new Map(parts.map(([name, ...rest]) => [name, { name, isFolder: rest.length > 0 }])).values()];
     },
-    sizeOf: async (place) => (await find(place))?.size ?? null,
+    sizeOf: async (place) => chosen.get(keyOf(place))?.size ?? blobStore.sizeOf(keyOf(place)),
     identify: async (place) => keyOf(place),
     reading: async (place, work) => {
         const blob = await blobAt(place);
@@ -44,14 +44,15 @@ export const deviceFiles: FileAccess = {
     },
     copy: async (from, to) => {
         // A stored File may be only a reference to the original, so the bytes themselves are stored.
-        const copy = new Blob([await (await blobAt(from)).arrayBuffer()]);
-        await kept('readwrite', (store) => {
-            store.add(copy, keyOf(to));
-            return promisifyRequest(store.transaction);
-        });
+        await blobStore.add(keyOf(to), new Blob([await (await blobAt(from)).arrayBuffer()]));
+        return to;
+    },
+    move: async (from, to) => {
+        requireOwnRoots(from, to);
+        await blobStore.move(keyOf(from), keyOf(to));
     },
     remove: async (place) => {
-        if (!chosen.delete(keyOf(place))) await del(keyOf(place), kept);
+        if (!chosen.delete(keyOf(place))) await blobStore.remove(keyOf(place));
     },
     lend: async (place) => {
         const uri = URL.createObjectURL(await blobAt(place));

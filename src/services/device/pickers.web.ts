@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import type { ChosenFile } from '../../types/files';
-import { placeOfBlob } from './files.web';
+import { chosenBlob } from './files.web';
 
 export const chooseFiles = async (multiple: boolean): Promise<ChosenFile[]> => {
     const { assets } = await getDocumentAsync({ multiple, base64: false });
@@ -8,7 +8,7 @@ export const chooseFiles = async (multiple: boolean): Promise<ChosenFile[]> => {
     if (assets) void navigator.storage.persist();
     return (assets ?? []).flatMap(({ name, uri, file }) => {
         URL.revokeObjectURL(uri);
-        return file ? { name, place: placeOfBlob(file) } : [];
+        return file ? chosenBlob(name, file) : [];
     });
 };
 

@@ -9,8 +9,8 @@ const download = (name: string, { uri, release }: Loan): boolean => {
     return true;
 };
 
-export const shareText = async (name: string, text: string): Promise<boolean> => {
-    const uri = URL.createObjectURL(new Blob([text], { type: 'text/plain;charset=utf-8' }));
+export const shareText = async (name: string, text: string, mimeType = 'text/plain'): Promise<boolean> => {
+    const uri = URL.createObjectURL(new Blob([text], { type: `${mimeType};charset=utf-8` }));
     return download(name, { uri, release: () => URL.revokeObjectURL(uri) });
 };
 
