@@ -9,7 +9,7 @@ const onPhone = (displayName, preset, files) => ({
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/phone/setup.js'],
     transformIgnorePatterns: expo.transformIgnorePatterns.map((pattern) =>
-        pattern.replace('(?!(', '(?!(@exodus|@shopify|'),
+        pattern.replace('(?!(', '(?!(@exodus|saxen|@shopify|'),
     ),
 });
 
@@ -23,7 +23,7 @@ module.exports = {
             transform: {
                 '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform: 'ios', preserveEnvVars: true } }],
             },
-            transformIgnorePatterns: ['/node_modules/(?!@exodus)'],
+            transformIgnorePatterns: ['/node_modules/(?!@exodus|saxen)'],
         },
         // Every app test runs as iOS. Those named *.phone.test.js run as Android too, and with ANDROID=all every one does.
         onPhone('app', 'jest-expo', '*.test.js'),

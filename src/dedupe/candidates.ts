@@ -1,6 +1,6 @@
 import { TEXT_FIELDS, type Criterion, type LeftOutReason, type Matches, type TextField } from '../types/search';
 import type { Track } from '../types/track';
-import { memoize } from '../utils/collections';
+import { appendTo, memoize } from '../utils/collections';
 import { STEP_SIZE, type Steps } from '../utils/steps';
 import { fingerprint, FINGERPRINT_BITS } from './fingerprint';
 import { caselessKey, isBlank } from './matchText';
@@ -10,13 +10,15 @@ export interface Candidates {
     /** One for each track: equal for tracks whose text matches, and rarely for others. */
     prints: number[];
     leftOut: Matches['leftOut'];
+    /** The files among the tracks left out, by digest. */
+    leftOutFiles: Map<string, Track[]>;
 }
 
 export const textFieldsOf = (criteria: readonly Criterion[]): TextField[] =>
     TEXT_FIELDS.filter((field) => criteria.includes(field));
 
 /** Unknown is not equal: says why a track has too little to be compared, if it has. */
-const whyLeftOut = (track: Track, fields: TextField[], timed: boolean): LeftOutReason | null => {
+export const whyLeftOut = (track: Track, fields: TextField[], timed: boolean): LeftOutReason | null => {
     const blank = fields.filter((field) => isBlank(track[field]));
     if (blank.includes('title')) return 'noTitle';
     if (blank.includes('artist') && blank.includes('album')) return 'noArtistOrAlbum';
@@ -41,6 +43,7 @@ export function* siftCandidates(
     const timed = criteria.includes('duration');
     const unit = toleranceMs + 1;
     const leftOut = { noTitle: 0, noArtistOrAlbum: 0, noText: 0, noLength: 0 };
+    const leftOutFiles = new Map<string, Track[]>();
 
     // The second field is an artist or an album, which repeat, so each text is numbered once. Blank is 0.
     const numbers = new Map<string, number>();
@@ -81,6 +84,7 @@ export function* siftCandidates(
                 const reason = whyLeftOut(track, fields, timed);
                 if (reason) {
                     leftOut[reason]++;
+                    if (track.digest && track.status === 'local') appendTo(leftOutFiles, track.digest, track);
                     continue;
                 }
             }
@@ -98,7 +102,7 @@ export function* siftCandidates(
         }
     }
 
-    const candidates: Candidates = { tracks: [], prints: [], leftOut };
+    const candidates: Candidates = { tracks: [], prints: [], leftOut, leftOutFiles };
     for (let place = hasNeighbour.indexOf(1, 1); place > 0; place = hasNeighbour.indexOf(1, place + 1)) {
         candidates.tracks.push(tracks[place - 1]);
         if (candidates.prints.push(prints[place]) % (8 * STEP_SIZE) === 0) yield;

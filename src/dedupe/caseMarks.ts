@@ -1,5 +1,5 @@
 import type { DupeGroup, TextField } from '../types/search';
-import { memoize } from '../utils/collections';
+import { memoize, memoizeWeakly } from '../utils/collections';
 import { foldCase, tidy } from './matchText';
 
 export interface TextRun {
@@ -46,14 +46,29 @@ export const markCaseDifferences = (spellings: Iterable<string>): ((text: string
     };
 };
 
-const markers = new WeakMap<DupeGroup, (field: TextField) => (text: string) => TextRun[]>();
+/** How many characters stay in view on each side of a difference. */
+const CONTEXT = 12;
+/** A text that differs all through is cut here, long after its first difference. */
+const MAX_SHOWN = 160;
+
+/** Shortens the long stretches in which nothing differs, so that a row can show every difference. */
+export const aroundDifferences = (runs: readonly TextRun[]): TextRun[] => {
+    let room = MAX_SHOWN;
+    return runs.flatMap(({ text, differs }, index) => {
+        const letters = Array.from(text);
+        const tail = index === runs.length - 1 ? 0 : CONTEXT;
+        const cut = differs ? 0 : letters.length - 3 * CONTEXT;
+        if (cut > 0) letters.splice(3 * CONTEXT - tail, cut, '…');
+        const shown = letters.slice(0, Math.max(0, room));
+        if (shown.length > 0 && index < runs.length - 1 && shown.length >= room) shown.push('…');
+        room -= letters.length;
+        return shown.length > 0 ? { text: shown.join(''), differs } : [];
+    });
+};
+
+const markersOf = memoizeWeakly(({ members }: DupeGroup) =>
+    memoize((field: TextField) => markCaseDifferences(members.map((track) => track[field]))),
+);
 
 /** The runs of one member's `text` in a chosen `field`. A group is examined once, however many rows ask. */
-export const caseRuns = (group: DupeGroup, field: TextField, text: string): TextRun[] => {
-    let markerOf = markers.get(group);
-    if (!markerOf) {
-        markerOf = memoize((name: TextField) => markCaseDifferences(group.members.map((track) => track[name])));
-        markers.set(group, markerOf);
-    }
-    return markerOf(field)(text);
-};
+export const caseRuns = (group: DupeGroup, field: TextField, text: string): TextRun[] => markersOf(group)(field)(text);

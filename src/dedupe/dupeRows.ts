@@ -1,4 +1,4 @@
-import type { ByCase, DupeGroup, Matches } from '../types/search';
+import type { DupeGroup, Matches } from '../types/search';
 import type { Track, TrackOrder } from '../types/track';
 import { STEP_SIZE, type Steps } from '../utils/steps';
 import { sortTracks } from './trackOrder';
@@ -13,39 +13,44 @@ export interface DupeRow {
     track: Track;
 }
 
-interface DupeLists extends ByCase<DupeRow[]> {
-    /** Only the groups that depend on ignoring case. */
-    caseOnly: DupeRow[];
-    caseOnlyCount: number;
+export interface MatchRows {
+    matches: Matches;
+    rowsByGroup: ReadonlyMap<DupeGroup, readonly DupeRow[]>;
 }
 
-/** Lays out every view of the matches ahead of time, so that the case switch has only to choose one. */
-export function* layOutMatches(matches: Matches, order: TrackOrder): Steps<DupeLists> {
-    const rowsOfGroup = new Map<DupeGroup, DupeRow[]>();
+export interface DupeRows {
+    rows: DupeRow[];
+    headerIndices: number[];
+}
 
-    function* layOut(groups: readonly DupeGroup[]): Steps<DupeRow[]> {
-        const list: DupeRow[] = [];
+/** Makes the rows of every group under both settings ahead of time, so that a change of view has only to join them. */
+export function* layOutMatches(matches: Matches, order: TrackOrder): Steps<MatchRows> {
+    const rowsByGroup = new Map<DupeGroup, DupeRow[]>();
+    let count = 0;
+    for (const { groups } of [matches.ignoringCase, matches.respectingCase]) {
         for (const group of groups) {
-            let rows = rowsOfGroup.get(group);
-            if (!rows) {
-                const members = yield* sortTracks(group.members, order);
-                rows = members.map((track) => ({ key: track.id, group, isHeader: false, track }));
-                rows.unshift({ key: `${group.members[0].id}/group`, group, isHeader: true, track: group.members[0] });
-                rowsOfGroup.set(group, rows);
+            if (rowsByGroup.has(group)) continue;
+            const [first] = group.members;
+            const rows = [{ key: `${first.id}/group`, group, isHeader: true, track: first }];
+            for (const track of yield* sortTracks(group.members, order)) {
+                rows.push({ key: track.id, group, isHeader: false, track });
+                if (++count % STEP_SIZE === 0) yield;
             }
-            for (const row of rows) if (list.push(row) % STEP_SIZE === 0) yield;
+            rowsByGroup.set(group, rows);
         }
-        return list;
     }
-
-    const caseOnly = matches.ignoringCase.groups.filter((group) => group.dependsOnCase);
-    return {
-        ignoringCase: yield* layOut(matches.ignoringCase.groups),
-        respectingCase: yield* layOut(matches.respectingCase.groups),
-        caseOnly: yield* layOut(caseOnly),
-        caseOnlyCount: caseOnly.length,
-    };
+    return { matches, rowsByGroup };
 }
+
+export const rowsOfGroups = ({ rowsByGroup }: MatchRows, groups: readonly DupeGroup[]): DupeRows => {
+    const list: DupeRows = { rows: [], headerIndices: [] };
+    for (let index = 0; index < groups.length; index++) {
+        const rows = rowsByGroup.get(groups[index]) ?? [];
+        list.headerIndices.push(list.rows.length);
+        for (let at = 0; at < rows.length; at++) list.rows.push(rows[at]);
+    }
+    return list;
+};
 
 /** Where to hold the list when its rows change: at the same row, or at the group that would follow its own. */
 export const placeOfRow = (rows: readonly DupeRow[], anchor: DupeRow): number => {

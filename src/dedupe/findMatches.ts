@@ -1,4 +1,4 @@
-import type { ByCase, DupeGroup, Grouping, Matches, SearchOptions } from '../types/search';
+import type { ByCase, DupeGroup, Matches, SearchOptions } from '../types/search';
 import type { Track } from '../types/track';
 import { appendTo } from '../utils/collections';
 import { forEachInSteps, sortInSteps, stage, STEP_SIZE, type Steps } from '../utils/steps';
@@ -6,6 +6,9 @@ import { siftCandidates, textFieldsOf } from './candidates';
 import { classifyByText, type TextClass } from './textClasses';
 
 const byFirstMember = (a: DupeGroup, b: DupeGroup): number => a.members[0].importOrder - b.members[0].importOrder;
+
+const haveSameMembers = ({ members }: DupeGroup, other: DupeGroup): boolean =>
+    members.length === other.members.length && members.every((track, index) => track === other.members[index]);
 
 const spanMs = (tracks: Track[]): number => {
     let shortest = Infinity;
@@ -41,28 +44,47 @@ function* splitBySpelling({ tracks, otherSpellings }: TextClass): Steps<Track[][
     return [...spellings.values()];
 }
 
+/** Both lists are in the order of their first members. Gives how many groups they have in common. */
+function* labelCommonGroups(ignoring: readonly DupeGroup[], respecting: readonly DupeGroup[]): Steps<number> {
+    let count = 0;
+    for (let index = 0, other = 0; index < respecting.length; index++) {
+        const group = respecting[index];
+        while (other < ignoring.length && ignoring[other] !== group && byFirstMember(ignoring[other], group) < 0)
+            other++;
+        const twin = ignoring.at(other);
+        if (twin && (twin === group || haveSameMembers(twin, group))) {
+            twin.dependsOnCase = group.dependsOnCase = false;
+            count++;
+            other++;
+        }
+        if ((index + 1) % (4 * STEP_SIZE) === 0) yield;
+    }
+    return count;
+}
+
 function* formGroups(
     classes: TextClass[],
+    identicalFiles: Track[][],
     toleranceMs: number,
     markedIds: ReadonlySet<string>,
-): Steps<ByCase<Grouping>> {
+): Steps<Omit<Matches, 'leftOut'>> {
     const ignoring = { groups: [] as DupeGroup[], hiddenByMarks: 0 };
     const respecting = { groups: [] as DupeGroup[], hiddenByMarks: 0 };
     const [both, onlyIgnoring, onlyRespecting] = [[ignoring, respecting], [ignoring], [respecting]];
 
-    const addGroup = (cluster: Track[], targets: typeof both, spellings: TextClass['otherSpellings']): void => {
+    const addGroup = (cluster: Track[], targets: typeof both, areIdentical = false): void => {
         if (cluster.length < 2) return;
         const members = markedIds.size > 0 ? cluster.filter((track) => !markedIds.has(track.id)) : cluster;
-        const dependsOnCase = !!spellings && members.some((one) => spellings.get(one) !== spellings.get(members[0]));
-        const group = { members, dependsOnCase };
+        // A group depends on case until `labelCommonGroups` finds it under both settings.
+        const group = { members, dependsOnCase: true, identicalFiles: areIdentical };
         for (let index = 0; index < targets.length; index++) {
             if (members.length < 2) targets[index].hiddenByMarks++;
             else targets[index].groups.push(group);
         }
     };
 
-    function* addClusters(tracks: Track[], targets: typeof both, spellings: TextClass['otherSpellings']): Steps<void> {
-        yield* forEachInSteps(yield* clusterByLength(tracks, toleranceMs), (one) => addGroup(one, targets, spellings));
+    function* addClusters(tracks: Track[], targets: typeof both): Steps<void> {
+        yield* forEachInSteps(yield* clusterByLength(tracks, toleranceMs), (cluster) => addGroup(cluster, targets));
     }
 
     for (let index = 0, sinceYield = 0; index < classes.length; index++) {
@@ -71,14 +93,14 @@ function* formGroups(
         const targets = otherSpellings ? onlyIgnoring : both;
         // Most classes are one cluster, and starting a generator for each would cost more than the rest of the work.
         const isOneCluster = spanMs(tracks) <= toleranceMs;
-        if (isOneCluster) addGroup(tracks, targets, otherSpellings);
-        else yield* addClusters(tracks, targets, otherSpellings);
+        if (isOneCluster) addGroup(tracks, targets);
+        else yield* addClusters(tracks, targets);
 
         if (otherSpellings && tracks.length > 2) {
             // Respecting case clusters each spelling afresh, since a cluster's first track can change.
             for (const sameSpelling of yield* splitBySpelling(classes[index])) {
-                if (isOneCluster) addGroup(sameSpelling, onlyRespecting, null);
-                else yield* addClusters(sameSpelling, onlyRespecting, null);
+                if (isOneCluster) addGroup(sameSpelling, onlyRespecting);
+                else yield* addClusters(sameSpelling, onlyRespecting);
             }
         }
         if ((sinceYield += tracks.length) >= STEP_SIZE) {
@@ -86,10 +108,12 @@ function* formGroups(
             yield index / classes.length;
         }
     }
+    yield* forEachInSteps(identicalFiles, (files) => addGroup(files, both, true));
     for (const grouping of both) {
         grouping.groups = yield* sortInSteps(grouping.groups, byFirstMember);
     }
-    return { ignoringCase: ignoring, respectingCase: respecting };
+    const commonCount = yield* labelCommonGroups(ignoring.groups, respecting.groups);
+    return { ignoringCase: ignoring, respectingCase: respecting, commonCount };
 }
 
 /** Groups `tracks`, which are in import order, under both case settings. Marked tracks are taken out of groups. */
@@ -101,7 +125,8 @@ export function* findMatches(
     const toleranceMs = criteria.includes('duration') ? toleranceSec * 1000 : Infinity;
     const candidates = yield* stage(siftCandidates(tracks, criteria, toleranceMs), 0, 0.6);
     const classes = yield* stage(classifyByText(candidates, textFieldsOf(criteria)), 0.6, 0.8);
-    return { ...(yield* stage(formGroups(classes, toleranceMs, markedIds), 0.8, 1)), leftOut: candidates.leftOut };
+    const grouping = formGroups(classes, [...candidates.leftOutFiles.values()], toleranceMs, markedIds);
+    return { ...(yield* stage(grouping, 0.8, 1)), leftOut: candidates.leftOut };
 }
 
 export const underSetting = <T>(both: ByCase<T>, caseSensitive: boolean): T =>

@@ -3,7 +3,7 @@ import { foldCase } from './matchText';
 const LETTER_BITS = 5;
 export const FINGERPRINT_BITS = 3 * LETTER_BITS;
 const MASK = (1 << FINGERPRINT_BITS) - 1;
-const SKIPPED = /[\p{White_Space}\p{M}\p{Cs}]/u;
+const SKIPPED = /[\p{White_Space}\p{Default_Ignorable_Code_Point}\p{M}\p{Cs}]/u;
 
 /** For each code point, the packed codes of its base letters, and 1 more than their width in bits (0: not met yet). */
 const codes = new Uint16Array(0x110000);

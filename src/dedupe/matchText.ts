@@ -1,13 +1,16 @@
 const SPACE_RUN = /\p{White_Space}+/gu;
-const VISIBLE = /\P{White_Space}/u;
+const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
+const VISIBLE = /[^\p{White_Space}\p{Default_Ignorable_Code_Point}]/u;
 const NOT_TIDY_ASCII = /[^ -~]|^ | $| {2}/;
 const NOT_ASCII = /[^ -~]/;
 /** Final sigma, a Greek letter with accents, and an i with marks, one of which may be the dot of İ. */
 const CASE_LEFTOVER = /[α-ϳi][\u0300-\u036f]+|ς/g;
 
-/** The text that is compared when case is respected: trimmed, single-spaced and in NFC. */
+/** The text that is compared when case is respected: without invisible characters, trimmed, single-spaced and in NFC. */
 export const tidy = (text: string): string =>
-    NOT_TIDY_ASCII.test(text) ? text.replace(SPACE_RUN, ' ').replace(/^ | $/g, '').normalize('NFC') : text;
+    NOT_TIDY_ASCII.test(text)
+        ? text.replace(INVISIBLE, '').replace(SPACE_RUN, ' ').replace(/^ | $/g, '').normalize('NFC')
+        : text;
 
 export const isBlank = (text: string): boolean => !VISIBLE.test(text);
 
@@ -28,3 +31,8 @@ export const foldCase = (text: string): string => {
 /** The text that is compared when case is ignored. */
 export const caselessKey = (text: string): string =>
     NOT_TIDY_ASCII.test(text) ? foldCase(tidy(text)) : text.toLowerCase();
+
+/** For sorting and for the text box, which take É for E. A folded text is decomposed, so its accents are separate. */
+export const accentlessKey = (text: string): string => caselessKey(text).replace(/[\u0300-\u036f]/g, '');
+
+export const sameText = (a: string, b: string): boolean => a === b || caselessKey(a) === caselessKey(b);

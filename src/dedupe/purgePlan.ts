@@ -1,81 +1,104 @@
 import { MUSIC_ROOT } from '../types/files';
-import type { DupeGroup, Keeper } from '../types/search';
+import type { DupeGroup } from '../types/search';
 import type { Track } from '../types/track';
+import { countIn, type Tally } from '../utils/collections';
 import { STEP_SIZE, type Steps } from '../utils/steps';
-import type { KeeperOf } from './keepers';
+import { lookDifferent } from './doubts';
+import { isLossless } from './trackKinds';
+import type { GroupHold, Judge, StayReason, Verdict } from './verdicts';
 
-export type SkipReason = 'noKeeper' | 'deadKeeper' | 'keeperFileMissing' | 'fileChanged' | 'libraryChanged' | 'marked';
-export type SpareReason = 'keeperInCloud' | 'keeperOnlyInApp' | 'unreachable' | 'alreadyQueued';
-export type CloudSpareReason = 'keeperGone' | 'nowKeeper' | 'marked';
-export type Fate = 'removeDead' | 'removeLocal' | 'trash' | 'queue' | SpareReason;
-export type Tally<K extends string> = Partial<Record<K, number>>;
+export type TrackKind = 'local' | 'cloud' | 'computer' | 'lost';
 
-interface PurgeContext {
-    trash: boolean;
-    unreachableRootIds: ReadonlySet<string>;
-    /** Tracks that are in a cloud purge playlist. */
-    queuedIds: ReadonlySet<string>;
-    /** Tracks that an intentional mark protects. */
-    markedIds: ReadonlySet<string>;
-}
+/** Why a purge skipped a group when its turn came. */
+export type SkipReason =
+    'libraryChanged' | 'marked' | 'unfinishedMove' | 'keeperMissing' | 'keeperDamaged' | 'fileChanged' | 'unreadable';
 
 export interface GroupPlan {
+    group: DupeGroup;
+    verdict: Verdict;
     keeper: Track;
-    members: readonly Track[];
-    others: { track: Track; fate: Fate }[];
+    going: Track[];
 }
 
-/** Feeds both the confirm's counts and the purge. */
+/** Counts of the tracks that go. */
+export interface Removed {
+    kinds: Tally<TrackKind>;
+    /** The size of the local files. */
+    bytes: number;
+    /** The local files that are the app's copies of chosen files. */
+    appCopies: number;
+}
+
 export interface PurgePlan {
+    /** The groups in which something goes. */
     groups: GroupPlan[];
-    skipped: Tally<SkipReason>;
-    fates: Tally<Fate>;
+    going: Removed;
+    held: Tally<GroupHold>;
+    staying: Tally<StayReason | 'queued'>;
+    /** Of `groups`, those that depend on the case setting. */
+    caseGroups: number;
     /** Songs that have a file now, and would be left with only a cloud copy. */
     cloudOnlySongs: number;
+    /** Keepers with a lower bit rate than a copy that goes, or that are lossy where it is lossless. */
+    poorerKeepers: number;
+    /** Tracks that go although they differ from their keeper in title, in artist or by over 10 seconds. */
+    differing: number;
 }
 
-export const countIn = <K extends string>(tally: Tally<K>, key: K): void => {
-    tally[key] = (tally[key] ?? 0) + 1;
+export const kindOf = ({ status, onComputer }: Track): TrackKind => {
+    if (status !== 'dead') return status;
+    return onComputer ? 'computer' : 'lost';
 };
 
-const isUnreachable = ({ rootId }: Track, context: PurgeContext): boolean =>
-    rootId !== null && context.unreachableRootIds.has(rootId);
+export const noneRemoved = (): Removed => ({ kinds: {}, bytes: 0, appCopies: 0 });
 
-const whySkipped = ({ members }: DupeGroup, keeper: Track, context: PurgeContext): SkipReason | null => {
-    if (members.some(({ id }) => context.markedIds.has(id))) return 'marked';
-    if (keeper.status === 'dead') return members.some(({ status }) => status !== 'dead') ? 'deadKeeper' : null;
-    return isUnreachable(keeper, context) ? 'keeperFileMissing' : null;
+export const countRemoved = (removed: Removed, track: Track): void => {
+    countIn(removed.kinds, kindOf(track));
+    if (track.status !== 'local') return;
+    removed.bytes += track.sizeBytes ?? 0;
+    if (track.rootId === MUSIC_ROOT) removed.appCopies++;
 };
 
-const fateOf = (track: Track, keeper: Track, chosenBy: Keeper['chosenBy'], context: PurgeContext): Fate => {
-    if (isUnreachable(track, context)) return 'unreachable';
-    if (track.status === 'dead') return 'removeDead';
-    if (track.status === 'cloud') return context.queuedIds.has(track.id) ? 'alreadyQueued' : 'queue';
-    if (!context.trash) return 'removeLocal';
-    if (chosenBy === 'hand') return 'trash';
-    if (keeper.status === 'cloud') return 'keeperInCloud';
-    return keeper.rootId === MUSIC_ROOT && track.rootId !== MUSIC_ROOT ? 'keeperOnlyInApp' : 'trash';
-};
+const isFile = ({ status, onComputer }: Track): boolean => status === 'local' || onComputer;
 
-export function* planPurge(groups: readonly DupeGroup[], keeperOf: KeeperOf, context: PurgeContext): Steps<PurgePlan> {
-    const plan: PurgePlan = { groups: [], skipped: {}, fates: {}, cloudOnlySongs: 0 };
-    for (let index = 0; index < groups.length; index++) {
-        if ((index + 1) % STEP_SIZE === 0) yield;
-        const { members } = groups[index];
-        const { track: keeper, chosenBy } = keeperOf(groups[index]);
-        const reason = keeper && whySkipped(groups[index], keeper, context);
-        if (!keeper || reason) {
-            countIn(plan.skipped, reason ?? 'noKeeper');
+const isBetterCopy = (track: Track, keeper: Track): boolean =>
+    kindOf(track) !== 'lost' &&
+    !track.damaged &&
+    ((track.bitRateKbps ?? 0) > (keeper.bitRateKbps ?? Infinity) ||
+        (isLossless(track) && keeper.format !== null && !isLossless(keeper)));
+
+/** Adds up the verdicts on `groups`, for the confirm to show and the purge to carry out. */
+export function* planPurge(groups: readonly DupeGroup[], judge: Judge): Steps<PurgePlan> {
+    const warnings = { caseGroups: 0, cloudOnlySongs: 0, poorerKeepers: 0, differing: 0 };
+    const plan: PurgePlan = { groups: [], going: noneRemoved(), held: {}, staying: {}, ...warnings };
+    let seen = 0;
+    for (const group of groups) {
+        if (++seen % (STEP_SIZE / 4) === 0) yield;
+        const verdict = judge(group);
+        const { track: keeper } = verdict.keeper;
+        if (verdict.hold || !keeper) {
+            countIn(plan.held, verdict.hold ?? 'noKeeper');
             continue;
         }
-        const others = members
-            .filter((track) => track !== keeper)
-            .map((track) => ({ track, fate: fateOf(track, keeper, chosenBy, context) }));
-        for (const { fate } of others) countIn(plan.fates, fate);
-        const files = others.filter(({ track }) => track.status === 'local');
-        const losesFiles = files.length > 0 && files.every(({ fate }) => fate === 'trash' || fate === 'removeLocal');
-        if (keeper.status === 'cloud' && losesFiles) plan.cloudOnlySongs++;
-        plan.groups.push({ keeper, members, others });
+        const going: Track[] = [];
+        let fileRemains = false;
+        for (const track of group.members) {
+            if (++seen % (STEP_SIZE / 4) === 0) yield;
+            const fate = verdict.fateOf(track);
+            if (fate.outcome === 'goes') {
+                going.push(track);
+                countRemoved(plan.going, track);
+                if (lookDifferent(track, keeper)) plan.differing++;
+            } else {
+                fileRemains ||= isFile(track);
+                if (fate.outcome !== 'keeper') countIn(plan.staying, fate.outcome === 'stays' ? fate.reason : 'queued');
+            }
+        }
+        if (going.length === 0) continue;
+        plan.groups.push({ group, verdict, keeper, going });
+        if (group.dependsOnCase) plan.caseGroups++;
+        if (!fileRemains && going.some(isFile)) plan.cloudOnlySongs++;
+        if (going.some((track) => isBetterCopy(track, keeper))) plan.poorerKeepers++;
     }
     return plan;
 }

@@ -1,17 +1,15 @@
 import type { SortField, Track, TrackOrder } from '../types/track';
 import { memoize } from '../utils/collections';
 import { forEachInSteps, sortInSteps, type Steps } from '../utils/steps';
-import { caselessKey } from './matchText';
+import { accentlessKey } from './matchText';
+import { shownTitle } from './trackKinds';
 
 export const IMPORT_ORDER: TrackOrder = { field: 'importOrder', descending: false };
 
-/** Files É with E. A folded text is decomposed, so its accents are separate marks. */
-const alphabetKey = (text: string): string => caselessKey(text).replace(/[\u0300-\u036f]/g, '');
-
 const sortKeyMaker = (field: SortField): ((track: Track) => string | number) => {
-    if (field === 'title') return (track) => alphabetKey(track.title);
+    if (field === 'title') return (track) => accentlessKey(shownTitle(track));
     if (field !== 'artist' && field !== 'album') return (track) => track[field] ?? -1;
-    const keyOf = memoize(alphabetKey);
+    const keyOf = memoize(accentlessKey);
     return (track) => keyOf(track[field]);
 };
 

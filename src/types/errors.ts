@@ -15,6 +15,15 @@ export class StorageFull extends AppError {
     }
 }
 
+export class LibraryDamaged extends AppError {
+    constructor() {
+        super(
+            "The library's database is damaged",
+            'You can start afresh. No music file is touched, and the files in the trash and the copies that the app keeps come back.',
+        );
+    }
+}
+
 /** A file or an export entry that an import could not take. */
 export interface ImportFailure {
     name: string;

@@ -1,3 +1,4 @@
+import type { ImportFailure } from './errors';
 import type { Criterion, FilterRule, Search } from './search';
 import type { Track } from './track';
 
@@ -9,9 +10,9 @@ export interface Playlist {
     trackIds: readonly string[];
     kind: 'user' | 'cloudPurge';
     createdAt: string;
-    /** For a cloud purge: each queued track's keeper. A track that has since been kept by a purge is its own. */
+    /** For a cloud purge: the id of each queued track's keeper. */
     keeperIds: Readonly<Record<string, string>>;
-    /** For a cloud purge: those of the search that it came from. */
+    /** For a cloud purge: the intentional sets that its search ignored, which therefore don't release its tracks. */
     waivedSetIds: readonly string[];
 }
 
@@ -21,9 +22,27 @@ export interface IntentionalSet {
     note: string | null;
 }
 
+/** Each long operation that the user can start, with its kind in the spec's data model. */
+export const OPERATION_KINDS = {
+    import: 'import',
+    search: 'search',
+    purge: 'purge',
+    deadCheck: 'deadCheck',
+    export: 'export',
+    deleteTracks: 'purge',
+    deleteDead: 'purge',
+    deleteCloudPlaylist: 'purge',
+    trashLeftovers: 'purge',
+    emptyTrash: 'purge',
+    restoreAll: 'purge',
+} as const;
+
+export type OperationName = keyof typeof OPERATION_KINDS;
+
 export interface Operation {
-    id: string;
-    kind: 'import' | 'search' | 'purge' | 'deadCheck' | 'export';
+    /** Only the last operation of each name is stored. */
+    id: OperationName;
+    kind: (typeof OPERATION_KINDS)[OperationName];
     state: 'idle' | 'running' | 'cancelling' | 'done' | 'failed' | 'cancelled';
     done: number;
     total: number;
@@ -45,11 +64,37 @@ export interface TrashEntry {
     /** `moving` and `restoring` are intents, written before any file is touched. */
     state: 'moving' | 'trashed' | 'restoring';
     trashedAt: string;
+    /** Shared by the entries of one purge. */
+    purgeId: string;
+    /** Null for a leftover copy. It names no track once the keeper has been deleted. */
     keeperId: string | null;
     /** Tracks whose files must outlive the move, or it is undone. */
     witnessIds: readonly string[];
     /** Where the file is going, while it is being restored. */
     restoreTo: Pick<Track, 'rootId' | 'filePath'> | null;
+}
+
+/** A computer entry that a purge removed here, and that the user has yet to delete in Music. It has its track's id. */
+export interface MusicDeletion {
+    id: string;
+    track: Track;
+    keeperId: string;
+}
+
+/** A library on a computer, by its Library Persistent ID. */
+export interface MusicLibrary {
+    id: string;
+    /** The Date of its newest whole export that was imported, as in `Track.exportedAt`. */
+    exportedAt: number;
+}
+
+/** A removed track's id, with that of the keeper that takes its place, if any does. */
+export type Replacement = readonly [trackId: string, keeperId: string | null];
+
+/** Tracks that have left the library, but that playlists and other records may still mention. */
+export interface Removal {
+    id: string;
+    replacements: readonly Replacement[];
 }
 
 export interface Records {
@@ -60,6 +105,11 @@ export interface Records {
     operations: Operation;
     folders: Folder;
     trash: TrashEntry;
+    removals: Removal;
+    musicDeletions: MusicDeletion;
+    musicLibraries: MusicLibrary;
+    /** Those of the last import. */
+    importFailures: ImportFailure & { id: string };
 }
 
 export type Collection = keyof Records;

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { SearchOptions } from './search';
 
 export type DrawerRoutes = Record<
     'Library' | 'Duplicates' | 'DeadTracks' | 'Playlists' | 'Intentional' | 'Settings' | 'Help',
@@ -8,16 +9,12 @@ export type DrawerRoutes = Record<
 
 export type StackRoutes = {
     Home: NavigatorScreenParams<DrawerRoutes> | undefined;
-    GetDuplicates: undefined;
+    GetDuplicates: { options: SearchOptions } | undefined;
     TrackInfo: { position: number };
     Playlist: { id: string };
     Trash: undefined;
+    ImportFailures: undefined;
     HelpTopic: { position: number };
-    Progress: undefined;
-    Filter: undefined;
-    Player: { trackId: string };
-    PurgeConfirm: undefined;
-    PurgeSummary: undefined;
 };
 
 export type PageProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

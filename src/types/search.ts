@@ -1,8 +1,10 @@
-import type { Track } from './track';
+import type { Track, TrackOrder } from './track';
 
 export const TEXT_FIELDS = ['title', 'artist', 'album'] as const;
 export const CRITERIA = [...TEXT_FIELDS, 'duration'] as const;
-export const RULE_FIELDS = ['playCount', 'dateAdded', 'bitRateKbps', 'durationMs', 'sizeBytes'] as const;
+/** Fields that a rule can rank by in either direction. */
+export const MEASURES = ['playCount', 'dateAdded', 'bitRateKbps', 'durationMs', 'sizeBytes'] as const;
+export const RULE_FIELDS = [...MEASURES, 'ownership', 'capitalisation'] as const;
 export const MAX_TOLERANCE_SEC = 10;
 export const MAX_RULES = 3;
 
@@ -17,7 +19,7 @@ export interface SearchOptions {
 }
 
 export const DEFAULT_SEARCH: SearchOptions = {
-    criteria: CRITERIA,
+    criteria: ['title', 'artist', 'album', 'duration'],
     caseSensitive: false,
     toleranceSec: 2,
     skipIntentional: true,
@@ -29,12 +31,36 @@ export interface FilterRule {
     direction: 'max' | 'min';
 }
 
+export type RuleChoice = Omit<FilterRule, 'position'>;
+
+/** Every rule that can be chosen, in the order offered. */
+export const RULE_CHOICES: readonly RuleChoice[] = [
+    ...MEASURES.flatMap((field) =>
+        (field === 'dateAdded' ? (['min', 'max'] as const) : (['max', 'min'] as const)).map((direction) => ({
+            field,
+            direction,
+        })),
+    ),
+    { field: 'ownership', direction: 'max' },
+    { field: 'capitalisation', direction: 'max' },
+];
+
+export const DEFAULT_RULES: readonly FilterRule[] = [
+    { position: 1, field: 'ownership', direction: 'max' },
+    { position: 2, field: 'bitRateKbps', direction: 'max' },
+    { position: 3, field: 'playCount', direction: 'max' },
+];
+
 export interface Search extends SearchOptions {
     id: string;
     ranAt: string;
     groupCount: number;
     /** Ids of the tracks starred by hand. */
     picks: readonly string[];
+    /** Ids of the non-keepers for which the user chose "Keep too". */
+    keptIds: readonly string[];
+    /** For each track for which the user chose "Remove anyway", the keeper that it was chosen beside. */
+    overrides: Readonly<Record<string, string>>;
     /** Empty until Filter is applied. */
     rules: readonly FilterRule[];
     /** The intentional sets that the user chose not to skip. A set made later still protects its tracks. */
@@ -44,8 +70,10 @@ export interface Search extends SearchOptions {
 export interface DupeGroup {
     /** Two or more tracks, in import order. */
     members: readonly Track[];
-    /** The members spell a chosen field in more than one case, so only ignoring case brings them together. */
+    /** The other case setting has no group with exactly these members. */
     dependsOnCase: boolean;
+    /** The members have too few tags to compare, but are files with the same bytes. */
+    identicalFiles: boolean;
 }
 
 export interface Grouping {
@@ -62,11 +90,28 @@ export interface ByCase<T> {
 
 /** What a search finds under both case settings. The case switch only chooses which one is current. */
 export interface Matches extends ByCase<Grouping> {
+    /** How many groups are the same under both settings. */
+    commonCount: number;
     leftOut: Record<LeftOutReason, number>;
 }
 
 export interface Keeper {
     track: Track | null;
-    /** `rivals`: several hand-picked tracks met in this group, so it has no keeper. */
-    chosenBy: 'hand' | 'rule' | 'rivals' | 'nobody';
+    /**
+     * The rule that decided, or else:
+     * - `tie`: no rule did, so the first import won;
+     * - `default`: the others are damaged, lost or queued;
+     * - `rivals`: several hand-picked tracks met in this group, so it has no keeper;
+     * - `allQueued`: every member waits in a cloud purge playlist, for a keeper outside this group.
+     */
+    chosenBy: FilterRule | 'hand' | 'tie' | 'default' | 'rivals' | 'allQueued' | 'nobody';
+}
+
+/** Which groups Duplicates shows, and so which ones Purge and Export cover. */
+export interface GroupView {
+    /** `leftOut` previews the groups that only ignoring case would find. They are never purged or exported. */
+    scope: 'all' | 'dependent' | 'independent' | 'leftOut';
+    text: string;
+    /** Of the members within each group. */
+    order: TrackOrder;
 }

@@ -8,6 +8,10 @@ export const COLLECTIONS_STORED = [
     'operations',
     'folders',
     'trash',
+    'removals',
+    'musicDeletions',
+    'musicLibraries',
+    'importFailures',
 ] as const satisfies Collection[];
 
 /** Writes that happen together or not at all. Deletes go first. */
@@ -18,6 +22,10 @@ export interface Change {
 
 /** Every write throws `StorageFull` on a full disk, and then changes nothing. */
 export interface LibraryStore {
+    /** There was no database, or an empty one, when the store was opened. */
+    readonly isNew: boolean;
+    /** The collections in which `query` met a damaged record, and set it aside. */
+    readonly damagedCollections: ReadonlySet<Collection>;
     get<C extends Collection>(collection: C, id: string): Promise<Records[C] | null>;
     /** Every record, in the order in which they were first put. */
     query<C extends Collection>(collection: C): Promise<Records[C][]>;

@@ -45,6 +45,8 @@ export interface Track extends FileTags {
     onComputer: boolean;
     /** `filePath` as the computer spells it, where that is not in NFC. */
     exactPath: string | null;
+    /** The other computer entries whose path differs only in case, and so may name the same file. */
+    samePathIds: readonly string[];
     /** Held through an Apple Music subscription, downloaded or not. */
     appleMusic: boolean;
     /** The export's Library Persistent ID, or empty if it has none. Null for a file, and for an entry of format 1. */
@@ -82,6 +84,7 @@ export const TRACK_DEFAULTS = {
     digest: null,
     onComputer: false,
     exactPath: null,
+    samePathIds: [],
     appleMusic: false,
     libraryId: null,
     exportedAt: 0,

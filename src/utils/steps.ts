@@ -8,6 +8,12 @@ const SLICE_MS = 16;
 
 export class Cancelled extends Error {}
 
+/** For a `catch` that takes any failure for "unknown", but must not swallow a Cancel. */
+export const nullUnlessCancelled = (error: unknown): null => {
+    if (error instanceof Cancelled) throw error;
+    return null;
+};
+
 /** The timer is set as the slice starts, so it is due by the end: the screen gets its turn, and no time is idled away. */
 const startSlice = () => ({
     end: performance.now() + SLICE_MS,
@@ -19,12 +25,16 @@ export class Pacer {
     cancelled = false;
     private slice = startSlice();
 
-    /** Call between items. Lets the screen run once a slice of time is used up; throws `Cancelled` if asked to stop. */
+    /** Lets the screen run once a slice of time is used up. For work that must not stop halfway. */
+    async yieldIfDue(): Promise<void> {
+        if (performance.now() < this.slice.end) return;
+        await this.slice.nextTurn;
+        this.slice = startSlice();
+    }
+
+    /** Call between items. Yields if that is due, and throws `Cancelled` if asked to stop. */
     async breathe(): Promise<void> {
-        if (performance.now() >= this.slice.end) {
-            await this.slice.nextTurn;
-            this.slice = startSlice();
-        }
+        if (performance.now() >= this.slice.end) await this.yieldIfDue();
         if (this.cancelled) throw new Cancelled();
     }
 

@@ -1,6 +1,3 @@
-import { AppError } from '../types/errors';
-import type { Track } from '../types/track';
-
 /** Seconds round down, and minutes don't roll over into hours. */
 export const clockTime = (ms: number): string => {
     const seconds = Math.floor(ms / 1000);
@@ -14,16 +11,8 @@ export const counted = (count: number, noun: string, plural = `${noun}s`): strin
 
 export const baseName = (path: string): string => path.slice(path.lastIndexOf('/') + 1);
 
-/** A file name stands in for a blank title on screen only; it is never matched. */
-export const shownTitle = ({ title, filePath }: Track): string =>
-    title.trim() ? title : baseName(filePath ?? '') || 'Untitled';
-
 export const messageOf = (error: unknown): string =>
-    error instanceof AppError
-        ? `${error.title}\n${error.message}`
-        : typeof error === 'object' && error !== null && 'message' in error
-          ? String(error.message)
-          : String(error);
+    typeof error === 'object' && error !== null && 'message' in error ? String(error.message) : String(error);
 
 /** `base`, or else the first of "base (2)", "base (3)" and so on that is free. `ending` stays last. */
 export const freeName = async (
@@ -36,5 +25,7 @@ export const freeName = async (
     return name;
 };
 
-export const fileSize = (bytes: number): string =>
-    bytes < 1e6 ? `${Math.ceil(bytes / 1e3)} KB` : `${(bytes / 1e6).toFixed(1)} MB`;
+export const fileSize = (bytes: number): string => {
+    if (bytes < 1e6) return `${Math.ceil(bytes / 1e3)} KB`;
+    return bytes < 1e9 ? `${(bytes / 1e6).toFixed(1)} MB` : `${(bytes / 1e9).toFixed(2)} GB`;
+};

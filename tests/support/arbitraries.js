@@ -31,6 +31,7 @@ const RETYPINGS = [
     (text) => text.toLowerCase(),
     (text) => text.toLocaleUpperCase('tr'),
     (text) => text.normalize('NFD'),
+    (text) => `${text.replace(' ', ' \u200b ')}\u00ad`,
     (text) => ` ${text.replace(' ', '\u00a0\t')}\u3000`,
 ];
 

@@ -27,6 +27,9 @@ const MAIN_KEYS = [
     'Location',
 ];
 const VIDEO_KEYS = ['Has Video', 'Music Video', 'Movie', 'TV Show'];
+/** Some videos carry none of those keys. */
+const VIDEO_KIND = /v[ií]d[eé]o|ビデオ/i;
+const VIDEO_PATH = /\.m4v$/i;
 
 export const ENTRY_KEYS: ReadonlySet<string> = new Set([
     ...MAIN_KEYS,
@@ -87,6 +90,7 @@ export const toEntry = (values: PlistValues, listedAs: string): ExportEntry | Ex
     const isSet = (key: string): boolean => values.get(key) === 'true';
     const type = trimmed(values.get('Track Type')).toLowerCase();
     const path = exactLocation(trimmed(values.get('Location')));
+    const kind = values.get('Kind') ?? '';
     const location = path.normalize('NFC');
     return {
         title,
@@ -94,11 +98,11 @@ export const toEntry = (values: PlistValues, listedAs: string): ExportEntry | Ex
         album: values.get('Album') ?? '',
         durationMs: durationMs ?? 0,
         bitRateKbps,
-        format: entryFormat(values.get('Kind') ?? '', path),
+        format: entryFormat(kind, path),
         discNumber: discNumber || null,
         trackNumber: trackNumber || null,
         advisory: isSet('Explicit') ? 'explicit' : isSet('Clean') ? 'clean' : null,
-        video: VIDEO_KEYS.some(isSet),
+        video: VIDEO_KEYS.some(isSet) || VIDEO_KIND.test(kind) || VIDEO_PATH.test(path),
         sizeBytes,
         playCount: playCount ?? 0,
         dateAdded: added === null ? null : new Date(added).toISOString(),

@@ -1,13 +1,16 @@
-import { keeperFinder, withPick } from '../../../src/dedupe/keepers';
+import { keeperChooser, togglePick } from '../../../src/dedupe/keepers';
 import { makeTracks } from '../../support/tracks';
 
-const keeperAmong = (list, rules, picks = []) => {
+const keeperAmong = (list, rules, picks = [], queued = []) => {
     const parsed = rules.map((rule, index) => {
         const [field, direction] = rule.split(':');
         return { position: index + 1, field, direction };
     });
-    const { track, chosenBy } = keeperFinder({ picks, rules: parsed })({ members: makeTracks(list) });
-    return `${track?.id ?? 'none'} by ${chosenBy}`;
+    const { track, chosenBy } = keeperChooser(
+        { picks, rules: parsed, criteria: ['title', 'artist'] },
+        new Set(queued),
+    )(makeTracks(list));
+    return `${track?.id ?? 'none'} by ${chosenBy.field ?? chosenBy}`;
 };
 
 test.each([
@@ -18,8 +21,8 @@ test.each([
     ['sizeBytes', [9e6, 5e9, 8e5]],
 ])('the highest and the lowest %s', (field, values) => {
     const list = values.map((value) => ({ [field]: value }));
-    expect(keeperAmong(list, [`${field}:max`])).toBe('t1 by rule');
-    expect(keeperAmong(list, [`${field}:min`])).toBe('t2 by rule');
+    expect(keeperAmong(list, [`${field}:max`])).toBe(`t1 by ${field}`);
+    expect(keeperAmong(list, [`${field}:min`])).toBe(`t2 by ${field}`);
 });
 
 test('later rules break ties, and then import order does', () => {
@@ -27,18 +30,39 @@ test('later rules break ties, and then import order does', () => {
         { playCount: 1, bitRateKbps: 320 },
         ...[128, 256, 256].map((bitRateKbps) => ({ playCount: 2, bitRateKbps })),
     ];
-    expect(keeperAmong(list, ['playCount:max'])).toBe('t1 by rule');
-    expect(keeperAmong(list, ['playCount:max', 'bitRateKbps:max', 'sizeBytes:min'])).toBe('t2 by rule');
+    expect(keeperAmong(list, ['playCount:max'])).toBe('t1 by tie');
+    expect(keeperAmong(list, ['playCount:max', 'bitRateKbps:max', 'sizeBytes:min'])).toBe('t2 by tie');
+    expect(keeperAmong(list.slice(0, 3), ['playCount:max', 'bitRateKbps:max'])).toBe('t2 by bitRateKbps');
 });
 
 test.each(['bitRateKbps', 'sizeBytes'])('a missing %s ranks last for max and first for min', (field) => {
-    expect(keeperAmong([{}, { [field]: 0 }], [`${field}:max`])).toBe('t1 by rule');
-    expect(keeperAmong([{ [field]: 0 }, {}], [`${field}:min`])).toBe('t1 by rule');
+    expect(keeperAmong([{}, { [field]: 0 }], [`${field}:max`])).toBe(`t1 by ${field}`);
+    expect(keeperAmong([{ [field]: 0 }, {}], [`${field}:min`])).toBe(`t1 by ${field}`);
 });
 
-test('dead tracks compete only when all are dead', () => {
-    expect(keeperAmong([{ playCount: 9 }, { status: 'cloud' }], ['playCount:max'])).toBe('t1 by rule');
-    expect(keeperAmong([{ playCount: 9 }, {}], ['playCount:max'])).toBe('t0 by rule');
+test('a computer entry competes with the rest, a damaged file only if nothing is whole, a lost track last and a queued one never', () => {
+    const [lost, damaged] = [{ playCount: 9 }, { status: 'local', damaged: true, playCount: 8 }];
+    const [cloud, computer] = [{ status: 'cloud' }, { onComputer: true, playCount: 1 }];
+    expect(keeperAmong([lost, damaged, cloud, computer], ['playCount:max'])).toBe('t3 by playCount');
+    expect(keeperAmong([lost, damaged, cloud], ['playCount:max'], [], ['t2'])).toBe('t1 by default');
+    expect(keeperAmong([{}, lost], ['playCount:max'])).toBe('t1 by playCount');
+    expect(keeperAmong([cloud, cloud], ['playCount:max'], [], ['t0', 't1'])).toBe('none by allQueued');
+});
+
+test('Own file first prefers a file, then an owned cloud track, to an Apple Music item that is downloaded', () => {
+    const list = [{ onComputer: true, appleMusic: true }, { status: 'cloud' }, { onComputer: true }];
+    expect(keeperAmong(list, ['ownership:max'])).toBe('t2 by ownership');
+    expect(keeperAmong(list.slice(0, 2), ['ownership:max'])).toBe('t1 by ownership');
+});
+
+test.each([
+    [[{ title: 'TIDE' }, { title: 'tide' }, { title: 'Tide' }], 't2 by capitalisation'],
+    [[{ title: 'ЗИМА' }, { title: 'Зима' }], 't1 by capitalisation'],
+    [[{ title: 'STRAßE' }, { title: 'Straße' }], 't1 by capitalisation'],
+    [[{ artist: 'band' }, { album: 'FIRST' }], 't1 by capitalisation'],
+    [[{ title: '四季' }, { title: '四季' }], 't0 by tie'],
+])('Best capitalisation counts the chosen fields in mixed case: %j', (list, expected) => {
+    expect(keeperAmong(list, ['capitalisation:max'])).toBe(expected);
 });
 
 test('one pick beats the rules, two leave no keeper, and a new pick clears only its rivals', () => {
@@ -47,5 +71,7 @@ test('one pick beats the rules, two leave no keeper, and a new pick clears only 
     expect(keeperAmong(list, ['playCount:max'], ['t1'])).toBe('t1 by hand');
     expect(keeperAmong(list, ['playCount:max'], ['t0', 't1'])).toBe('none by rivals');
     const members = makeTracks(list);
-    expect(withPick(['t0', 'elsewhere', 't1'], { members }, members[2])).toEqual(['elsewhere', 't2']);
+    expect(togglePick(['t0', 'elsewhere', 't1'], { members }, members[2])).toEqual(['elsewhere', 't2']);
+    expect(togglePick(['t0', 't1'], { members }, members[1])).toEqual(['t1']);
+    expect(togglePick(['t1'], { members }, members[1])).toEqual([]);
 });

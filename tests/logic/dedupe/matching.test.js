@@ -7,7 +7,7 @@ import { madeUpLibrary, SHAPES } from '../../../bench/madeUpLibrary';
 import { plainSearch } from '../../../bench/plainSearch';
 import { findMatches, underSetting } from '../../../src/dedupe/findMatches';
 import { fingerprint } from '../../../src/dedupe/fingerprint';
-import { caselessKey, tidy } from '../../../src/dedupe/matchText';
+import { caselessKey } from '../../../src/dedupe/matchText';
 import { DEFAULT_SEARCH } from '../../../src/types/search';
 import cases from '../../fixtures/matching.json';
 import { libraries, searchOptions, SEED } from '../../support/arbitraries';
@@ -66,6 +66,32 @@ test('counts the tracks left out, by reason', () => {
     expect(byArtist.leftOut).toEqual({ noTitle: 0, noArtistOrAlbum: 0, noText: 2, noLength: 0 });
 });
 
+test('a group of one spelling depends on case too, if the switch changes its members', () => {
+    const tracks = makeTracks(
+        [200, 202, 203, 205].map((seconds) => ({
+            title: seconds > 200 ? 'shift' : 'Shift',
+            durationMs: seconds * 1000,
+        })),
+    );
+    const { ignoringCase, respectingCase, commonCount } = match(tracks);
+    expect([indexes(ignoringCase), indexes(respectingCase), commonCount]).toEqual([
+        [
+            [0, 1],
+            [2, 3],
+        ],
+        [[1, 2]],
+        0,
+    ]);
+    expect([...ignoringCase.groups, ...respectingCase.groups].every(({ dependsOnCase }) => dependsOnCase)).toBe(true);
+});
+
+test.each(['Ti\u200bde', 'Tide\u00ad', '\ufeffTide \u2060', 'Tid\u{e0020}e\ufe0f'])(
+    'invisible characters never count: %j',
+    (text) => {
+        expect(pairMatches('Tide', text)).toEqual([true, true]);
+    },
+);
+
 test('marked tracks leave a group after clustering, and the groups that this hides are counted', () => {
     const tracks = makeTracks([200, 201, 202, 203].map((seconds) => ({ durationMs: seconds * 1000 })));
     expect(match(tracks, DEFAULT_SEARCH, ['t0']).ignoringCase).toMatchObject({
@@ -86,15 +112,18 @@ test('the search equals the plain one, no track is in two groups, and case label
     );
     fc.assert(
         fc.property(libraries, searchOptions, marks, (tracks, options, sets) => {
-            const { groups } = underSetting(match(tracks, options, sets.flat()), options.caseSensitive);
+            const matches = match(tracks, options, sets.flat());
+            const { groups } = underSetting(matches, options.caseSensitive);
             const ids = groups.map(({ members }) => idsOf(members));
             expect(ids).toEqual(plainSearch(tracks, options, sets).map(idsOf));
             expect(new Set(ids.flat()).size).toBe(ids.flat().length);
-            const fields = options.criteria.filter((name) => name !== 'duration');
-            for (const { members, dependsOnCase } of groups) {
-                const spellings = new Set(members.map((track) => fields.map((name) => tidy(track[name])).join('\n')));
-                expect(dependsOnCase).toBe(spellings.size > 1);
-            }
+            const other = plainSearch(tracks, { ...options, caseSensitive: !options.caseSensitive }, sets).map(
+                (members) => idsOf(members).join(),
+            );
+            expect(groups.map(({ dependsOnCase }) => dependsOnCase)).toEqual(
+                ids.map((own) => !other.includes(own.join())),
+            );
+            expect(matches.commonCount).toBe(groups.filter(({ dependsOnCase }) => !dependsOnCase).length);
             groupsSeen += groups.length;
         }),
         { seed: SEED, numRuns: 1500 },

@@ -1,0 +1,21 @@
+import type { Track } from '../types/track';
+import { baseName } from '../utils/wording';
+import { isBlank } from './matchText';
+
+/** Dead, and not presumed to be on a computer either. */
+export const isLost = (track: Track): boolean => track.status === 'dead' && !track.onComputer;
+
+/** Whether other copies of its song can be given up in its favour. */
+export const isWhole = (track: Track): boolean => !isLost(track) && !track.damaged;
+
+export const isLossless = ({ format }: Track): boolean =>
+    format === 'alac' || format === 'flac' || format === 'wav' || format === 'aiff';
+
+export const haveSameDigest = (a: Track, b: Track): boolean =>
+    a.digest !== null && a.digest === b.digest && a.status === 'local' && b.status === 'local';
+
+export const fileNameOf = ({ filePath }: Track): string => baseName(filePath ?? '');
+
+/** A file name stands in for a blank title on screen and in exports. It is never matched. */
+export const shownTitle = (track: Track): string =>
+    isBlank(track.title) ? fileNameOf(track) || 'Untitled' : track.title;
