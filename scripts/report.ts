@@ -1,62 +1,74 @@
 import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
-import { audioTypeOf } from '../src/formats/fileNames';
-import { duplicateListText, openEngine, type Engine } from '../src/services/engine';
-import { importFolder } from '../src/services/importing/importAudio';
-import { importLibraryExport } from '../src/services/importing/importExport';
-import { emptyTally } from '../src/services/importing/intake';
-import { createMemoryStore } from '../src/services/storage/memoryStore';
+import { OUTDATED_EXPORT } from '../src/content/importWording';
+import { holdLines, planWarnings } from '../src/content/purgeWording';
 import { leftOutLines } from '../src/content/searchWording';
+import { ALL_GROUPS } from '../src/dedupe/groupView';
+import { audioTypeOf } from '../src/formats/fileNames';
+import { openEngine, type Engine } from '../src/services/engine';
+import { m3uOf } from '../src/services/lists/musicLists';
+import { createMemoryStore } from '../src/services/storage/memoryStore';
+import { AppError } from '../src/types/errors';
+import { Pacer } from '../src/utils/steps';
 import { counted, messageOf } from '../src/utils/wording';
 import { createNodeFiles, folderAt, placeOfPath } from './node/nodeFiles';
 import { parseReportOptions, USAGE, type ReportOptions } from './reportOptions';
 
-const importPath = async (engine: Engine, given: string): Promise<void> => {
-    // npm runs scripts in the project's root, and says in INIT_CWD where it was called from.
-    const file = path.resolve(process.env.INIT_CWD ?? '', given);
-    const tally = emptyTally();
-    const { error } = await engine.operations.run('import', async (job) => {
-        if ((await fs.stat(file)).isDirectory()) return importFolder(engine, job, folderAt(file), tally);
-        if (!audioTypeOf(file)) return importLibraryExport(engine, job, placeOfPath(file), tally);
-        return importFolder(engine, job, folderAt(path.dirname(file)), tally, [path.basename(file)]);
-    });
-    if (error) throw new Error(`${given}: ${error}`);
-    console.error(`${given}: ${tally.added} added, ${tally.skipped} skipped, ${tally.failed} failed`);
+const describe = (error: unknown): string =>
+    error instanceof AppError ? `${error.title}\n${error.message}` : messageOf(error);
+
+const startImport = async ({ commands }: Engine, file: string) => {
+    if ((await fs.stat(file)).isDirectory()) return commands.importFolder(folderAt(file));
+    if (!audioTypeOf(file)) return commands.importExport({ open: async () => placeOfPath(file) });
+    return commands.importFolder(folderAt(path.dirname(file)), [path.basename(file)]);
 };
 
-const report = async ({ paths, search, rules, listTracks }: ReportOptions): Promise<void> => {
+const importPath = async (engine: Engine, given: string): Promise<void> => {
+    // npm runs scripts in the project's root, and says in INIT_CWD where it was called from.
+    const { failure, tally } = await startImport(engine, path.resolve(process.env.INIT_CWD ?? '', given));
+    if (failure) throw new Error(`${given}: ${describe(failure)}`);
+    console.error(`${given}: ${tally.added} added, ${tally.skipped} skipped, ${tally.failures.length} failed`);
+    for (const { name, cause } of tally.failures) console.error(`  ${JSON.stringify(name)}: ${cause}`);
+    if (tally.outdated) console.error(`  ${OUTDATED_EXPORT}`);
+};
+
+const report = async ({ paths, search, rules, output }: ReportOptions): Promise<string> => {
     // Audio is read in place, so nothing is ever written to the app's own folders.
     const engine = await openEngine(createMemoryStore(), createNodeFiles(os.devNull));
+    const { catalog, commands, searching } = engine;
     for (const given of paths) await importPath(engine, given);
-    if (listTracks) {
-        process.stdout.write(
-            engine.catalog
-                .all('tracks')
-                .map((track) => `${JSON.stringify(track)}\n`)
-                .join(''),
-        );
-        return;
+    if (output === 'tracks')
+        return catalog
+            .all('tracks')
+            .map((track) => `${JSON.stringify(track)}\n`)
+            .join('');
+
+    const { failure } = await commands.search(search);
+    await searching.applyFilter(rules, false);
+    const [plan, { matches }] = [await commands.planPurge(), searching.state.getState()];
+    if (!plan || !matches) throw failure;
+    const notes =
+        rules.length > 0 ? [...planWarnings(plan, search), ...holdLines(plan)] : ['Without --keep, nothing would go.'];
+    console.error([counted(plan.shownCount, 'group'), ...leftOutLines(matches.leftOut), ...notes].join('\n'));
+
+    if (output === 'playlist') {
+        const going = plan.groups.flatMap((group) => group.going).filter(({ onComputer }) => onComputer);
+        return new Pacer().run(m3uOf(going.sort((a, b) => a.importOrder - b.importOrder)));
     }
-    await engine.searching.run(search);
-    await engine.searching.applyFilter(rules, false);
-    await engine.operations.run(
-        'export',
-        async (job) => void process.stdout.write(await duplicateListText(engine, job)),
-    );
-    const { search: stored, matches } = engine.searching.state.getState();
-    if (!stored || !matches) throw new Error('The search failed.');
-    console.error([counted(stored.groupCount, 'group'), ...leftOutLines(matches.leftOut)].join('\n'));
+    const list = await commands.exportDuplicates(output, ALL_GROUPS);
+    if (list.failure) throw list.failure;
+    return list.tally.text;
 };
 
 const main = async (): Promise<number> => {
     let options: ReportOptions | undefined;
     try {
         options = parseReportOptions(process.argv.slice(2));
-        await report(options);
+        process.stdout.write(await report(options));
         return 0;
     } catch (error) {
-        console.error(options ? messageOf(error) : `${messageOf(error)}\n${USAGE}`);
+        console.error(options ? describe(error) : `${messageOf(error)}\n${USAGE}`);
         return options ? 1 : 2;
     }
 };

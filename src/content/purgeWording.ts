@@ -1,61 +1,121 @@
-import type { CloudSpareReason, PurgePlan, SkipReason, SpareReason, Tally } from '../dedupe/purgePlan';
-import { counted } from '../utils/wording';
+import type { PurgePlan, Removed, SkipReason } from '../dedupe/purgePlan';
+import { shownTitle } from '../dedupe/trackKinds';
+import type { GroupHold } from '../dedupe/verdicts';
+import type { SearchOptions } from '../types/search';
+import type { Track } from '../types/track';
+import { appendTo, type Tally } from '../utils/collections';
+import { counted, fileSize, withCommas } from '../utils/wording';
+import { STAY_REASONS } from './fateWording';
 
 export const NEVER_CHANGED = 'The library on your computer or in the cloud is never changed.';
 
-export const DEAD_EXPLAINED =
-    "A dead track is an entry whose file can't be found here. Files on a computer can't be reached from this device, " +
-    `so their entries are dead. You can still search, filter, export and purge them as records. ${NEVER_CHANGED}`;
+export const COMPUTER_EXPLAINED =
+    "Files on a computer can't be reached from here, so their entries count as dead, though nothing is wrong with them. " +
+    'You can search and purge them, and then delete the same copies in Music.';
 
-const SKIPPED: Record<SkipReason, string> = {
-    noKeeper: 'no keeper. Use Filter, or tap a star.',
-    deadKeeper: 'the keeper is dead and another copy is not.',
-    keeperFileMissing: "the keeper's file is missing, changed or out of reach.",
-    fileChanged: 'a file is missing or has changed since it was imported.',
-    libraryChanged: 'a track changed or left the library.',
-    marked: 'marked intentional since the search.',
+export const LOST_EXPLAINED = 'A lost track has no file: it is gone from its folder, or from a newer export.';
+
+const HOLDS: Record<GroupHold, string> = {
+    noKeeper: 'no keeper. Use Filter, or tap a star',
+    marked: 'marked intentional since the search',
+    keeperUnreachable: STAY_REASONS.keeperUnreachable,
 };
 
-const SPARED: Record<SpareReason, string> = {
-    keeperInCloud: 'a rule chose a cloud keeper. Star it by hand to trash the file.',
-    keeperOnlyInApp: "a rule chose the app's own copy as keeper. Star it by hand to trash your folder's file.",
-    unreachable: "the folder can't be read.",
-    alreadyQueued: 'already in a cloud purge playlist.',
+const SKIPS: Record<SkipReason, string> = {
+    libraryChanged: 'a track changed or left the library',
+    marked: HOLDS.marked,
+    unfinishedMove: 'an earlier move to the trash is not finished',
+    keeperMissing: "the keeper's file is missing",
+    keeperDamaged: "the keeper's file proved to be damaged",
+    fileChanged: 'a file has changed, so its record was brought up to date',
+    unreadable: "a file couldn't be read",
 };
 
-const CLOUD_SPARED: Record<CloudSpareReason, string> = {
-    keeperGone: 'the keeper is gone or dead.',
-    nowKeeper: 'now a keeper itself.',
-    marked: 'marked intentional since the purge.',
-};
+/** How many of the groups skipped for one reason are named. */
+const MAX_NAMED = 20;
 
-const reasonLines = <K extends string>(
-    reasons: Record<K, string>,
-    tally: Tally<K>,
-    noun: string,
-    verb: string,
-): string[] =>
-    (Object.keys(reasons) as K[]).flatMap((reason) => {
-        const count = tally[reason];
-        return count ? `${counted(count, noun)} ${verb}: ${reasons[reason]}` : [];
+const entriesOf = <K extends string>(tally: Tally<K>) => Object.entries(tally) as [K, number][];
+
+/** Keeps the lines whose count is not zero. */
+const countedLines = (lines: [count: number | undefined, line: (count: number) => string][]): string[] =>
+    lines.flatMap(([count, line]) => (count ? line(count) : []));
+
+export const holdLines = ({ held, staying }: PurgePlan): string[] => [
+    ...entriesOf(held).map(([hold, count]) => `${counted(count, 'group')} skipped: ${HOLDS[hold]}.`),
+    ...entriesOf(staying).map(
+        ([reason, count]) => `${counted(count, 'track stays', 'tracks stay')}: ${STAY_REASONS[reason]}.`,
+    ),
+];
+
+export const skipLines = (skipped: readonly { group: { keeper: Track }; reason: SkipReason }[]): string[] => {
+    const titles = new Map<SkipReason, string[]>();
+    for (const { group, reason } of skipped) appendTo(titles, reason, shownTitle(group.keeper));
+    return [...titles].map(([reason, all]) => {
+        const named = all.slice(0, MAX_NAMED).map((title) => `"${title}"`);
+        const rest = all.length > MAX_NAMED ? ` and ${withCommas(all.length - MAX_NAMED)} more` : '';
+        return `${counted(all.length, 'group')} skipped: ${SKIPS[reason]} (${named.join(', ')}${rest}).`;
     });
+};
 
-export const exceptionLines = (skipped: Tally<SkipReason>, spared: Tally<SpareReason>): string[] => [
-    ...reasonLines(SKIPPED, skipped, 'group', 'skipped'),
-    ...reasonLines<SpareReason>(SPARED, spared, 'track', 'left alone'),
-];
+export const planWarnings = (plan: PurgePlan, { criteria }: SearchOptions): string[] =>
+    countedLines([
+        [
+            Number(!criteria.includes('title')),
+            () => 'Title was not among the criteria, so a group may hold different songs.',
+        ],
+        [
+            plan.differing,
+            (n) =>
+                `${counted(n, 'track that goes differs', 'tracks that go differ')} from the keeper in title, in artist or by over 10 seconds.`,
+        ],
+        [plan.cloudOnlySongs, (n) => `${counted(n, 'song')} would be left with only a cloud copy.`],
+        [
+            plan.poorerKeepers,
+            (n) =>
+                `${counted(n, 'keeper is', 'keepers are')} poorer than a copy that goes: a lower bit rate, or lossy where it is lossless.`,
+        ],
+    ]);
 
-export const planWarnings = (plan: PurgePlan, titlesCompared: boolean): string[] => [
-    ...(titlesCompared ? [] : ['Title was not among the criteria, so a group may hold different songs.']),
-    ...(plan.cloudOnlySongs > 0
-        ? [`${counted(plan.cloudOnlySongs, 'song')} would be left with only a cloud copy.`]
-        : []),
-];
+export const planFacts = ({ kinds: { local = 0, cloud = 0, computer, lost } }: Removed): [string, string][] => {
+    const counts: [string, number | undefined][] = [
+        ['Local, to remove', local],
+        ['Cloud, to a new playlist', cloud],
+        ['On your computer, to remove', computer],
+        ['Lost, to remove', lost],
+    ];
+    return counts.flatMap(([label, count]) => (count === undefined ? [] : [[label, withCommas(count)]]));
+};
 
-export const cloudSummaryLines = ({
-    removed,
-    spared,
-}: {
-    removed: number;
-    spared: Tally<CloudSpareReason>;
-}): string[] => [`${counted(removed, 'cloud track')} removed`, ...reasonLines(CLOUD_SPARED, spared, 'track', 'spared')];
+export const caseLines = ({ caseGroups }: PurgePlan, { caseSensitive }: SearchOptions): string[] =>
+    countedLines([
+        [
+            caseGroups,
+            (n) =>
+                caseSensitive
+                    ? `${counted(n, 'group')} would be grouped otherwise if case were ignored.`
+                    : `${counted(n, 'group matches', 'groups match')} only because case is ignored.`,
+        ],
+    ]);
+
+/** What the removal of these tracks leaves untouched. It reads right before a purge and after it. */
+export const reachLines = ({ kinds: { computer = 0, cloud = 0 }, appCopies }: Removed): string[] =>
+    countedLines([
+        [
+            computer + cloud,
+            () => 'Nothing has changed in Music yet: a purge only makes the lists for you to delete there.',
+        ],
+        [appCopies, () => "For chosen files, only the app's copies are affected. Your originals stay where they are."],
+    ]);
+
+export const trashChoiceDetail = ({ bytes }: Removed, trash: boolean): string =>
+    trash
+        ? `${fileSize(bytes)} comes back when you empty the trash, or after 30 days`
+        : `Off: no file is touched, so ${fileSize(bytes)} stays in use`;
+
+/** For the files whose records went with the trash switch off. */
+export const spaceLines = ({ kinds: { local = 0 }, bytes, appCopies }: Removed): string[] =>
+    countedLines([
+        [local, () => `No file was touched, so ${fileSize(bytes)} still takes space.`],
+        [appCopies, () => "To free the app's copies, use Leftover copies in Settings and empty the trash."],
+        [local - appCopies, () => "To free a folder's files, import the folder again and purge with trash on."],
+    ]);

@@ -1,6 +1,17 @@
 import { underSetting } from '../dedupe/findMatches';
 import { tidy } from '../dedupe/matchText';
-import type { Criterion, DupeGroup, FilterRule, LeftOutReason, Matches } from '../types/search';
+import { MAX_TOLERANCE_SEC } from '../types/search';
+import type {
+    Criterion,
+    DupeGroup,
+    GroupView,
+    Keeper,
+    LeftOutReason,
+    Matches,
+    RuleChoice,
+    Search,
+    SearchOptions,
+} from '../types/search';
 import { clockTime, counted, withCommas } from '../utils/wording';
 
 export const CRITERION_LABELS: Record<Criterion, string> = {
@@ -10,13 +21,29 @@ export const CRITERION_LABELS: Record<Criterion, string> = {
     duration: 'Duration',
 };
 
-export const RULE_LABELS: Record<FilterRule['field'], Record<FilterRule['direction'], string>> = {
+const RULE_LABELS: Record<RuleChoice['field'], { max: string; min?: string }> = {
     playCount: { max: 'Most played', min: 'Least played' },
     dateAdded: { min: 'Oldest added', max: 'Newest added' },
     bitRateKbps: { max: 'Highest bit rate', min: 'Lowest bit rate' },
     durationMs: { max: 'Longest duration', min: 'Shortest duration' },
     sizeBytes: { max: 'Largest file', min: 'Smallest file' },
+    ownership: { max: 'Own file first' },
+    capitalisation: { max: 'Best capitalisation' },
 };
+
+export const ruleLabel = ({ field, direction }: RuleChoice): string => RULE_LABELS[field][direction] ?? '';
+
+const KEEPER_NOTES: Record<Extract<Keeper['chosenBy'], string>, string> = {
+    hand: 'keeper picked by hand',
+    tie: 'a tie: first import kept',
+    default: 'only one can be keeper',
+    nobody: 'no keeper yet',
+    allQueued: 'all queued',
+    rivals: 'your picks met here: tap a star to choose one',
+};
+
+export const keeperNote = (chosenBy: Keeper['chosenBy']): string =>
+    typeof chosenBy === 'string' ? KEEPER_NOTES[chosenBy] : `keeper by ${ruleLabel(chosenBy).toLowerCase()}`;
 
 const LEFT_OUT: Record<LeftOutReason, string> = {
     noTitle: 'no title',
@@ -35,17 +62,91 @@ export const caseSetting = (caseSensitive: boolean): string => (caseSensitive ? 
 export const bothCounts = ({ ignoringCase, respectingCase }: Matches): string =>
     `${counted(ignoringCase.groups.length, 'group')} ignoring case, ${withCommas(respectingCase.groups.length)} respecting it`;
 
-/** What a group's members have in common, as its first member spells it. */
-export const matchKeyOf = ({ members: [first] }: DupeGroup, criteria: readonly Criterion[]): string =>
-    criteria
-        .map((criterion) => (criterion === 'duration' ? clockTime(first.durationMs) : tidy(first[criterion])))
-        .filter(Boolean)
-        .join(' • ');
+/** How many groups only that setting finds. */
+const onlyUnder = (matches: Matches, caseSensitive: boolean): number =>
+    underSetting(matches, caseSensitive).groups.length - matches.commonCount;
 
-export const searchNotes = (matches: Matches, caseSensitive: boolean): string[] => {
+/** Accounts for both totals: each is the common groups plus its own. */
+const caseBreakdown = (matches: Matches): string =>
+    `${withCommas(matches.commonCount)} the same either way, ${withCommas(onlyUnder(matches, false))} only ignoring case, ` +
+    `${withCommas(onlyUnder(matches, true))} only respecting it`;
+
+export const SCOPE_LABELS: Record<GroupView['scope'], string> = {
+    all: 'All groups',
+    dependent: 'Depends on case',
+    independent: 'Same either way',
+    leftOut: 'Left out by case',
+};
+
+export const scopeChoices = (matches: Matches, caseSensitive: boolean) => {
+    const groups = (count: number) => counted(count, 'group');
+    const details: Partial<typeof SCOPE_LABELS> = {
+        all: `${groups(underSetting(matches, caseSensitive).groups.length)}, found ${caseSetting(caseSensitive)}`,
+        dependent: `${groups(onlyUnder(matches, caseSensitive))} that the switch would change`,
+        independent: `${groups(matches.commonCount)} that the switch leaves alone`,
+    };
+    if (caseSensitive)
+        details.leftOut = `${groups(onlyUnder(matches, false))} that only ignoring case finds, to look at`;
+    return (Object.keys(details) as GroupView['scope'][]).map((scope) => ({
+        scope,
+        label: SCOPE_LABELS[scope],
+        detail: details[scope],
+    }));
+};
+
+/** Which groups a purge or an export covers. */
+export const coverage = (shownCount: number, groupCount: number): string =>
+    shownCount === groupCount
+        ? `all groups (${withCommas(groupCount)})`
+        : `the ${counted(shownCount, 'group')} shown, of ${withCommas(groupCount)}`;
+
+/** What a group's members have in common, as its first member spells it. */
+export const matchKeyOf = ({ members: [first], identicalFiles }: DupeGroup, criteria: readonly Criterion[]): string => {
+    if (identicalFiles) return 'Identical files';
+    const texts = criteria.map((name) => (name === 'duration' ? clockTime(first.durationMs) : tidy(first[name])));
+    return texts.filter(Boolean).join(' • ');
+};
+
+const whatWasCompared = ({ criteria, toleranceSec }: SearchOptions): string =>
+    `Compared ${criteria.map((name) => (name === 'duration' ? `duration within ${toleranceSec} s` : name)).join(', ')}.`;
+
+const howToLoosen = ({ criteria, toleranceSec }: SearchOptions): string[] => {
+    const ways = [
+        ...(criteria.includes('duration') && toleranceSec < MAX_TOLERANCE_SEC ? ['allow a wider fuzzy time'] : []),
+        ...(criteria.length > 1 ? ['match on fewer fields'] : []),
+    ];
+    return ways.length > 0 ? [`To find more, tap Get and ${ways.join(' or ')}.`] : [];
+};
+
+const searchNotes = (matches: Matches, caseSensitive: boolean): string[] => {
     const { hiddenByMarks } = underSetting(matches, caseSensitive);
-    const hidden = hiddenByMarks > 0 ? [`${counted(hiddenByMarks, 'group')} hidden by intentional marks`] : [];
+    const hidden = hiddenByMarks > 0 ? [`${counted(hiddenByMarks, 'group')} hidden as intentional`] : [];
     return [...hidden, ...leftOutLines(matches.leftOut)];
+};
+
+/** The lines over the list of groups. */
+export const listNotes = (
+    search: Search,
+    matches: Matches,
+    view: { preview: boolean; narrowed: boolean },
+): string[] => {
+    if (view.preview) return ['Only ignoring case finds these groups. Turn the switch off to purge or export them.'];
+    const dependsOnCase = onlyUnder(matches, false) + onlyUnder(matches, true) > 0;
+    return [
+        view.narrowed ? 'Purge and Export cover only the groups shown.' : whatWasCompared(search),
+        ...(dependsOnCase ? [caseBreakdown(matches)] : []),
+        ...searchNotes(matches, search.caseSensitive),
+        ...(search.rules.length === 0 ? ['Use Filter to choose keepers, or tap a star.'] : []),
+    ];
+};
+
+export const emptyResultLines = (search: Search, matches: Matches): string[] => {
+    const { length } = matches.ignoringCase.groups;
+    return [
+        whatWasCompared(search),
+        ...(length > 0 ? [`Ignoring case would find ${counted(length, 'group')}.`] : howToLoosen(search)),
+        ...searchNotes(matches, search.caseSensitive),
+    ];
 };
 
 export const NO_CRITERIA = 'Choose at least one field to match on.';

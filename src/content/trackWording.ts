@@ -1,6 +1,10 @@
 import { format } from 'date-fns/format';
-import type { SortField, Track } from '../types/track';
-import { clockTime, counted, shownTitle } from '../utils/wording';
+import { fileNameOf, shownTitle } from '../dedupe/trackKinds';
+import { computerPathOf } from '../formats/m3u';
+import { MUSIC_ROOT } from '../types/files';
+import type { Folder } from '../types/records';
+import type { AudioFormat, SortField, Track } from '../types/track';
+import { clockTime, counted, fileSize } from '../utils/wording';
 
 export const SORT_LABELS: Record<SortField, string> = {
     importOrder: 'Import order',
@@ -14,17 +18,64 @@ export const SORT_LABELS: Record<SortField, string> = {
     status: 'Status',
 };
 
+const FORMAT_LABELS: Partial<Record<AudioFormat, string>> = { vorbis: 'Vorbis', opus: 'Opus', other: '' };
+
 export const dayOf = (instant: string | number): string => format(instant, 'd MMM yyyy');
 
 export const momentOf = (instant: string): string => format(instant, 'd MMM yyyy, HH:mm');
 
 export const lengthOf = ({ durationMs }: Track): string => (durationMs > 0 ? clockTime(durationMs) : '–:––');
 
+export const formatOf = ({ format: name }: Track): string => (name ? (FORMAT_LABELS[name] ?? name.toUpperCase()) : '');
+
+/** The text of a row's badge. */
+export const statusOf = ({ status, onComputer, damaged }: Track): string => {
+    if (onComputer) return 'on your computer';
+    return damaged && status === 'local' ? 'damaged' : status;
+};
+
 export const bylineOf = ({ artist, album }: Track): string =>
     [artist, album].filter((text) => text.trim()).join(' • ') || 'No artist or album';
 
-export const factsOf = ({ playCount, bitRateKbps, dateAdded }: Track): string =>
-    [counted(playCount, 'play'), bitRateKbps && `${bitRateKbps} kbps`, dayOf(dateAdded)].filter(Boolean).join(' • ');
+const dotted = (parts: (string | number | boolean | null)[]): string => parts.filter(Boolean).join(' • ');
 
-export const spokenTrack = (track: Track): string =>
-    [shownTitle(track), bylineOf(track), lengthOf(track), factsOf(track), track.status].join(', ');
+const bitRateOf = ({ bitRateKbps }: Track) => bitRateKbps && `${bitRateKbps} kbps`;
+
+export const factsOf = (track: Track): string =>
+    dotted([counted(track.playCount, 'play'), bitRateOf(track), dayOf(track.dateAdded)]);
+
+/** What tells one copy of a song from another. An audio file has no plays or date of its own. */
+export const copyFactsOf = (track: Track): string => {
+    const { discNumber, trackNumber, sizeBytes } = track;
+    return dotted([
+        formatOf(track),
+        bitRateOf(track),
+        sizeBytes && fileSize(sizeBytes),
+        trackNumber && `track ${trackNumber}`,
+        discNumber !== 1 && discNumber && `disc ${discNumber}`,
+        track.advisory,
+        track.video && 'video',
+        track.appleMusic && 'Apple Music',
+        track.source === 'export' && counted(track.playCount, 'play'),
+        track.source === 'export' && !track.filePath && dayOf(track.dateAdded),
+    ]);
+};
+
+/** Empty for a track without a file. */
+export const locationOf = (track: Track, folders: readonly Folder[]): string => {
+    if (track.rootId === MUSIC_ROOT) return `In this app: ${fileNameOf(track)}`;
+    const folder = folders.find(({ id }) => id === track.rootId);
+    return folder ? `${folder.name}/${track.filePath}` : computerPathOf(track);
+};
+
+/** The file's name, after as much of its folder as sets it apart from the others. */
+export const shortLocationOf = (track: Track, others: readonly Track[], folders: readonly Folder[]): string => {
+    const namesOf = (one: Track) => locationOf(one, folders).split(/[/\\]/).reverse();
+    const names = namesOf(track);
+    const sharedDepths = others.map((other) => namesOf(other).findIndex((name, depth) => name !== names[depth]));
+    const depth = Math.min(Math.max(0, ...sharedDepths), names.length - 1);
+    return depth === 0 ? names[0] : [names[depth], ...(depth > 1 ? ['…'] : []), names[0]].join('/');
+};
+
+export const spokenTrack = (track: Track, facts: string): string =>
+    [shownTitle(track), bylineOf(track), lengthOf(track), facts, statusOf(track)].filter(Boolean).join(', ');

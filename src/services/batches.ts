@@ -1,7 +1,12 @@
-import type { Job } from './operations';
+import type { Track } from '../types/track';
+import type { Catalog } from './catalog';
+import type { Job } from './job';
 
 /** How many records go in one transaction. */
 export const BATCH_SIZE = 500;
+
+/** For records that each take the reading of a file: that is slow, and a kill loses the batch that is not yet written. */
+export const FILE_BATCH_SIZE = 25;
 
 /** A stage of an operation that works through `items` a batch at a time, and can be cancelled between two. */
 export const inBatches = async <T>(
@@ -10,9 +15,32 @@ export const inBatches = async <T>(
     items: readonly T[],
     work: (batch: T[], start: number) => Promise<void>,
 ): Promise<void> => {
-    job.begin(label, items.length);
+    if (items.length > 0) job.begin(label, items.length);
     for (let start = 0; start < items.length; start += BATCH_SIZE) {
         await job.reach(start);
         await work(items.slice(start, start + BATCH_SIZE), start);
+    }
+};
+
+/** Gives `work` a way to put tracks, and writes them in batches. The last batch is written even if it stops early. */
+export const withBatchedWrites = async (
+    catalog: Catalog,
+    batchSize: number,
+    work: (put: (track: Track) => Promise<void>) => Promise<void>,
+    onWritten?: (tracks: Track[]) => void,
+): Promise<void> => {
+    const waiting: Track[] = [];
+    const write = async (): Promise<void> => {
+        const tracks = waiting.splice(0);
+        if (tracks.length === 0) return;
+        await catalog.commit(() => ({ put: { tracks } }));
+        onWritten?.(tracks);
+    };
+    try {
+        await work(async (track) => {
+            if (waiting.push(track) >= batchSize) await write();
+        });
+    } finally {
+        await write();
     }
 };

@@ -1,41 +1,48 @@
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import { MUSIC_ROOT, type Place } from '../types/files';
 import type { Collection, Records } from '../types/records';
-import type { Change, LibraryStore } from '../types/storage';
+import { COLLECTIONS_STORED, type Change, type LibraryStore } from '../types/storage';
 import type { Track } from '../types/track';
+import { memoizeWeakly } from '../utils/collections';
 import { createQueue } from '../utils/queue';
 import { applyChange, emptyTables } from './storage/memoryStore';
 
-const HELD = ['tracks', 'playlists', 'intentionalSets', 'folders', 'trash'] as const satisfies Collection[];
-type Held = (typeof HELD)[number];
+/** `Searching` and `Operations` hold their own records. */
+type Held = Exclude<Collection, 'searches' | 'operations'>;
+const HELD = COLLECTIONS_STORED.filter((name): name is Held => name !== 'searches' && name !== 'operations');
 
-export type Shelves = { [C in Held]: readonly Records[C][] };
+type Lists = { [C in Held]: readonly Records[C][] };
+
+export interface Shelves extends Lists {
+    /** The picked folders that could not be read when they were last asked. It is not stored. */
+    unreachableRootIds: ReadonlySet<string>;
+}
+
+const localAmong = memoizeWeakly((tracks: readonly Track[]) => tracks.filter(({ status }) => status === 'local'));
 
 /** The library, held in memory and written through: memory changes only once the store has. */
 export class Catalog {
     /** What screens show. It follows every commit, except that it waits for the end of `quietly`. */
-    readonly shown = createStore<Shelves>(() => ({
-        tracks: [],
-        playlists: [],
-        intentionalSets: [],
-        folders: [],
-        trash: [],
-    }));
+    readonly shown;
+    /** Rises with each commit. */
+    revision = 0;
 
-    private readonly tables = emptyTables();
-    private readonly lists: Partial<Shelves> = {};
+    private readonly lists: Partial<Lists> = {};
     private readonly queue = createQueue();
     private quiet = false;
 
-    private constructor(private readonly store: LibraryStore) {}
+    private constructor(
+        private readonly store: LibraryStore,
+        private readonly tables: ReturnType<typeof emptyTables>,
+    ) {
+        this.shown = createStore<Shelves>(() => ({ ...this.allLists(), unreachableRootIds: new Set() }));
+    }
 
     static async open(store: LibraryStore): Promise<Catalog> {
-        const catalog = new Catalog(store);
-        for (const collection of HELD) {
-            applyChange(catalog.tables, { put: { [collection]: await store.query(collection) } });
-        }
-        catalog.publish();
-        return catalog;
+        const tables = emptyTables();
+        for (const collection of HELD) applyChange(tables, { put: { [collection]: await store.query(collection) } });
+        return new Catalog(store, tables);
     }
 
     get<C extends Held>(collection: C, id: string | null | undefined): Records[C] | undefined {
@@ -43,13 +50,17 @@ export class Catalog {
     }
 
     /** The same array until the collection changes. Tracks are in import order. */
-    all<C extends Held>(collection: C): Shelves[C] {
+    all<C extends Held>(collection: C): Lists[C] {
         if (!this.lists[collection]) {
             const list: unknown[] = Array.from(this.tables[collection].values());
             if (collection === 'tracks') (list as Track[]).sort((a, b) => a.importOrder - b.importOrder);
-            this.lists[collection] = list as unknown as Shelves[C];
+            this.lists[collection] = list as unknown as Lists[C];
         }
-        return this.lists[collection] as Shelves[C];
+        return this.lists[collection] as Lists[C];
+    }
+
+    localTracks(): readonly Track[] {
+        return localAmong(this.all('tracks'));
     }
 
     tracksOf(ids: readonly string[]): Track[] {
@@ -62,17 +73,21 @@ export class Catalog {
         return root && filePath ? { root, path: filePath } : null;
     }
 
+    setUnreachableRootIds(unreachableRootIds: ReadonlySet<string>): void {
+        if (!shallow(unreachableRootIds, this.shown.getState().unreachableRootIds))
+            this.shown.setState({ unreachableRootIds });
+    }
+
     /** `describe` runs when all earlier commits have landed, so it can safely build on what it reads. */
     commit(describe: () => Change): Promise<void> {
         return this.queue(async () => {
             const change = describe();
+            const changed = HELD.filter((name) => change.put?.[name]?.length || change.delete?.[name]?.length);
+            if (changed.length === 0) return;
             await this.store.transaction(change);
             applyChange(this.tables, change);
-            for (const collection of HELD) {
-                if (change.put?.[collection]?.length || change.delete?.[collection]?.length) {
-                    this.lists[collection] = undefined;
-                }
-            }
+            for (const collection of changed) this.lists[collection] = undefined;
+            this.revision++;
             if (!this.quiet) this.publish();
         });
     }
@@ -88,7 +103,11 @@ export class Catalog {
         }
     }
 
+    private allLists(): Lists {
+        return Object.fromEntries(HELD.map((collection) => [collection, this.all(collection)])) as unknown as Lists;
+    }
+
     private publish(): void {
-        this.shown.setState(Object.fromEntries(HELD.map((collection) => [collection, this.all(collection)])));
+        this.shown.setState(this.allLists());
     }
 }

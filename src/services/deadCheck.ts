@@ -1,54 +1,73 @@
-import type { Track, TrackStatus } from '../types/track';
+import type { Place } from '../types/files';
+import type { Track } from '../types/track';
+import { memoize } from '../utils/collections';
+import { baseName } from '../utils/wording';
 import { inBatches } from './batches';
-import { unreachableRootIds } from './files/fileChecks';
-import type { Job } from './operations';
-import { settleTrash } from './purging/trashRestore';
-import { deleteTracks } from './removal';
+import { checkFolders } from './files/fileChecks';
+import { rereadRecord } from './files/fileRecords';
+import type { Job } from './job';
+import { settleTrash } from './trash/settleTrash';
+import { deleteTracks, type DeleteTally } from './removal';
 import type { Workbench } from './workbench';
+
+/** Tells whether a file is there from one listing of its folder, which on Android is far cheaper than asking for each. */
+const listingsOf = ({ files }: Workbench): ((file: Place) => Promise<boolean>) => {
+    const namesUnder = memoize((root: string) =>
+        memoize(async (path: string) => {
+            const entries = await files.list({ root, path }).catch(() => []);
+            return new Set(entries.flatMap(({ name, isBroken }) => (isBroken ? [] : name)));
+        }),
+    );
+    return async ({ root, path }) => {
+        const name = baseName(path);
+        return (await namesUnder(root)(path.slice(0, -name.length).replace(/\/$/, ''))).has(name);
+    };
+};
 
 /**
  * Marks tracks dead or local by whether their files exist. Unreachable is not gone: a track keeps its status when its
- * folder can't be read. The check at launch writes only the tracks that changed, which is nearly always none.
+ * folder can't be read. A `quick` check reads only a file that is back, or whose record is from format 1, and nearly
+ * always writes nothing. A `full` one refreshes every record from its file.
  */
-export const checkFiles = async (bench: Workbench, job: Job, write: 'all' | 'changed'): Promise<void> => {
-    const { catalog, files } = bench;
+export const checkFiles = async (bench: Workbench, job: Job, depth: 'quick' | 'full'): Promise<void> => {
+    const { catalog } = bench;
     await settleTrash(bench);
-    const unreachable = await unreachableRootIds(bench);
+    const unreachable = await checkFolders(bench);
     const tracks = catalog.all('tracks').filter(({ rootId }) => rootId && !unreachable.has(rootId));
-    const lastCheckedAt = new Date().toISOString();
+    const isListed = listingsOf(bench);
+    const refreshed = { lastCheckedAt: new Date().toISOString(), digest: null };
+
+    const check = async (track: Track, place: Place): Promise<Track> => {
+        const isComplete = track.status === 'local' && (track.format !== null || track.damaged);
+        if (depth === 'quick' && isComplete && (await isListed(place))) return track;
+        const read = await rereadRecord(bench, track, place);
+        return depth === 'quick' && read === track ? track : { ...read, ...refreshed };
+    };
+
     await inBatches(job, 'Checking files', tracks, async (batch, start) => {
         const checked: Track[] = [];
         for (const [index, track] of batch.entries()) {
             await job.reach(start + index);
             const place = catalog.placeOf(track);
-            const size = place && (await files.sizeOf(place).catch(() => undefined));
-            if (size === undefined) continue;
-            const status: TrackStatus = size === null ? 'dead' : 'local';
-            if (write === 'all' || status !== track.status) checked.push({ ...track, status, lastCheckedAt });
+            const now = place ? await check(track, place).catch(() => track) : track;
+            if (now !== track) checked.push(now);
         }
         if (checked.length === 0) return;
         // A card pulled out just now would have made its files look missing.
-        const lost = await unreachableRootIds(bench);
-        await catalog.commit(() => ({ put: { tracks: checked.filter(({ rootId }) => !lost.has(rootId ?? '')) } }));
+        const gone = await checkFolders(bench);
+        await catalog.commit(() => ({ put: { tracks: checked.filter(({ rootId }) => !gone.has(rootId ?? '')) } }));
     });
 };
 
 /** Of the tracks that the user saw as dead, deletes those that a fresh check still finds dead. */
-export const deleteDeadTracks = async (
-    bench: Workbench,
-    job: Job,
-    ids: readonly string[],
-    tally: { deleted: number },
-): Promise<void> => {
-    await checkFiles(bench, job, 'changed');
-    const unreachable = await unreachableRootIds(bench);
-    const dead = bench.catalog
-        .tracksOf(ids)
-        .filter(({ status, rootId }) => status === 'dead' && !unreachable.has(rootId ?? ''));
+export const deleteDeadTracks = async (bench: Workbench, job: Job, tally: DeleteTally, ids: readonly string[]) => {
+    await checkFiles(bench, job, 'quick');
+    const unreachable = await checkFolders(bench);
+    const isDead = (track?: Track) => track?.status === 'dead' && !unreachable.has(track.rootId ?? '');
     await deleteTracks(
-        bench.catalog,
+        bench,
         job,
-        dead.map(({ id }) => id),
         tally,
+        ids.filter((id) => isDead(bench.catalog.get('tracks', id))),
     );
 };

@@ -1,7 +1,6 @@
 import type { Folder } from '../types/records';
 import { newId } from '../utils/ids';
 import { Pacer } from '../utils/steps';
-import type { Catalog } from './catalog';
 import type { Workbench } from './workbench';
 
 export type PickedFolder = Omit<Folder, 'id'>;
@@ -28,7 +27,7 @@ export const relinkFolder = async ({ catalog, files }: Workbench, id: string, pi
     return found;
 };
 
-export const forgetFolder = (catalog: Catalog, id: string): Promise<void> =>
+export const forgetFolder = ({ catalog }: Workbench, id: string): Promise<void> =>
     catalog.commit(() => ({
         delete: { folders: [id] },
         put: {

@@ -1,7 +1,7 @@
 import type { IntentionalSet } from '../types/records';
 import type { DupeGroup } from '../types/search';
 import { newId } from '../utils/ids';
-import type { Catalog } from './catalog';
+import type { Workbench } from './workbench';
 
 export const markedIds = (sets: readonly IntentionalSet[], waivedSetIds: readonly string[] = []): Set<string> => {
     const waived = new Set(waivedSetIds);
@@ -9,17 +9,20 @@ export const markedIds = (sets: readonly IntentionalSet[], waivedSetIds: readonl
 };
 
 /** A set that the new one covers is replaced by it, so marking twice lists nothing twice. */
-export const markIntentional = (catalog: Catalog, group: DupeGroup): Promise<void> =>
+export const putIntentionalSet = ({ catalog }: Workbench, set: IntentionalSet): Promise<void> =>
     catalog.commit(() => {
-        const trackIds = group.members.map(({ id }) => id).filter((id) => catalog.get('tracks', id));
+        const trackIds = set.trackIds.filter((id) => catalog.get('tracks', id));
         if (trackIds.length < 2) return {};
         const members = new Set(trackIds);
-        const covered = catalog.all('intentionalSets').filter((set) => set.trackIds.every((id) => members.has(id)));
+        const covered = catalog.all('intentionalSets').filter((other) => other.trackIds.every((id) => members.has(id)));
         return {
             delete: { intentionalSets: covered.map(({ id }) => id) },
-            put: { intentionalSets: [{ id: newId(), trackIds, note: null }] },
+            put: { intentionalSets: [{ ...set, trackIds }] },
         };
     });
 
-export const unmarkIntentional = (catalog: Catalog, setId: string): Promise<void> =>
+export const markIntentional = (bench: Workbench, { members }: Pick<DupeGroup, 'members'>): Promise<void> =>
+    putIntentionalSet(bench, { id: newId(), trackIds: members.map(({ id }) => id), note: null });
+
+export const unmarkIntentional = ({ catalog }: Workbench, setId: string): Promise<void> =>
     catalog.commit(() => ({ delete: { intentionalSets: [setId] } }));

@@ -1,86 +1,37 @@
 import { createStore } from 'zustand/vanilla';
-import type { Operation } from '../types/records';
+import type { AppError } from '../types/errors';
+import { OPERATION_KINDS, type Operation, type OperationName } from '../types/records';
 import type { LibraryStore } from '../types/storage';
+import { toAppError } from '../utils/errors';
 import { createQueue } from '../utils/queue';
-import { Cancelled, Pacer, type Steps } from '../utils/steps';
-import { messageOf } from '../utils/wording';
-import type { Catalog } from './catalog';
-import { namingDiskFull } from './storage/diskFull';
-
-const REDRAW_MS = 80;
-
-export type Unit = 'items' | 'bytes' | 'percent';
-
-export interface Progress extends Operation {
-    label: string;
-    unit: Unit;
-}
-
-/** What a running operation is handed: its progress and its pace. */
-export class Job extends Pacer {
-    private shownAt = -Infinity;
-    /** Ahead of `progress` between two redraws. */
-    private done = 0;
-
-    constructor(
-        public progress: Progress,
-        private readonly show: (progress: Progress) => void,
-    ) {
-        super();
-    }
-
-    update(fields: Partial<Progress>): void {
-        this.progress = { ...this.progress, done: this.done, ...fields };
-        this.shownAt = performance.now();
-        this.show(this.progress);
-    }
-
-    begin(label: string, total: number, unit: Unit = 'items'): void {
-        this.done = 0;
-        this.update({ label, total, unit });
-    }
-
-    /** Records progress, then breathes: the place between two items where a cancelled operation stops. */
-    reach(done: number): Promise<void> {
-        this.note(done);
-        return this.breathe();
-    }
-
-    async inSteps<T>(label: string, steps: Steps<T>, total = 100, unit: Unit = 'percent'): Promise<T> {
-        this.begin(label, total, unit);
-        const result = await this.run(steps, (share) => this.note(Math.floor(share * total)));
-        this.note(total);
-        return result;
-    }
-
-    cancel(): void {
-        this.cancelled = true;
-        this.update({ state: 'cancelling' });
-    }
-
-    private note(done: number): void {
-        this.done = done;
-        if (performance.now() - this.shownAt >= REDRAW_MS) this.update({});
-    }
-}
+import { Cancelled } from '../utils/steps';
+import { Job, type Progress } from './job';
 
 export interface OperationsState {
     /** The operation that is running, or else the last one. */
     current: Progress | null;
-    /** The one that a kill cut short, found at launch. */
+    /** The one that a kill cut short, until it is dismissed or has been run to its end. */
     interrupted: Operation | null;
 }
 
-/** Runs every operation, one at a time. */
+export interface Outcome extends Operation {
+    failure: AppError | null;
+}
+
+type Work = (job: Job) => Promise<void>;
+
+/** Runs everything that changes the library, one thing at a time. Only `commands.ts` starts work here. */
 export class Operations {
     readonly state = createStore<OperationsState>(() => ({ current: null, interrupted: null }));
     private readonly queue = createQueue();
     private readonly jobs = new Set<Job>();
     private readonly backgroundJobs = new Set<Job>();
+    private closed = false;
 
     constructor(
         private readonly store: LibraryStore,
-        private readonly catalog: Catalog,
+        /** Wraps each piece of work once its turn has come. */
+        private readonly around: <T>(work: () => Promise<T>) => Promise<T>,
     ) {}
 
     async failInterrupted(): Promise<void> {
@@ -92,58 +43,73 @@ export class Operations {
         }
     }
 
+    dismissInterrupted(): void {
+        this.state.setState({ interrupted: null });
+    }
+
     /** Resolves with how the operation ended; it never rejects. Work done before a cancel or a failure stays. */
-    run(kind: Operation['kind'], work: (job: Job) => Promise<void>): Promise<Operation> {
-        const job = this.newJob(kind, this.jobs, (current) => this.state.setState({ current }));
+    run(name: OperationName, work: Work): Promise<Outcome> {
+        const job = this.newJob(name, this.jobs, (current) => this.state.setState({ current }));
         job.update({});
         return this.exclusively(async () => {
             await this.record({ ...job.progress, state: 'running' });
-            await this.perform(job, this.jobs, work);
-            await this.record(job.progress);
-            return job.progress;
+            const outcome = await this.perform(job, this.jobs, work);
+            await this.record(outcome);
+            if (outcome.state === 'done' && this.state.getState().interrupted?.id === name) this.dismissInterrupted();
+            return outcome;
         });
     }
 
     /** Runs unseen. It gives way to anything that the user starts, and then begins again. */
-    async runInBackground(kind: Operation['kind'], work: (job: Job) => Promise<void>): Promise<Operation> {
-        const job = this.newJob(kind, this.backgroundJobs, () => undefined);
-        await this.queue(() => this.catalog.quietly(() => this.perform(job, this.backgroundJobs, work)));
-        return job.progress.state === 'cancelled' ? this.runInBackground(kind, work) : job.progress;
+    async runInBackground(name: OperationName, work: Work): Promise<Outcome> {
+        const job = this.newJob(name, this.backgroundJobs, () => undefined);
+        const outcome = await this.queue(() => this.around(() => this.perform(job, this.backgroundJobs, work)));
+        return outcome.state === 'cancelled' && !this.closed ? this.runInBackground(name, work) : outcome;
     }
 
     /** For a short change to the library, which must not overlap an operation. */
     exclusively<T>(work: () => Promise<T>): Promise<T> {
         this.backgroundJobs.forEach((job) => job.cancel());
-        return this.queue(() => this.catalog.quietly(work));
+        return this.queue(() => this.around(work));
     }
 
     cancel(): void {
         this.jobs.forEach((job) => job.cancel());
     }
 
-    private newJob(kind: Operation['kind'], among: Set<Job>, show: (progress: Progress) => void): Job {
+    /** Cancels all work, and waits for it to stop. */
+    close(): Promise<void> {
+        this.closed = true;
+        this.cancel();
+        return this.exclusively(async () => undefined);
+    }
+
+    private newJob(id: OperationName, among: Set<Job>, show: (progress: Progress) => void): Job {
+        const kind = OPERATION_KINDS[id];
         const job = new Job(
-            { id: kind, kind, state: 'idle', done: 0, total: 0, error: null, label: 'Starting', unit: 'items' },
+            { id, kind, state: 'idle', done: 0, total: 0, error: null, label: 'Starting', unit: 'items' },
             show,
         );
         among.add(job);
         return job;
     }
 
-    private async perform(job: Job, among: Set<Job>, work: (job: Job) => Promise<void>): Promise<void> {
+    private async perform(job: Job, among: Set<Job>, work: Work): Promise<Outcome> {
+        let failure: AppError | null = null;
         try {
             await job.breathe();
             job.update({ state: 'running' });
             await work(job);
             job.update({ state: 'done' });
         } catch (error) {
-            if (error instanceof Cancelled) job.update({ state: 'cancelled' });
-            else job.update({ state: 'failed', error: messageOf(namingDiskFull(error)) });
+            failure = error instanceof Cancelled ? null : toAppError(error);
+            job.update(failure ? { state: 'failed', error: failure.message } : { state: 'cancelled' });
         }
         among.delete(job);
+        return { ...job.progress, failure };
     }
 
-    /** The last operation of each kind is kept. On a full disk this note is lost, and the operation goes ahead. */
+    /** On a full disk this note is lost, and the operation goes ahead. */
     private async record({ id, kind, state, done, total, error }: Operation): Promise<void> {
         await this.store.put('operations', [{ id, kind, state, done, total, error }]).catch(() => undefined);
     }

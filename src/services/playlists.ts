@@ -2,20 +2,32 @@ import { tidy } from '../dedupe/matchText';
 import { MAX_PLAYLIST_NAME, type Playlist } from '../types/records';
 import { newId } from '../utils/ids';
 import type { Catalog } from './catalog';
+import type { Workbench } from './workbench';
+
+/** A track's place in a playlist. A track can be in one twice, so both its position and its id are given. */
+export interface PlaylistItem {
+    position: number;
+    trackId: string;
+    /** In a cloud purge playlist. */
+    keeperId?: string;
+}
 
 /** What is wrong with `name` for a new playlist, or for the one with `ownId`. Null if nothing is. */
 export const playlistNameProblem = (catalog: Catalog, name: string, ownId?: string): string | null => {
     const wanted = tidy(name);
     if (!wanted) return 'Enter a name.';
     if (Array.from(wanted).length > MAX_PLAYLIST_NAME) return `Use at most ${MAX_PLAYLIST_NAME} characters.`;
-    const taken = catalog.all('playlists').some((other) => other.name === wanted && other.id !== ownId);
+    const taken = catalog.all('playlists').some((other) => other.name === storedName(name) && other.id !== ownId);
     return taken ? 'Another playlist has this name.' : null;
 };
+
+/** Invisible characters stay, since some hold an emoji together. */
+const storedName = (name: string): string => name.replace(/\s+/g, ' ').trim().normalize('NFC');
 
 const checkedName = (catalog: Catalog, name: string, ownId?: string): string => {
     const problem = playlistNameProblem(catalog, name, ownId);
     if (problem) throw new Error(problem);
-    return tidy(name);
+    return storedName(name);
 };
 
 export const newPlaylist = (name: string, trackIds: readonly string[]): Playlist => ({
@@ -34,17 +46,21 @@ const edit = (catalog: Catalog, id: string, fields: (playlist: Playlist) => Part
         return { put: { playlists: playlist ? [{ ...playlist, ...fields(playlist) }] : [] } };
     });
 
-export const createPlaylist = (catalog: Catalog, name: string, trackIds: readonly string[]): Promise<void> =>
-    catalog.commit(() => {
-        const present = trackIds.filter((id) => catalog.get('tracks', id));
-        return { put: { playlists: [newPlaylist(checkedName(catalog, name), present)] } };
-    });
+/** Gives the number of tracks that it holds. */
+export const createPlaylist = async ({ catalog }: Workbench, name: string, ids: readonly string[]): Promise<number> => {
+    const present = ids.filter((id) => catalog.get('tracks', id));
+    await catalog.commit(() => ({ put: { playlists: [newPlaylist(checkedName(catalog, name), present)] } }));
+    return present.length;
+};
 
-export const renamePlaylist = (catalog: Catalog, id: string, name: string): Promise<void> =>
+export const renamePlaylist = ({ catalog }: Workbench, id: string, name: string): Promise<void> =>
     edit(catalog, id, () => ({ name: checkedName(catalog, name, id) }));
 
-/** A track can be in a playlist twice, so both its place and its id are given. */
-export const removeFromPlaylist = (catalog: Catalog, id: string, position: number, trackId: string): Promise<void> =>
+export const removeFromPlaylist = (
+    { catalog }: Workbench,
+    id: string,
+    { position, trackId }: PlaylistItem,
+): Promise<void> =>
     edit(catalog, id, (playlist) => {
         const trackIds = playlist.trackIds.filter((other, index) => index !== position || other !== trackId);
         const keeperIds = { ...playlist.keeperIds };
@@ -52,5 +68,16 @@ export const removeFromPlaylist = (catalog: Catalog, id: string, position: numbe
         return { trackIds, keeperIds };
     });
 
-export const deleteUserPlaylist = (catalog: Catalog, id: string): Promise<void> =>
+/** Undoes `removeFromPlaylist`. */
+export const returnToPlaylist = ({ catalog }: Workbench, id: string, { position, trackId, keeperId }: PlaylistItem) =>
+    edit(catalog, id, ({ trackIds, keeperIds }) =>
+        catalog.get('tracks', trackId) && !keeperIds[trackId]
+            ? {
+                  trackIds: trackIds.slice(0, position).concat(trackId, trackIds.slice(position)),
+                  keeperIds: keeperId ? { ...keeperIds, [trackId]: keeperId } : keeperIds,
+              }
+            : {},
+    );
+
+export const deleteUserPlaylist = ({ catalog }: Workbench, id: string): Promise<void> =>
     catalog.commit(() => ({ delete: { playlists: [id] } }));

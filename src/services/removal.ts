@@ -1,49 +1,46 @@
-import type { Playlist } from '../types/records';
+import type { MusicDeletion, Replacement } from '../types/records';
 import type { Change } from '../types/storage';
+import { newId } from '../utils/ids';
 import { inBatches } from './batches';
 import type { Catalog } from './catalog';
-import type { Job } from './operations';
+import type { Job } from './job';
+import type { Workbench } from './workbench';
 
-/** Each track to remove, with the keeper that takes its places in user playlists, if any does. */
-export type Heirs = ReadonlyMap<string, string | null>;
+export interface DeleteTally {
+    deleted: number;
+}
 
-const without = (playlist: Playlist, heirs: Heirs): Playlist => {
-    const inherit = (id: string) => (heirs.has(id) ? (playlist.kind === 'user' && heirs.get(id)) || [] : id);
-    const keepers = Object.entries(playlist.keeperIds).filter((pair) => !pair.some((id) => heirs.has(id)));
-    return { ...playlist, trackIds: playlist.trackIds.flatMap(inherit), keeperIds: Object.fromEntries(keepers) };
+/** A computer entry that goes in favour of a keeper, unless its record is from format 1 and so was never fully read. */
+const musicDeletionOf = (catalog: Catalog, [id, keeperId]: Replacement): MusicDeletion | [] => {
+    const track = catalog.get('tracks', id);
+    return keeperId && track?.onComputer && track.libraryId !== null ? { id, track, keeperId } : [];
 };
 
-/** The one way a track leaves the library: its record goes, with every mention of it, in one change. */
-export const removalOf = (catalog: Catalog, heirs: Heirs): Required<Change> => {
-    const isGoing = (id: string) => heirs.has(id);
-    const sets = catalog
-        .all('intentionalSets')
-        .filter((set) => set.trackIds.some(isGoing))
-        .map((set) => ({ ...set, trackIds: set.trackIds.filter((id) => !isGoing(id)) }));
-    return {
-        delete: {
-            tracks: [...heirs.keys()],
-            intentionalSets: sets.filter(({ trackIds }) => trackIds.length < 2).map(({ id }) => id),
-        },
-        put: {
-            intentionalSets: sets.filter(({ trackIds }) => trackIds.length >= 2),
-            playlists: catalog
-                .all('playlists')
-                .filter(({ trackIds, keeperIds }) => trackIds.some((id) => isGoing(id) || isGoing(keeperIds[id])))
-                .map((playlist) => without(playlist, heirs)),
-        },
-    };
-};
+/**
+ * The one way a track leaves the library. The same transaction records who takes its place, and `settleReferences`
+ * later rewrites every mention of it, once for a whole operation.
+ */
+export const removalOf = (catalog: Catalog, replacements: readonly Replacement[]): Required<Change> => ({
+    delete: { tracks: replacements.map(([id]) => id) },
+    put: {
+        removals: [{ id: newId(), replacements }],
+        musicDeletions: replacements.flatMap((replacement) => musicDeletionOf(catalog, replacement)),
+    },
+});
 
 /** Removes records only. No file is touched. */
-export const deleteTracks = async (
-    catalog: Catalog,
+export const deleteTracks = (
+    { catalog }: Workbench,
     job: Job,
+    tally: DeleteTally,
     ids: readonly string[],
-    tally: { deleted: number },
-): Promise<void> => {
-    await inBatches(job, 'Deleting tracks', ids, async (batch) => {
-        await catalog.commit(() => removalOf(catalog, new Map(batch.map((id) => [id, null]))));
+): Promise<void> =>
+    inBatches(job, 'Deleting tracks', ids, async (batch) => {
+        await catalog.commit(() =>
+            removalOf(
+                catalog,
+                batch.map((id) => [id, null]),
+            ),
+        );
         tally.deleted += batch.length;
     });
-};

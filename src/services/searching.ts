@@ -1,16 +1,18 @@
 import { createStore } from 'zustand/vanilla';
 import { findMatches, underSetting } from '../dedupe/findMatches';
-import { keeperFinder, withPick, type KeeperOf } from '../dedupe/keepers';
-import type { Operation } from '../types/records';
-import type { DupeGroup, FilterRule, Matches, Search, SearchOptions } from '../types/search';
+import { ALL_GROUPS, scopeUnder, shownGroups } from '../dedupe/groupView';
+import { togglePick } from '../dedupe/keepers';
+import { createJudge, toggleFate, type Judge } from '../dedupe/verdicts';
+import type { DupeGroup, FilterRule, GroupView, Matches, Search, SearchOptions } from '../types/search';
 import type { LibraryStore } from '../types/storage';
 import type { Track } from '../types/track';
 import { newId } from '../utils/ids';
 import { createQueue } from '../utils/queue';
-import { Cancelled, Pacer } from '../utils/steps';
+import { nullUnlessCancelled, Pacer } from '../utils/steps';
 import type { Catalog, Shelves } from './catalog';
 import { markedIds } from './intentional';
-import type { Operations } from './operations';
+import type { Job } from './job';
+import { queuedIds } from './purging/cloudQueue';
 
 export interface SearchState {
     search: Search | null;
@@ -22,11 +24,26 @@ export interface SearchState {
 
 export interface Findings {
     search: Search;
+    /** Those that the view shows. */
     groups: readonly DupeGroup[];
-    keeperOf: KeeperOf;
+    judge: Judge;
 }
 
 type Inputs = Pick<Shelves, 'tracks' | 'intentionalSets'>;
+
+export const judgeFor = (
+    search: Search,
+    {
+        playlists,
+        intentionalSets,
+        unreachableRootIds,
+    }: Pick<Shelves, 'playlists' | 'intentionalSets' | 'unreachableRootIds'>,
+): Judge =>
+    createJudge(search, {
+        unreachableRootIds,
+        queuedIds: queuedIds(playlists),
+        markedIds: markedIds(intentionalSets, search.waivedSetIds),
+    });
 
 /**
  * The current search. Its groups and keepers are always derived from the stored Search and the library, for both
@@ -36,49 +53,54 @@ export class Searching {
     readonly state = createStore<SearchState>(() => ({ search: null, matches: null, runningCaseSensitive: null }));
     private readonly saves = createQueue();
     private saved: Search | null = null;
-    private grouping: { inputs: Inputs; pacer: Pacer; finished: Promise<void> } | null = null;
+    private grouping: { inputs: Inputs; pacer: Pacer; finished: Promise<unknown> } | null = null;
 
     constructor(
         private readonly store: LibraryStore,
         private readonly catalog: Catalog,
-        private readonly operations: Operations,
     ) {}
 
     async restore(): Promise<void> {
-        this.saved = (await this.store.query('searches')).at(0) ?? null;
+        this.saved = (await this.store.query('searches')).at(-1) ?? null;
         this.state.setState({ search: this.saved });
         this.catalog.shown.subscribe(() => this.regroup());
         this.regroup();
     }
 
+    /** From the tap on Run to the end of `work`, the case switch applies to the coming search. */
+    async whileRunning<T>(caseSensitive: boolean, work: () => Promise<T>): Promise<T> {
+        this.state.setState({ runningCaseSensitive: caseSensitive });
+        return work().finally(() => this.state.setState({ runningCaseSensitive: null }));
+    }
+
     /** A cancelled or failed search leaves the one before it in place. */
-    async run(options: SearchOptions): Promise<Operation> {
-        this.state.setState({ runningCaseSensitive: options.caseSensitive });
-        const outcome = await this.operations.run('search', async (job) => {
-            const inputs = this.catalog.shown.getState();
-            const matches = await job.inSteps(
-                'Comparing tracks',
-                this.match(inputs, options),
-                inputs.tracks.length,
-                'items',
-            );
-            const search: Search = {
-                ...options,
-                id: newId(),
-                caseSensitive: this.state.getState().runningCaseSensitive ?? options.caseSensitive,
-                ranAt: new Date().toISOString(),
-                groupCount: 0,
-                picks: [],
-                rules: [],
-                waivedSetIds: options.skipIntentional ? [] : inputs.intentionalSets.map(({ id }) => id),
-            };
-            if (this.grouping) this.grouping.pacer.cancelled = true;
-            this.grouping = { inputs, pacer: new Pacer(), finished: Promise.resolve() };
-            this.state.setState({ search, matches, runningCaseSensitive: null });
-            await this.revise({});
-        });
-        this.state.setState({ runningCaseSensitive: null });
-        return outcome;
+    async run(job: Job, options: SearchOptions): Promise<void> {
+        const inputs = { tracks: this.catalog.all('tracks'), intentionalSets: this.catalog.all('intentionalSets') };
+        const matches = await job.inSteps(
+            'Comparing tracks',
+            this.match(inputs, options),
+            inputs.tracks.length,
+            'items',
+        );
+        const { search: before, runningCaseSensitive } = this.state.getState();
+        const search: Search = {
+            criteria: options.criteria,
+            toleranceSec: options.toleranceSec,
+            skipIntentional: options.skipIntentional,
+            caseSensitive: runningCaseSensitive ?? options.caseSensitive,
+            id: newId(),
+            ranAt: new Date().toISOString(),
+            groupCount: 0,
+            picks: before?.picks ?? [],
+            keptIds: [],
+            overrides: {},
+            rules: [],
+            waivedSetIds: options.skipIntentional ? [] : inputs.intentionalSets.map(({ id }) => id),
+        };
+        if (this.grouping) this.grouping.pacer.cancelled = true;
+        this.grouping = { inputs, pacer: new Pacer(), finished: Promise.resolve() };
+        this.state.setState({ search, matches, runningCaseSensitive: null });
+        await this.revise({});
     }
 
     async setCaseSensitive(caseSensitive: boolean): Promise<void> {
@@ -86,20 +108,36 @@ export class Searching {
         else this.state.setState({ runningCaseSensitive: caseSensitive });
     }
 
-    pick(group: DupeGroup, track: Track): Promise<void> {
-        return this.revise({ picks: withPick(this.state.getState().search?.picks ?? [], group, track) });
+    togglePick(group: DupeGroup, track: Track): Promise<void> {
+        return this.revise({ picks: togglePick(this.state.getState().search?.picks ?? [], group, track) });
+    }
+
+    /** "Keep too" for a track that goes, and "Remove anyway" for one that stays. */
+    async toggleFate(group: DupeGroup, track: Track): Promise<void> {
+        const { search } = this.state.getState();
+        if (search)
+            await this.revise(toggleFate(search, judgeFor(search, this.catalog.shown.getState())(group), track));
     }
 
     applyFilter(rules: readonly FilterRule[], overrideManual: boolean): Promise<void> {
         return this.revise(overrideManual ? { rules, picks: [] } : { rules });
     }
 
-    /** The groups and keepers once they are up to date with the library; null before the first search. */
-    async findings(): Promise<Findings | null> {
-        for (let awaited = null; awaited !== this.grouping; await awaited?.finished) awaited = this.grouping;
+    /** The groups and verdicts once they are up to date with the library; null before the first search. */
+    async findings(view: GroupView = ALL_GROUPS): Promise<Findings | null> {
+        await this.regrouped();
         const { search, matches } = this.state.getState();
         if (!search || !matches) return null;
-        return { search, groups: underSetting(matches, search.caseSensitive).groups, keeperOf: keeperFinder(search) };
+        const isPreview = scopeUnder(view.scope, search.caseSensitive) === 'leftOut';
+        const groups = isPreview ? [] : shownGroups(matches, search.caseSensitive, view);
+        return { search, groups, judge: judgeFor(search, this.catalog.shown.getState()) };
+    }
+
+    /** Waits for the regrouping that is under way, and for any that replaces it meanwhile. */
+    async regrouped(): Promise<void> {
+        const { grouping } = this;
+        await grouping?.finished;
+        if (this.grouping !== grouping) await this.regrouped();
     }
 
     private match({ tracks, intentionalSets }: Inputs, options: SearchOptions) {
@@ -118,15 +156,21 @@ export class Searching {
         const work = async () => {
             const matches = await pacer.run(this.match(inputs, search));
             if (pacer.cancelled) return;
-            const picks = this.catalog.tracksOf(this.state.getState().search?.picks ?? []).map(({ id }) => id);
             this.state.setState({ matches });
-            // Nothing of the user's is in this write: it drops deleted picks and recounts, as the next launch would.
-            await this.revise({ picks }).catch(() => undefined);
+            // If this write fails, no choice of the user's is lost: the next launch works the same out again.
+            await this.revise(this.choicesOfPresentTracks()).catch(() => undefined);
         };
-        const finished = work().catch((error: unknown) => {
-            if (!(error instanceof Cancelled)) throw error;
-        });
-        this.grouping = { inputs, pacer, finished };
+        this.grouping = { inputs, pacer, finished: work().catch(nullUnlessCancelled) };
+    }
+
+    private choicesOfPresentTracks(): Partial<Search> {
+        const { picks = [], keptIds = [], overrides = {} } = this.state.getState().search ?? {};
+        const isPresent = (id: string) => !!this.catalog.get('tracks', id);
+        return {
+            picks: picks.every(isPresent) ? picks : picks.filter(isPresent),
+            keptIds: keptIds.filter(isPresent),
+            overrides: Object.fromEntries(Object.entries(overrides).filter((ids) => ids.every(isPresent))),
+        };
     }
 
     /** Shows the change at once, then stores it. If that fails, the stored search comes back and the caller is told. */

@@ -6,4 +6,6 @@ export interface Workbench {
     catalog: Catalog;
     files: FileAccess;
     tags: TagReader;
+    /** The ids of the tracks that are starred by hand. */
+    picks(): readonly string[];
 }

@@ -1,15 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { TOOLBAR_ACTIONS, type Settings } from '../../types/records';
-import { CRITERIA, MAX_RULES, RULE_FIELDS, type FilterRule } from '../../types/search';
+import { CRITERIA, DEFAULT_RULES, DEFAULT_SEARCH, MAX_RULES, RULE_CHOICES, type FilterRule } from '../../types/search';
 
 const SETTINGS_KEY = 'settings';
 
 export const DEFAULT_SETTINGS: Settings = {
-    defaultCriteria: CRITERIA,
+    defaultCriteria: DEFAULT_SEARCH.criteria,
     toolbarOrder: TOOLBAR_ACTIONS,
     toolbarHidden: [],
     notificationsOn: true,
-    filterRules: [{ position: 1, field: 'playCount', direction: 'max' }],
+    filterRules: DEFAULT_RULES,
 };
 
 const listed = (value: unknown): unknown[] => (Array.isArray(value) ? value : []);
@@ -19,7 +19,7 @@ const known = <T>(value: unknown, allowed: readonly T[]): T[] =>
 
 const isRule = (value: unknown): value is FilterRule => {
     const { field, direction } = (value ?? {}) as Partial<FilterRule>;
-    return RULE_FIELDS.some((name) => name === field) && (direction === 'max' || direction === 'min');
+    return RULE_CHOICES.some((choice) => choice.field === field && choice.direction === direction);
 };
 
 /** A failed read gives the defaults, and so does each part that is missing or unusable. */

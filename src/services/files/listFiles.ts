@@ -1,13 +1,14 @@
+import { compareFileNames } from '../../formats/fileNames';
 import type { FileAccess } from '../../types/files';
-import type { Pacer } from '../../utils/steps';
+import { sortInSteps, type Pacer } from '../../utils/steps';
 
 /** The files under a root, in name order, leaving out hidden ones. A folder that two paths lead to is read once. */
 export const listFiles = async (
     files: FileAccess,
     root: string,
     pacer: Pacer,
-): Promise<{ paths: string[]; unreadableFolders: number }> => {
-    const found = { paths: [] as string[], unreadableFolders: 0 };
+): Promise<{ paths: string[]; unreadableFolders: string[] }> => {
+    const found = { paths: [] as string[], unreadableFolders: [] as string[] };
     const seen = new Set<string>();
 
     const visit = async (path: string): Promise<void> => {
@@ -16,11 +17,12 @@ export const listFiles = async (
         if (seen.has(identity)) return;
         seen.add(identity);
         const entries = await files.list({ root, path }).catch(() => null);
-        if (!entries) found.unreadableFolders++;
-        for (const { name, isFolder } of entries?.sort((a, b) => (a.name < b.name ? -1 : 1)) ?? []) {
-            if (name.startsWith('.')) continue;
-            const child = path ? `${path}/${name}` : name;
-            if (isFolder) await visit(child);
+        if (!entries) found.unreadableFolders.push(path);
+        const shown = entries?.filter(({ name }) => !name.startsWith('.')) ?? [];
+        for (const entry of await pacer.run(sortInSteps(shown, (a, b) => compareFileNames(a.name, b.name)))) {
+            await pacer.breathe();
+            const child = path ? `${path}/${entry.name}` : entry.name;
+            if (entry.isFolder) await visit(child);
             else found.paths.push(child);
         }
     };

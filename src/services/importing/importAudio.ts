@@ -1,51 +1,64 @@
-import { audioTypeOf, safeFileName } from '../../formats/fileNames';
-import { MUSIC_ROOT, type ChosenFile, type Place } from '../../types/files';
-import type { Folder } from '../../types/records';
-import { StorageFull } from '../../types/errors';
+import { fileNameOf } from '../../dedupe/trackKinds';
+import { UnreadableAudio } from '../../formats/audioTags/byteWindow';
+import { audioTypeOf, compareFileNames, safeFileName } from '../../formats/fileNames';
+import { AppError } from '../../types/errors';
+import { MUSIC_ROOT, type ChosenFile } from '../../types/files';
 import type { Track } from '../../types/track';
 import { appendTo } from '../../utils/collections';
+import { isDiskFull } from '../../utils/errors';
 import { newId } from '../../utils/ids';
-import { baseName } from '../../utils/wording';
-import { compareFiles, copyWhole } from '../files/fileChecks';
+import { messageOf } from '../../utils/wording';
+import { FILE_BATCH_SIZE } from '../batches';
+import { copyWhole } from '../files/fileChecks';
+import { readFileFacts, rereadRecord } from '../files/fileRecords';
 import { indexFileUsers } from '../files/fileUsers';
 import { listFiles } from '../files/listFiles';
+import { compareFiles } from '../files/reading';
 import { adoptFolder, type PickedFolder } from '../folders';
-import type { Job } from '../operations';
-import { namingDiskFull } from '../storage/diskFull';
+import type { Job } from '../job';
 import type { Workbench } from '../workbench';
 import { takingIn, type Arrival, type ImportTally } from './intake';
 
-/** Smaller than an export's batch: reading files is slow, and a kill or a full disk loses the unwritten one. */
-const AUDIO_BATCH = 25;
+const FILE = { source: 'file', status: 'local' } as const;
 
-export const readAudio = ({ files, tags }: Workbench, place: Place): Promise<Arrival> =>
-    files.reading(place, async (source) => ({
-        ...(await tags.read(source)),
-        sizeBytes: source.size,
-        source: 'file',
-        status: 'local',
-    }));
+const whyUnsupported = (name: string): string =>
+    /\.xml$/i.test(name)
+        ? 'This is not audio. If it is a library export, use Import library export.'
+        : 'Only mp3, m4a, aac, flac, wav and ogg files are read. If it is music, convert it to one of these.';
+
+const causeOf = (error: unknown): string => {
+    if (error instanceof UnreadableAudio) return `${error.message} Get a new copy of it.`;
+    if (error instanceof AppError) return error.message;
+    return `It couldn't be read (${messageOf(error)}). Check that it opens, and import it again.`;
+};
+
+/** A new track, or else the records to refresh for a file that is known. */
+type Admission = Arrival | Track[];
 
 /** A file that can't be read counts as failed and the import goes on; only a full disk stops it. */
 const importEach = <T extends { name: string }>(
     { catalog }: Workbench,
     job: Job,
-    items: T[],
     tally: ImportTally,
-    admit: (item: T) => Promise<Arrival | 'skipped'>,
+    items: readonly T[],
+    admit: (item: T) => Promise<Admission>,
 ): Promise<void> =>
-    takingIn(catalog, tally, AUDIO_BATCH, async (add) => {
+    takingIn(catalog, tally, FILE_BATCH_SIZE, async ({ add, refresh }) => {
         job.begin('Importing audio files', items.length);
         for (const [index, item] of items.entries()) {
             await job.reach(index);
             const outcome = !audioTypeOf(item.name)
-                ? 'failed'
+                ? whyUnsupported(item.name)
                 : await admit(item).catch((error: unknown) => {
-                      if (namingDiskFull(error) instanceof StorageFull) throw error;
-                      return 'failed' as const;
+                      if (isDiskFull(error)) throw error;
+                      return causeOf(error);
                   });
-            if (typeof outcome === 'string') tally[outcome]++;
-            else await add(outcome);
+            if (typeof outcome === 'string') tally.failures.push({ name: item.name, cause: outcome });
+            else if (!Array.isArray(outcome)) await add(outcome);
+            else {
+                tally.skipped++;
+                for (const track of outcome) await refresh(track);
+            }
         }
     });
 
@@ -53,27 +66,37 @@ const importEach = <T extends { name: string }>(
 export const importFolder = async (
     bench: Workbench,
     job: Job,
-    picked: PickedFolder,
     tally: ImportTally,
+    picked: PickedFolder,
     only?: string[],
 ): Promise<void> => {
     const { files } = bench;
-    if (!(await files.canRead(picked.uri))) throw new Error("That folder can't be read. Pick it again.");
+    if (!(await files.canRead(picked.uri))) throw new AppError("That folder can't be read", 'Pick it again.');
     job.begin('Looking for files', 0);
-    const listing = only ? { paths: only, unreadableFolders: 0 } : await listFiles(files, picked.uri, job);
-    tally.failed += listing.unreadableFolders;
-    const folder: Folder = await adoptFolder(bench, picked);
+    const listing = only ? { paths: only, unreadableFolders: [] } : await listFiles(files, picked.uri, job);
+    for (const path of listing.unreadableFolders) {
+        tally.failures.push({
+            name: `${path}/`,
+            cause: "This folder couldn't be listed. Check that it opens, and import again.",
+        });
+    }
+    const folder = await adoptFolder(bench, picked);
     const usersOf = await indexFileUsers(bench, job);
     const taken = new Set<string>();
 
     const items = listing.paths.map((name) => ({ name }));
-    await importEach(bench, job, items, tally, async ({ name: path }) => {
+    await importEach(bench, job, tally, items, async ({ name: path }) => {
         const place = { root: folder.uri, path };
         const identity = await files.identify(place);
-        if (taken.has(identity) || (await usersOf(place)).certain.length > 0) return 'skipped';
-        const arrival = await readAudio(bench, place);
+        if (taken.has(identity)) return [];
+        const known: Track[] = [];
+        for (const track of (await usersOf(place)).certain) {
+            known.push({ ...(await rereadRecord(bench, track, place)), digest: null });
+        }
+        if (known.length > 0) return known;
+        const facts = await readFileFacts(bench, place);
         taken.add(identity);
-        return { ...arrival, rootId: folder.id, filePath: path };
+        return { ...facts, ...FILE, rootId: folder.id, filePath: path };
     });
 };
 
@@ -81,30 +104,33 @@ export const importFolder = async (
 export const importChosenFiles = async (
     bench: Workbench,
     job: Job,
-    chosen: ChosenFile[],
     tally: ImportTally,
+    chosen: readonly ChosenFile[],
 ): Promise<void> => {
     const { catalog, files } = bench;
     const keptEarlier = new Map<string, Track[]>();
     for (const track of catalog.all('tracks')) {
-        if (track.rootId === MUSIC_ROOT)
-            appendTo(keptEarlier, `${baseName(track.filePath ?? '')}/${track.sizeBytes}`, track);
+        if (track.rootId === MUSIC_ROOT) appendTo(keptEarlier, `${fileNameOf(track)}/${track.sizeBytes}`, track);
     }
 
-    await importEach(bench, job, chosen, tally, async ({ name, place }) => {
-        const arrival = await readAudio(bench, place);
+    const keep = async ({ name, open }: ChosenFile): Promise<Admission> => {
+        const place = await open();
+        const facts = await readFileFacts(bench, place);
         const fileName = safeFileName(name);
-        for (const track of keptEarlier.get(`${fileName}/${arrival.sizeBytes}`) ?? []) {
+        for (const track of keptEarlier.get(`${fileName}/${facts.sizeBytes}`) ?? []) {
             const kept = catalog.placeOf(track);
-            if (kept && (await compareFiles(files, kept, place)) === 'all') return 'skipped';
+            if (kept && (await compareFiles(files, kept, place)) === 'all')
+                return [await rereadRecord(bench, track, kept)];
         }
         const copy = { root: MUSIC_ROOT, path: `${newId()}/${fileName}` };
         try {
-            await copyWhole(files, place, copy, arrival.sizeBytes ?? null);
+            await copyWhole(files, place, copy, facts.sizeBytes);
         } catch (error) {
             await files.remove(copy);
             throw error;
         }
-        return { ...arrival, rootId: MUSIC_ROOT, filePath: copy.path };
-    });
+        return { ...facts, ...FILE, rootId: MUSIC_ROOT, filePath: copy.path };
+    };
+    const inOrder = chosen.slice().sort((a, b) => compareFileNames(a.name, b.name));
+    await importEach(bench, job, tally, inOrder, (file) => keep(file).finally(file.release));
 };

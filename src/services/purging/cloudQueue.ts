@@ -1,27 +1,26 @@
 import { format } from 'date-fns/format';
-import { countIn, type CloudSpareReason, type Tally } from '../../dedupe/purgePlan';
 import type { Playlist } from '../../types/records';
-import type { Track } from '../../types/track';
+import { memoizeWeakly } from '../../utils/collections';
 import { freeName } from '../../utils/wording';
 import type { Catalog } from '../catalog';
-import { isIntact, unreachableRootIds } from '../files/fileChecks';
-import { markedIds } from '../intentional';
-import type { Job } from '../operations';
-import { newPlaylist, playlistNameProblem } from '../playlists';
+import { checkFolders } from '../files/fileChecks';
+import { proveRecord } from '../files/fileRecords';
+import type { Job } from '../job';
+import { newPlaylist, playlistNameProblem, removeFromPlaylist } from '../playlists';
+import { settleReferences } from '../references';
 import { removalOf } from '../removal';
-import type { Findings } from '../searching';
 import type { Workbench } from '../workbench';
 
-interface CloudSummary {
+export interface CloudTally {
     removed: number;
-    spared: Tally<CloudSpareReason>;
+    /** Tracks that stay because their keeper's file proved to be missing or damaged. */
+    spared: number;
 }
 
-const cloudPlaylists = (catalog: Catalog): Playlist[] =>
-    catalog.all('playlists').filter(({ kind }) => kind === 'cloudPurge');
-
-export const queuedIds = (catalog: Catalog): Set<string> =>
-    new Set(cloudPlaylists(catalog).flatMap(({ trackIds }) => trackIds));
+export const queuedIds = memoizeWeakly(
+    (playlists: readonly Playlist[]): ReadonlySet<string> =>
+        new Set(playlists.flatMap(({ kind, trackIds }) => (kind === 'cloudPurge' ? trackIds : []))),
+);
 
 /** Makes the playlist of one purge, from each queued track's keeper. Returns its name. */
 export const queueCloudTracks = async (
@@ -41,55 +40,46 @@ export const queueCloudTracks = async (
     return name;
 };
 
-/** Notes, before anything is purged in their favour, which queued tracks have become keepers. */
-export const noteNewKeepers = (catalog: Catalog, keeperIds: ReadonlySet<string>): Promise<void> =>
-    catalog.commit(() => ({
-        put: {
-            playlists: cloudPlaylists(catalog).flatMap((playlist) => {
-                const own = playlist.trackIds.filter((id) => keeperIds.has(id)).map((id) => [id, id] as const);
-                return own.length > 0
-                    ? { ...playlist, keeperIds: { ...playlist.keeperIds, ...Object.fromEntries(own) } }
-                    : [];
-            }),
-        },
-    }));
-
-/** Deletes the playlist and its tracks in one step, sparing each track that may be the last of its song. */
-export const deleteCloudPlaylist = async (
-    bench: Workbench,
-    job: Job,
-    id: string,
-    findings: Findings | null,
-): Promise<CloudSummary> => {
-    const { catalog } = bench;
-    const summary: CloudSummary = { removed: 0, spared: {} };
-    const playlist = catalog.get('playlists', id);
-    if (!playlist) return summary;
-
-    const marked = markedIds(catalog.all('intentionalSets'), playlist.waivedSetIds);
-    const starred = new Set(findings?.groups.map((group) => findings.keeperOf(group).track?.id));
-    const unreachable = await unreachableRootIds(bench);
-    const isLiving = async (keeper: Track): Promise<boolean> =>
-        keeper.status === 'local'
-            ? unreachable.has(keeper.rootId ?? '') || isIntact(bench, keeper)
-            : keeper.status === 'cloud';
-
-    job.begin('Checking keepers', playlist.trackIds.length);
-    const heirs = new Map<string, string>();
-    for (const [index, trackId] of playlist.trackIds.entries()) {
-        await job.reach(index);
-        const keeper = catalog.get('tracks', playlist.keeperIds[trackId]);
-        if (keeper?.id === trackId || starred.has(trackId)) countIn(summary.spared, 'nowKeeper');
-        else if (marked.has(trackId)) countIn(summary.spared, 'marked');
-        else if (!keeper || !(await isLiving(keeper))) countIn(summary.spared, 'keeperGone');
-        else heirs.set(trackId, keeper.id);
+/** Takes a track out of the cloud purge playlist that holds it, if one does. */
+export const unqueue = async (bench: Workbench, trackId: string): Promise<void> => {
+    for (const { id, kind, trackIds } of bench.catalog.all('playlists')) {
+        const position = kind === 'cloudPurge' ? trackIds.indexOf(trackId) : -1;
+        if (position >= 0) await removeFromPlaylist(bench, id, { position, trackId });
     }
+};
+
+/**
+ * Call before acting on a list to delete. It checks those of the keepers that are files here, and then takes off every
+ * list the tracks whose keeper is gone, lost or damaged. A keeper in a folder that can't be read keeps its status.
+ */
+export const checkKeepers = async (bench: Workbench, job: Job, keeperIds: Iterable<string>): Promise<void> => {
+    const { catalog } = bench;
+    const unreachable = await checkFolders(bench);
+    const wanted = new Set(keeperIds);
+    const files = catalog.localTracks().filter(({ id, rootId }) => wanted.has(id) && !unreachable.has(rootId ?? ''));
+    job.begin('Checking keepers', files.length);
+    for (const [index, keeper] of files.entries()) {
+        await job.reach(index);
+        await proveRecord(bench, keeper, { thorough: true, onBlock: () => job.breathe() });
+    }
+    await settleReferences(bench);
+};
+
+/** Deletes the playlist and its tracks in one step. */
+export const deleteCloudPlaylist = async (bench: Workbench, job: Job, tally: CloudTally, id: string): Promise<void> => {
+    const { catalog } = bench;
+    const asked = catalog.get('playlists', id);
+    if (!asked) return;
+    await checkKeepers(bench, job, Object.values(asked.keeperIds));
+    await job.breathe();
+    const { trackIds, keeperIds } = catalog.get('playlists', id) ?? asked;
     await catalog.commit(() => {
-        const { put, delete: gone } = removalOf(catalog, heirs);
-        return {
-            put: { ...put, playlists: put.playlists?.filter((other) => other.id !== id) },
-            delete: { ...gone, playlists: [id] },
-        };
+        const removal = removalOf(
+            catalog,
+            trackIds.map((trackId) => [trackId, keeperIds[trackId]]),
+        );
+        return { ...removal, delete: { ...removal.delete, playlists: [id] } };
     });
-    return { ...summary, removed: heirs.size };
+    tally.removed = trackIds.length;
+    tally.spared = asked.trackIds.length - trackIds.length;
 };

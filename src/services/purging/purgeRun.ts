@@ -1,148 +1,164 @@
-import { countIn, type GroupPlan, type SkipReason } from '../../dedupe/purgePlan';
-import { StorageFull } from '../../types/errors';
+import { countRemoved, type GroupPlan } from '../../dedupe/purgePlan';
 import type { Track } from '../../types/track';
 import { appendTo } from '../../utils/collections';
+import { isDiskFull } from '../../utils/errors';
+import { newId } from '../../utils/ids';
 import { sortInSteps } from '../../utils/steps';
 import { inBatches } from '../batches';
-import { hasRecordedSize, isIntact } from '../files/fileChecks';
+import { hasRecordedSize } from '../files/fileChecks';
 import { indexFileUsers } from '../files/fileUsers';
-import { markedIds } from '../intentional';
-import type { Job } from '../operations';
-import { removalOf, type Heirs } from '../removal';
-import { namingDiskFull } from '../storage/diskFull';
+import type { Job } from '../job';
+import { removalOf } from '../removal';
+import { settleTrash } from '../trash/settleTrash';
+import { moveToTrash } from '../trash/trashMove';
 import type { Workbench } from '../workbench';
-import { noteNewKeepers, queueCloudTracks, queuedIds } from './cloudQueue';
-import type { PreparedPurge, PurgeSummary } from './purgeOutline';
-import { moveToTrash } from './trashMove';
-import { settleTrash, unsettledEntries } from './trashRestore';
+import { queueCloudTracks } from './cloudQueue';
+import { groupChecker } from './groupCheck';
+import type { PreparedPurge, PurgeSummary } from './purgeSummary';
 
 /** Keeps a huge group of like files from costing the square of its size. The keeper is always watched. */
 const MAX_TWINS = 16;
 
+type Purged = [track: Track, keeper: Track];
+
+const isLocal = ({ status }: Track): boolean => status === 'local';
+
 /** One run of a plan. The summary is filled in as it goes, so it is right after a cancel or a failure too. */
 export class PurgeRun {
-    /** Records waiting to be removed, and cloud tracks waiting to be queued, each with its keeper's id. */
-    private readonly removals: [Track, string][] = [];
-    private readonly queue = new Map<string, string>();
-    private usersOf: Awaited<ReturnType<typeof indexFileUsers>> | null = null;
-    private unsettledIds = new Set<string>();
-    private done = 0;
+    private readonly id = newId();
+    /** Records that wait to be removed, and cloud tracks that wait to be queued. */
+    private readonly toRemove: Purged[] = [];
+    private readonly toQueue: Purged[] = [];
 
     constructor(
         private readonly bench: Workbench,
         private readonly job: Job,
-        private readonly plan: PreparedPurge,
         private readonly summary: PurgeSummary,
+        private readonly plan: PreparedPurge,
     ) {}
 
-    async run(): Promise<void> {
-        const { bench, job, plan } = this;
-        const { catalog } = bench;
-        job.begin(
-            plan.fates.trash ? 'Moving files to the trash' : 'Checking groups',
-            plan.groups.reduce((total, { others }) => total + others.length, 0),
-        );
-        await settleTrash(bench);
-        await noteNewKeepers(catalog, new Set(plan.groups.map(({ keeper }) => keeper.id)));
-        this.unsettledIds = new Set(unsettledEntries(catalog).map(({ track }) => track.id));
-        const marked = markedIds(catalog.all('intentionalSets'), plan.search.waivedSetIds);
-        const queued = queuedIds(catalog);
+    async run(trashFiles: boolean): Promise<void> {
+        await settleTrash(this.bench);
+        const whySkipped = groupChecker(this.bench, this.job, this.plan.search.waivedSetIds);
+        const passes = async (group: GroupPlan): Promise<boolean> => {
+            const reason = await whySkipped(group);
+            if (reason) this.summary.skipped.push({ group, reason });
+            return !reason;
+        };
+        const movesFiles = ({ going }: GroupPlan) => trashFiles && going.some(isLocal);
         try {
-            for (const group of plan.groups) {
-                const reason = await this.whySkipped(group, marked);
-                if (reason) countIn(this.summary.skipped, reason);
-                else await this.purgeGroup(group, queued);
-                await job.reach((this.done += reason ? group.others.length : 0));
-            }
+            await this.purgeRecords(
+                this.plan.groups.filter((group) => !movesFiles(group)),
+                passes,
+            );
+            await this.purgeFiles(this.plan.groups.filter(movesFiles), passes);
         } finally {
             await this.writeQueue();
         }
         await this.writeRemovals();
     }
 
-    /** The plan may be old by now, so each group is checked again as its turn comes. */
-    private async whySkipped({ keeper, members, others }: GroupPlan, marked: Set<string>): Promise<SkipReason | null> {
-        const { catalog } = this.bench;
-        if (members.some(({ id, status }) => catalog.get('tracks', id)?.status !== status)) return 'libraryChanged';
-        if (members.some(({ id }) => marked.has(id))) return 'marked';
-        if (keeper.status === 'local' && !(await isIntact(this.bench, keeper))) return 'keeperFileMissing';
-        for (const { track, fate } of others) {
-            if (track.status !== 'local' || fate === 'unreachable') continue;
-            if (this.unsettledIds.has(track.id) || !(await isIntact(this.bench, track))) return 'fileChanged';
-            await this.job.breathe();
-        }
-        return null;
-    }
-
-    private async purgeGroup({ keeper, others }: GroupPlan, queued: Set<string>): Promise<void> {
-        const bySize = new Map<number | null, Track[]>();
-        for (const { track } of others) if (track.status === 'local') appendTo(bySize, track.sizeBytes, track);
-        for (const { track, fate } of others) {
-            if (fate === 'trash') await this.trash(track, keeper, bySize.get(track.sizeBytes)?.slice(-MAX_TWINS) ?? []);
-            else if (fate === 'removeDead' || fate === 'removeLocal') this.removals.push([track, keeper.id]);
-            else if (fate === 'queue' && !queued.has(track.id)) this.queue.set(track.id, keeper.id);
-            else countIn(this.summary.spared, fate === 'queue' ? 'alreadyQueued' : fate);
-            await this.job.reach(++this.done);
+    private async purgeRecords(groups: GroupPlan[], passes: (group: GroupPlan) => Promise<boolean>): Promise<void> {
+        this.job.begin('Checking groups', groups.length);
+        for (const [index, group] of groups.entries()) {
+            await this.job.reach(index);
+            if (await passes(group)) for (const track of group.going) this.defer([track, group.keeper]);
         }
     }
 
-    /** `twins` are members of the track's size: any of them may be the same file behind a link that can't be seen. */
-    private async trash(track: Track, keeper: Track, twins: Track[]): Promise<void> {
-        this.usersOf ??= await indexFileUsers(this.bench, this.job);
+    /** Progress counts the files that have moved. One that won't move leaves the total. */
+    private async purgeFiles(groups: GroupPlan[], passes: (group: GroupPlan) => Promise<boolean>): Promise<void> {
+        if (groups.length === 0) return;
+        const { job, summary } = this;
+        let waiting = groups.reduce((count, { going }) => count + going.filter(isLocal).length, 0);
+        const dealtWith = (count: number) => job.reach(summary.trashed, summary.trashed + (waiting -= count));
+        job.begin('Moving files to the trash', waiting);
+        const usersOf = await indexFileUsers(this.bench, job);
+
+        for (const plan of groups) {
+            if (!(await passes(plan))) {
+                await dealtWith(plan.going.filter(isLocal).length);
+                continue;
+            }
+            const bySize = new Map<number | null, Track[]>();
+            for (const track of plan.group.members) if (isLocal(track)) appendTo(bySize, track.sizeBytes, track);
+            for (const track of plan.going) {
+                if (!isLocal(track)) {
+                    this.defer([track, plan.keeper]);
+                    continue;
+                }
+                // A member of the same size may be the same file, behind a link that can't be seen.
+                await this.trash([track, plan.keeper], usersOf, bySize.get(track.sizeBytes)?.slice(-MAX_TWINS) ?? []);
+                await dealtWith(1);
+            }
+        }
+    }
+
+    private defer(purged: Purged): void {
+        (purged[0].status === 'cloud' ? this.toQueue : this.toRemove).push(purged);
+    }
+
+    private async trash([track, keeper]: Purged, usersOf: Awaited<ReturnType<typeof indexFileUsers>>, twins: Track[]) {
+        const { bench, summary } = this;
         try {
-            const place = this.bench.catalog.placeOf(track);
-            const users = place ? await this.usersOf(place) : { certain: [], possible: [] };
+            const place = bench.catalog.placeOf(track);
+            const users = place ? await usersOf(place) : { certain: [], possible: [] };
             const shared = users.certain.some(({ id }) => id !== track.id);
-            if (!shared && (await this.move(track, keeper, [...users.possible, ...twins])) === 'trashed') {
-                this.summary.trashed++;
-                this.noteRemoved(track.id);
-            } else if (keeper.status === 'local' && !(await isIntact(this.bench, keeper))) {
-                this.summary.failed++;
+            if (!shared && (await this.move([track, keeper], [...users.possible, ...twins])) === 'trashed') {
+                summary.trashed++;
+                summary.trashedBytes += track.sizeBytes ?? 0;
+                this.count(track);
+            } else if (isLocal(keeper) && !(await hasRecordedSize(bench, keeper))) {
+                summary.failed++;
             } else {
-                await this.removeRecords(new Map([[track.id, keeper.id]]));
-                this.summary.sharedFiles++;
+                await this.removeRecords([[track, keeper]]);
+                summary.sharedFiles++;
             }
         } catch (error) {
-            this.summary.failed++;
-            if (namingDiskFull(error) instanceof StorageFull) throw error;
+            summary.failed++;
+            if (isDiskFull(error)) throw error;
         }
     }
 
-    private async move(track: Track, keeper: Track, possibleUsers: Track[]) {
-        const witnessIds = keeper.status === 'local' ? [keeper.id] : [];
+    private async move([track, keeper]: Purged, possibleUsers: Track[]) {
+        const witnessIds = isLocal(keeper) ? [keeper.id] : [];
         for (const user of this.bench.catalog.tracksOf(possibleUsers.map(({ id }) => id))) {
-            if (user.id !== track.id && (await hasRecordedSize(this.bench, user))) witnessIds.push(user.id);
+            const isNew = user.id !== track.id && !witnessIds.includes(user.id);
+            if (isNew && (await hasRecordedSize(this.bench, user))) witnessIds.push(user.id);
         }
-        return moveToTrash(this.bench, track, keeper.id, witnessIds);
+        return moveToTrash(this.bench, { track, purgeId: this.id, keeperId: keeper.id, witnessIds });
     }
 
-    private noteRemoved(id: string): void {
-        this.summary.removed++;
-        this.summary.purgedIds.add(id);
+    private count(track: Track): void {
+        countRemoved(this.summary.removed, track);
+        this.summary.purgedIds.add(track.id);
     }
 
-    private async removeRecords(heirs: Heirs): Promise<void> {
-        await this.bench.catalog.commit(() => removalOf(this.bench.catalog, heirs));
-        for (const id of heirs.keys()) this.noteRemoved(id);
+    private async removeRecords(batch: Purged[]): Promise<void> {
+        const { catalog } = this.bench;
+        await catalog.commit(() =>
+            removalOf(
+                catalog,
+                batch.map(([track, keeper]) => [track.id, keeper.id]),
+            ),
+        );
+        for (const [track] of batch) this.count(track);
     }
 
     /** In import order, which is their order on disk: a batch then rewrites a few pages, not one for each record. */
     private async writeRemovals(): Promise<void> {
-        if (this.removals.length === 0) return;
-        const sorted = await this.job.run(sortInSteps(this.removals, (a, b) => a[0].importOrder - b[0].importOrder));
-        await inBatches(this.job, 'Removing records', sorted, (batch) =>
-            this.removeRecords(new Map(batch.map(([{ id }, keeperId]) => [id, keeperId]))),
-        );
+        const sorted = await this.job.run(sortInSteps(this.toRemove, ([a], [b]) => a.importOrder - b.importOrder));
+        await inBatches(this.job, 'Removing records', sorted, (batch) => this.removeRecords(batch));
     }
 
     private async writeQueue(): Promise<void> {
-        if (this.queue.size === 0) return;
+        if (this.toQueue.length === 0) return;
+        const keeperIds = new Map(this.toQueue.map(([track, keeper]) => [track.id, keeper.id]));
         this.summary.cloudPlaylist = await queueCloudTracks(
             this.bench.catalog,
-            this.queue,
+            keeperIds,
             this.plan.search.waivedSetIds,
         );
-        this.summary.queued = this.queue.size;
-        for (const id of this.queue.keys()) this.summary.purgedIds.add(id);
+        for (const [track] of this.toQueue) this.count(track);
     }
 }

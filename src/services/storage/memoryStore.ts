@@ -1,6 +1,6 @@
 import type { Collection, Records } from '../../types/records';
 import { COLLECTIONS_STORED, type Change, type LibraryStore } from '../../types/storage';
-import { storeOver } from './storeOver';
+import { withSingleWrites } from './singleWrites';
 
 type Tables = { [C in Collection]: Map<string, Records[C]> };
 
@@ -17,7 +17,9 @@ export const applyChange = (tables: Tables, change: Change): void => {
 
 export const createMemoryStore = (): LibraryStore => {
     const tables = emptyTables();
-    return storeOver({
+    return withSingleWrites({
+        isNew: false,
+        damagedCollections: new Set(),
         get: async (collection, id) => tables[collection].get(id) ?? null,
         query: async (collection) => [...tables[collection].values()],
         transaction: async (change) => applyChange(tables, change),

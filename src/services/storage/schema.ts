@@ -1,11 +1,15 @@
+import { AppError } from '../../types/errors';
 import type { SqlConnection } from '../../types/storage';
 
-const table = (name: string): string => `CREATE TABLE ${name} (id TEXT PRIMARY KEY NOT NULL, data TEXT NOT NULL);`;
-
-/** Entry n takes the schema from version n to n + 1. Add to the end; a released entry never changes. */
-export const MIGRATIONS: readonly string[] = [
-    ['tracks', 'searches', 'playlists', 'intentionalSets', 'operations', 'folders', 'trash'].map(table).join(''),
+/** The tables that each format adds. Add to the end; a released entry never changes. */
+const TABLES = [
+    ['tracks', 'searches', 'playlists', 'intentionalSets', 'operations', 'folders', 'trash'],
+    ['removals', 'musicDeletions', 'musicLibraries', 'importFailures', 'damagedRows'],
 ];
+
+export const CURRENT_FORMAT = TABLES.length;
+
+export const hasTable = (format: number, table: string): boolean => TABLES.slice(0, format).flat().includes(table);
 
 export const inTransaction = async (sql: SqlConnection, work: () => Promise<void>): Promise<void> => {
     await sql.exec('BEGIN IMMEDIATE');
@@ -19,12 +23,22 @@ export const inTransaction = async (sql: SqlConnection, work: () => Promise<void
     }
 };
 
-export const migrate = async (sql: SqlConnection, migrations = MIGRATIONS): Promise<void> => {
-    const [{ user_version: version }] = await sql.run<{ user_version: number }>('PRAGMA user_version', []);
-    if (version > migrations.length) {
-        throw new Error('This library was saved by a newer version of the app. Update the app to open it.');
+/** 0 for a database that is new or empty. */
+export const readFormat = async (sql: SqlConnection): Promise<number> => {
+    const [{ user_version: format }] = await sql.run<{ user_version: number }>('PRAGMA user_version', []);
+    if (format > CURRENT_FORMAT) {
+        throw new AppError(
+            'Update the app',
+            'This library was saved by a newer version of the app. Nothing was changed.',
+        );
     }
-    for (let next = version; next < migrations.length; next++) {
-        await inTransaction(sql, () => sql.exec(`${migrations[next]}; PRAGMA user_version = ${next + 1}`));
-    }
+    return format;
+};
+
+/** Adds the missing tables in one transaction. Old rows stay as they are: `ROW_CODECS` fills them in as they are read. */
+export const migrate = async (sql: SqlConnection): Promise<void> => {
+    const missing = TABLES.slice(await readFormat(sql)).flat();
+    if (missing.length === 0) return;
+    const tables = missing.map((name) => `CREATE TABLE ${name} (id TEXT PRIMARY KEY NOT NULL, data TEXT NOT NULL);`);
+    await inTransaction(sql, () => sql.exec(`${tables.join('')} PRAGMA user_version = ${CURRENT_FORMAT}`));
 };

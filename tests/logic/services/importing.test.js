@@ -1,7 +1,5 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { checkFiles, deleteDeadTracks } from '../../../src/services/deadCheck';
-import { createPlaylist } from '../../../src/services/playlists';
 import { filesUnder, SONG } from '../../support/songs';
 import { TestLibrary } from '../../support/testLibrary';
 
@@ -12,8 +10,16 @@ test('a folder import ignores hidden files, fails what it cannot read, goes on, 
     for (const name of ['._a.mp3', '.hidden/a.mp3', 'cover.jpg', 'deep/er/B.MP3', 'z.mp3']) library.write(name);
     library.write('broken.mp3', 'not audio');
     fs.symlinkSync(library.at(), library.at('deep/loop'));
-    expect(await library.importFolder()).toMatchObject({ added: 2, skipped: 0, failed: 2 });
-    expect(await library.importFolder()).toMatchObject({ added: 0, skipped: 2, failed: 2 });
+    expect(await library.importFolder()).toMatchObject({
+        added: 2,
+        skipped: 0,
+        failures: [{ name: 'broken.mp3' }, { name: 'cover.jpg' }],
+    });
+    expect(await library.importFolder()).toMatchObject({
+        added: 0,
+        skipped: 2,
+        failures: [{ name: 'broken.mp3' }, { name: 'cover.jpg' }],
+    });
     expect(library.all('tracks').map(({ filePath }) => filePath)).toEqual(['deep/er/B.MP3', 'z.mp3']);
 });
 
@@ -34,8 +40,9 @@ test('when the disk fills while chosen files are copied, the import says so and 
     library.engine.files.copy = async (from, to) => {
         await copy(from, to);
         if (to.path.endsWith('3.mp3')) throw new Error('ENOSPC: no space left on device');
+        return to;
     };
-    await expect(library.importChosen(...names)).rejects.toThrow('Storage is full');
+    await expect(library.importChosen(...names)).rejects.toMatchObject({ title: 'Storage is full' });
     await library.launch();
     expect(statuses(library)).toEqual(['local', 'local']);
     expect(library.remains.records).toEqual(filesUnder(path.join(library.home, 'music')));
@@ -44,7 +51,11 @@ test('when the disk fills while chosen files are copied, the import says so and 
 test('an export skips a known cloud id or path, however the path is written', async () => {
     const library = await TestLibrary.with(['a.mp3']);
     await library.importEntries({ cloudId: 'A', filePath: '/Café.mp3' });
-    const again = [{ cloudId: 'A' }, { cloudId: 'B', filePath: '/Cafe\u0301.mp3' }, { filePath: library.at('a.mp3') }];
+    const again = [
+        { cloudId: 'A', filePath: '/Café.mp3' },
+        { cloudId: 'B', filePath: '/Cafe\u0301.mp3' },
+        { filePath: library.at('a.mp3') },
+    ];
     expect(await library.importEntries(...again, { cloudId: 'C' }, { cloudId: 'C' })).toMatchObject({
         added: 1,
         skipped: 4,
@@ -68,8 +79,34 @@ test("an export's Location never gives access to a file outside the music folder
     const places = library.all('tracks').map((track) => library.engine.catalog.placeOf(track)?.path);
     expect(places).toEqual(['a.mp3', ...locations.map(() => undefined), 'inside.mp3']);
     await library.search();
-    expect(await library.purge()).toMatchObject({ removed: 6, trashed: 1 });
+    expect(await library.purge()).toMatchObject({ removed: 1, trashed: 1 });
     for (const file of [...outside, library.at('notes.db')]) expect(fs.readFileSync(file)).toEqual(SONG);
+});
+
+test("where links can't be resolved, as on a phone, a Location with .. in it still gives no access", async () => {
+    const library = await TestLibrary.with(['a.mp3']);
+    fs.writeFileSync(path.join(library.home, 'secret.mp3'), SONG);
+    library.engine.files.identify = async (place) => `${place.root}/${place.path}`.replace(/\/$/, '');
+    await library.importEntries({ cloudId: 'S', filePath: `${library.at()}/../secret.mp3` });
+    expect(library.track('S')).toMatchObject({ rootId: null, status: 'dead' });
+});
+
+test('a file named like a storage error fails alone', async () => {
+    const library = await TestLibrary.with([]);
+    for (const name of ['No Space Left.mp3', 'Quotations.mp3'])
+        fs.symlinkSync('nowhere', (library.write('z.mp3'), library.at(name)));
+    expect(await library.importFolder()).toMatchObject({
+        added: 1,
+        failures: [{ name: 'No Space Left.mp3' }, { name: 'Quotations.mp3' }],
+    });
+});
+
+test('chosen files keep their whole names, and come in the order of those without the extension', async () => {
+    const library = await TestLibrary.with([]);
+    const names = ['Song.mp3', 'Song (1).mp3', `${'x'.repeat(200)}a.mp3`, `${'x'.repeat(200)}b.mp3`];
+    for (const name of names) library.write(name);
+    await library.importChosen(...[...names].reverse());
+    expect(library.remains.records.map((name) => path.basename(name))).toEqual(names);
 });
 
 describe('the dead check', () => {
@@ -77,8 +114,7 @@ describe('the dead check', () => {
         const library = await TestLibrary.with(['a.mp3']);
         library.write('b.mp3');
         await library.importEntries({ filePath: library.at('b.mp3'), playCount: 9 });
-        await createPlaylist(
-            library.engine.catalog,
+        await library.commands.createPlaylist(
             'Mix',
             library.all('tracks').map(({ id }) => id),
         );
@@ -99,7 +135,7 @@ describe('the dead check', () => {
         const library = await TestLibrary.with(['a.mp3']);
         const { sizeOf } = library.engine.files;
         library.engine.files.sizeOf = (place) => (fs.renameSync(library.at(), library.at('../away')), sizeOf(place));
-        await library.run('deadCheck', (job) => checkFiles(library.engine, job, 'all'));
+        await library.commands.recheck();
         expect(statuses(library)).toEqual(['local']);
     });
 
@@ -110,7 +146,7 @@ describe('the dead check', () => {
         expect(statuses(library)).toEqual(['dead', 'dead']);
         library.write('b.mp3');
         const ids = library.all('tracks').map(({ id }) => id);
-        await library.run('purge', (job) => deleteDeadTracks(library.engine, job, ids, { deleted: 0 }));
+        await library.commands.deleteDeadTracks(ids);
         expect([library.remains.records, statuses(library)]).toEqual([['b.mp3'], ['local']]);
     });
 });

@@ -8,8 +8,8 @@ import { libraries, searchOptions, SEED } from '../../support/arbitraries';
 import { idsOf } from '../../support/tracks';
 
 const seen = async ({ searching }) => {
-    const { groups, keeperOf } = await searching.findings();
-    return groups.map((group) => ({ ids: idsOf(group.members), keeper: keeperOf(group).track?.id }));
+    const { groups, judge } = await searching.findings();
+    return groups.map((group) => ({ ids: idsOf(group.members), keeper: judge(group).keeper.track?.id }));
 };
 
 test('switches at any point equal a fresh search, and switching back or relaunching keeps the keepers', () =>
@@ -23,7 +23,7 @@ test('switches at any point equal a fresh search, and switching back or relaunch
                 await store.put('tracks', tracks);
                 const engine = await openEngine(store, createNodeFiles('unused'));
                 const { searching } = engine;
-                const pending = [searching.run(options)];
+                const pending = [engine.commands.search(options)];
                 for (const [ticks, setting] of switches) {
                     for (let tick = 0; tick < ticks; tick++) await null;
                     pending.push(searching.setCaseSensitive(setting));
@@ -36,7 +36,7 @@ test('switches at any point equal a fresh search, and switching back or relaunch
 
                 await searching.applyFilter([{ position: 1, field: 'playCount', direction: 'max' }], false);
                 for (const group of (await searching.findings()).groups.slice(0, 2))
-                    await searching.pick(group, group.members[1]);
+                    await searching.togglePick(group, group.members[1]);
                 const before = await seen(engine);
                 await searching.setCaseSensitive(!caseSensitive);
                 await searching.setCaseSensitive(caseSensitive);

@@ -1,0 +1,188 @@
+import { planPurge } from '../dedupe/purgePlan';
+import { AppError } from '../types/errors';
+import type { OperationName } from '../types/records';
+import type { DupeGroup, GroupView, SearchOptions } from '../types/search';
+import type { Track } from '../types/track';
+import { Pacer } from '../utils/steps';
+import { checkFiles, deleteDeadTracks } from './deadCheck';
+import { digestFiles } from './files/digests';
+import { checkFolders } from './files/fileChecks';
+import { forgetFolder, relinkFolder, type PickedFolder } from './folders';
+import { importChosenFiles, importFolder } from './importing/importAudio';
+import { importLibraryExport } from './importing/importExport';
+import { emptyTally, storeFailures, type ImportTally } from './importing/intake';
+import { markIntentional, putIntentionalSet, unmarkIntentional } from './intentional';
+import type { Job } from './job';
+import { checkLibrary } from './launchChecks';
+import { duplicatesList, playlistList, purgedList, type ListFormat } from './lists/textLists';
+import { musicPlaylist } from './lists/musicLists';
+import type { Operations, Outcome } from './operations';
+import { createPlaylist, deleteUserPlaylist, removeFromPlaylist, renamePlaylist, returnToPlaylist } from './playlists';
+import { deleteCloudPlaylist, queuedIds, unqueue } from './purging/cloudQueue';
+import { PurgeRun } from './purging/purgeRun';
+import { emptySummary, type PreparedPurge } from './purging/purgeSummary';
+import { deleteTracks } from './removal';
+import type { Searching } from './searching';
+import { deleteEntries, emptyTrashTally } from './trash/emptyTrash';
+import { findLeftoverCopies, recoverKeptCopies, trashLeftoverCopies } from './trash/strayFiles';
+import { restoreEntries } from './trash/trashRestore';
+import type { Workbench } from './workbench';
+
+/** How an operation ended, with what it did up to then. */
+export interface Result<T> extends Outcome {
+    tally: T;
+}
+
+type Service<T, Args extends unknown[]> = (bench: Workbench, job: Job, tally: T, ...args: Args) => Promise<void>;
+
+export type Commands = ReturnType<typeof createCommands>;
+
+/**
+ * Everything that can be asked of the library, and the only place where its lock is taken. A service is handed no way
+ * to take it, so services can call each other without a deadlock.
+ */
+export const createCommands = (bench: Workbench, operations: Operations, searching: Searching, isNew: boolean) => {
+    const { catalog } = bench;
+
+    /** A short change. It rejects if it fails. */
+    const change =
+        <T, Args extends unknown[]>(service: (bench: Workbench, ...args: Args) => Promise<T>) =>
+        (...args: Args): Promise<T> =>
+            operations.exclusively(() => service(bench, ...args));
+
+    /** Long work, with progress and Cancel. It never rejects. */
+    const operation =
+        <T, Args extends unknown[]>(name: OperationName, newTally: () => T, service: Service<T, Args>) =>
+        async (...args: Args): Promise<Result<T>> => {
+            const tally = newTally();
+            return { ...(await operations.run(name, (job) => service(bench, job, tally, ...args))), tally };
+        };
+
+    /** New and refreshed files join the current search as they would a fresh one. */
+    const digestForSearch = async (job: Job): Promise<void> => {
+        const { search } = searching.state.getState();
+        if (search) await digestFiles(bench, job, search.criteria);
+    };
+
+    const importer = <Args extends unknown[]>(service: Service<ImportTally, Args>) =>
+        operation('import', emptyTally, async (_, job, tally, ...args: Args) => {
+            try {
+                await service(bench, job, tally, ...args);
+            } finally {
+                // The counts are shown either way, and a full disk must not hide why the import stopped.
+                await storeFailures(catalog, tally.failures).catch(() => undefined);
+            }
+            await digestForSearch(job);
+        });
+
+    const fileCheck = <Args extends unknown[]>(check: (job: Job, ...args: Args) => Promise<void>) =>
+        operation(
+            'deadCheck',
+            () => null,
+            async (_, job, __, ...args: Args) => {
+                await check(job, ...args);
+                await digestForSearch(job);
+            },
+        );
+
+    const exporter = <Args extends unknown[]>(write: (bench: Workbench, job: Job, ...args: Args) => Promise<string>) =>
+        operation(
+            'export',
+            () => ({ text: '' }),
+            async (_, job, tally, ...args: Args) => {
+                tally.text = await write(bench, job, ...args);
+            },
+        );
+
+    const isQueued = ({ id }: Track): boolean => queuedIds(catalog.all('playlists')).has(id);
+    const newDeleteTally = () => ({ deleted: 0 });
+
+    return {
+        runLaunchChecks: () =>
+            operations.runInBackground('deadCheck', async (job) => {
+                if (isNew) await recoverKeptCopies(bench, job);
+                isNew = false;
+                await checkLibrary(bench, job);
+                await digestForSearch(job);
+            }),
+        recheck: fileCheck((job) => checkFiles(bench, job, 'full')),
+        // On iOS no picked folder can be read at launch, so this is when its launch checks run.
+        pickFolderAgain: fileCheck(async (job, id: string, picked: PickedFolder) => {
+            if (!(await relinkFolder(bench, id, picked))) {
+                const name = catalog.get('folders', id)?.name;
+                throw new AppError(
+                    'That is another folder',
+                    `None of the files of "${name}" is in it. Nothing was changed.`,
+                );
+            }
+            await checkLibrary(bench, job);
+        }),
+        forgetFolder: change(forgetFolder),
+
+        importFolder: importer(importFolder),
+        importChosenFiles: importer(importChosenFiles),
+        importExport: importer(importLibraryExport),
+        clearImportFailures: change(() => storeFailures(catalog, [])),
+
+        search: (options: SearchOptions) =>
+            searching.whileRunning(options.caseSensitive, () =>
+                operations.run('search', async (job) => {
+                    await digestFiles(bench, job, options.criteria);
+                    await searching.run(job, options);
+                }),
+            ),
+        async togglePick(group: DupeGroup, track: Track): Promise<void> {
+            if (isQueued(track)) await change(unqueue)(track.id);
+            await searching.togglePick(group, track);
+        },
+        async toggleFate(group: DupeGroup, track: Track): Promise<void> {
+            await searching.toggleFate(group, track);
+            if (isQueued(track)) await change(unqueue)(track.id);
+        },
+        markIntentional: change(markIntentional),
+        unmarkIntentional: change(unmarkIntentional),
+        putIntentionalSet: change(putIntentionalSet),
+
+        /** Plans a purge of the groups that `view` shows. Null before the first search. */
+        async planPurge(view?: GroupView): Promise<PreparedPurge | null> {
+            await checkFolders(bench);
+            const findings = await searching.findings(view);
+            if (!findings) return null;
+            const { search, groups, judge } = findings;
+            return { ...(await new Pacer().run(planPurge(groups, judge))), search, shownCount: groups.length };
+        },
+        purge: operation('purge', emptySummary, async (_, job, summary, plan: PreparedPurge, trashFiles: boolean) => {
+            const { search } = searching.state.getState();
+            if (search?.id !== plan.search.id || search.caseSensitive !== plan.search.caseSensitive) {
+                throw new AppError('The search changed', 'Nothing was purged.');
+            }
+            await new PurgeRun(bench, job, summary, plan).run(trashFiles);
+        }),
+        deleteTracks: operation('deleteTracks', newDeleteTally, deleteTracks),
+        deleteDeadTracks: operation('deleteDead', newDeleteTally, deleteDeadTracks),
+
+        createPlaylist: change(createPlaylist),
+        renamePlaylist: change(renamePlaylist),
+        removeFromPlaylist: change(removeFromPlaylist),
+        returnToPlaylist: change(returnToPlaylist),
+        deleteUserPlaylist: change(deleteUserPlaylist),
+        deleteCloudPlaylist: operation('deleteCloudPlaylist', () => ({ removed: 0, spared: 0 }), deleteCloudPlaylist),
+
+        restore: operation(
+            'restoreAll',
+            () => ({ restored: 0, failed: 0, needFolder: [] as string[] }),
+            restoreEntries,
+        ),
+        deleteTrashEntries: operation('emptyTrash', emptyTrashTally, deleteEntries),
+        findLeftoverCopies: change(() => findLeftoverCopies(bench)),
+        trashLeftoverCopies: operation('trashLeftovers', () => ({ trashed: 0 }), trashLeftoverCopies),
+
+        exportDuplicates: exporter(async (_, job, format: ListFormat, view: GroupView) => {
+            await checkFolders(bench);
+            return duplicatesList(bench, job, format, await searching.findings(view), view.order);
+        }),
+        exportPurged: exporter(purgedList),
+        exportPlaylist: exporter(playlistList),
+        exportMusicPlaylist: exporter(musicPlaylist),
+    };
+};

@@ -1,0 +1,90 @@
+import { shallow } from 'zustand/vanilla/shallow';
+import { isBlank } from '../../dedupe/matchText';
+import { haveSameDigest } from '../../dedupe/trackKinds';
+import { UnreadableAudio } from '../../formats/audioTags/byteWindow';
+import type { Place } from '../../types/files';
+import type { FileTags, Track } from '../../types/track';
+import { nullUnlessCancelled } from '../../utils/steps';
+import type { Workbench } from '../workbench';
+import { compareFiles, paced, uninterrupted, type OnBlock } from './reading';
+
+export type FileFacts = FileTags & { sizeBytes: number };
+
+export interface ReadOptions {
+    /** Reads the file through for damage, and does not only sample it. */
+    thorough?: boolean;
+    onBlock?: OnBlock;
+}
+
+export const readFileFacts = (
+    { files, tags }: Workbench,
+    place: Place,
+    { thorough = false, onBlock = uninterrupted() }: ReadOptions = {},
+): Promise<FileFacts> =>
+    files.reading(place, async (source) => ({
+        ...(await tags.read(paced(source, onBlock), { thorough })),
+        sizeBytes: source.size,
+    }));
+
+/** Music keeps tags that a file can't hold, so an export's entry keeps its own text where the file has none. */
+export const withFacts = <T extends Partial<Track>>(track: T, facts: FileFacts): T & FileFacts => {
+    if (track.source === 'file') return { ...track, ...facts };
+    const read = { ...facts };
+    for (const field of ['title', 'artist', 'album'] as const)
+        if (isBlank(facts[field])) read[field] = track[field] ?? '';
+    for (const field of ['discNumber', 'trackNumber'] as const) read[field] ??= track[field] ?? null;
+    return { ...track, ...read, advisory: facts.advisory ?? track.advisory ?? null };
+};
+
+/**
+ * The record of the file at `place` as it is now, or `track` itself if that is still right. A file that no longer reads
+ * as audio keeps its tags and counts as damaged. Throws if the disk won't say.
+ */
+export const rereadRecord = async (
+    bench: Workbench,
+    track: Track,
+    place: Place,
+    options: ReadOptions = {},
+): Promise<Track> => {
+    const sizeBytes = await bench.files.sizeOf(place);
+    let read: Track = { ...track, status: 'dead' };
+    if (sizeBytes !== null) {
+        // Damage that a thorough reading found would escape a sample, so only another thorough one can clear it.
+        const facts = readFileFacts(bench, place, { ...options, thorough: options.thorough || track.damaged });
+        read = await facts.then(
+            (found) => ({ ...withFacts(track, found), status: 'local' }),
+            (error: unknown) => {
+                if (error instanceof UnreadableAudio) return { ...track, sizeBytes, damaged: true, status: 'local' };
+                throw error;
+            },
+        );
+    }
+    return shallow(read, track) ? track : { ...read, digest: null };
+};
+
+export type Proof = 'asRecorded' | 'missing' | 'damaged' | 'changed' | 'unreadable';
+
+/** Checks a local track against its file, and stores whatever has changed. A cancel in `onBlock` passes through. */
+export const proveRecord = async (bench: Workbench, track: Track, options: ReadOptions): Promise<Proof> => {
+    const { catalog, files } = bench;
+    const place = catalog.placeOf(track);
+    const read = place && (await rereadRecord(bench, track, place, options).catch(nullUnlessCancelled));
+    if (read === track) return 'asRecorded';
+    // A card that was pulled out makes its files look missing.
+    if (!read || !(await files.canRead(place.root))) return 'unreadable';
+    await catalog.commit(() => ({ put: { tracks: [read] } }));
+    if (read.status === 'dead') return 'missing';
+    return read.damaged && !track.damaged ? 'damaged' : 'changed';
+};
+
+/** Compares in full two files that were taken for identical, and drops their digests if they are not. */
+export const proveDigests = async (bench: Workbench, a: Track, b: Track, onBlock: OnBlock): Promise<Proof> => {
+    const { catalog, files } = bench;
+    const [first, second] = [catalog.placeOf(a), catalog.placeOf(b)];
+    if (!haveSameDigest(a, b) || !first || !second) return 'asRecorded';
+    const likeness = await compareFiles(files, first, second, onBlock).catch(nullUnlessCancelled);
+    if (likeness === null) return 'unreadable';
+    if (likeness === 'all') return 'asRecorded';
+    await catalog.commit(() => ({ put: { tracks: [a, b].map((track) => ({ ...track, digest: null })) } }));
+    return 'changed';
+};

@@ -1,0 +1,42 @@
+import type { TrashEntry } from '../../types/records';
+import type { Track } from '../../types/track';
+import type { Catalog } from '../catalog';
+import { compareFiles } from '../files/reading';
+import type { Workbench } from '../workbench';
+import { settleMove, trashPlaceOf } from './trashMove';
+
+/** Takes a recorded restore to its end, judging only by what is on disk. */
+const settleRestore = async ({ catalog, files }: Workbench, entry: TrashEntry): Promise<void> => {
+    const track: Track = { ...entry.track, ...entry.restoreTo, status: 'local' };
+    const target = catalog.placeOf(track);
+    if (target && !(await files.canRead(target.root))) return;
+
+    const copy = trashPlaceOf(entry);
+    // The trash's copy is gone only once it was renamed, or the restored file was found whole.
+    const copyGone = (await files.sizeOf(copy)) === null;
+    const atTarget = copyGone ? 'all' : target && (await compareFiles(files, target, copy));
+    if (atTarget === 'all') {
+        await files.remove(copy);
+        await catalog.commit(() => ({
+            delete: { trash: [entry.id] },
+            put: { tracks: [target ? track : { ...track, status: 'dead', rootId: null }] },
+        }));
+        return;
+    }
+    if (target && atTarget === 'start') await files.remove(target);
+    await catalog.commit(() => ({ put: { trash: [{ ...entry, state: 'trashed', restoreTo: null }] } }));
+};
+
+export const settleEntry = async (bench: Workbench, id: string): Promise<void> => {
+    const entry = bench.catalog.get('trash', id);
+    if (entry?.state === 'moving') await settleMove(bench, entry);
+    if (entry?.state === 'restoring') await settleRestore(bench, entry);
+};
+
+export const unsettledEntries = (catalog: Catalog): TrashEntry[] =>
+    catalog.all('trash').filter(({ state }) => state !== 'trashed');
+
+/** Finishes what a kill or a failure left half done. An entry that still can't be settled waits for the next time. */
+export const settleTrash = async (bench: Workbench): Promise<void> => {
+    for (const { id } of unsettledEntries(bench.catalog)) await settleEntry(bench, id).catch(() => undefined);
+};

@@ -1,0 +1,85 @@
+import { shownTitle } from '../../dedupe/trackKinds';
+import { extensionOf, safeFileName } from '../../formats/fileNames';
+import { MUSIC_ROOT, TRASH_ROOT, type Place } from '../../types/files';
+import type { TrashEntry } from '../../types/records';
+import type { Track } from '../../types/track';
+import { newId } from '../../utils/ids';
+import { Pacer } from '../../utils/steps';
+import { FILE_BATCH_SIZE, withBatchedWrites } from '../batches';
+import { rereadRecord } from '../files/fileRecords';
+import { listFiles } from '../files/listFiles';
+import { trackMaker } from '../importing/intake';
+import type { Job } from '../job';
+import type { Workbench } from '../workbench';
+import { settleTrash, unsettledEntries } from './settleTrash';
+import { moveToTrash, trashPlaceOf } from './trashMove';
+
+/** Makes the record of a file in one of the app's own folders that has none, even if it doesn't read as audio. */
+const recordMaker = (bench: Workbench): ((place: Place) => Promise<Track>) => {
+    const makeTrack = trackMaker(bench.catalog);
+    const unknown = { title: '', artist: '', album: '', durationMs: 0, source: 'file', status: 'local' } as const;
+    return (place) => rereadRecord(bench, makeTrack({ ...unknown, rootId: MUSIC_ROOT, filePath: place.path }), place);
+};
+
+/** The paths of the copies in the app's music folder whose records are gone. */
+export const findLeftoverCopies = async ({ catalog, files }: Workbench, pacer = new Pacer()): Promise<string[]> => {
+    const { paths } = await listFiles(files, MUSIC_ROOT, pacer);
+    const unsettled = unsettledEntries(catalog);
+    const users = [...catalog.all('tracks'), ...unsettled.map(({ track, restoreTo }) => restoreTo ?? track)];
+    const used = new Set(users.filter(({ rootId }) => rootId === MUSIC_ROOT).map(({ filePath }) => filePath));
+    return paths.filter((path) => !used.has(path));
+};
+
+export const trashLeftoverCopies = async (bench: Workbench, job: Job, tally: { trashed: number }): Promise<void> => {
+    await settleTrash(bench);
+    const paths = await findLeftoverCopies(bench, job);
+    const [recordOf, purgeId] = [recordMaker(bench), newId()];
+    job.begin('Moving copies to the trash', paths.length);
+    for (const path of paths) {
+        await job.reach(tally.trashed);
+        await moveToTrash(bench, {
+            track: await recordOf({ root: MUSIC_ROOT, path }),
+            purgeId,
+            keeperId: null,
+            witnessIds: [],
+        });
+        tally.trashed++;
+    }
+};
+
+/** For a database that has started afresh: brings the app's copies of chosen files back into the library. */
+export const recoverKeptCopies = async (bench: Workbench, job: Job): Promise<void> => {
+    const paths = await findLeftoverCopies(bench, job);
+    const recordOf = recordMaker(bench);
+    await withBatchedWrites(bench.catalog, FILE_BATCH_SIZE, async (put) => {
+        for (const path of paths) {
+            await job.breathe();
+            await put(await recordOf({ root: MUSIC_ROOT, path }));
+        }
+    });
+};
+
+/** Gives an entry to each file in the trash that has lost its own. Its old place is unknown, so it restores into the app. */
+export const recoverTrashFiles = async (bench: Workbench, job: Job): Promise<void> => {
+    const { catalog, files } = bench;
+    const [recordOf, purgeId] = [recordMaker(bench), newId()];
+    for (const file of await files.list({ root: TRASH_ROOT, path: '' })) {
+        const id = file.name;
+        if (catalog.get('trash', id) || id.startsWith('.') || file.isFolder) continue;
+        await job.breathe();
+        const read = await recordOf(trashPlaceOf({ id }));
+        const track = { ...read, filePath: `${id}/${safeFileName(`${shownTitle(read)}.${extensionOf(read.format)}`)}` };
+        const trashedAt = new Date().toISOString();
+        const entry: TrashEntry = {
+            id,
+            track,
+            state: 'trashed',
+            trashedAt,
+            purgeId,
+            keeperId: null,
+            witnessIds: [],
+            restoreTo: null,
+        };
+        await catalog.commit(() => ({ put: { trash: [entry] } }));
+    }
+};

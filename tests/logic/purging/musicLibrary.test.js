@@ -1,0 +1,143 @@
+// Newer exports, and the lists that tell the user what to delete in Music.
+import { Parser } from 'm3u8-parser';
+import { fileURLToPath } from 'node:url';
+import { tallyOf, TestLibrary } from '../../support/testLibrary';
+
+const entry = (cloudId, fields) => ({ cloudId, filePath: `/Music/${cloudId}.mp3`, ...fields });
+const [X, Y] = [entry('X', { playCount: 9 }), entry('Y')];
+const on = (day, fields) => ({ libraryId: 'L', whole: true, date: `2026-03-0${day}T10:00:00Z`, ...fields });
+
+const imported = async (...entries) => {
+    const library = await TestLibrary.with([]);
+    await library.importExport(entries, on(2));
+    await library.search();
+    return library;
+};
+const purged = async (...entries) => {
+    const library = await imported(...entries);
+    await library.purge();
+    return library;
+};
+const lists = async (library) => [await library.musicPaths('toDelete', 'L'), await library.musicPaths('keepers', 'L')];
+
+describe('a newer export', () => {
+    test('that lacks X makes X lost, and Y the keeper', async () => {
+        const library = await imported(X, Y);
+        expect(await library.importExport([Y], on(3))).toMatchObject({ added: 0, skipped: 1, lost: 1 });
+        expect(await library.fates()).toEqual({ X: 'goes', Y: 'keeper' });
+        await library.purge();
+        expect([library.remains.records, await lists(library)]).toEqual([['Y'], [[], []]]);
+    });
+
+    test.each([
+        ['of one playlist', on(3, { whole: false })],
+        ['of another library', on(3, { libraryId: 'M' })],
+        ['without a library id', on(3, { libraryId: undefined })],
+    ])('%s makes nothing lost', async (_, options) => {
+        const library = await imported(X, Y);
+        await library.importExport([entry('Z', { title: 'Other' })], options);
+        expect(library.all('tracks').map(({ onComputer }) => onComputer)).toEqual([true, true, true]);
+    });
+
+    test('refreshes a known entry, also under a new id, and keeps its place in the library', async () => {
+        const library = await imported(X, Y);
+        const ids = library.idsOf('X', 'Y');
+        await library.importExport(
+            [
+                { ...X, title: 'New', playCount: 12 },
+                { ...Y, cloudId: 'Y2' },
+            ],
+            on(3),
+        );
+        expect(library.idsOf('X', 'Y2')).toEqual(ids);
+        expect(library.all('tracks')).toMatchObject([{ title: 'New', playCount: 12 }, { onComputer: true }]);
+    });
+
+    test.each([on(1), on(1, { date: undefined }), on(1, { whole: false })])(
+        'makes an older one add and change nothing (%j)',
+        async (options) => {
+            const library = await imported(X);
+            const before = library.all('tracks');
+            expect(await library.importExport([{ ...X, title: 'Old' }, Y], options)).toMatchObject({
+                outdated: true,
+                added: 0,
+            });
+            expect(library.all('tracks')).toBe(before);
+        },
+    );
+
+    test('of one playlist leaves an entry in its other playlists, and a whole one does not', async () => {
+        const library = await imported(X, { ...Y, musicPlaylistIds: ['P'] });
+        await library.importExport([Y], on(3, { whole: false }));
+        expect((await library.fates()).Y).toBe('inMusicPlaylist');
+        await library.importExport([X, Y], on(4));
+        expect((await library.fates()).Y).toBe('goes');
+    });
+});
+
+test('an entry whose path is that of a remaining one, but for case, always stays', async () => {
+    const library = await imported(
+        X,
+        Y,
+        entry('OTHER', { title: 'Other', filePath: '/music/y.MP3' }),
+        entry('Z'),
+        entry('z'),
+    );
+    await library.turnRound('Y');
+    expect(await library.fates()).toEqual({ X: 'keeper', Y: 'samePath', Z: 'goes', z: 'goes' });
+    await library.turnRound('Z');
+    expect(await library.fates()).toMatchObject({ Z: 'keptToo', z: 'samePath' });
+});
+
+describe('the list to delete in Music', () => {
+    test("holds what was purged, and the keepers, a queued cloud track's too", async () => {
+        const ebb = [entry('E', { title: 'Ebb' }), { cloudId: 'C', title: 'Ebb', status: 'cloud' }];
+        const library = await purged(X, Y, ...ebb);
+        await library.launch();
+        expect(await lists(library)).toEqual([['/Music/Y.mp3'], ['/Music/X.mp3', '/Music/E.mp3']]);
+    });
+
+    test('follows a keeper that is purged in its turn', async () => {
+        const library = await purged(X, Y);
+        await library.importExport([entry('Z', { playCount: 20 })], on(3, { whole: false }));
+        await library.purge();
+        expect(await lists(library)).toEqual([['/Music/Y.mp3', '/Music/X.mp3'], ['/Music/Z.mp3']]);
+    });
+
+    test.each([
+        ['an import brings it back', (library) => library.importExport([X, Y], on(2))],
+        ['a newer export lacks it', (library) => library.importExport([X], on(3))],
+        ['its keeper is lost', (library) => library.importExport([entry('Z', { title: 'Other' })], on(3))],
+        ['its keeper is deleted', (library) => library.commands.deleteTracks(library.idsOf('X'))],
+    ])('loses an entry when %s', async (_, change) => {
+        const library = await purged(X, Y);
+        await change(library);
+        expect(await lists(library)).toEqual([[], []]);
+    });
+
+    test('gains nothing from Delete all', async () => {
+        const library = await imported(X, Y);
+        await library.commands.deleteDeadTracks(library.idsOf('Y'));
+        expect([library.remains.records, await lists(library)]).toEqual([['X'], [[], []]]);
+    });
+
+    test('is read by an independent M3U parser, with each path as its computer spells it', async () => {
+        const paths = {
+            '/Users/sam/Cafe\u0301 #1 + 2.m4a': '/Users/sam/Cafe\u0301 #1 + 2.m4a',
+            '/C:/Users/Sam/Été 100%.mp3': 'C:\\Users\\Sam\\Été 100%.mp3',
+            '//nas/music/a+b.mp3': '\\\\nas\\music\\a+b.mp3',
+            '/Users/sam/two\nlines #2.mp3': 'file:///Users/sam/two%0Alines%20%232.mp3',
+        };
+        const title = 'Tide\n/Music/X.mp3';
+        const library = await purged(
+            { ...X, title },
+            ...Object.keys(paths).map((filePath, n) => entry(`D${n}`, { title, filePath })),
+        );
+        const parser = new Parser();
+        parser.push((await tallyOf(library.commands.exportMusicPlaylist('L', 'toDelete'))).text);
+        parser.end();
+        const read = parser.manifest.segments.map(({ uri }) => uri);
+        expect(read).toEqual(Object.values(paths));
+        expect(fileURLToPath(read[3])).toBe(Object.keys(paths)[3]);
+    });
+});
