@@ -12,15 +12,16 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashGuard } from './src/components/CrashGuard';
-import { DialogHost } from './src/components/DialogHost';
 import { FailureNote } from './src/components/FailureNote';
-import { paperIcons } from './src/components/Glyph';
 import { KeyListener } from './src/components/KeyListener';
-import { ToastHost } from './src/components/ToastHost';
+import { OverlayHost } from './src/navigation/OverlayHost';
 import { RootStack } from './src/navigation/RootStack';
-import { closeLibrary, openLibrary } from './src/store/actions/launch';
+import { closeLibrary, openLibrary, startAfresh } from './src/store/actions/launch';
 import { useSession } from './src/store/session';
 import { blackLook, lightLook } from './src/theme/look';
+import { LibraryDamaged } from './src/types/errors';
+
+const TRY_AGAIN: [string, () => unknown] = ['Try again', openLibrary];
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -48,22 +49,25 @@ export const App = () => {
     return (
         <GestureHandlerRootView style={[styles.root, { backgroundColor: look.colors.background }]}>
             <SafeAreaProvider>
-                <PaperProvider theme={look} settings={paperIcons}>
+                <PaperProvider theme={look}>
                     <StatusBar style={look.dark ? 'light' : 'dark'} />
                     {ready && failure && (
                         <FailureNote
-                            title="The library couldn't be opened"
-                            detail={failure}
-                            action="Try again"
-                            onPress={openLibrary}
+                            title={failure.title}
+                            detail={failure.message}
+                            actions={
+                                failure instanceof LibraryDamaged
+                                    ? [['Start afresh', startAfresh], TRY_AGAIN]
+                                    : [TRY_AGAIN]
+                            }
                         />
                     )}
                     {ready && engine && (
                         <CrashGuard>
-                            <DialogHost>
+                            <OverlayHost>
                                 <RootStack />
-                            </DialogHost>
-                            <ToastHost />
+                            </OverlayHost>
+
                             <KeyListener />
                         </CrashGuard>
                     )}

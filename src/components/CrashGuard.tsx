@@ -20,8 +20,7 @@ export class CrashGuard extends Component<PropsWithChildren, CrashGuardState> {
             <FailureNote
                 title="This screen couldn't be shown"
                 detail={`Your library is safe. (${this.state.failure})`}
-                action="Back to Library"
-                onPress={() => this.setState({ failure: null })}
+                actions={[['Back to Library', () => this.setState({ failure: null })]]}
             />
         );
     }

@@ -1,37 +1,27 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { matchKeyOf } from '../content/searchWording';
+import { keeperNote, matchKeyOf } from '../content/searchWording';
 import { GUTTER, useLook } from '../theme/look';
 import type { DupeGroup, Keeper, SearchOptions } from '../types/search';
 import { counted } from '../utils/wording';
+import { Badge } from './Badge';
 import { Caption } from './Caption';
 import { Glyph } from './Glyph';
 import { Tap } from './Tap';
 
-const KEEPER_NOTES: Record<Keeper['chosenBy'], string> = {
-    hand: 'keeper picked by hand',
-    rule: 'keeper by rule',
-    nobody: 'no keeper yet',
-    rivals: 'your picks met here: tap a star to choose one',
-};
-
 interface DupeGroupHeadingProps extends Pick<SearchOptions, 'criteria'> {
     group: DupeGroup;
     position: number;
-    chosenBy: Keeper['chosenBy'];
+    /** Null for a group that is only previewed. */
+    chosenBy: Keeper['chosenBy'] | null;
+    intentional: boolean;
     chosen: boolean;
     onChoose: (position: number) => void;
 }
 
-export const DupeGroupHeading = memo(function DupeGroupHeading({
-    group,
-    criteria,
-    position,
-    chosenBy,
-    chosen,
-    onChoose,
-}: DupeGroupHeadingProps) {
+export const DupeGroupHeading = memo(function DupeGroupHeading(props: DupeGroupHeadingProps) {
+    const { group, criteria, position, chosenBy, intentional, chosen, onChoose } = props;
     const { colors } = useLook();
     return (
         <Tap
@@ -45,17 +35,11 @@ export const DupeGroupHeading = memo(function DupeGroupHeading({
                     {matchKeyOf(group, criteria)}
                 </Text>
                 <Caption warning={chosenBy === 'rivals'}>
-                    {counted(group.members.length, 'track')} • {KEEPER_NOTES[chosenBy]}
+                    {counted(group.members.length, 'track')} • {chosenBy ? keeperNote(chosenBy) : 'only ignoring case'}
+                    {intentional && ' • intentional'}
                 </Caption>
             </View>
-            {group.dependsOnCase && (
-                <Text
-                    variant="labelSmall"
-                    style={[styles.label, { color: colors.onMark, backgroundColor: colors.mark }]}
-                >
-                    Case differs
-                </Text>
-            )}
+            {group.dependsOnCase && <Badge tone="case">Depends on case</Badge>}
             <Glyph
                 name={chosen ? 'checkmark-circle' : 'ellipse-outline'}
                 color={chosen ? colors.primary : colors.quietText}
@@ -70,9 +54,8 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         gap: 8,
         paddingHorizontal: GUTTER,
-        paddingVertical: 7,
+        paddingVertical: 5,
         borderTopWidth: 1,
     },
     texts: { flex: 1 },
-    label: { borderRadius: 9, paddingHorizontal: 7, paddingVertical: 2, overflow: 'hidden' },
 });

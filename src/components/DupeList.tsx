@@ -1,18 +1,23 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { DupeRow } from '../dedupe/dupeRows';
-import { keeperFinder } from '../dedupe/keepers';
+import type { DupeRow, DupeRows } from '../dedupe/dupeRows';
 import { useCursor } from '../hooks/useCursor';
 import { useHeldPlace } from '../hooks/useHeldPlace';
+import { useJudge } from '../hooks/useJudge';
+import { markedIds } from '../services/intentional';
 import { openTrackInfo } from '../store/actions/tracks';
+import { useShelf } from '../store/session';
 import type { DupeGroup, Search } from '../types/search';
 import { DupeGroupHeading } from './DupeGroupHeading';
 import { DupeMemberRow } from './DupeMemberRow';
 
-interface DupeListProps {
-    rows: readonly DupeRow[];
+interface DupeListProps extends DupeRows {
     search: Search;
+    /** The groups are those of the other case setting, so they have no keepers or fates. */
+    preview: boolean;
+    /** The list starts at the top whenever this changes. Otherwise it holds its place. */
+    viewKey: string;
     header: ReactElement;
     /** Shown in place of an empty list. */
     empty: ReactNode;
@@ -21,13 +26,26 @@ interface DupeListProps {
 }
 
 const memberOf = (row: DupeRow) => (row.isHeader ? null : row.track);
-const kindOf = (row: DupeRow) => (row.isHeader ? 'heading' : 'member');
+const typeOf = (row: DupeRow) => (row.isHeader ? 'heading' : 'member');
+const keyOf = (row: DupeRow) => row.key;
 const OWN_PLACE_KEEPING = { disabled: true };
 
-export const DupeList = ({ rows, search, header, empty, renderToolbar }: DupeListProps) => {
+export const DupeList = ({
+    rows,
+    headerIndices,
+    search,
+    preview,
+    viewKey,
+    header,
+    empty,
+    renderToolbar,
+}: DupeListProps) => {
     const list = useRef<FlashListRef<DupeRow>>(null);
-    const { picks, rules, criteria } = search;
-    const keeperOf = useMemo(() => keeperFinder({ picks, rules }), [picks, rules]);
+    const { picks, criteria } = search;
+    const judge = useJudge(search);
+    const pickedIds = useMemo(() => new Set(picks), [picks]);
+    const sets = useShelf((shelves) => shelves.intentionalSets);
+    const intentionalIds = useMemo(() => markedIds(sets), [sets]);
 
     const open = useCallback(
         (row: DupeRow) => {
@@ -40,28 +58,33 @@ export const DupeList = ({ rows, search, header, empty, renderToolbar }: DupeLis
         [rows],
     );
     const { cursor, select } = useCursor(list, rows, memberOf, (index) => open(rows[index]));
-    const chooseGroup = useCallback((index: number) => select(index + 1, rows[index + 1].track), [rows, select]);
+    const selectMember = useCallback((index: number) => select(index, rows[index].track), [rows, select]);
+    const chooseGroup = useCallback((index: number) => selectMember(index + 1), [selectMember]);
     const chosen = cursor < 0 ? undefined : rows[cursor].group;
-    const onScroll = useHeldPlace(list, rows);
+    const onScroll = useHeldPlace(list, rows, viewKey);
 
     const renderItem: ListRenderItem<DupeRow> = ({ item, index }) => {
-        const { track: keeper, chosenBy } = keeperOf(item.group);
+        const verdict = preview ? null : judge(item.group);
         return item.isHeader ? (
             <DupeGroupHeading
                 group={item.group}
                 criteria={criteria}
                 position={index}
-                chosenBy={chosenBy}
+                chosenBy={verdict?.keeper.chosenBy ?? null}
+                intentional={intentionalIds.size > 0 && item.group.members.some(({ id }) => intentionalIds.has(id))}
                 chosen={item.group === chosen}
                 onChoose={chooseGroup}
             />
         ) : (
             <DupeMemberRow
                 row={item}
+                position={index}
                 criteria={criteria}
-                isKeeper={item.track === keeper}
+                verdict={verdict}
+                picked={pickedIds.has(item.track.id)}
                 highlighted={index === cursor}
                 onOpen={open}
+                onSelect={selectMember}
             />
         );
     };
@@ -77,8 +100,12 @@ export const DupeList = ({ rows, search, header, empty, renderToolbar }: DupeLis
                         testID="groups"
                         data={rows}
                         renderItem={renderItem}
-                        getItemType={kindOf}
+                        keyExtractor={keyOf}
+                        getItemType={typeOf}
+                        stickyHeaderIndices={headerIndices}
                         onScroll={onScroll}
+                        keyboardDismissMode="on-drag"
+                        keyboardShouldPersistTaps="handled"
                         maintainVisibleContentPosition={OWN_PLACE_KEEPING}
                         ListHeaderComponent={header}
                     />
@@ -90,5 +117,5 @@ export const DupeList = ({ rows, search, header, empty, renderToolbar }: DupeLis
 };
 
 const styles = StyleSheet.create({
-    list: { flex: 1 },
+    list: { flex: 1, overflow: 'hidden' },
 });

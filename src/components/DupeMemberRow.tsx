@@ -1,62 +1,138 @@
 import { Fragment, memo } from 'react';
-import { caseRuns } from '../dedupe/caseMarks';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { fateControl, fateReason } from '../content/fateWording';
+import { copyFactsOf, lengthOf, shortLocationOf, spokenTrack, statusOf } from '../content/trackWording';
+import { aroundDifferences, caseRuns } from '../dedupe/caseMarks';
 import type { DupeRow } from '../dedupe/dupeRows';
-import { pickKeeper } from '../store/actions/searching';
-import { TEXT_FIELDS, type Criterion, type TextField } from '../types/search';
-import { shownTitle } from '../utils/wording';
+import { isBlank } from '../dedupe/matchText';
+import { isWhole, shownTitle } from '../dedupe/trackKinds';
+import type { Verdict } from '../dedupe/verdicts';
+import { toggleFate, togglePick } from '../store/actions/searching';
+import { useShelf } from '../store/session';
+import { GUTTER, useLook } from '../theme/look';
+import { TEXT_FIELDS, type Criterion } from '../types/search';
+import { Caption } from './Caption';
 import { IconAction } from './IconAction';
 import { MarkedText } from './MarkedText';
-import { TrackRow } from './TrackRow';
+import { RowHighlight } from './RowHighlight';
+import { Tap } from './Tap';
+
+/** How many other members a row's location is told apart from. */
+const MAX_COMPARED = 8;
 
 interface DupeMemberRowProps {
     row: DupeRow;
+    position: number;
     criteria: readonly Criterion[];
-    isKeeper: boolean;
+    /** Null for a group that is only previewed. */
+    verdict: Verdict | null;
+    /** Starred by hand, which a track can be without being the keeper when two picks meet. */
+    picked: boolean;
     highlighted: boolean;
     onOpen: (row: DupeRow) => void;
+    onSelect: (position: number) => void;
 }
 
-const markedTexts = ({ group, track }: DupeRow, criteria: readonly Criterion[]) => {
-    const runsOf = (field: TextField) =>
-        criteria.includes(field) ? caseRuns(group, field, track[field]) : [{ text: track[field], differs: false }];
-    const fields = TEXT_FIELDS.filter((field) => track[field].trim()).map((field) => ({ field, runs: runsOf(field) }));
-    const title = fields.find(({ field }) => field === 'title');
-    const differing = fields.filter(({ runs }) => runs.some(({ differs }) => differs)).map(({ field }) => field);
-    return {
-        title: title && <MarkedText runs={title.runs} />,
-        byline: fields
-            .filter((one) => one !== title)
-            .map(({ field, runs }, index) => (
-                <Fragment key={field}>
-                    {index > 0 && ' • '}
-                    <MarkedText runs={runs} />
-                </Fragment>
-            )),
-        spoken: `, case differs in ${differing.join(' and ')}`,
-    };
-};
+/** The texts to show: the title, and an artist or album unless the heading already gives it exactly. */
+const textsOf = ({ group, track }: DupeRow, criteria: readonly Criterion[]) =>
+    TEXT_FIELDS.filter((field) => !isBlank(track[field])).flatMap((field) => {
+        const matched = criteria.includes(field) && !group.identicalFiles;
+        const runs = matched && group.dependsOnCase ? caseRuns(group, field, track[field]) : [];
+        const differs = runs.some((run) => run.differs);
+        if (matched && !differs && field !== 'title') return [];
+        return { field, differs, runs: differs ? aroundDifferences(runs) : [{ text: track[field], differs }] };
+    });
 
-export const DupeMemberRow = memo(function DupeMemberRow({
-    row,
-    criteria,
-    isKeeper,
-    highlighted,
-    onOpen,
-}: DupeMemberRowProps) {
+export const DupeMemberRow = memo(function DupeMemberRow(props: DupeMemberRowProps) {
+    const { row, position, criteria, verdict, picked, highlighted, onOpen, onSelect } = props;
     const { group, track } = row;
+    const { colors } = useLook();
+    const folders = useShelf((shelves) => shelves.folders);
+
+    const texts = textsOf(row, criteria);
+    const title = texts.find(({ field }) => field === 'title');
+    const byline = texts.filter((text) => text !== title);
+    const differing = texts.filter(({ differs }) => differs).map(({ field }) => field);
+    const location = shortLocationOf(track, group.members.slice(0, MAX_COMPARED), folders);
+    const facts = copyFactsOf(track);
+
+    const fate = verdict?.fateOf(track);
+    const isKeeper = fate?.outcome === 'keeper';
+    const isUndecided = fate?.outcome === 'stays' && fate.reason === 'noKeeper';
+    const reason = fate && !isUndecided ? fateReason(fate) : '';
+    const control = fate && fateControl(fate);
+    const spoken = [
+        spokenTrack(track, facts),
+        location,
+        reason,
+        differing.length > 0 && `case differs in ${differing.join(' and ')}`,
+    ];
+
     return (
-        <TrackRow
-            track={track}
-            highlighted={highlighted}
-            marked={group.dependsOnCase ? markedTexts(row, criteria) : undefined}
-            onPress={() => onOpen(row)}
-            leading={
-                <IconAction
-                    icon={isKeeper ? 'star' : 'star-outline'}
-                    label={`${isKeeper ? 'Keeper:' : 'Keep'} ${shownTitle(track)}`}
-                    onPress={() => pickKeeper(group, track)}
-                />
-            }
-        />
+        <RowHighlight highlighted={highlighted}>
+            <View style={styles.star}>
+                {verdict && (
+                    <IconAction
+                        icon={isKeeper ? 'star' : picked ? 'star-half' : 'star-outline'}
+                        label={`${isKeeper ? 'Keeper:' : picked ? 'Picked:' : 'Keep'} ${shownTitle(track)}`}
+                        onPress={() => togglePick(group, track)}
+                    />
+                )}
+            </View>
+            <Tap
+                aria-selected={highlighted}
+                aria-label={spoken.filter(Boolean).join(', ')}
+                onPress={() => onOpen(row)}
+                onLongPress={() => onSelect(position)}
+                style={[styles.main, !control && styles.toGutter]}
+            >
+                <Text variant="titleMedium" numberOfLines={title && !title.differs ? 1 : undefined}>
+                    {title ? <MarkedText runs={title.runs} /> : shownTitle(track)}
+                </Text>
+                {byline.length > 0 && (
+                    <Caption numberOfLines={byline.some(({ differs }) => differs) ? undefined : 1}>
+                        {byline.map(({ field, runs }, index) => (
+                            <Fragment key={field}>
+                                {index > 0 && ' • '}
+                                <MarkedText runs={runs} />
+                            </Fragment>
+                        ))}
+                    </Caption>
+                )}
+                <Caption style={styles.small}>{[lengthOf(track), facts].filter(Boolean).join(' • ')}</Caption>
+                <Caption style={styles.small}>
+                    <Caption warning={!isWhole(track)} style={styles.small}>
+                        {statusOf(track)}
+                    </Caption>
+                    {!!location && location !== shownTitle(track) && ` • ${location}`}
+                </Caption>
+                {!!reason && !isKeeper && (
+                    <Text variant="labelMedium" style={fate?.outcome === 'goes' && { color: colors.error }}>
+                        {reason}
+                    </Text>
+                )}
+            </Tap>
+            {!!control && (
+                <Tap
+                    aria-label={`${control}: ${shownTitle(track)}`}
+                    onPress={() => toggleFate(group, track)}
+                    style={[styles.control, { borderColor: colors.hairline }]}
+                >
+                    <Text variant="labelSmall" maxFontSizeMultiplier={1.3} style={styles.controlLabel}>
+                        {control}
+                    </Text>
+                </Tap>
+            )}
+        </RowHighlight>
     );
+});
+
+const styles = StyleSheet.create({
+    star: { minWidth: GUTTER, paddingLeft: 9, paddingRight: 2 },
+    main: { flex: 1, justifyContent: 'center', paddingVertical: 5 },
+    toGutter: { paddingRight: GUTTER },
+    small: { fontSize: 11, lineHeight: 15 },
+    control: { width: 66, justifyContent: 'center', marginLeft: 6, marginRight: 12, borderRadius: 16, borderWidth: 1 },
+    controlLabel: { textAlign: 'center' },
 });

@@ -4,12 +4,14 @@ import { Pill } from './Pill';
 interface FailureNoteProps {
     title: string;
     detail: string;
-    action: string;
-    onPress: () => unknown;
+    /** The first is the main one. */
+    actions: [label: string, onPress: () => unknown][];
 }
 
-export const FailureNote = ({ title, detail, action, onPress }: FailureNoteProps) => (
+export const FailureNote = ({ title, detail, actions }: FailureNoteProps) => (
     <EmptyNote icon="alert-circle-outline" title={title} detail={detail}>
-        <Pill tone="main" label={action} onPress={onPress} />
+        {actions.map(([label, onPress], index) => (
+            <Pill key={label} tone={index === 0 ? 'main' : 'plain'} label={label} onPress={onPress} />
+        ))}
     </EmptyNote>
 );

@@ -13,9 +13,3 @@ export const Glyph = ({ name, size = 20, color }: GlyphProps) => {
     const { colors } = useLook();
     return <Ionicons name={name} size={size} color={color ?? colors.text} aria-hidden allowFontScaling={false} />;
 };
-
-export const paperIcons = {
-    icon: ({ name, size, color }: Omit<GlyphProps, 'name'> & { name: string }) => (
-        <Glyph name={name as IconName} size={size} color={color} />
-    ),
-};

@@ -9,10 +9,11 @@ interface IconActionProps {
     label: string;
     onPress: () => unknown;
     disabled?: boolean;
+    repeatable?: boolean;
 }
 
-export const IconAction = ({ icon, label, onPress, disabled }: IconActionProps) => (
-    <Tap aria-label={label} disabled={disabled} onPress={() => onPress()} style={styles.button}>
+export const IconAction = ({ icon, label, ...props }: IconActionProps) => (
+    <Tap aria-label={label} style={styles.button} {...props}>
         <Glyph name={icon} size={22} />
     </Tap>
 );

@@ -2,15 +2,16 @@ import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Text } from 'react-native-paper';
 import { bylineOf } from '../content/trackWording';
+import { shownTitle } from '../dedupe/trackKinds';
+import { useTracks } from '../hooks/useTracks';
 import { unmarkSet } from '../store/actions/searching';
-import { openedEngine } from '../store/session';
-import { GUTTER, useLook } from '../theme/look';
+import { openTrackInfo } from '../store/actions/tracks';
+import { CARD_RADIUS, GUTTER, useLook } from '../theme/look';
 import type { IntentionalSet } from '../types/records';
-import { counted, shownTitle } from '../utils/wording';
+import { counted } from '../utils/wording';
 import { IconAction } from './IconAction';
-import { OPTION_LIST, OptionRow } from './OptionRow';
-
-const ACTIONS = [{ name: 'unmark', label: 'Unmark' }];
+import { OptionRow } from './OptionRow';
+import { RowGroup } from './RowGroup';
 
 interface IntentionalRowProps {
     set: IntentionalSet;
@@ -18,10 +19,10 @@ interface IntentionalRowProps {
 
 export const IntentionalRow = ({ set }: IntentionalRowProps) => {
     const { colors } = useLook();
-    const first = openedEngine().catalog.get('tracks', set.trackIds[0]);
-    if (!first) return null;
-    const unmark = () => unmarkSet(set.id);
-    const [title, detail] = [shownTitle(first), `${counted(set.trackIds.length, 'track')} • ${bylineOf(first)}`];
+    const members = useTracks(set.trackIds);
+    if (members.length === 0) return null;
+    const unmark = () => unmarkSet(set);
+    const title = shownTitle(members[0]);
     const behind = () => (
         <View aria-hidden style={[styles.behind, { backgroundColor: colors.destructive }]}>
             <Text variant="labelLarge" style={{ color: colors.onDestructive }}>
@@ -34,26 +35,26 @@ export const IntentionalRow = ({ set }: IntentionalRowProps) => {
         <Swipeable
             key={set.id}
             testID="intentional-set"
+            containerStyle={styles.row}
             renderRightActions={behind}
             rightThreshold={80}
             onSwipeableOpen={unmark}
         >
-            <View
-                accessible
-                aria-label={`${title}, ${detail}`}
-                accessibilityActions={ACTIONS}
-                onAccessibilityAction={unmark}
-                style={[styles.row, { backgroundColor: colors.background }]}
-            >
-                <OptionRow icon="shield-checkmark-outline" title={title} detail={detail}>
+            <RowGroup>
+                <OptionRow
+                    icon="shield-checkmark-outline"
+                    title={title}
+                    detail={`${counted(members.length, 'track')} • ${bylineOf(members[0])}`}
+                    onPress={() => openTrackInfo(members, 0)}
+                >
                     <IconAction icon="close" label={`Unmark ${title}`} onPress={unmark} />
                 </OptionRow>
-            </View>
+            </RowGroup>
         </Swipeable>
     );
 };
 
 const styles = StyleSheet.create({
-    row: { ...OPTION_LIST, paddingVertical: 6 },
-    behind: { justifyContent: 'center', paddingHorizontal: GUTTER + 8 },
+    row: { marginHorizontal: GUTTER, marginBottom: 10, borderRadius: CARD_RADIUS },
+    behind: { justifyContent: 'center', paddingHorizontal: GUTTER + 8, borderRadius: CARD_RADIUS },
 });

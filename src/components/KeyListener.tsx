@@ -1,11 +1,9 @@
 import { useKeyFeed } from '../services/device/keyFeed';
-import { useDialog } from '../store/dialogs';
-import { handleKey } from '../store/shortcuts';
+import { handleKey, useKeyListening } from '../store/shortcuts';
 
 const Listening = () => {
     useKeyFeed(handleKey);
     return null;
 };
 
-/** Stops listening while a dialog is open. All typing happens in one, and listening starts afresh after it. */
-export const KeyListener = () => (useDialog(({ dialog }) => dialog === null) ? <Listening /> : null);
+export const KeyListener = () => <Listening key={useKeyListening(({ restarts }) => restarts)} />;

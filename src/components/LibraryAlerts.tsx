@@ -1,41 +1,47 @@
 import { StyleSheet, View } from 'react-native';
+import { OPERATION_WORDING } from '../content/operationWording';
 import { forgetUnreachable, pickFolderAgain } from '../store/actions/folders';
-import { openedEngine, useOperations, useSession } from '../store/session';
+import { clearImportFailures } from '../store/actions/importing';
+import { dismissInterrupted } from '../store/actions/running';
+import { router } from '../store/router';
+import { useOperations, useShelf } from '../store/session';
 import { GUTTER } from '../theme/look';
-import type { Operation } from '../types/records';
+import { withCommas } from '../utils/wording';
 import { IconAction } from './IconAction';
 import { OptionRow } from './OptionRow';
 import { Pill } from './Pill';
 import { PillRow } from './PillRow';
 import { RowGroup } from './RowGroup';
 
-const NAMES: Record<Operation['kind'], string> = {
-    import: 'import',
-    search: 'search',
-    purge: 'purge',
-    deadCheck: 'file check',
-    export: 'export',
-};
-
-/** An operation that a kill cut short, and the folders that can't be read. */
+/** An operation that a kill cut short, what the last import couldn't take, and the folders that can't be read. */
 export const LibraryAlerts = () => {
     const interrupted = useOperations((state) => state.interrupted);
-    const folders = useSession((state) => state.unreachableFolders);
-    if (!interrupted && folders.length === 0) return null;
+    const failureCount = useShelf(({ importFailures }) => importFailures.length);
+    const unreachableRootIds = useShelf((shelves) => shelves.unreachableRootIds);
+    const folders = useShelf((shelves) => shelves.folders).filter(({ id }) => unreachableRootIds.has(id));
+    if (!interrupted && failureCount === 0 && folders.length === 0) return null;
     return (
         <View style={styles.alerts}>
             {interrupted && (
                 <RowGroup>
                     <OptionRow
                         icon="alert-circle-outline"
-                        title={`The last ${NAMES[interrupted.kind]} failed`}
-                        detail={`${interrupted.error} What was done is kept.`}
+                        title={`${OPERATION_WORDING[interrupted.id].name} was interrupted`}
+                        detail={`${interrupted.error} What was done is kept. ${OPERATION_WORDING[interrupted.id].toFinish}`}
                     >
-                        <IconAction
-                            icon="close"
-                            label="Dismiss"
-                            onPress={() => openedEngine().operations.state.setState({ interrupted: null })}
-                        />
+                        <IconAction icon="close" label="Dismiss" onPress={dismissInterrupted} />
+                    </OptionRow>
+                </RowGroup>
+            )}
+            {failureCount > 0 && (
+                <RowGroup>
+                    <OptionRow
+                        icon="alert-circle-outline"
+                        title={`${withCommas(failureCount)} not imported`}
+                        detail="Tap to see which, and why"
+                        onPress={() => router.navigate('ImportFailures')}
+                    >
+                        <IconAction icon="close" label="Clear the list of failures" onPress={clearImportFailures} />
                     </OptionRow>
                 </RowGroup>
             )}

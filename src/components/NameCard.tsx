@@ -1,28 +1,30 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { TextInput } from 'react-native-paper';
-import type { NameRequest } from '../store/dialogs';
+import type { NameRequest } from '../store/overlays';
+import { restartKeyListening } from '../store/shortcuts';
 import { Caption } from './Caption';
 import { CardFrame } from './CardFrame';
 import { Pill } from './Pill';
 
 interface NameCardProps {
     request: NameRequest;
-    onAnswer: (name: string | null) => void;
+    onSave: (name: string) => void;
+    onDismiss: () => void;
 }
 
-export const NameCard = ({ request, onAnswer }: NameCardProps) => {
+export const NameCard = ({ request, onSave, onDismiss }: NameCardProps) => {
     const [name, setName] = useState(request.initial);
     const [tried, setTried] = useState(false);
     const problem = request.problemWith(name);
-    const save = () => (problem ? setTried(true) : onAnswer(name));
-    const cancel = () => onAnswer(null);
+    const save = () => (problem ? setTried(true) : onSave(name));
+    useEffect(() => restartKeyListening, []);
     return (
         <CardFrame
             sticky
             title={request.title}
-            onDismiss={cancel}
+            onDismiss={onDismiss}
             buttons={[
-                <Pill key="no" label="Cancel" onPress={cancel} />,
+                <Pill key="no" label="Cancel" onPress={onDismiss} />,
                 <Pill key="yes" tone="main" label="Save" onPress={save} />,
             ]}
         >

@@ -22,5 +22,5 @@ export const NoteLines = ({ lines, warning, overList }: NoteLinesProps) =>
 
 const styles = StyleSheet.create({
     lines: { gap: 4 },
-    overList: { paddingHorizontal: GUTTER, paddingBottom: 10 },
+    overList: { gap: 0, paddingHorizontal: GUTTER, paddingBottom: 6 },
 });

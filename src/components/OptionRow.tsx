@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { List } from 'react-native-paper';
+import { noteTap } from '../store/lastTap';
+import { useLook } from '../theme/look';
 import type { IconName } from '../types/icons';
-import { Caption } from './Caption';
 import { IconTile } from './IconTile';
-import { Tap } from './Tap';
 
 /** For a list of these rows outside a card, to line them up with the page's gutter. */
 export const OPTION_LIST = { paddingLeft: 4 };
@@ -19,24 +19,26 @@ export interface OptionRowProps {
 }
 
 export const OptionRow = ({ title, detail, icon, onPress, children }: OptionRowProps) => {
-    const content = (
-        <>
-            {icon && <IconTile icon={icon} size={36} />}
-            <View style={styles.texts}>
-                <Text variant="titleMedium">{title}</Text>
-                {!!detail && <Caption>{detail}</Caption>}
-            </View>
-        </>
-    );
+    const { fonts } = useLook();
+    const press = (event: GestureResponderEvent): void => {
+        noteTap(event);
+        onPress?.();
+    };
     return (
         <View style={[styles.row, !!children && styles.withControls]}>
-            {onPress ? (
-                <Tap onPress={() => onPress()} style={styles.main}>
-                    {content}
-                </Tap>
-            ) : (
-                <View style={styles.main}>{content}</View>
-            )}
+            <List.Item
+                title={title}
+                titleStyle={fonts.titleMedium}
+                titleNumberOfLines={0}
+                description={detail}
+                descriptionStyle={fonts.bodySmall}
+                descriptionNumberOfLines={0}
+                left={icon && (() => <IconTile icon={icon} size={36} />)}
+                {...(onPress ? { role: 'button', onPress: press } : { accessible: false, pointerEvents: 'none' })}
+                style={styles.item}
+                containerStyle={styles.container}
+                contentStyle={styles.texts}
+            />
             {children}
         </View>
     );
@@ -45,15 +47,7 @@ export const OptionRow = ({ title, detail, icon, onPress, children }: OptionRowP
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center' },
     withControls: { paddingRight: 8 },
-    main: {
-        flex: 1,
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: 12,
-        minHeight: 52,
-        paddingLeft: 16,
-        paddingRight: 8,
-        paddingVertical: 8,
-    },
-    texts: { flex: 1 },
+    item: { flex: 1, minHeight: 52, justifyContent: 'center', paddingLeft: 16, paddingRight: 8 },
+    container: { alignItems: 'center', gap: 12, marginVertical: 0 },
+    texts: { flex: 1, paddingLeft: 0 },
 });

@@ -2,7 +2,7 @@ import { DrawerActions, useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { Appbar, Text } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useShortcuts } from '../hooks/useShortcuts';
 import { openGetDuplicates } from '../store/actions/searching';
@@ -22,19 +22,21 @@ interface PageFrameProps {
     stacked?: boolean;
     /** The page is a column of cards rather than a list of its own. */
     scrolls?: boolean;
+    /** What the shortcut for Get does here. */
+    onGet?: () => void;
     actions?: ReactNode;
     footer?: ReactNode;
     children: ReactNode;
 }
 
-export const PageFrame = ({ title, subtitle, stacked, scrolls, actions, footer, children }: PageFrameProps) => {
+export const PageFrame = ({ title, subtitle, stacked, scrolls, onGet, actions, footer, children }: PageFrameProps) => {
     const { colors } = useLook();
     const navigation = useNavigation();
-    useShortcuts({ get: openGetDuplicates });
+    useShortcuts({ get: onGet ?? openGetDuplicates });
     return (
         <LinearGradient colors={[colors.background, colors.backgroundEnd]} style={styles.fill}>
             <SafeAreaView style={styles.fill}>
-                <View style={styles.header}>
+                <Appbar style={styles.header}>
                     {stacked ? (
                         <IconAction icon="arrow-back" label="Back" onPress={navigation.goBack} />
                     ) : (
@@ -56,7 +58,7 @@ export const PageFrame = ({ title, subtitle, stacked, scrolls, actions, footer, 
                         {!!subtitle && <Caption>{subtitle}</Caption>}
                     </View>
                     {actions}
-                </View>
+                </Appbar>
                 {scrolls ? (
                     <ScrollView contentContainerStyle={styles.column}>{children}</ScrollView>
                 ) : (
@@ -70,7 +72,7 @@ export const PageFrame = ({ title, subtitle, stacked, scrolls, actions, footer, 
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },
-    header: { flexDirection: 'row', alignItems: 'center', minHeight: 68, paddingHorizontal: 9, paddingVertical: 6 },
+    header: { height: 'auto', minHeight: 64, paddingHorizontal: 9, paddingVertical: 4, backgroundColor: 'transparent' },
     titles: { flex: 1, marginLeft: 4 },
     column: { padding: GUTTER, paddingTop: 4, gap: 18 },
     footer: { paddingHorizontal: GUTTER, paddingVertical: 12 },

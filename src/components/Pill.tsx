@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
+import { noteTap } from '../store/lastTap';
 import { TAP_SIZE, useLook } from '../theme/look';
 import type { IconName } from '../types/icons';
 import { Glyph } from './Glyph';
@@ -27,7 +28,10 @@ export const Pill = ({ label, onPress, tone = 'plain', icon, disabled }: PillPro
             aria-label={label}
             disabled={disabled}
             rippleColor="rgba(128, 128, 128, 0.35)"
-            onPress={() => onPress()}
+            onPress={(event) => {
+                noteTap(event);
+                onPress();
+            }}
             style={[styles.pill, { backgroundColor }, disabled && styles.disabled]}
         >
             <View style={styles.content}>

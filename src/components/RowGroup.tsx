@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { List } from 'react-native-paper';
 import { CARD_RADIUS, useLook } from '../theme/look';
 
 interface RowGroupProps {
@@ -10,13 +10,13 @@ interface RowGroupProps {
 
 /** A card of rows under a small heading. */
 export const RowGroup = ({ heading, children }: RowGroupProps) => {
-    const { colors } = useLook();
+    const { colors, fonts } = useLook();
     return (
         <View style={styles.group}>
             {heading && (
-                <Text variant="titleSmall" role="heading" style={[styles.heading, { color: colors.quietText }]}>
+                <List.Subheader role="heading" numberOfLines={0} style={[fonts.titleSmall, styles.heading]}>
                     {heading}
-                </Text>
+                </List.Subheader>
             )}
             <View style={[styles.card, { backgroundColor: colors.card, borderColor: colors.hairline }]}>
                 {children}
@@ -27,6 +27,6 @@ export const RowGroup = ({ heading, children }: RowGroupProps) => {
 
 const styles = StyleSheet.create({
     group: { alignSelf: 'stretch' },
-    heading: { marginBottom: 8, marginLeft: 4 },
+    heading: { paddingHorizontal: 4, paddingTop: 0, paddingBottom: 8 },
     card: { borderRadius: CARD_RADIUS, borderWidth: 1, overflow: 'hidden', paddingVertical: 2 },
 });

@@ -1,16 +1,37 @@
-import Slider, { type SliderProps } from '@react-native-community/slider';
+import Slider from '@react-native-community/slider';
+import { useState } from 'react';
 import { TAP_SIZE, useLook } from '../theme/look';
+import { clockTime } from '../utils/wording';
+import { Caption } from './Caption';
 
-export const Scrubber = (props: Omit<SliderProps, 'ref'>) => {
+interface ScrubberProps {
+    seconds: number;
+    duration: number;
+    onSeek: (seconds: number) => Promise<void>;
+}
+
+/** The seek bar and the elapsed time. While the thumb is held, both follow the finger and not the player. */
+export const Scrubber = ({ seconds, duration, onSeek }: ScrubberProps) => {
     const { colors } = useLook();
+    const [drag, setDrag] = useState<{ from: number; to: number } | null>(null);
     return (
-        <Slider
-            tapToSeek
-            minimumTrackTintColor={colors.primary}
-            maximumTrackTintColor={colors.quietText}
-            thumbTintColor={colors.primary}
-            style={{ height: TAP_SIZE }}
-            {...props}
-        />
+        <>
+            <Slider
+                tapToSeek
+                accessibilityLabel="Seek"
+                value={drag?.from ?? seconds}
+                maximumValue={duration || 1}
+                onSlidingStart={() => setDrag({ from: seconds, to: seconds })}
+                onValueChange={(to) => setDrag((held) => held && { ...held, to })}
+                onSlidingComplete={(to) => void onSeek(to).then(() => setDrag(null))}
+                minimumTrackTintColor={colors.primary}
+                maximumTrackTintColor={colors.quietText}
+                thumbTintColor={colors.primary}
+                style={{ height: TAP_SIZE }}
+            />
+            <Caption>
+                {clockTime((drag?.to ?? seconds) * 1000)} / {clockTime(duration * 1000)}
+            </Caption>
+        </>
     );
 };

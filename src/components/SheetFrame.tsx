@@ -1,10 +1,12 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Animated, Easing, Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, MAX_CARD_WIDTH, useLook } from '../theme/look';
 import { IconAction } from './IconAction';
-import { Scrim } from './Scrim';
+import { Overlay } from './Overlay';
+
+const RISE = { toValue: 0, duration: 240, easing: Easing.out(Easing.cubic), useNativeDriver: Platform.OS !== 'web' };
 
 interface SheetFrameProps {
     title: string;
@@ -15,25 +17,27 @@ interface SheetFrameProps {
 export const SheetFrame = ({ title, onClose, children }: SheetFrameProps) => {
     const { colors } = useLook();
     const { bottom } = useSafeAreaInsets();
+    const { height } = useWindowDimensions();
+    const [translateY] = useState(() => new Animated.Value(height / 2));
+    useEffect(() => {
+        const rising = Animated.timing(translateY, RISE);
+        rising.start();
+        return () => rising.stop();
+    }, [translateY]);
+
     return (
-        <Scrim align="flex-end" onDismiss={onClose}>
-            <View
-                role="dialog"
-                aria-label={title}
-                style={[styles.sheet, { backgroundColor: colors.sheet, borderColor: colors.hairline }]}
-            >
-                <View style={[styles.handle, { backgroundColor: colors.quietText }]} />
-                <View style={styles.header}>
-                    <Text variant="titleLarge" role="heading" numberOfLines={2} style={styles.title}>
-                        {title}
-                    </Text>
-                    <IconAction icon="close" label="Close" onPress={onClose} />
-                </View>
-                <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + GUTTER }]}>
-                    {children}
-                </ScrollView>
+        <Overlay sheet title={title} onDismiss={onClose} surfaceStyle={[styles.sheet, { transform: [{ translateY }] }]}>
+            <View style={[styles.handle, { backgroundColor: colors.quietText }]} />
+            <View style={styles.header}>
+                <Text variant="titleLarge" role="heading" numberOfLines={2} style={styles.title}>
+                    {title}
+                </Text>
+                <IconAction icon="close" label="Close" onPress={onClose} />
             </View>
-        </Scrim>
+            <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + GUTTER }]}>
+                {children}
+            </ScrollView>
+        </Overlay>
     );
 };
 
@@ -41,7 +45,6 @@ const styles = StyleSheet.create({
     sheet: {
         width: '100%',
         maxWidth: MAX_CARD_WIDTH,
-        flexShrink: 1,
         borderTopLeftRadius: 36,
         borderTopRightRadius: 36,
         borderWidth: 1,

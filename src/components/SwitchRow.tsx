@@ -14,7 +14,7 @@ export const SwitchRow = ({ value, onChange, ...row }: SwitchRowProps) => {
     const { colors } = useLook();
     const thumbOn = Platform.OS === 'ios' ? colors.onPrimary : colors.primary;
     return (
-        <Tap role="none" accessible={false} tabIndex={-1} onPress={() => onChange(!value)}>
+        <Tap repeatable role="none" accessible={false} tabIndex={-1} onPress={() => onChange(!value)}>
             <OptionRow {...row}>
                 <View style={styles.control}>
                     <Switch

@@ -1,16 +1,24 @@
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { noteTap } from '../store/lastTap';
 import { TAP_SIZE, useLook } from '../theme/look';
 
-interface TapProps extends Omit<PressableProps, 'style'> {
+interface TapProps extends Omit<PressableProps, 'style' | 'onPress'> {
+    onPress: () => unknown;
+    /** Quick taps in a row are meant, as on a stepper. Otherwise the second half of a double tap does nothing. */
+    repeatable?: boolean;
     style?: StyleProp<ViewStyle>;
 }
 
 /** A plain tappable area of thumb size that shows when it is pressed. Lighter than Paper's, for long lists. */
-export const Tap = ({ style, ...props }: TapProps) => {
+export const Tap = ({ onPress, repeatable, style, ...props }: TapProps) => {
     const { colors } = useLook();
     return (
         <Pressable
             role="button"
+            onPress={(event) => {
+                if (!repeatable) noteTap(event);
+                onPress();
+            }}
             style={({ pressed }) => [
                 { minHeight: TAP_SIZE, minWidth: TAP_SIZE },
                 style,

@@ -1,10 +1,11 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { shownTitle } from '../dedupe/trackKinds';
 import { useCursor } from '../hooks/useCursor';
 import { openTrackInfo } from '../store/actions/tracks';
 import type { IconName } from '../types/icons';
 import type { Track } from '../types/track';
-import { shownTitle } from '../utils/wording';
+import { idOf } from '../utils/ids';
 import { IconAction } from './IconAction';
 import { TrackRow } from './TrackRow';
 
@@ -18,6 +19,9 @@ interface TrackListProps {
     tracks: readonly Track[];
     header?: ReactElement;
     rowAction?: RowAction;
+    noteOf?: (track: Track) => string | undefined;
+    /** A track can be in the list more than once. */
+    repeats?: boolean;
     /** Multi-select is on while this holds any id. */
     checkedIds?: ReadonlySet<string>;
     onToggle?: (track: Track) => void;
@@ -30,16 +34,22 @@ interface LineProps extends Pick<TrackListProps, 'rowAction' | 'onToggle'> {
     position: number;
     highlighted: boolean;
     checked?: boolean;
+    note?: string;
     onOpen: (position: number) => void;
+    onSelect: (position: number, track: Track) => void;
 }
 
-const Line = memo(function Line({ track, position, rowAction, onToggle, onOpen, ...state }: LineProps) {
+const Line = memo(function Line({ track, position, rowAction, onToggle, onOpen, onSelect, ...state }: LineProps) {
+    const select = (): void => {
+        onSelect(position, track);
+        onToggle?.(track);
+    };
     return (
         <TrackRow
             {...state}
             track={track}
-            onPress={() => (state.checked === undefined ? onOpen(position) : onToggle?.(track))}
-            onLongPress={onToggle && (() => onToggle(track))}
+            onPress={() => (state.checked === undefined ? onOpen(position) : select())}
+            onLongPress={select}
             trailing={
                 rowAction && (
                     <IconAction
@@ -54,11 +64,21 @@ const Line = memo(function Line({ track, position, rowAction, onToggle, onOpen, 
 });
 
 const itself = (track: Track): Track => track;
+const keyWithPosition = ({ id }: Track, position: number): string => `${id}/${position}`;
 
-export const TrackList = ({ tracks, header, rowAction, checkedIds, onToggle, reveal }: TrackListProps) => {
+export const TrackList = ({
+    tracks,
+    header,
+    rowAction,
+    noteOf,
+    repeats,
+    checkedIds,
+    onToggle,
+    reveal,
+}: TrackListProps) => {
     const list = useRef<FlashListRef<Track>>(null);
     const openInfo = useCallback((position: number) => openTrackInfo(tracks, position), [tracks]);
-    const { cursor, moveTo } = useCursor(list, tracks, itself, openInfo);
+    const { cursor, select, moveTo } = useCursor(list, tracks, itself, openInfo);
 
     const revealed = useRef(reveal);
     useEffect(() => {
@@ -81,8 +101,18 @@ export const TrackList = ({ tracks, header, rowAction, checkedIds, onToggle, rev
             checked={checkedIds?.size ? checkedIds.has(item.id) : undefined}
             rowAction={rowAction}
             onToggle={onToggle}
+            note={noteOf?.(item)}
             onOpen={openInfo}
+            onSelect={select}
         />
     );
-    return <FlashList ref={list} data={tracks} renderItem={renderItem} ListHeaderComponent={header} />;
+    return (
+        <FlashList
+            ref={list}
+            data={tracks}
+            renderItem={renderItem}
+            keyExtractor={repeats ? keyWithPosition : idOf}
+            ListHeaderComponent={header}
+        />
+    );
 };

@@ -1,24 +1,22 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioPlayer, type AudioStatus } from 'expo-audio';
 import { useEffect, useRef, useState } from 'react';
-import { openedEngine } from '../store/session';
+import { openTrackUri } from '../store/actions/audition';
+import type { Track } from '../types/track';
 
 /** Plays a track from mount to unmount. */
-export const useAudition = (trackId: string) => {
+export const useAudition = (track: Track) => {
     const player = useRef<AudioPlayer | null>(null);
     const [status, setStatus] = useState<AudioStatus | null>(null);
-    const [missing, setMissing] = useState(false);
+    const [problem, setProblem] = useState<'missing' | 'unplayable' | null>(null);
 
     useEffect(() => {
         let closed = false;
         let stop = (): void => undefined;
 
         const start = async (): Promise<void> => {
-            const { catalog, files } = openedEngine();
-            const track = catalog.get('tracks', trackId);
-            const place = track && catalog.placeOf(track);
-            if (!place || (await files.sizeOf(place)) === null) throw new Error('File missing');
             await setAudioModeAsync({ playsInSilentMode: true });
-            const loan = await files.lend(place);
+            const loan = await openTrackUri(track);
+            if (!loan) return setProblem('missing');
             if (closed) return loan.release();
 
             const audio = (player.current = createAudioPlayer(null, { updateInterval: 250 }));
@@ -26,7 +24,7 @@ export const useAudition = (trackId: string) => {
             // A load error arrives as a status, so the listener must be there before the file is.
             const listening = audio.addListener('playbackStatusUpdate', (next) => {
                 setStatus(next);
-                if (next.error) setMissing(true);
+                if (next.error) setProblem('unplayable');
                 else if (next.isLoaded && !started) {
                     started = true;
                     audio.play();
@@ -35,26 +33,28 @@ export const useAudition = (trackId: string) => {
             stop = () => {
                 listening.remove();
                 audio.pause();
+                // `remove` only takes it off the module's list. `release` frees the native player.
                 audio.remove();
+                audio.release();
                 loan.release();
             };
             audio.replace({ uri: loan.uri });
         };
-        start().catch(() => setMissing(true));
+        start().catch(() => setProblem('unplayable'));
 
         return () => {
             closed = true;
             player.current = null;
             stop();
         };
-    }, [trackId]);
+    }, [track]);
 
     const { playing = false, currentTime: seconds = 0, duration = 0 } = status ?? {};
-    const seek = (to: number): void => void player.current?.seekTo(to);
+    const seek = async (to: number): Promise<void> => player.current?.seekTo(to).catch(() => undefined);
     const toggle = (): void => {
         if (playing) return player.current?.pause();
-        if (duration > 0 && duration - seconds < 0.1) seek(0);
+        if (duration > 0 && duration - seconds < 0.1) void seek(0);
         player.current?.play();
     };
-    return { missing, playing, seconds, duration, toggle, seek };
+    return { problem, playing, seconds, duration, toggle, seek };
 };

@@ -6,12 +6,21 @@ const SETTLING_FRAMES = 15;
 
 /**
  * Keeps the top row where it is when the groups re-form. FlashList can do that only while the row stays in the list,
- * and the case switch takes whole groups away. Returns the list's `onScroll`.
+ * and the case switch takes whole groups away. A new `viewKey` starts at the top. Returns the list's `onScroll`.
  */
-export const useHeldPlace = (list: RefObject<FlashListRef<DupeRow> | null>, rows: readonly DupeRow[]): (() => void) => {
+export const useHeldPlace = (
+    list: RefObject<FlashListRef<DupeRow> | null>,
+    rows: readonly DupeRow[],
+    viewKey: string,
+): (() => void) => {
     const anchor = useRef<{ row: DupeRow; offset: number } | null>(null);
 
     const restoring = useRef(false);
+
+    useLayoutEffect(() => {
+        anchor.current = null;
+        list.current?.scrollToOffset({ offset: 0, animated: false, skipFirstItemOffset: true });
+    }, [list, viewKey]);
 
     useLayoutEffect(() => {
         const view = list.current;

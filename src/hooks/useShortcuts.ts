@@ -2,16 +2,22 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 import { activeShortcuts, type ShortcutHandlers } from '../store/shortcuts';
 
-/** Answers keyboard shortcuts while this page is in front. */
-export const useShortcuts = (handlers: ShortcutHandlers): void => {
+/** An effect that keeps the latest `handlers` active until it is cleaned up. */
+const useRegistration = (owner: keyof typeof activeShortcuts, handlers: ShortcutHandlers) => {
     const latest = useRef(handlers);
     useEffect(() => {
         latest.current = handlers;
     });
-    useFocusEffect(
-        useCallback(() => {
-            activeShortcuts.add(latest);
-            return () => void activeShortcuts.delete(latest);
-        }, []),
-    );
+    return useCallback(() => {
+        activeShortcuts[owner].add(latest);
+        return () => void activeShortcuts[owner].delete(latest);
+    }, [owner]);
+};
+
+/** Answers keyboard shortcuts while this page is in front. */
+export const useShortcuts = (handlers: ShortcutHandlers): void => useFocusEffect(useRegistration('page', handlers));
+
+export const usePlayerShortcuts = (handlers: ShortcutHandlers): void => {
+    const register = useRegistration('player', handlers);
+    useEffect(() => register(), [register]);
 };

@@ -1,14 +1,10 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
-import { FilterSheet } from '../screens/FilterSheet';
 import { GetDuplicatesPage } from '../screens/GetDuplicatesPage';
 import { HelpTopicPage } from '../screens/HelpTopicPage';
-import { PlayerSheet } from '../screens/PlayerSheet';
+import { ImportFailuresPage } from '../screens/ImportFailuresPage';
 import { PlaylistPage } from '../screens/PlaylistPage';
-import { ProgressPage } from '../screens/ProgressPage';
-import { PurgeConfirmPage } from '../screens/PurgeConfirmPage';
-import { PurgeSummaryPage } from '../screens/PurgeSummaryPage';
 import { TrackInfoPage } from '../screens/TrackInfoPage';
 import { TrashPage } from '../screens/TrashPage';
 import { router } from '../store/router';
@@ -36,20 +32,7 @@ export const RootStack = () => {
                 <Stack.Screen name="Playlist" component={PlaylistPage} />
                 <Stack.Screen name="Trash" component={TrashPage} />
                 <Stack.Screen name="HelpTopic" component={HelpTopicPage} />
-                {/* Contained, so that on iOS dialogs and toasts still lie above them. */}
-                <Stack.Group
-                    screenOptions={{
-                        presentation: 'containedTransparentModal',
-                        animation: 'fade',
-                        gestureEnabled: false,
-                    }}
-                >
-                    <Stack.Screen name="Progress" component={ProgressPage} />
-                    <Stack.Screen name="Filter" component={FilterSheet} />
-                    <Stack.Screen name="Player" component={PlayerSheet} />
-                    <Stack.Screen name="PurgeConfirm" component={PurgeConfirmPage} />
-                    <Stack.Screen name="PurgeSummary" component={PurgeSummaryPage} />
-                </Stack.Group>
+                <Stack.Screen name="ImportFailures" component={ImportFailuresPage} />
             </Stack.Navigator>
         </NavigationContainer>
     );

@@ -1,40 +1,81 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { EmptyNote } from '../components/EmptyNote';
 import { NoteLines } from '../components/NoteLines';
 import { PageFrame } from '../components/PageFrame';
 import { Pill } from '../components/Pill';
 import { PillRow } from '../components/PillRow';
 import { TrackList, type RowAction } from '../components/TrackList';
-import { DEAD_EXPLAINED } from '../content/purgeWording';
+import { COMPUTER_EXPLAINED, LOST_EXPLAINED } from '../content/purgeWording';
+import { isLost } from '../dedupe/trackKinds';
+import { trashedCopyFinder } from '../dedupe/trashedCopies';
 import { deleteDead, recheckFiles } from '../store/actions/tracks';
 import { useShelf } from '../store/session';
-import { counted } from '../utils/wording';
+import { GUTTER } from '../theme/look';
+import type { Track } from '../types/track';
+import { counted, withCommas } from '../utils/wording';
 
 const DELETE_ONE: RowAction = { icon: 'trash-outline', verb: 'Delete', run: (track) => deleteDead([track]) };
 
+/** Lost tracks and computer entries are listed apart, and Delete all covers only the list that is shown. */
 export const DeadTracksPage = () => {
     const tracks = useShelf((shelves) => shelves.tracks);
-    const dead = useMemo(() => tracks.filter(({ status }) => status === 'dead'), [tracks]);
+    const trash = useShelf((shelves) => shelves.trash);
+    const lost = useMemo(() => tracks.filter(isLost), [tracks]);
+    const onComputer = useMemo(() => tracks.filter((track) => track.onComputer), [tracks]);
+    const noteOf = useMemo(() => {
+        const hasTrashedCopy = trashedCopyFinder(trash);
+        return (track: Track) => (hasTrashedCopy(track) ? 'A good copy is in Settings > Trash' : undefined);
+    }, [trash]);
+
+    // The choice never follows the counts, or a second Delete all could reach the other list.
+    const [showsComputer, setShowsComputer] = useState(lost.length === 0 && onComputer.length > 0);
+    const showsLost = !showsComputer || onComputer.length === 0;
+    const shown = showsLost ? lost : onComputer;
     return (
         <PageFrame
             title="Dead Tracks"
-            subtitle={counted(dead.length, 'track')}
+            subtitle={counted(lost.length + onComputer.length, 'track')}
             footer={
                 <PillRow>
                     <Pill icon="refresh" label="Recheck" onPress={recheckFiles} />
-                    {dead.length > 0 && <Pill tone="destructive" label="Delete all" onPress={() => deleteDead(dead)} />}
+                    {shown.length > 0 && (
+                        <Pill tone="destructive" label="Delete all" onPress={() => deleteDead(shown)} />
+                    )}
                 </PillRow>
             }
         >
-            {dead.length === 0 ? (
-                <EmptyNote icon="unlink-outline" title="No dead tracks" />
+            {onComputer.length > 0 && (
+                <View style={styles.lists}>
+                    <PillRow>
+                        <Pill
+                            tone={showsLost ? 'main' : 'plain'}
+                            label={`Lost (${withCommas(lost.length)})`}
+                            onPress={() => setShowsComputer(false)}
+                        />
+                        <Pill
+                            tone={showsLost ? 'plain' : 'main'}
+                            label={`On your computer (${withCommas(onComputer.length)})`}
+                            onPress={() => setShowsComputer(true)}
+                        />
+                    </PillRow>
+                </View>
+            )}
+            {shown.length === 0 ? (
+                <EmptyNote icon="unlink-outline" title={onComputer.length > 0 ? 'No lost tracks' : 'No dead tracks'} />
             ) : (
                 <TrackList
-                    tracks={dead}
+                    key={String(showsLost)}
+                    tracks={shown}
                     rowAction={DELETE_ONE}
-                    header={<NoteLines overList lines={[DEAD_EXPLAINED]} />}
+                    noteOf={showsLost ? noteOf : undefined}
+                    header={<NoteLines overList lines={[showsLost ? LOST_EXPLAINED : COMPUTER_EXPLAINED]} />}
                 />
             )}
         </PageFrame>
     );
 };
+
+const styles = StyleSheet.create({
+    lists: { paddingHorizontal: GUTTER, paddingBottom: 12 },
+});

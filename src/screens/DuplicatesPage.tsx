@@ -1,5 +1,5 @@
-import { useCallback, useState } from 'react';
-import { CaseCard } from '../components/CaseCard';
+import { useCallback, useMemo } from 'react';
+import { DupeControls } from '../components/DupeControls';
 import { DupeList } from '../components/DupeList';
 import { DupeToolbar } from '../components/DupeToolbar';
 import { EmptyNote } from '../components/EmptyNote';
@@ -7,24 +7,22 @@ import { IconAction } from '../components/IconAction';
 import { NoteLines } from '../components/NoteLines';
 import { PageFrame } from '../components/PageFrame';
 import { Pill } from '../components/Pill';
-import { caseSetting, searchNotes } from '../content/searchWording';
-import { layOutMatches } from '../dedupe/dupeRows';
+import { caseSetting, emptyResultLines, listNotes } from '../content/searchWording';
+import { layOutMatches, rowsOfGroups } from '../dedupe/dupeRows';
 import { underSetting } from '../dedupe/findMatches';
+import { prepareTextSearch, scopeUnder, shownGroups } from '../dedupe/groupView';
 import { useInSteps } from '../hooks/useInSteps';
 import { useShortcuts } from '../hooks/useShortcuts';
-import { useTrackOrder } from '../hooks/useTrackOrder';
 import { exportDuplicates } from '../store/actions/exporting';
-import { markGroup, openGetDuplicates } from '../store/actions/searching';
-import { router } from '../store/router';
+import { openPurgeConfirm } from '../store/actions/purging';
+import { markGroup, openFilter, openGetDuplicates } from '../store/actions/searching';
+import { chooseOrder } from '../store/actions/sorting';
+import { changeGroupView, useGroupView } from '../store/groupView';
 import { useSearchState } from '../store/session';
 import type { Matches, Search } from '../types/search';
-import { counted } from '../utils/wording';
+import { counted, withCommas } from '../utils/wording';
 
-const ON_GROUPS = {
-    filter: () => router.navigate('Filter'),
-    purge: () => router.navigate('PurgeConfirm'),
-    export: exportDuplicates,
-};
+const ON_GROUPS = { filter: openFilter, purge: openPurgeConfirm, export: () => exportDuplicates('text') };
 
 interface ResultsProps {
     search: Search;
@@ -32,49 +30,76 @@ interface ResultsProps {
 }
 
 const Results = ({ search, matches }: ResultsProps) => {
-    const [order, openSortMenu] = useTrackOrder('Sort within groups');
-    const [wantsOnlyDependent, setOnlyDependent] = useState(false);
-    const lists = useInSteps(useCallback(() => layOutMatches(matches, order), [matches, order]));
+    const { caseSensitive, criteria, toleranceSec, skipIntentional } = search;
+    const { scope: wantedScope, text, order } = useGroupView();
+    const scope = scopeUnder(wantedScope, caseSensitive);
+    const layout = useInSteps(useCallback(() => layOutMatches(matches, order), [matches, order]));
+    useInSteps(useCallback(() => prepareTextSearch(layout?.matches), [layout?.matches]));
+    const list = useMemo(
+        () => layout && rowsOfGroups(layout, shownGroups(layout.matches, caseSensitive, { scope, text })),
+        [layout, caseSensitive, scope, text],
+    );
 
-    const { caseSensitive } = search;
     const { length: groupCount } = underSetting(matches, caseSensitive).groups;
-    const { length: countIgnoring } = matches.ignoringCase.groups;
-    const onlyDependent = wantsOnlyDependent && !caseSensitive && !!lists?.caseOnlyCount;
-    const notes = searchNotes(matches, caseSensitive);
-    const wouldFind = caseSensitive ? [`Ignoring case would find ${counted(countIgnoring, 'group')}.`] : [];
-    const hint = search.rules.length === 0 ? ['Use Filter to choose keepers, or tap a star.'] : [];
-    useShortcuts(groupCount > 0 ? ON_GROUPS : {});
+    const shownCount = list?.headerIndices.length ?? 0;
+    const preview = scope === 'leftOut';
+    const narrowed = scope !== 'all' || text.trim() !== '';
+    const canAct = shownCount > 0 && !preview;
+    const get = () => openGetDuplicates({ criteria, caseSensitive, toleranceSec, skipIntentional });
+    useShortcuts(canAct ? ON_GROUPS : {});
 
     return (
         <PageFrame
             title="Duplicates"
-            subtitle={`${counted(groupCount, 'group')}, ${caseSetting(caseSensitive)}`}
-            actions={<IconAction icon="swap-vertical" label="Sort" onPress={openSortMenu} />}
+            subtitle={`${narrowed && !preview ? `${withCommas(shownCount)} of ` : ''}${counted(groupCount, 'group')}, ${caseSetting(caseSensitive)}`}
+            onGet={get}
+            actions={
+                <>
+                    <IconAction
+                        icon="grid-outline"
+                        label="Detailed list"
+                        disabled={!canAct}
+                        onPress={() => exportDuplicates('details')}
+                    />
+                    <IconAction
+                        icon="swap-vertical"
+                        label="Sort"
+                        onPress={() =>
+                            chooseOrder('Sort within groups', order, (chosen) => changeGroupView({ order: chosen }))
+                        }
+                    />
+                </>
+            }
         >
-            <CaseCard
-                matches={matches}
-                caseSensitive={caseSensitive}
-                dependentCount={lists?.caseOnlyCount ?? 0}
-                onlyDependent={onlyDependent}
-                onOnlyDependent={setOnlyDependent}
-            />
-            {lists && (
+            <DupeControls matches={matches} caseSensitive={caseSensitive} scope={scope} text={text} />
+            {list && (
                 <DupeList
-                    rows={onlyDependent ? lists.caseOnly : underSetting(lists, caseSensitive)}
+                    {...list}
                     search={search}
-                    header={<NoteLines overList lines={[...hint, ...notes]} />}
+                    preview={preview}
+                    viewKey={`${scope} ${text}`}
+                    header={<NoteLines overList lines={listNotes(search, matches, { preview, narrowed })} />}
                     empty={
-                        <EmptyNote
-                            icon="checkmark-done-outline"
-                            title="No duplicates found"
-                            detail={[...wouldFind, ...notes].join('\n')}
-                        />
+                        narrowed && (groupCount > 0 || preview) ? (
+                            <EmptyNote icon="search-outline" title="No group in this view">
+                                <Pill
+                                    label="Show all groups"
+                                    onPress={() => changeGroupView({ scope: 'all', text: '' })}
+                                />
+                            </EmptyNote>
+                        ) : (
+                            <EmptyNote
+                                icon="checkmark-done-outline"
+                                title="No duplicates found"
+                                detail={emptyResultLines(search, matches).join('\n')}
+                            />
+                        )
                     }
                     renderToolbar={(chosen) => (
                         <DupeToolbar
                             handlers={{
-                                get: openGetDuplicates,
-                                ...(groupCount > 0 && { ...ON_GROUPS, markIntentional: () => markGroup(chosen) }),
+                                get,
+                                ...(canAct && { ...ON_GROUPS, markIntentional: () => markGroup(chosen, criteria) }),
                             }}
                         />
                     )}

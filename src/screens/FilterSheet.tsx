@@ -5,42 +5,45 @@ import { Pill } from '../components/Pill';
 import { RowGroup } from '../components/RowGroup';
 import { SheetFrame } from '../components/SheetFrame';
 import { SwitchRow } from '../components/SwitchRow';
-import { RULE_LABELS } from '../content/searchWording';
+import { ruleLabel } from '../content/searchWording';
 import { applyFilter } from '../store/actions/searching';
 import { choose } from '../store/dialogs';
 import { usePreferences } from '../store/preferences';
-import type { PageProps } from '../types/routes';
-import { MAX_RULES, RULE_FIELDS, type FilterRule } from '../types/search';
+import { MAX_RULES, RULE_CHOICES } from '../types/search';
 import { swapped } from '../utils/collections';
 
-const ALL_RULES = RULE_FIELDS.flatMap((field) =>
-    Object.entries(RULE_LABELS[field]).map(([direction, label]) => ({
-        field,
-        direction: direction as FilterRule['direction'],
-        label,
-    })),
-);
+interface FilterSheetProps {
+    onClose: () => void;
+}
 
-export const FilterSheet = ({ navigation }: PageProps<'Filter'>) => {
+export const FilterSheet = ({ onClose }: FilterSheetProps) => {
     const [rules, setRules] = useState(usePreferences((settings) => settings.filterRules));
     const [override, setOverride] = useState(false);
 
     const chooseRule = async (index: number): Promise<void> => {
         // A second rule on one field could never break a tie.
-        const offered = ALL_RULES.filter(({ field }) =>
+        const offered = RULE_CHOICES.filter(({ field }) =>
             rules.every((rule, at) => at === index || rule.field !== field),
         );
-        const chosen = await choose('Keep the', offered);
+        const chosen = await choose(
+            'Choose a rule',
+            offered.map((rule) => ({ ...rule, label: ruleLabel(rule) })),
+        );
         if (!chosen) return;
         const rule = { position: index + 1, field: chosen.field, direction: chosen.direction };
         setRules([...rules.slice(0, index), rule, ...rules.slice(index + 1)]);
     };
 
+    const apply = (): void => {
+        applyFilter(rules, override);
+        onClose();
+    };
+
     return (
-        <SheetFrame title="Filter" onClose={navigation.goBack}>
-            <RowGroup heading="Keep the">
-                {rules.map(({ field, direction }, index) => {
-                    const label = RULE_LABELS[field][direction];
+        <SheetFrame title="Filter" onClose={onClose}>
+            <RowGroup heading="Choose each keeper by">
+                {rules.map((rule, index) => {
+                    const label = ruleLabel(rule);
                     return (
                         <OptionRow
                             key={index}
@@ -77,7 +80,7 @@ export const FilterSheet = ({ navigation }: PageProps<'Filter'>) => {
             <RowGroup>
                 <SwitchRow title="Override manual keepers" value={override} onChange={setOverride} />
             </RowGroup>
-            <Pill tone="main" label="Apply" onPress={() => applyFilter(rules, override)} />
+            <Pill tone="main" label="Apply" onPress={apply} />
         </SheetFrame>
     );
 };

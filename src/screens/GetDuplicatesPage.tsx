@@ -10,12 +10,15 @@ import { SwitchRow } from '../components/SwitchRow';
 import { NO_CRITERIA } from '../content/searchWording';
 import { runSearch } from '../store/actions/searching';
 import { usePreferences } from '../store/preferences';
+import type { PageProps } from '../types/routes';
 import { DEFAULT_SEARCH, MAX_TOLERANCE_SEC, type SearchOptions } from '../types/search';
 import { counted } from '../utils/wording';
 
-export const GetDuplicatesPage = () => {
+export const GetDuplicatesPage = ({ route }: PageProps<'GetDuplicates'>) => {
     const defaultCriteria = usePreferences((settings) => settings.defaultCriteria);
-    const [options, setOptions] = useState<SearchOptions>({ ...DEFAULT_SEARCH, criteria: defaultCriteria });
+    const [options, setOptions] = useState<SearchOptions>(
+        route.params?.options ?? { ...DEFAULT_SEARCH, criteria: defaultCriteria },
+    );
     const change = (fields: Partial<SearchOptions>) => setOptions({ ...options, ...fields });
     const { criteria, toleranceSec } = options;
     const timed = criteria.includes('duration');
@@ -50,12 +53,14 @@ export const GetDuplicatesPage = () => {
                 >
                     <IconAction
                         icon="remove"
+                        repeatable
                         label="Less tolerance"
                         disabled={!timed || toleranceSec === 0}
                         onPress={() => change({ toleranceSec: toleranceSec - 1 })}
                     />
                     <IconAction
                         icon="add"
+                        repeatable
                         label="More tolerance"
                         disabled={!timed || toleranceSec === MAX_TOLERANCE_SEC}
                         onPress={() => change({ toleranceSec: toleranceSec + 1 })}

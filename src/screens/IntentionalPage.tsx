@@ -4,13 +4,17 @@ import { IntentionalRow } from '../components/IntentionalRow';
 import { PageFrame } from '../components/PageFrame';
 import { useShelf } from '../store/session';
 import type { IntentionalSet } from '../types/records';
+import { idOf } from '../utils/ids';
 
 const renderSet: ListRenderItem<IntentionalSet> = ({ item }) => <IntentionalRow set={item} />;
 
 export const IntentionalPage = () => {
     const sets = useShelf((shelves) => shelves.intentionalSets);
     return (
-        <PageFrame title="Intentional Duplicates" subtitle={sets.length > 0 ? 'Swipe left to unmark' : undefined}>
+        <PageFrame
+            title="Intentional Duplicates"
+            subtitle={sets.length > 0 ? 'Tap to see a set, swipe left to unmark' : undefined}
+        >
             {sets.length === 0 ? (
                 <EmptyNote
                     icon="shield-checkmark-outline"
@@ -18,7 +22,7 @@ export const IntentionalPage = () => {
                     detail="In Duplicates, tap a group's heading and then Mark intentional."
                 />
             ) : (
-                <FlashList data={sets} renderItem={renderSet} />
+                <FlashList data={sets} renderItem={renderSet} keyExtractor={idOf} />
             )}
         </PageFrame>
     );

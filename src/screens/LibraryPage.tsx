@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { EmptyNote } from '../components/EmptyNote';
 import { IconAction } from '../components/IconAction';
 import { LibraryAlerts } from '../components/LibraryAlerts';
@@ -7,32 +7,47 @@ import { PageFrame } from '../components/PageFrame';
 import { Pill } from '../components/Pill';
 import { PillRow } from '../components/PillRow';
 import { TrackList } from '../components/TrackList';
-import { sortTracks } from '../dedupe/trackOrder';
+import { IMPORT_ORDER, sortTracks } from '../dedupe/trackOrder';
 import { useBackButton } from '../hooks/useBackButton';
 import { useInSteps } from '../hooks/useInSteps';
-import { useTrackOrder } from '../hooks/useTrackOrder';
+import { useTracks } from '../hooks/useTracks';
 import { chooseImport, IMPORT_KINDS } from '../store/actions/importing';
 import { addToNewPlaylist } from '../store/actions/playlists';
 import { openGetDuplicates } from '../store/actions/searching';
+import { chooseOrder } from '../store/actions/sorting';
 import { deleteRecords } from '../store/actions/tracks';
 import { useBrowsing } from '../store/browsing';
 import { useShelf } from '../store/session';
-import type { Track } from '../types/track';
+import type { Track, TrackOrder } from '../types/track';
 import { toggled } from '../utils/collections';
+import { idOf } from '../utils/ids';
+import type { Steps } from '../utils/steps';
 import { counted, withCommas } from '../utils/wording';
 
-const NONE: ReadonlySet<string> = new Set();
+const NONE: readonly string[] = [];
+
+/** The key changes with the order, once the list is in that order, so that a new sort starts at the top. */
+function* sortedList(tracks: readonly Track[], order: TrackOrder): Steps<{ key: string; tracks: readonly Track[] }> {
+    return { key: keyOf(order), tracks: yield* sortTracks(tracks, order) };
+}
+
+const keyOf = ({ field, descending }: TrackOrder): string => `${field} ${descending}`;
 
 export const LibraryPage = () => {
     const tracks = useShelf((shelves) => shelves.tracks);
     const reveal = useBrowsing((state) => state.reveal);
-    const [order, openSortMenu] = useTrackOrder('Sort by');
-    const sorting = useCallback(() => sortTracks(tracks, order), [tracks, order]);
-    const sorted = useInSteps(sorting) ?? tracks;
+    const [order, setOrder] = useState(IMPORT_ORDER);
+    const sorted = useInSteps(useCallback(() => sortedList(tracks, order), [tracks, order])) ?? {
+        key: keyOf(IMPORT_ORDER),
+        tracks,
+    };
 
-    const [checkedIds, setCheckedIds] = useState(NONE);
-    const toggle = useCallback(({ id }: Track) => setCheckedIds((ids) => new Set(toggled([...ids], id))), []);
-    const endSelection = useCallback(() => setCheckedIds(NONE), []);
+    // A track that leaves the library leaves the selection.
+    const [tickedIds, setTickedIds] = useState(NONE);
+    const checked = useTracks(tickedIds);
+    const checkedIds = useMemo(() => new Set(checked.map(idOf)), [checked]);
+    const toggle = useCallback(({ id }: Track) => setTickedIds((ids) => toggled(ids, id)), []);
+    const endSelection = useCallback(() => setTickedIds(NONE), []);
     const selecting = checkedIds.size > 0;
     useBackButton(useIsFocused() && selecting ? endSelection : null);
 
@@ -68,7 +83,11 @@ export const LibraryPage = () => {
                     <IconAction icon="close" label="End selection" onPress={endSelection} />
                 ) : (
                     <>
-                        <IconAction icon="swap-vertical" label="Sort" onPress={openSortMenu} />
+                        <IconAction
+                            icon="swap-vertical"
+                            label="Sort"
+                            onPress={() => chooseOrder('Sort by', order, setOrder)}
+                        />
                         <IconAction icon="add" label="Import" onPress={chooseImport} />
                     </>
                 )
@@ -80,11 +99,7 @@ export const LibraryPage = () => {
                             label="Add to new playlist"
                             onPress={() => addToNewPlaylist([...checkedIds], endSelection)}
                         />
-                        <Pill
-                            tone="destructive"
-                            label="Delete"
-                            onPress={() => deleteRecords([...checkedIds], endSelection)}
-                        />
+                        <Pill tone="destructive" label="Delete" onPress={() => deleteRecords([...checkedIds])} />
                     </PillRow>
                 ) : (
                     <Pill tone="main" icon="search-outline" label="Get duplicates" onPress={openGetDuplicates} />
@@ -92,7 +107,8 @@ export const LibraryPage = () => {
             }
         >
             <TrackList
-                tracks={sorted}
+                key={sorted.key}
+                tracks={sorted.tracks}
                 header={<LibraryAlerts />}
                 checkedIds={checkedIds}
                 onToggle={toggle}

@@ -5,38 +5,42 @@ import { RowGroup } from '../components/RowGroup';
 import { Scrubber } from '../components/Scrubber';
 import { SheetFrame } from '../components/SheetFrame';
 import { bylineOf } from '../content/trackWording';
+import { shownTitle } from '../dedupe/trackKinds';
 import { useAudition } from '../hooks/useAudition';
-import { useShortcuts } from '../hooks/useShortcuts';
-import { openedEngine } from '../store/session';
-import type { PageProps } from '../types/routes';
-import { clockTime, shownTitle } from '../utils/wording';
+import { usePlayerShortcuts } from '../hooks/useShortcuts';
+import type { Track } from '../types/track';
 
-export const PlayerSheet = ({ route, navigation }: PageProps<'Player'>) => {
-    const track = openedEngine().catalog.get('tracks', route.params.trackId);
-    const { missing, playing, seconds, duration, toggle, seek } = useAudition(route.params.trackId);
-    useShortcuts({ audition: toggle });
-    const why =
-        track?.status === 'cloud'
-            ? 'This track is only in the cloud.'
-            : "Its file can't be found or played on this device.";
+interface PlayerSheetProps {
+    track: Track;
+    onClose: () => void;
+}
+
+const whyMissing = ({ status, onComputer }: Track): string => {
+    if (status === 'cloud') return 'This track is only in the cloud.';
+    return onComputer ? 'Its file is on your computer.' : "Its file can't be found on this device.";
+};
+
+export const PlayerSheet = ({ track, onClose }: PlayerSheetProps) => {
+    const { problem, playing, seconds, duration, toggle, seek } = useAudition(track);
+    usePlayerShortcuts({ audition: toggle });
     return (
-        <SheetFrame title={track ? shownTitle(track) : 'Audition'} onClose={navigation.goBack}>
-            {track && <Caption large>{bylineOf(track)}</Caption>}
-            {missing ? (
+        <SheetFrame title={shownTitle(track)} onClose={onClose}>
+            <Caption large>{bylineOf(track)}</Caption>
+            {problem ? (
                 <RowGroup>
-                    <OptionRow icon="unlink-outline" title="File missing" detail={why} />
+                    {problem === 'missing' ? (
+                        <OptionRow icon="unlink-outline" title="File missing" detail={whyMissing(track)} />
+                    ) : (
+                        <OptionRow
+                            icon="alert-circle-outline"
+                            title="This file can't be played"
+                            detail="It may be damaged, or in a format that this device can't play."
+                        />
+                    )}
                 </RowGroup>
             ) : (
                 <>
-                    <Scrubber
-                        accessibilityLabel="Seek"
-                        value={seconds}
-                        maximumValue={duration || 1}
-                        onSlidingComplete={seek}
-                    />
-                    <Caption>
-                        {clockTime(seconds * 1000)} / {clockTime(duration * 1000)}
-                    </Caption>
+                    <Scrubber seconds={seconds} duration={duration} onSeek={seek} />
                     <Pill
                         tone="main"
                         icon={playing ? 'pause' : 'play'}

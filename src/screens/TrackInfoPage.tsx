@@ -3,33 +3,39 @@ import { IconAction } from '../components/IconAction';
 import { PageFrame } from '../components/PageFrame';
 import { Pill } from '../components/Pill';
 import { PillRow } from '../components/PillRow';
-import { dayOf, lengthOf, momentOf } from '../content/trackWording';
+import { dayOf, formatOf, lengthOf, locationOf, momentOf, statusOf } from '../content/trackWording';
 import { useShortcuts } from '../hooks/useShortcuts';
+import { useTrack } from '../hooks/useTracks';
 import { showFile } from '../store/actions/exporting';
 import { audition, showInLibrary } from '../store/actions/tracks';
 import { useBrowsing } from '../store/browsing';
-import { openedEngine, useShelf } from '../store/session';
-import { MUSIC_ROOT } from '../types/files';
-import type { Folder } from '../types/records';
+import { useShelf } from '../store/session';
 import type { PageProps } from '../types/routes';
 import type { Track } from '../types/track';
-import { baseName, fileSize, withCommas } from '../utils/wording';
+import { counted, fileSize, withCommas } from '../utils/wording';
 
 const NOT_SET = '–';
 
-const locationOf = ({ rootId, filePath }: Track, folders: readonly Folder[]): string => {
-    if (!filePath) return NOT_SET;
-    if (rootId === MUSIC_ROOT) return `In this app: ${baseName(filePath)}`;
-    const folder = folders.find(({ id }) => id === rootId);
-    return folder ? `${folder.name}/${filePath}` : filePath;
-};
+const statusLine = (track: Track): string =>
+    track.onComputer || track.damaged ? `${track.status}, ${statusOf(track)}` : track.status;
+
+const notesOn = ({ advisory, video, appleMusic, titleMayBeCut, musicPlaylistIds: { length } }: Track): string =>
+    [
+        advisory,
+        video && 'video',
+        appleMusic && 'Apple Music',
+        titleMayBeCut && 'title may be cut short',
+        length && `in ${counted(length, 'playlist')} in Music`,
+    ]
+        .filter(Boolean)
+        .join(', ');
 
 export const TrackInfoPage = ({ route, navigation }: PageProps<'TrackInfo'>) => {
     const { position } = route.params;
     const tracks = useBrowsing((state) => state.tracks);
     const folders = useShelf((shelves) => shelves.folders);
     // The list is as it was when this page opened; a check may have changed the track since.
-    const track = useShelf(() => openedEngine().catalog.get('tracks', tracks[position].id)) ?? tracks[position];
+    const track = useTrack(tracks[position].id) ?? tracks[position];
     const stepper = (by: number) =>
         tracks[position + by] ? () => navigation.setParams({ position: position + by }) : undefined;
     const [previous, next] = [stepper(-1), stepper(1)];
@@ -43,8 +49,14 @@ export const TrackInfoPage = ({ route, navigation }: PageProps<'TrackInfo'>) => 
             subtitle={`${withCommas(position + 1)} of ${withCommas(tracks.length)}`}
             actions={
                 <>
-                    <IconAction icon="chevron-up" label="Previous" disabled={!previous} onPress={() => previous?.()} />
-                    <IconAction icon="chevron-down" label="Next" disabled={!next} onPress={() => next?.()} />
+                    <IconAction
+                        icon="chevron-up"
+                        repeatable
+                        label="Previous"
+                        disabled={!previous}
+                        onPress={() => previous?.()}
+                    />
+                    <IconAction icon="chevron-down" repeatable label="Next" disabled={!next} onPress={() => next?.()} />
                 </>
             }
             footer={<Pill tone="main" icon="play" label="Audition" onPress={() => audition(track)} />}
@@ -54,6 +66,8 @@ export const TrackInfoPage = ({ route, navigation }: PageProps<'TrackInfo'>) => 
                     ['Title', track.title || NOT_SET],
                     ['Artist', track.artist || NOT_SET],
                     ['Album', track.album || NOT_SET],
+                    ['Disc', String(track.discNumber ?? NOT_SET)],
+                    ['Track', String(track.trackNumber ?? NOT_SET)],
                     ['Duration', lengthOf(track)],
                     ['Plays', withCommas(track.playCount)],
                     ['Added', dayOf(track.dateAdded)],
@@ -65,8 +79,9 @@ export const TrackInfoPage = ({ route, navigation }: PageProps<'TrackInfo'>) => 
             </PillRow>
             <FactRows
                 facts={[
-                    ['Status', track.status],
-                    ['Location', locationOf(track, folders)],
+                    ['Status', statusLine(track)],
+                    ['Location', locationOf(track, folders) || NOT_SET],
+                    ['Format', formatOf(track) || NOT_SET],
                     ['Bit rate', track.bitRateKbps === null ? NOT_SET : `${track.bitRateKbps} kbps`],
                     [
                         'Size',
@@ -74,10 +89,12 @@ export const TrackInfoPage = ({ route, navigation }: PageProps<'TrackInfo'>) => 
                             ? NOT_SET
                             : `${fileSize(track.sizeBytes)} (${withCommas(track.sizeBytes)} bytes)`,
                     ],
+                    ['Notes', notesOn(track) || NOT_SET],
                     ['Source', track.source === 'file' ? 'Audio file' : 'Library export'],
                     ['Import order', withCommas(track.importOrder)],
                     ['Last checked', track.lastCheckedAt ? momentOf(track.lastCheckedAt) : NOT_SET],
                     ['Cloud ID', track.cloudId ?? NOT_SET],
+                    ['Library ID', track.libraryId || NOT_SET],
                     ['ID', track.id],
                 ]}
             />

@@ -1,56 +1,54 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { EmptyNote } from '../components/EmptyNote';
-import { IconAction } from '../components/IconAction';
 import { NoteLines } from '../components/NoteLines';
-import { OPTION_LIST, OptionRow } from '../components/OptionRow';
 import { PageFrame } from '../components/PageFrame';
-import { bylineOf, dayOf } from '../content/trackWording';
-import { expiryOf } from '../services/purging/trashUpkeep';
-import { deleteEntryForGood, restoreEntry } from '../store/actions/trash';
+import { Pill } from '../components/Pill';
+import { PurgeHeading, sizeOfEntries, TrashRow } from '../components/TrashRow';
+import { deleteEntriesForGood } from '../store/actions/trash';
 import { useShelf } from '../store/session';
 import type { TrashEntry } from '../types/records';
-import { baseName, counted, shownTitle } from '../utils/wording';
+import { appendTo } from '../utils/collections';
 
 const RULE =
-    'A file is deleted after 30 days, unless no other copy of its song can be found. Then it is held until you delete it.';
+    'The space comes back when you empty the trash, or after 30 days. A file that may be the last copy of its song is held until you delete it.';
 
-const standingOf = (entry: TrashEntry): string => {
-    if (entry.state !== 'trashed') return 'Interrupted. Restore puts it right.';
-    return expiryOf(entry) < Date.now() ? 'Held past 30 days' : `Kept until ${dayOf(expiryOf(entry))}`;
+/** An entry, or the heading over the entries of one purge. */
+type Row = TrashEntry | TrashEntry[];
+
+const rowsOf = (entries: readonly TrashEntry[]): Row[] => {
+    const purges = new Map<string, TrashEntry[]>();
+    for (const entry of entries) appendTo(purges, entry.purgeId, entry);
+    return [...purges.values()].reverse().flatMap((purge): Row[] => [purge, ...purge]);
 };
 
-const renderEntry: ListRenderItem<TrashEntry> = ({ item }) => {
-    const title = shownTitle(item.track);
-    return (
-        <OptionRow
-            title={title}
-            detail={[bylineOf(item.track), baseName(item.track.filePath ?? ''), standingOf(item)].join('\n')}
-        >
-            <IconAction icon="arrow-undo-outline" label={`Restore ${title}`} onPress={() => restoreEntry(item)} />
-            <IconAction
-                icon="trash-outline"
-                label={`Delete ${title} for good`}
-                disabled={item.state !== 'trashed'}
-                onPress={() => deleteEntryForGood(item)}
-            />
-        </OptionRow>
-    );
-};
+const renderRow: ListRenderItem<Row> = ({ item }) =>
+    Array.isArray(item) ? <PurgeHeading entries={item} /> : <TrashRow entry={item} />;
+const keyOf = (row: Row) => (Array.isArray(row) ? `${row[0].purgeId}/purge` : row.id);
+const typeOf = (row: Row) => (Array.isArray(row) ? 'heading' : 'entry');
 
 export const TrashPage = () => {
     const entries = useShelf((shelves) => shelves.trash);
-    const newestFirst = useMemo(() => entries.slice().reverse(), [entries]);
+    const rows = useMemo(() => rowsOf(entries), [entries]);
     return (
-        <PageFrame stacked title="Trash" subtitle={counted(entries.length, 'file')}>
+        <PageFrame
+            stacked
+            title="Trash"
+            subtitle={sizeOfEntries(entries)}
+            footer={
+                entries.length > 0 && (
+                    <Pill tone="destructive" label="Empty trash" onPress={() => deleteEntriesForGood(entries)} />
+                )
+            }
+        >
             {entries.length === 0 ? (
                 <EmptyNote icon="trash-outline" title="The trash is empty" />
             ) : (
                 <FlashList
-                    data={newestFirst}
-                    renderItem={renderEntry}
-                    contentContainerStyle={OPTION_LIST}
-                    ListHeaderComponentStyle={{ marginLeft: -OPTION_LIST.paddingLeft }}
+                    data={rows}
+                    renderItem={renderRow}
+                    keyExtractor={keyOf}
+                    getItemType={typeOf}
                     ListHeaderComponent={<NoteLines overList lines={[RULE]} />}
                 />
             )}

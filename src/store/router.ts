@@ -3,7 +3,7 @@ import type { DrawerRoutes, StackRoutes } from '../types/routes';
 
 export const router = createNavigationContainerRef<StackRoutes>();
 
-/** Closes whatever lies over the drawer, and shows one of its pages. */
+/** Closes the pages that lie over the drawer, and shows one of its own. */
 export const goHome = (screen: keyof DrawerRoutes): void => router.navigate('Home', { screen }, { pop: true });
 
 export const closeIfOpen = (name: keyof StackRoutes): void => {

@@ -3,18 +3,17 @@ import type { Shelves } from '../services/catalog';
 import type { Engine } from '../services/engine';
 import type { OperationsState } from '../services/operations';
 import type { SearchState } from '../services/searching';
-import type { Folder } from '../types/records';
+import type { AppError } from '../types/errors';
 
 interface Session {
     engine: Engine | null;
     /** Why the library couldn't be opened. */
-    failure: string | null;
-    unreachableFolders: readonly Folder[];
+    failure: AppError | null;
 }
 
-export const useSession = create<Session>(() => ({ engine: null, failure: null, unreachableFolders: [] }));
+export const useSession = create<Session>(() => ({ engine: null, failure: null }));
 
-/** For screens and actions, which exist only while the library is open. */
+/** For actions and the hooks below, which exist only while the library is open. Screens never touch the engine. */
 export const openedEngine = (): Engine => {
     const { engine } = useSession.getState();
     if (!engine) throw new Error('The library is not open.');

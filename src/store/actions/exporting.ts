@@ -1,49 +1,62 @@
+import { coverage } from '../../content/searchWording';
+import { fileNameOf } from '../../dedupe/trackKinds';
 import { safeFileName } from '../../formats/fileNames';
-import { groupsText, tracksText } from '../../formats/textExport';
+import type { Result } from '../../services/commands';
 import { shareFile, shareText } from '../../services/device/sharing';
-import { duplicateListText } from '../../services/engine';
-import type { Job } from '../../services/operations';
-import { purgedGroups } from '../../services/purging/purgeOutline';
+import type { MusicPlaylistKind } from '../../services/lists/musicLists';
+import type { ListFormat } from '../../services/lists/textLists';
 import type { Playlist } from '../../types/records';
 import type { Track } from '../../types/track';
-import { baseName, counted } from '../../utils/wording';
-import { useLastPurge } from '../lastPurge';
+import { useGroupView } from '../groupView';
+import type { FinishedPurge } from '../overlays';
 import { showToast } from '../toast';
 import { action, operate } from './running';
 
 const NO_SHARING = "Sharing isn't available on this device.";
 
-const exportText = async (name: string, what: string, write: (job: Job) => Promise<string>): Promise<void> => {
-    let text = '';
-    const outcome = await operate('export', async (job) => void (text = await write(job)));
-    if (outcome?.state !== 'done') return;
-    showToast((await shareText(safeFileName(`${name}.txt`), text)) ? `Export covers ${what}` : NO_SHARING);
+/** Excel reads a CSV as UTF-8 only if it starts with a byte order mark. */
+const FILE_TYPES = {
+    text: { extension: 'txt', mimeType: 'text/plain', start: '' },
+    details: { extension: 'csv', mimeType: 'text/csv', start: '\uFEFF' },
+    m3u: { extension: 'm3u8', mimeType: 'audio/x-mpegurl', start: '' },
 };
 
-export const exportDuplicates = action(async (engine) => {
-    const count = (await engine.searching.findings())?.groups.length ?? 0;
-    await exportText('Duplicates', `all groups (${count})`, (job) => duplicateListText(engine, job));
+/** Writes a list and hands it to the share sheet. Says whether it did. */
+const shareList = async (
+    name: string,
+    type: keyof typeof FILE_TYPES,
+    write: () => Promise<Result<{ text: string }>>,
+) => {
+    const result = await operate(write);
+    if (result?.state !== 'done') return false;
+    const { extension, mimeType, start } = FILE_TYPES[type];
+    const shared = await shareText(safeFileName(`${name}.${extension}`), start + result.tally.text, mimeType);
+    if (!shared) showToast(NO_SHARING);
+    return shared;
+};
+
+export const exportDuplicates = action(async ({ commands, searching }, format: ListFormat) => {
+    const view = useGroupView.getState();
+    const findings = await searching.findings(view);
+    if (findings && (await shareList('Duplicates', format, () => commands.exportDuplicates(format, view)))) {
+        showToast(`Export covers ${coverage(findings.groups.length, findings.search.groupCount)}`);
+    }
 });
 
-export const exportPurged = action(async () => {
-    const { purge } = useLastPurge.getState();
-    const groups = purge ? purgedGroups(purge.plan, purge.summary) : [];
-    await exportText('Purged', counted(groups.length, 'group'), (job) =>
-        job.inSteps(
-            'Writing the list',
-            groupsText(groups, (group) => group),
-        ),
-    );
-});
+export const exportPurged = action(({ commands }, { plan, result }: FinishedPurge, format: ListFormat) =>
+    shareList('Purged', format, () => commands.exportPurged(format, plan, result.tally)),
+);
 
-export const exportPlaylist = action(({ catalog }, { name, trackIds }: Playlist) =>
-    exportText(name, counted(trackIds.length, 'track'), (job) =>
-        job.inSteps('Writing the list', tracksText(catalog.tracksOf(trackIds))),
-    ),
+export const exportPlaylist = action(({ commands }, { id, name }: Playlist, format: ListFormat) =>
+    shareList(name, format, () => commands.exportPlaylist(format, id)),
+);
+
+export const exportMusicPlaylist = action(({ commands }, libraryId: string, kind: MusicPlaylistKind) =>
+    shareList(kind === 'keepers' ? 'Keepers' : 'To delete', 'm3u', () => commands.exportMusicPlaylist(libraryId, kind)),
 );
 
 export const showFile = action(async ({ catalog, files }, track: Track) => {
     const place = catalog.placeOf(track);
     if (!place || (await files.sizeOf(place)) === null) return showToast('File missing');
-    if (!(await shareFile(safeFileName(baseName(place.path)), place))) showToast(NO_SHARING);
+    if (!(await shareFile(safeFileName(fileNameOf(track)), place))) showToast(NO_SHARING);
 });

@@ -1,51 +1,33 @@
-import { DEAD_EXPLAINED } from '../../content/purgeWording';
+import { OUTDATED_EXPORT } from '../../content/importWording';
+import type { Result } from '../../services/commands';
 import { chooseFiles, chooseFolder } from '../../services/device/pickers';
-import type { Engine } from '../../services/engine';
-import { importChosenFiles, importFolder } from '../../services/importing/importAudio';
-import { importLibraryExport } from '../../services/importing/importExport';
-import { emptyTally, type ImportTally } from '../../services/importing/intake';
-import type { Job } from '../../services/operations';
+import type { ImportTally } from '../../services/importing/intake';
 import type { ChosenFile } from '../../types/files';
 import { counted, withCommas } from '../../utils/wording';
-import { ask, choose } from '../dialogs';
+import { choose, inform } from '../dialogs';
 import { action, announce, operate } from './running';
 
-const runImport = async (work: (job: Job, tally: ImportTally) => Promise<void>): Promise<void> => {
-    const tally = emptyTally();
-    const outcome = await operate('import', (job) => work(job, tally));
-    if (!outcome || (outcome.error && tally.added === 0)) return;
-    const { added, skipped, failed, dead } = tally;
+const runImport = async (start: () => Promise<Result<ImportTally>>): Promise<void> => {
+    const result = await operate(start);
+    if (!result || (result.failure && result.tally.added === 0)) return;
+    const { added, skipped, failures, lost, outdated } = result.tally;
+    if (outdated) return inform('This export is out of date', OUTDATED_EXPORT);
+    const counts = `${withCommas(added)} added, ${withCommas(skipped)} skipped, ${withCommas(failures.length)} failed`;
     announce(
-        'Import',
-        outcome,
-        `${withCommas(added)} added, ${withCommas(skipped)} skipped, ${withCommas(failed)} failed`,
+        result,
+        lost > 0 ? `${counts}. ${counted(lost, 'track is', 'tracks are')} no longer in the export` : counts,
     );
-    if (dead > 0 && !outcome.error) {
-        void ask({
-            icon: 'information-circle-outline',
-            title: `${counted(dead, 'track')} marked dead`,
-            message: DEAD_EXPLAINED,
-        });
-    }
 };
 
-const importChosen = async (
-    { files }: Engine,
-    multiple: boolean,
-    work: (job: Job, chosen: ChosenFile[], tally: ImportTally) => Promise<void>,
-): Promise<void> => {
+const importChosen = async (multiple: boolean, start: (chosen: ChosenFile[]) => Promise<Result<ImportTally>>) => {
     const chosen = await chooseFiles(multiple);
-    if (chosen.length === 0) return;
-    await runImport((job, tally) => work(job, chosen, tally));
-    // The system clears its cache in time, so a temporary copy that won't go is no loss.
-    for (const { place } of chosen) await files.remove(place).catch(() => undefined);
+    if (chosen.length > 0) await runImport(() => start(chosen));
+    for (const file of chosen) await file.release();
 };
 
-const importExportFile = action((engine) =>
-    importChosen(engine, false, (job, [{ place }], tally) => importLibraryExport(engine, job, place, tally)),
-);
+const importExportFile = action(({ commands }) => importChosen(false, ([file]) => commands.importExport(file)));
 
-const importAudioFiles = action(async (engine) => {
+const importAudioFiles = action(async ({ commands }) => {
     const pickFolder = chooseFolder;
     const folderWay = pickFolder && {
         icon: 'folder-open-outline' as const,
@@ -53,14 +35,14 @@ const importAudioFiles = action(async (engine) => {
         detail: 'Used in place, with its subfolders. A purge cleans your real files.',
         start: async () => {
             const folder = await pickFolder();
-            if (folder) await runImport((job, tally) => importFolder(engine, job, folder, tally));
+            if (folder) await runImport(() => commands.importFolder(folder));
         },
     };
     const filesWay = {
         icon: 'documents-outline' as const,
         label: 'Chosen files',
         detail: 'Copied into the app. Your originals are never touched.',
-        start: () => importChosen(engine, true, (job, chosen, tally) => importChosenFiles(engine, job, chosen, tally)),
+        start: () => importChosen(true, commands.importChosenFiles),
     };
     await (await choose('Import audio files', folderWay ? [folderWay, filesWay] : [filesWay]))?.start();
 });
@@ -71,3 +53,5 @@ export const IMPORT_KINDS = [
 ];
 
 export const chooseImport = action(async () => (await choose('Add to the library', IMPORT_KINDS))?.start());
+
+export const clearImportFailures = action(({ commands }) => commands.clearImportFailures());

@@ -1,46 +1,63 @@
 import { Platform } from 'react-native';
-import { openDeviceSql } from '../../services/device/database';
+import { damagedRecordsMessage } from '../../content/operationWording';
+import { deleteDeviceDatabase, openDeviceSql } from '../../services/device/database';
 import { deviceFiles } from '../../services/device/files';
 import { readSettings } from '../../services/device/settingsFile';
-import { openEngine, runLaunchChecks } from '../../services/engine';
+import { openEngine, type Engine } from '../../services/engine';
 import { openSqliteStore } from '../../services/storage/sqliteStore';
+import { AppError } from '../../types/errors';
+import { isDiskFull, toAppError } from '../../utils/errors';
 import { createQueue } from '../../utils/queue';
 import { messageOf } from '../../utils/wording';
 import { useBrowsing } from '../browsing';
-import { useDialog } from '../dialogs';
+import { inform } from '../dialogs';
+import { useGroupView } from '../groupView';
+import { useOverlays } from '../overlays';
 import { usePreferences } from '../preferences';
 import { useSession } from '../session';
 import { hideToast } from '../toast';
-import { refreshFolders } from './running';
 
 const inTurn = createQueue();
 
 const HINT = Platform.OS === 'web' ? 'If the app is open in another tab, close that tab and reload this one. ' : '';
 
+const showLaunchFailure = (error: unknown): void => {
+    const isKnown = error instanceof AppError || isDiskFull(error);
+    const unknown = new AppError("The library couldn't be opened", `${HINT}Nothing was changed. (${messageOf(error)})`);
+    useSession.setState({ failure: isKnown ? toAppError(error) : unknown });
+};
+
+const openOnDevice = async (): Promise<Engine> => {
+    const store = await openSqliteStore(await openDeviceSql());
+    return openEngine(store, deviceFiles).catch(async (error: unknown) => {
+        await store.close();
+        throw error;
+    });
+};
+
 export const openLibrary = (): Promise<void> =>
     inTurn(async () => {
         if (useSession.getState().engine) return;
-        try {
-            const [engine, settings] = await Promise.all([
-                openDeviceSql()
-                    .then(openSqliteStore)
-                    .then((store) => openEngine(store, deviceFiles)),
-                readSettings(),
-            ]);
-            usePreferences.setState(settings);
-            useSession.setState({ engine, failure: null });
-            // The first screen doesn't wait for the checks.
-            setTimeout(() => void refreshFolders(engine).then(() => runLaunchChecks(engine)), 0);
-        } catch (error) {
-            useSession.setState({ failure: `${HINT}Nothing was changed. (${messageOf(error)})` });
-        }
-    });
+        const [engine, settings] = await Promise.all([openOnDevice(), readSettings()]);
+        usePreferences.setState(settings);
+        useSession.setState({ engine, failure: null });
+        const { damagedCollections, commands } = engine;
+        if (damagedCollections.size > 0)
+            inform('Some stored data was damaged', damagedRecordsMessage(damagedCollections));
+        // The first screen doesn't wait for the checks.
+        setTimeout(() => void commands.runLaunchChecks(), 0);
+    }).catch(showLaunchFailure);
 
 export const closeLibrary = (): Promise<void> =>
     inTurn(async () => {
         await useSession.getState().engine?.close();
         useSession.setState(useSession.getInitialState());
-        useDialog.setState(useDialog.getInitialState());
-        hideToast();
+        useOverlays.setState(useOverlays.getInitialState());
         useBrowsing.setState(useBrowsing.getInitialState());
+        useGroupView.setState(useGroupView.getInitialState());
+        hideToast();
     });
+
+/** Replaces a damaged database with an empty one. The launch checks then find the app's own files again. */
+export const startAfresh = (): Promise<void> =>
+    closeLibrary().then(deleteDeviceDatabase).then(openLibrary, showLaunchFailure);

@@ -1,53 +1,53 @@
-import { cloudSummaryLines, NEVER_CHANGED } from '../../content/purgeWording';
-import {
-    createPlaylist,
-    deleteUserPlaylist,
-    playlistNameProblem,
-    removeFromPlaylist,
-    renamePlaylist,
-} from '../../services/playlists';
-import { deleteCloudPlaylist } from '../../services/purging/cloudQueue';
+import { NEVER_CHANGED } from '../../content/purgeWording';
+import { shownTitle } from '../../dedupe/trackKinds';
+import { playlistNameProblem, type PlaylistItem } from '../../services/playlists';
 import type { Playlist } from '../../types/records';
+import type { Track } from '../../types/track';
 import { counted } from '../../utils/wording';
-import { ask, askName } from '../dialogs';
+import { ask, askName, inform } from '../dialogs';
 import { closeIfOpen } from '../router';
 import { showToast } from '../toast';
 import { action, operate } from './running';
 
-export const addToNewPlaylist = action(async ({ catalog, operations }, ids: readonly string[], onAdded: () => void) => {
+export const addToNewPlaylist = action(async ({ catalog, commands }, ids: readonly string[], onAdded: () => void) => {
     const problemWith = (name: string) => playlistNameProblem(catalog, name);
     const name = await askName({ title: 'New playlist', initial: '', problemWith });
     if (name === null) return;
-    await operations.exclusively(() => createPlaylist(catalog, name, ids));
-    showToast(`${counted(ids.length, 'track')} added to the new playlist`);
+    showToast(`${counted(await commands.createPlaylist(name, ids), 'track')} added to the new playlist`);
     onAdded();
 });
 
-export const renameOnePlaylist = action(async ({ catalog, operations }, { id, name: initial }: Playlist) => {
+export const renameOnePlaylist = action(async ({ catalog, commands }, { id, name: initial }: Playlist) => {
     const problemWith = (name: string) => playlistNameProblem(catalog, name, id);
     const name = await askName({ title: 'Rename playlist', initial, problemWith });
-    if (name !== null) await operations.exclusively(() => renamePlaylist(catalog, id, name));
+    if (name !== null) await commands.renamePlaylist(id, name);
 });
 
-export const removeTrackFrom = action(({ catalog, operations }, id: string, position: number, trackId: string) =>
-    operations.exclusively(() => removeFromPlaylist(catalog, id, position, trackId)),
+const undoRemoval = action(({ commands }, id: string, item: PlaylistItem) => commands.returnToPlaylist(id, item));
+
+export const removeTrackFrom = action(
+    async ({ commands }, { id, keeperIds }: Playlist, position: number, track: Track) => {
+        const item = { position, trackId: track.id, keeperId: keeperIds[track.id] };
+        await commands.removeFromPlaylist(id, item);
+        showToast(`Removed "${shownTitle(track)}"`, () => undoRemoval(id, item));
+    },
 );
 
-export const deleteOnePlaylist = action(async (engine, { id, name, kind, trackIds }: Playlist) => {
+export const deleteOnePlaylist = action(async ({ catalog, commands }, { id, name, kind, trackIds }: Playlist) => {
     const message =
         kind === 'user'
             ? 'Its tracks stay in the library.'
             : `This also removes its ${counted(trackIds.length, 'cloud track')} from this app. ${NEVER_CHANGED}`;
     if (!(await ask({ icon: 'trash-outline', title: `Delete "${name}"?`, message, action: 'Delete' }))) return;
 
-    if (kind === 'user') await engine.operations.exclusively(() => deleteUserPlaylist(engine.catalog, id));
-    else {
-        await operate('purge', async (job) => {
-            const summary = await deleteCloudPlaylist(engine, job, id, await engine.searching.findings());
-            const [removed, ...spared] = cloudSummaryLines(summary);
-            if (spared.length === 0) showToast(removed);
-            else void ask({ icon: 'shield-checkmark-outline', title: removed, message: spared.join('\n') });
-        });
+    if (kind === 'user') await commands.deleteUserPlaylist(id);
+    const result = kind === 'cloudPurge' ? await operate(() => commands.deleteCloudPlaylist(id)) : null;
+    if (result?.state === 'done') {
+        const { removed, spared } = result.tally;
+        const title = `${counted(removed, 'cloud track')} removed`;
+        if (spared === 0) showToast(title);
+        else
+            inform(title, `${counted(spared, 'track stays', 'tracks stay')}: the keeper's file is missing or damaged.`);
     }
-    if (!engine.catalog.get('playlists', id)) closeIfOpen('Playlist');
+    if (!catalog.get('playlists', id)) closeIfOpen('Playlist');
 });

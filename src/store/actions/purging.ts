@@ -1,24 +1,25 @@
-import { runPurge } from '../../services/engine';
-import { preparePurge, type PreparedPurge } from '../../services/purging/purgeOutline';
+import type { PreparedPurge } from '../../services/purging/purgeSummary';
 import { withCommas } from '../../utils/wording';
-import { useLastPurge } from '../lastPurge';
-import { closeIfOpen, router } from '../router';
+import { useGroupView } from '../groupView';
+import { openOverlay, topOverlay } from '../overlays';
 import { openedEngine } from '../session';
 import { action, announce, withProgress } from './running';
 
-export const planCurrentPurge = async (trash: boolean): Promise<PreparedPurge | null> => {
-    const engine = openedEngine();
-    const findings = await engine.searching.findings();
-    return findings && preparePurge(engine, findings, trash);
-};
+export const openPurgeConfirm = (): void => void openOverlay({ kind: 'purgeConfirm' });
 
-export const confirmPurge = action(async (engine, plan: PreparedPurge) => {
-    if (router.getCurrentRoute()?.name !== 'PurgeConfirm') return;
-    const result = await withProgress(() => runPurge(engine, plan));
+export const openMusicLists = (): void => void openOverlay({ kind: 'musicLists' });
+
+export const planShownPurge = (): Promise<PreparedPurge | null> =>
+    openedEngine().commands.planPurge(useGroupView.getState());
+
+export const confirmPurge = action(async ({ commands }, plan: PreparedPurge, trashFiles: boolean) => {
+    const confirm = topOverlay();
+    if (confirm?.kind !== 'purgeConfirm') return;
+    confirm.close();
+    const result = await withProgress(() => commands.purge(plan, trashFiles));
     if (!result) return;
-    const [outcome, summary] = result;
-    useLastPurge.setState({ purge: { plan, outcome, summary } });
-    closeIfOpen('PurgeConfirm');
-    router.navigate('PurgeSummary');
-    announce('Purge', outcome, `${withCommas(summary.removed)} removed, ${withCommas(summary.queued)} queued`);
+    openOverlay({ kind: 'purgeSummary', purge: { plan, trashFiles, result } });
+    const { purgedIds, removed } = result.tally;
+    const queued = removed.kinds.cloud ?? 0;
+    announce(result, `${withCommas(purgedIds.size - queued)} removed, ${withCommas(queued)} queued`);
 });

@@ -1,54 +1,50 @@
+import { OPERATION_WORDING } from '../../content/operationWording';
+import { keepAwakeDuring } from '../../services/device/keepAwake';
 import { askNoticePermission, noticePermission, postNotice } from '../../services/device/notices';
 import type { Engine } from '../../services/engine';
-import { unreachableRootIds } from '../../services/files/fileChecks';
-import type { Job } from '../../services/operations';
-import { namingDiskFull } from '../../services/storage/diskFull';
+import type { Outcome } from '../../services/operations';
+import { LibraryDamaged } from '../../types/errors';
 import type { Operation } from '../../types/records';
-import { messageOf } from '../../utils/wording';
-import { showFailure } from '../dialogs';
+import { toAppError } from '../../utils/errors';
+import { ask } from '../dialogs';
+import { isOverlayOpen, openOverlay } from '../overlays';
 import { usePreferences } from '../preferences';
-import { closeIfOpen, router } from '../router';
-import { openedEngine, useSession } from '../session';
+import { openedEngine } from '../session';
 import { showToast } from '../toast';
+import { startAfresh } from './launch';
+
+export const showFailure = (error: unknown): void => {
+    const { title, message } = toAppError(error);
+    const offer = error instanceof LibraryDamaged ? 'Start afresh' : undefined;
+    void ask({ icon: 'alert-circle-outline', title, message, action: offer }).then((yes) =>
+        yes ? startAfresh() : undefined,
+    );
+};
 
 /** Makes an action that a button can call and forget: it is handed the engine, and any failure is shown. */
 export const action =
     <Args extends unknown[]>(work: (engine: Engine, ...args: Args) => Promise<unknown>) =>
     (...args: Args): void => {
-        work(openedEngine(), ...args).catch((error: unknown) => showFailure(messageOf(namingDiskFull(error))));
+        work(openedEngine(), ...args).catch(showFailure);
     };
 
-export const refreshFolders = async (engine: Engine): Promise<void> => {
-    const ids = await unreachableRootIds(engine);
-    useSession.setState({ unreachableFolders: engine.catalog.all('folders').filter(({ id }) => ids.has(id)) });
+export const cancelOperation = (): void => openedEngine().operations.cancel();
+
+export const dismissInterrupted = (): void => openedEngine().operations.dismissInterrupted();
+
+/** Runs an operation behind the progress card, with the screen kept on. Gives null if another is running. */
+export const withProgress = async <T extends Outcome>(start: () => Promise<T>): Promise<T | null> => {
+    if (isOverlayOpen('progress')) return null;
+    const running = start();
+    const close = openOverlay({ kind: 'progress' }, cancelOperation);
+    return keepAwakeDuring(() => running).finally(close);
 };
 
-let showingProgress = false;
-
-/** Shows the progress card while `work` runs. If it is up already, as on a second tap, does nothing and gives null. */
-export const withProgress = async <T>(work: () => Promise<T>): Promise<T | null> => {
-    if (showingProgress) return null;
-    showingProgress = true;
-    const engine = openedEngine();
-    try {
-        const result = work();
-        router.navigate('Progress');
-        return await result;
-    } finally {
-        await refreshFolders(engine);
-        closeIfOpen('Progress');
-        showingProgress = false;
-    }
-};
-
-/** Runs an operation behind the progress card, and shows its error if it fails. */
-export const operate = async (
-    kind: Operation['kind'],
-    work: (job: Job) => Promise<void>,
-): Promise<Operation | null> => {
-    const outcome = await withProgress(() => openedEngine().operations.run(kind, work));
-    if (outcome?.error) showFailure(outcome.error);
-    return outcome;
+/** As `withProgress`, and shows the operation's failure. */
+export const operate = async <T extends Outcome>(start: () => Promise<T>): Promise<T | null> => {
+    const result = await withProgress(start);
+    if (result?.failure) showFailure(result.failure);
+    return result;
 };
 
 const ENDINGS: Partial<Record<Operation['state'], string>> = {
@@ -57,20 +53,20 @@ const ENDINGS: Partial<Record<Operation['state'], string>> = {
     failed: 'stopped',
 };
 
-export const endingOf = (name: string, { state }: Operation): string => `${name} ${ENDINGS[state]}`;
+export const endingOf = ({ id, state }: Operation): string => `${OPERATION_WORDING[id].name} ${ENDINGS[state]}`;
 
 /** Posts a notification for a finished operation, if that is allowed. The screen says the same, so failing is no loss. */
-const notify = (name: string, outcome: Operation, detail: string): void => {
+const notify = (outcome: Operation, detail: string): void => {
     const post = async (): Promise<void> => {
         const permission = await noticePermission();
         const answer = permission === 'undetermined' ? await askNoticePermission() : permission;
-        if (answer === 'granted') await postNotice(endingOf(name, outcome), detail);
+        if (answer === 'granted') await postNotice(endingOf(outcome), detail);
     };
     if (outcome.state === 'done' && usePreferences.getState().notificationsOn) post().catch(() => undefined);
 };
 
 /** Says how an operation ended, in a toast and a notification. */
-export const announce = (name: string, outcome: Operation, detail: string): void => {
-    showToast(`${endingOf(name, outcome)}:\n${detail}`);
-    notify(name, outcome, detail);
+export const announce = (outcome: Operation, detail: string): void => {
+    showToast(`${endingOf(outcome)}:\n${detail}`);
+    notify(outcome, detail);
 };

@@ -1,10 +1,11 @@
-import { checkFiles, deleteDeadTracks } from '../../services/deadCheck';
-import type { Job } from '../../services/operations';
-import { deleteTracks } from '../../services/removal';
+import { passedOverLines } from '../../content/operationWording';
+import { isLost } from '../../dedupe/trackKinds';
+import type { Catalog } from '../../services/catalog';
 import type { Track } from '../../types/track';
 import { counted } from '../../utils/wording';
 import { useBrowsing } from '../browsing';
 import { ask } from '../dialogs';
+import { openOverlay } from '../overlays';
 import { goHome, router } from '../router';
 import { showToast } from '../toast';
 import { action, announce, operate } from './running';
@@ -14,52 +15,42 @@ export const openTrackInfo = (tracks: readonly Track[], position: number): void 
     router.navigate('TrackInfo', { position });
 };
 
-export const audition = ({ id }: Track): void => router.navigate('Player', { trackId: id });
+export const audition = (track: Track): void => void openOverlay({ kind: 'player', track });
 
 export const showInLibrary = ({ id }: Track): void => {
     goHome('Library');
     useBrowsing.setState({ reveal: { trackId: id } });
 };
 
-const confirmDelete = async (
-    what: string,
-    message: string,
-    work: (job: Job, tally: { deleted: number }) => Promise<void>,
-): Promise<boolean> => {
-    if (!(await ask({ icon: 'trash-outline', title: `Delete ${what}?`, message, action: 'Delete' }))) return false;
-    const tally = { deleted: 0 };
-    await operate('purge', (job) => work(job, tally));
-    showToast(`${counted(tally.deleted, 'track')} deleted`);
-    return true;
+const confirmDelete = (what: string, message: string): Promise<boolean> =>
+    ask({ icon: 'trash-outline', title: `Delete ${what}?`, message, action: 'Delete' });
+
+const withPassedOver = (catalog: Catalog, line: string): string => {
+    const { folders, unreachableRootIds } = catalog.shown.getState();
+    return [line, ...passedOverLines(folders.filter(({ id }) => unreachableRootIds.has(id)))].join('\n');
 };
 
-export const deleteRecords = action(async ({ catalog }, ids: readonly string[], onDeleted: () => void) => {
+export const deleteRecords = action(async ({ commands }, ids: readonly string[]) => {
     const message = 'Only the records leave this library and its playlists. No file is deleted.';
-    if (
-        await confirmDelete(counted(ids.length, 'track'), message, (job, tally) =>
-            deleteTracks(catalog, job, ids, tally),
-        )
-    ) {
-        onDeleted();
-    }
+    if (!(await confirmDelete(counted(ids.length, 'track'), message))) return;
+    const result = await operate(() => commands.deleteTracks(ids));
+    if (result) showToast(`${counted(result.tally.deleted, 'track')} deleted`);
 });
 
-export const deleteDead = action((engine, tracks: readonly Track[]) =>
-    confirmDelete(
-        counted(tracks.length, 'dead track'),
-        'Files are checked again first, and a track whose file is back stays. Plays and playlist places go with a record.',
-        (job, tally) =>
-            deleteDeadTracks(
-                engine,
-                job,
-                tracks.map(({ id }) => id),
-                tally,
-            ),
-    ),
-);
+/** `tracks` are all lost, or all computer entries. */
+export const deleteDead = action(async ({ catalog, commands }, tracks: readonly Track[]) => {
+    const areLost = isLost(tracks[0]);
+    const what = areLost ? counted(tracks.length, 'lost track') : counted(tracks.length, 'entry', 'entries');
+    const message = areLost
+        ? 'Files are checked again first, and a track whose file is back stays. Plays and playlist places go with a record.'
+        : 'Only the records leave this app. Nothing changes on your computer, and nothing is listed to delete in Music.';
+    if (!(await confirmDelete(what, message))) return;
+    const result = await operate(() => commands.deleteDeadTracks(tracks.map(({ id }) => id)));
+    if (result) showToast(withPassedOver(catalog, `${counted(result.tally.deleted, 'track')} deleted`));
+});
 
-export const recheckFiles = action(async (engine) => {
-    const outcome = await operate('deadCheck', (job) => checkFiles(engine, job, 'all'));
-    const dead = engine.catalog.all('tracks').filter(({ status }) => status === 'dead');
-    if (outcome && !outcome.error) announce('Check', outcome, counted(dead.length, 'dead track'));
+export const recheckFiles = action(async ({ catalog, commands }) => {
+    const result = await operate(commands.recheck);
+    const { length } = catalog.all('tracks').filter(isLost);
+    if (result && !result.failure) announce(result, withPassedOver(catalog, counted(length, 'lost track')));
 });

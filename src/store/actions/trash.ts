@@ -1,64 +1,76 @@
+import { shownTitle } from '../../dedupe/trackKinds';
 import { chooseFolder } from '../../services/device/pickers';
 import type { Engine } from '../../services/engine';
-import { adoptFolder, relinkFolder } from '../../services/folders';
-import { discardEntry } from '../../services/purging/trashMove';
-import { restoreFromTrash } from '../../services/purging/trashRestore';
-import { findLeftoverCopies, trashLeftoverCopies } from '../../services/purging/trashUpkeep';
 import type { TrashEntry } from '../../types/records';
-import { counted, shownTitle } from '../../utils/wording';
+import { appendTo } from '../../utils/collections';
+import { counted, fileSize, withCommas } from '../../utils/wording';
 import { ask, choose } from '../dialogs';
 import { showToast } from '../toast';
-import { action, operate, refreshFolders } from './running';
+import { action, operate } from './running';
 
-/** The picked folder is taken for the track's own if it holds that folder's files, or else as a new place for it. */
-const restoreIntoPickedFolder = async (engine: Engine, { id, track }: TrashEntry) => {
+const idsOf = (entries: readonly TrashEntry[]): string[] => entries.map(({ id }) => id);
+
+const nameOf = (entries: readonly TrashEntry[]): string =>
+    entries.length === 1 ? `"${shownTitle(entries[0].track)}"` : counted(entries.length, 'file');
+
+/** Asks for a folder in place of each one that can't be read. Gives how many of the entries that restored. */
+const restoreIntoPickedFolders = async ({ catalog, commands }: Engine, ids: readonly string[]): Promise<number> => {
+    const byRoot = new Map<string | null | undefined, string[]>();
+    for (const id of ids) appendTo(byRoot, catalog.get('trash', id)?.track.rootId, id);
     const offer = {
         icon: 'folder-open-outline' as const,
         label: 'Pick a folder',
-        detail: 'Its own folder, or another to restore it into.',
+        detail: 'That folder, or another to restore into.',
     };
-    const picked = (await choose("Its folder can't be read", [offer])) && (await chooseFolder?.());
-    if (!picked) return null;
-    return engine.operations.exclusively(async () => {
-        const own = engine.catalog.get('folders', track.rootId);
-        const rootId =
-            own && (await relinkFolder(engine, own.id, picked)) ? own.id : (await adoptFolder(engine, picked)).id;
-        return restoreFromTrash(engine, id, rootId);
-    });
+    let restored = 0;
+    for (const [rootId, sameRoot] of byRoot) {
+        const name = catalog.get('folders', rootId)?.name;
+        const picked =
+            (await choose(`${name ? `"${name}"` : 'The folder'} can't be read`, [offer])) && (await chooseFolder?.());
+        if (picked) restored += (await operate(() => commands.restore(sameRoot, picked)))?.tally.restored ?? 0;
+    }
+    return restored;
 };
 
-export const restoreEntry = action(async (engine, entry: TrashEntry) => {
-    const first = await engine.operations.exclusively(() => restoreFromTrash(engine, entry.id));
-    const outcome = first === 'needsFolder' ? await restoreIntoPickedFolder(engine, entry) : first;
-    await refreshFolders(engine);
-    if (outcome === 'restored') showToast(`Restored "${shownTitle(entry.track)}"`);
-    if (outcome === 'needsFolder') showToast('It stays in the trash until the folders of its purge can be read.');
+export const restoreEntries = action(async (engine, entries: readonly TrashEntry[]) => {
+    const result = await operate(() => engine.commands.restore(idsOf(entries)));
+    if (!result) return;
+    let { restored } = result.tally;
+    if (result.state === 'done') restored += await restoreIntoPickedFolders(engine, result.tally.needFolder);
+    const left = entries.length - restored;
+    if (left === 0) showToast(`Restored ${nameOf(entries)}`);
+    else showToast(`${counted(restored, 'file')} restored, ${withCommas(left)} still in the trash`);
 });
 
-export const deleteEntryForGood = action(async (engine, { id, track }: TrashEntry) => {
-    const title = `Delete "${shownTitle(track)}" for good?`;
-    if (
-        !(await ask({
-            icon: 'trash-outline',
-            title,
-            message: "The file can't be restored after this.",
-            action: 'Delete',
-        }))
-    )
-        return;
-    await engine.operations.exclusively(async () => {
-        const entry = engine.catalog.get('trash', id);
-        if (entry?.state === 'trashed') await discardEntry(engine, entry);
-    });
+/** Deletes the entries that are replaced, and then asks separately about the rest. */
+export const deleteEntriesForGood = action(async ({ commands }, entries: readonly TrashEntry[]) => {
+    const icon = 'trash-outline';
+    const message = "This can't be undone. You are asked again about any file that may be the last copy of its song.";
+    if (!(await ask({ icon, title: `Delete ${nameOf(entries)} for good?`, message, action: 'Delete' }))) return;
+    const result = await operate(() => commands.deleteTrashEntries(idsOf(entries)));
+    if (!result) return;
+    let { deleted, freedBytes } = result.tally;
+
+    const heldIds = new Set(result.state === 'done' ? result.tally.held : []);
+    const held = entries.filter(({ id }) => heldIds.has(id));
+    const warning = {
+        title: `${nameOf(held)} may be the last ${held.length === 1 ? 'copy' : 'copies'}`,
+        message: 'No whole copy of the same recording was found on this device.',
+    };
+    if (held.length > 0 && (await ask({ icon, ...warning, action: 'Delete anyway', refusal: 'Keep' }))) {
+        const second = await operate(() => commands.deleteTrashEntries(idsOf(held), true));
+        deleted += second?.tally.deleted ?? 0;
+        freedBytes += second?.tally.freedBytes ?? 0;
+    }
+    showToast(`${counted(deleted, 'file')} deleted, ${fileSize(freedBytes)} freed`);
 });
 
-export const tidyLeftoverCopies = action(async (engine) => {
-    const { length } = await engine.operations.exclusively(() => findLeftoverCopies(engine));
+export const tidyLeftoverCopies = action(async ({ commands }) => {
+    const { length } = await commands.findLeftoverCopies();
     if (length === 0) return showToast('There are no leftover copies.');
     const title = `Trash ${counted(length, 'leftover copy', 'leftover copies')}?`;
     const message = 'These are copies of chosen files whose tracks are no longer in the library. You can restore them.';
     if (!(await ask({ icon: 'trash-outline', title, message, action: 'Trash' }))) return;
-    const tally = { trashed: 0 };
-    await operate('purge', (job) => trashLeftoverCopies(engine, job, tally));
-    showToast(`${counted(tally.trashed, 'file')} moved to the trash`);
+    const result = await operate(commands.trashLeftoverCopies);
+    if (result) showToast(`${counted(result.tally.trashed, 'file')} moved to the trash`);
 });

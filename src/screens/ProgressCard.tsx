@@ -5,8 +5,8 @@ import { CardFrame } from '../components/CardFrame';
 import { CaseSwitch } from '../components/CaseSwitch';
 import { Pill } from '../components/Pill';
 import { RowGroup } from '../components/RowGroup';
-import type { Progress } from '../services/operations';
-import { openedEngine, useOperations, useSearchState } from '../store/session';
+import type { Progress } from '../services/job';
+import { useOperations, useSearchState } from '../store/session';
 import { fileSize, withCommas } from '../utils/wording';
 
 const countOf = ({ done, total, unit }: Progress): string => {
@@ -15,9 +15,11 @@ const countOf = ({ done, total, unit }: Progress): string => {
     return total > 0 ? `${show(done)} / ${show(total)}` : ' ';
 };
 
-const cancel = () => openedEngine().operations.cancel();
+interface ProgressCardProps {
+    onCancel: () => void;
+}
 
-export const ProgressPage = () => {
+export const ProgressCard = ({ onCancel }: ProgressCardProps) => {
     const progress = useOperations((state) => state.current);
     const caseSensitive = useSearchState((state) => state.runningCaseSensitive ?? state.search?.caseSensitive ?? false);
     if (!progress) return null;
@@ -26,8 +28,8 @@ export const ProgressPage = () => {
         <CardFrame
             sticky
             title={cancelling ? 'Cancelling' : progress.label}
-            onDismiss={cancel}
-            buttons={[<Pill key="cancel" label="Cancel" disabled={cancelling} onPress={cancel} />]}
+            onDismiss={onCancel}
+            buttons={[<Pill key="cancel" label="Cancel" disabled={cancelling} onPress={onCancel} />]}
         >
             <Caption large style={styles.count}>
                 {countOf(progress)}

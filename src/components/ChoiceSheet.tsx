@@ -1,0 +1,24 @@
+import type { Choice } from '../store/overlays';
+import { Glyph } from './Glyph';
+import { OptionRow } from './OptionRow';
+import { RowGroup } from './RowGroup';
+import { SheetFrame } from './SheetFrame';
+
+interface ChoiceSheetProps {
+    title: string;
+    choices: Choice[];
+    onChoose: (position: number) => void;
+    onDismiss: () => void;
+}
+
+export const ChoiceSheet = ({ title, choices, onChoose, onDismiss }: ChoiceSheetProps) => (
+    <SheetFrame title={title} onClose={onDismiss}>
+        <RowGroup>
+            {choices.map(({ label, detail, icon, current }, position) => (
+                <OptionRow key={label} title={label} detail={detail} icon={icon} onPress={() => onChoose(position)}>
+                    {current && <Glyph name="checkmark" size={24} />}
+                </OptionRow>
+            ))}
+        </RowGroup>
+    </SheetFrame>
+);

@@ -1,0 +1,47 @@
+import { StyleSheet, TextInput, View } from 'react-native';
+import { restartKeyListening } from '../store/shortcuts';
+import { TAP_SIZE, useLook } from '../theme/look';
+import { Glyph } from './Glyph';
+import { IconAction } from './IconAction';
+
+interface SearchPillProps {
+    label: string;
+    placeholder: string;
+    text: string;
+    onChange: (text: string) => void;
+}
+
+export const SearchPill = ({ label, placeholder, text, onChange }: SearchPillProps) => {
+    const { colors, fonts } = useLook();
+    return (
+        <View style={[styles.pill, { backgroundColor: colors.card, borderColor: colors.hairline }]}>
+            <Glyph name="search-outline" size={18} color={colors.quietText} />
+            <TextInput
+                aria-label={label}
+                placeholder={placeholder}
+                placeholderTextColor={colors.quietText}
+                value={text}
+                onChangeText={onChange}
+                onBlur={restartKeyListening}
+                autoCapitalize="none"
+                autoCorrect={false}
+                returnKeyType="search"
+                style={[fonts.bodyMedium, styles.input, { color: colors.text }]}
+            />
+            {!!text && <IconAction icon="close-circle" label="Clear" onPress={() => onChange('')} />}
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    pill: {
+        flex: 1,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 6,
+        paddingLeft: 12,
+        borderRadius: TAP_SIZE / 2 + 1,
+        borderWidth: 1,
+    },
+    input: { flex: 1, minWidth: 0, minHeight: TAP_SIZE, padding: 0, outlineWidth: 0 },
+});

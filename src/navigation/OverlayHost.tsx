@@ -1,0 +1,69 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ChoiceSheet } from '../components/ChoiceSheet';
+import { DoubleTapShield } from '../components/DoubleTapShield';
+import { NameCard } from '../components/NameCard';
+import { QuestionCard } from '../components/QuestionCard';
+import { ToastHost } from '../components/ToastHost';
+import { FilterSheet } from '../screens/FilterSheet';
+import { MusicListsSheet } from '../screens/MusicListsSheet';
+import { PlayerSheet } from '../screens/PlayerSheet';
+import { ProgressCard } from '../screens/ProgressCard';
+import { PurgeConfirmCard } from '../screens/PurgeConfirmCard';
+import { PurgeSummaryCard } from '../screens/PurgeSummaryCard';
+import { useOverlays, type OpenOverlay } from '../store/overlays';
+
+const render = (overlay: OpenOverlay) => {
+    const { dismiss } = overlay;
+    switch (overlay.kind) {
+        case 'question':
+            return <QuestionCard question={overlay.question} onYes={() => overlay.answer(true)} onDismiss={dismiss} />;
+        case 'choice':
+            return (
+                <ChoiceSheet
+                    title={overlay.title}
+                    choices={overlay.choices}
+                    onChoose={overlay.answer}
+                    onDismiss={dismiss}
+                />
+            );
+        case 'name':
+            return <NameCard request={overlay.request} onSave={overlay.answer} onDismiss={dismiss} />;
+        case 'progress':
+            return <ProgressCard onCancel={dismiss} />;
+        case 'filter':
+            return <FilterSheet onClose={dismiss} />;
+        case 'player':
+            return <PlayerSheet track={overlay.track} onClose={dismiss} />;
+        case 'purgeConfirm':
+            return <PurgeConfirmCard onClose={dismiss} />;
+        case 'purgeSummary':
+            return <PurgeSummaryCard purge={overlay.purge} onClose={dismiss} />;
+        case 'musicLists':
+            return <MusicListsSheet onClose={dismiss} />;
+    }
+};
+
+/** Lays the open sheets and cards over the pages, and the toast over those. A screen reader gets only the top one. */
+export const OverlayHost = ({ children }: PropsWithChildren) => {
+    const { stack } = useOverlays();
+    return (
+        <View style={styles.host}>
+            <View style={styles.pages} aria-hidden={stack.length > 0}>
+                {children}
+            </View>
+            {stack.map((overlay) => (
+                <View key={overlay.id} style={StyleSheet.absoluteFill} aria-hidden={overlay !== stack.at(-1)}>
+                    {render(overlay)}
+                </View>
+            ))}
+            <ToastHost />
+            <DoubleTapShield />
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    host: { flex: 1, overflow: 'hidden' },
+    pages: { flex: 1 },
+});

@@ -1,0 +1,47 @@
+import { Caption } from '../components/Caption';
+import { NoteLines } from '../components/NoteLines';
+import { OptionRow } from '../components/OptionRow';
+import { RowGroup } from '../components/RowGroup';
+import { SheetFrame } from '../components/SheetFrame';
+import { MUSIC_STEPS, NOT_TRIED_IN_MUSIC } from '../content/musicWording';
+import { useMusicLists } from '../hooks/useMusicLists';
+import { exportMusicPlaylist } from '../store/actions/exporting';
+import { counted } from '../utils/wording';
+
+interface MusicListsSheetProps {
+    onClose: () => void;
+}
+
+export const MusicListsSheet = ({ onClose }: MusicListsSheetProps) => {
+    const lists = useMusicLists();
+    return (
+        <SheetFrame title="To delete in Music" onClose={onClose}>
+            {lists?.length === 0 && <Caption large>Nothing is waiting to be deleted on a computer.</Caption>}
+            {lists?.map(({ libraryId, toDelete, keepers }) => (
+                <RowGroup
+                    key={libraryId}
+                    heading={lists.length > 1 ? `Library ${libraryId || 'without an ID'}` : undefined}
+                >
+                    {keepers.length > 0 && (
+                        <OptionRow
+                            icon="star-outline"
+                            title='Share "Keepers"'
+                            detail={`In Music it must show ${counted(keepers.length, 'song')}. If one is missing, delete nothing.`}
+                            onPress={() => exportMusicPlaylist(libraryId, 'keepers')}
+                        />
+                    )}
+                    {toDelete.length > 0 && (
+                        <OptionRow
+                            icon="trash-outline"
+                            title='Share "To delete"'
+                            detail={`${counted(toDelete.length, 'copy', 'copies')} that you purged here`}
+                            onPress={() => exportMusicPlaylist(libraryId, 'toDelete')}
+                        />
+                    )}
+                </RowGroup>
+            ))}
+            <NoteLines lines={MUSIC_STEPS} />
+            <NoteLines warning lines={[NOT_TRIED_IN_MUSIC]} />
+        </SheetFrame>
+    );
+};

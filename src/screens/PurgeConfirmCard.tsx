@@ -1,0 +1,97 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Caption } from '../components/Caption';
+import { CardFrame } from '../components/CardFrame';
+import { FactRows } from '../components/FactRows';
+import { NoteLines } from '../components/NoteLines';
+import { Pill } from '../components/Pill';
+import { RowGroup } from '../components/RowGroup';
+import { SwitchRow } from '../components/SwitchRow';
+import { caseLines, holdLines, planFacts, planWarnings, reachLines, trashChoiceDetail } from '../content/purgeWording';
+import { caseSetting, coverage } from '../content/searchWording';
+import type { PreparedPurge } from '../services/purging/purgeSummary';
+import { confirmPurge, planShownPurge } from '../store/actions/purging';
+import { showFailure } from '../store/actions/running';
+import { openFilter } from '../store/actions/searching';
+import { useSearchState } from '../store/session';
+
+interface PurgeConfirmCardProps {
+    onClose: () => void;
+}
+
+export const PurgeConfirmCard = ({ onClose }: PurgeConfirmCardProps) => {
+    const [trashFiles, setTrashFiles] = useState(false);
+    const [plan, setPlan] = useState<PreparedPurge | null>(null);
+    const search = useSearchState((state) => state.search);
+
+    useEffect(() => {
+        let current = true;
+        planShownPurge().then(
+            (planned) => current && setPlan(planned),
+            (error: unknown) => {
+                onClose();
+                showFailure(error);
+            },
+        );
+        return () => {
+            current = false;
+        };
+    }, [search, onClose]);
+
+    const ready = plan?.search === search && plan.groups.length > 0;
+    return (
+        <CardFrame
+            destructive
+            icon="trash-outline"
+            title="Purge duplicates?"
+            onDismiss={onClose}
+            buttons={[
+                <Pill key="no" label="Cancel" onPress={onClose} />,
+                <Pill
+                    key="yes"
+                    tone="destructive"
+                    label="Confirm"
+                    disabled={!ready}
+                    onPress={() => ready && confirmPurge(plan, trashFiles)}
+                />,
+            ]}
+        >
+            <Caption large style={styles.centred}>
+                {plan
+                    ? `Covers ${coverage(plan.shownCount, plan.search.groupCount)}, found ${caseSetting(plan.search.caseSensitive)}.`
+                    : 'Working out what would go'}
+            </Caption>
+            {plan && (
+                <>
+                    <FactRows facts={planFacts(plan.going)} />
+                    <NoteLines warning lines={planWarnings(plan, plan.search)} />
+                    {!!plan.going.kinds.local && (
+                        <RowGroup>
+                            <SwitchRow
+                                title="Also move local files to trash"
+                                detail={trashChoiceDetail(plan.going, trashFiles)}
+                                value={trashFiles}
+                                onChange={setTrashFiles}
+                            />
+                        </RowGroup>
+                    )}
+                    <NoteLines
+                        lines={[...caseLines(plan, plan.search), ...holdLines(plan), ...reachLines(plan.going)]}
+                    />
+                    {!!plan.held.noKeeper && plan.search.rules.length === 0 && (
+                        <Pill
+                            tone="main"
+                            icon="funnel-outline"
+                            label="Choose keepers with Filter"
+                            onPress={openFilter}
+                        />
+                    )}
+                </>
+            )}
+        </CardFrame>
+    );
+};
+
+const styles = StyleSheet.create({
+    centred: { textAlign: 'center' },
+});

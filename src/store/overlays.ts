@@ -1,0 +1,72 @@
+import { create } from 'zustand';
+import type { Result } from '../services/commands';
+import type { PreparedPurge, PurgeSummary } from '../services/purging/purgeSummary';
+import type { IconName } from '../types/icons';
+import type { Track } from '../types/track';
+
+export interface Question {
+    icon: IconName;
+    title: string;
+    message: string;
+    /** The label of the button that says yes. Without one the card only informs. */
+    action?: string;
+    /** Saying yes loses nothing, so the button is not red. */
+    harmless?: boolean;
+    /** In place of "Cancel". */
+    refusal?: string;
+}
+
+export interface Choice {
+    label: string;
+    detail?: string;
+    icon?: IconName;
+    current?: boolean;
+}
+
+export interface NameRequest {
+    title: string;
+    initial: string;
+    problemWith(name: string): string | null;
+}
+
+export interface FinishedPurge {
+    plan: PreparedPurge;
+    trashFiles: boolean;
+    result: Result<PurgeSummary>;
+}
+
+export type OverlayContent =
+    | { kind: 'question'; question: Question; answer(yes: true): void }
+    | { kind: 'choice'; title: string; choices: Choice[]; answer(position: number): void }
+    | { kind: 'name'; request: NameRequest; answer(name: string): void }
+    | { kind: 'player'; track: Track }
+    | { kind: 'purgeSummary'; purge: FinishedPurge }
+    | { kind: 'progress' | 'filter' | 'purgeConfirm' | 'musicLists' };
+
+export type OpenOverlay = OverlayContent & {
+    id: number;
+    /** Takes it off the screen. */
+    close(): void;
+    /** What Back, Escape and a tap outside do. */
+    dismiss(): void;
+};
+
+/** Every sheet and card, lowest first. None is a native modal, so toasts and the share sheet always lie above them. */
+export const useOverlays = create<{ stack: readonly OpenOverlay[] }>(() => ({ stack: [] }));
+
+let opened = 0;
+
+/** Returns the function that closes it. `onDismiss` is given that too, and may decide not to call it. */
+export const openOverlay = (content: OverlayContent, onDismiss = (close: () => void) => close()): (() => void) => {
+    const id = ++opened;
+    const close = () => useOverlays.setState(({ stack }) => ({ stack: stack.filter((overlay) => overlay.id !== id) }));
+    useOverlays.setState(({ stack }) => ({
+        stack: [...stack, { ...content, id, close, dismiss: () => onDismiss(close) }],
+    }));
+    return close;
+};
+
+export const topOverlay = (): OpenOverlay | undefined => useOverlays.getState().stack.at(-1);
+
+export const isOverlayOpen = (kind: OverlayContent['kind']): boolean =>
+    useOverlays.getState().stack.some((overlay) => overlay.kind === kind);
