@@ -23,6 +23,13 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
     require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
 );
+// Testing Library knows a switch only by the name and props that it has on iOS.
+jest.mock('../../../node_modules/react-native/Libraries/Components/Switch/AndroidSwitchNativeComponent', () => ({
+    __esModule: true,
+    default: ({ on, enabled, ...props }) =>
+        require('react').createElement('RCTSwitch', { ...props, value: on, disabled: !enabled }),
+    Commands: { setNativeValue: () => undefined },
+}));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     const box = (height) => () => ({ x: 0, y: 0, width: 360, height });
