@@ -10,9 +10,14 @@ for (const look of ['dark', 'light']) {
         await shot('30-import');
         await app.pick(/^Chosen files/, [...FILES, 'package.json']);
         await app.sees('3 added, 0 skipped, 1 failed');
+        await shot('30-failed');
+        await app.tap(/^1 not imported/);
+        await app.sees('Only mp3, m4a');
+        await shot('30-failures');
+        await app.tap('Back');
         await app.tap('Get duplicates');
         await app.tap('Run');
-        await app.control('Keep Tête-à-tête').first().click();
+        await app.control('Keep Tête-à-tête').nth(1).click();
         await app.tap('Purge');
         await app.flip('Also move local files to trash');
         await app.tap('Confirm');
@@ -34,7 +39,7 @@ for (const look of ['dark', 'light']) {
         await app.goTo('Settings');
         await app.tap(/^Trash/);
         await shot('32-trash');
-        await app.tap('Restore Tête-à-tête');
+        await app.control('Restore Tête-à-tête').first().dblclick();
         await app.sees('Restored "Tête-à-tête"');
         await app.tap('Back');
         await app.goTo('Library');

@@ -10,6 +10,9 @@ export class AppInBrowser {
     /** Console errors, uncaught errors, and requests that tried to leave the local server. */
     readonly problems: string[] = [];
 
+    /** How many taps the user has made, those in the system's file picker aside. */
+    taps = 0;
+
     private constructor(
         readonly page: Page,
         readonly close: () => Promise<void>,
@@ -54,17 +57,45 @@ export class AppInBrowser {
 
     /** Taps the button of that name. Where a card lies over a page with the same button, the card's comes last. */
     tap(name: string | RegExp): Promise<void> {
+        this.taps++;
         return this.control(name).last().click();
     }
 
     /** The row around a switch takes the tap. */
     async flip(name: string): Promise<void> {
+        this.taps++;
         await this.control(name, 'switch').last().waitFor();
-        await this.page.getByText(name, { exact: true }).filter({ visible: true }).last().click();
+        await this.page
+            .locator('[tabindex="-1"]', { has: this.control(name, 'switch') })
+            .last()
+            .click();
     }
 
     sees(text: string | RegExp, timeout?: number): Promise<void> {
         return this.page.getByText(text).filter({ visible: true }).first().waitFor({ timeout });
+    }
+
+    /** Waits until nothing has moved or changed for 20 frames. */
+    async settled(): Promise<void> {
+        await this.page.evaluate('window.stillFrames = 0');
+        await this.page.waitForFunction(`(() => {
+            const places = [...document.querySelectorAll('[role]')].map((one) => one.getBoundingClientRect());
+            const now = JSON.stringify(places);
+            window.stillFrames = now === window.lastFrame ? window.stillFrames + 1 : 0;
+            window.lastFrame = now;
+            return window.stillFrames >= 20;
+        })()`);
+    }
+
+    /** Asks once a frame, for up to 30 seconds. */
+    async eventually(holds: () => Promise<boolean>, what: string): Promise<void> {
+        for (
+            const deadline = Date.now() + 30_000;
+            !(await holds());
+            await this.page.evaluate('new Promise(requestAnimationFrame)')
+        ) {
+            if (Date.now() > deadline) throw new Error(`Timed out: ${what}`);
+        }
     }
 
     async goTo(pageTitle: string): Promise<void> {

@@ -56,7 +56,7 @@ export const DupeControls = ({ matches, caseSensitive, scope, text }: DupeContro
 };
 
 const styles = StyleSheet.create({
-    controls: { paddingHorizontal: GUTTER - 8, paddingBottom: 6, gap: 6 },
+    controls: { paddingHorizontal: GUTTER - 8, paddingTop: 2, paddingBottom: 6, gap: 6 },
     row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
     scope: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 12, borderRadius: TAP_SIZE / 2 },
 });

@@ -10,7 +10,7 @@ import { isWhole, shownTitle } from '../dedupe/trackKinds';
 import type { Verdict } from '../dedupe/verdicts';
 import { toggleFate, togglePick } from '../store/actions/searching';
 import { useShelf } from '../store/session';
-import { GUTTER, useLook } from '../theme/look';
+import { FONTS, GUTTER, useLook } from '../theme/look';
 import { TEXT_FIELDS, type Criterion } from '../types/search';
 import { Caption } from './Caption';
 import { IconAction } from './IconAction';
@@ -44,6 +44,9 @@ const textsOf = ({ group, track }: DupeRow, criteria: readonly Criterion[]) =>
         return { field, differs, runs: differs ? aroundDifferences(runs) : [{ text: track[field], differs }] };
     });
 
+/** Lets a line break only between two facts. */
+const keepPartsWhole = (facts: string): string => facts.replace(/(?<!•) /g, '\u00a0');
+
 export const DupeMemberRow = memo(function DupeMemberRow(props: DupeMemberRowProps) {
     const { row, position, criteria, verdict, picked, highlighted, onOpen, onSelect } = props;
     const { group, track } = row;
@@ -59,6 +62,7 @@ export const DupeMemberRow = memo(function DupeMemberRow(props: DupeMemberRowPro
 
     const fate = verdict?.fateOf(track);
     const isKeeper = fate?.outcome === 'keeper';
+    const isPlainGo = fate?.outcome === 'goes' && !fate.despite;
     const isUndecided = fate?.outcome === 'stays' && fate.reason === 'noKeeper';
     const reason = fate && !isUndecided ? fateReason(fate) : '';
     const control = fate && fateControl(fate);
@@ -100,14 +104,17 @@ export const DupeMemberRow = memo(function DupeMemberRow(props: DupeMemberRowPro
                         ))}
                     </Caption>
                 )}
-                <Caption style={styles.small}>{[lengthOf(track), facts].filter(Boolean).join(' • ')}</Caption>
                 <Caption style={styles.small}>
+                    {keepPartsWhole([lengthOf(track), facts].filter(Boolean).join(' • '))}
+                </Caption>
+                <Caption style={styles.small}>
+                    {isPlainGo && <Text style={[styles.verdict, { color: colors.error }]}>{reason} • </Text>}
                     <Caption warning={!isWhole(track)} style={styles.small}>
                         {statusOf(track)}
                     </Caption>
                     {!!location && location !== shownTitle(track) && ` • ${location}`}
                 </Caption>
-                {!!reason && !isKeeper && (
+                {!!reason && !isKeeper && !isPlainGo && (
                     <Text variant="labelMedium" style={fate?.outcome === 'goes' && { color: colors.error }}>
                         {reason}
                     </Text>
@@ -117,7 +124,7 @@ export const DupeMemberRow = memo(function DupeMemberRow(props: DupeMemberRowPro
                 <Tap
                     aria-label={`${control}: ${shownTitle(track)}`}
                     onPress={() => toggleFate(group, track)}
-                    style={[styles.control, { borderColor: colors.hairline }]}
+                    style={[styles.control, { backgroundColor: colors.tint }]}
                 >
                     <Text variant="labelSmall" maxFontSizeMultiplier={1.3} style={styles.controlLabel}>
                         {control}
@@ -130,9 +137,10 @@ export const DupeMemberRow = memo(function DupeMemberRow(props: DupeMemberRowPro
 
 const styles = StyleSheet.create({
     star: { minWidth: GUTTER, paddingLeft: 9, paddingRight: 2 },
-    main: { flex: 1, justifyContent: 'center', paddingVertical: 5 },
+    main: { flex: 1, justifyContent: 'center', paddingVertical: 9 },
     toGutter: { paddingRight: GUTTER },
-    small: { fontSize: 11, lineHeight: 15 },
-    control: { width: 66, justifyContent: 'center', marginLeft: 6, marginRight: 12, borderRadius: 16, borderWidth: 1 },
+    small: { fontSize: 11, lineHeight: 16 },
+    verdict: { fontFamily: FONTS.bold, fontSize: 12 },
+    control: { width: 66, justifyContent: 'center', marginLeft: 6, marginRight: 12, borderRadius: 16 },
     controlLabel: { textAlign: 'center' },
 });

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Text } from 'react-native-paper';
@@ -20,6 +21,8 @@ interface IntentionalRowProps {
 export const IntentionalRow = ({ set }: IntentionalRowProps) => {
     const { colors } = useLook();
     const members = useTracks(set.trackIds);
+    // In a browser, a swipe that ends on the row also clicks it.
+    const swiping = useRef(false);
     if (members.length === 0) return null;
     const unmark = () => unmarkSet(set);
     const title = shownTitle(members[0]);
@@ -38,14 +41,19 @@ export const IntentionalRow = ({ set }: IntentionalRowProps) => {
             containerStyle={styles.row}
             renderRightActions={behind}
             rightThreshold={80}
-            onSwipeableOpen={unmark}
+            onSwipeableOpenStartDrag={() => (swiping.current = true)}
+            onSwipeableClose={() => (swiping.current = false)}
+            onSwipeableOpen={() => {
+                swiping.current = false;
+                unmark();
+            }}
         >
             <RowGroup>
                 <OptionRow
                     icon="shield-checkmark-outline"
                     title={title}
                     detail={`${counted(members.length, 'track')} • ${bylineOf(members[0])}`}
-                    onPress={() => openTrackInfo(members, 0)}
+                    onPress={() => swiping.current || openTrackInfo(members, 0)}
                 >
                     <IconAction icon="close" label={`Unmark ${title}`} onPress={unmark} />
                 </OptionRow>

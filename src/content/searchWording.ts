@@ -67,9 +67,12 @@ const onlyUnder = (matches: Matches, caseSensitive: boolean): number =>
     underSetting(matches, caseSensitive).groups.length - matches.commonCount;
 
 /** Accounts for both totals: each is the common groups plus its own. */
-const caseBreakdown = (matches: Matches): string =>
-    `${withCommas(matches.commonCount)} the same either way, ${withCommas(onlyUnder(matches, false))} only ignoring case, ` +
-    `${withCommas(onlyUnder(matches, true))} only respecting it`;
+const caseBreakdown = (matches: Matches): string => {
+    const parts = [false, true]
+        .filter((setting) => onlyUnder(matches, setting) > 0)
+        .map((setting) => `${withCommas(onlyUnder(matches, setting))} only ${caseSetting(setting)}`);
+    return `${withCommas(matches.commonCount)} found either way, ${parts.join(', ')}.`;
+};
 
 export const SCOPE_LABELS: Record<GroupView['scope'], string> = {
     all: 'All groups',

@@ -37,10 +37,8 @@ export const LibraryPage = () => {
     const tracks = useShelf((shelves) => shelves.tracks);
     const reveal = useBrowsing((state) => state.reveal);
     const [order, setOrder] = useState(IMPORT_ORDER);
-    const sorted = useInSteps(useCallback(() => sortedList(tracks, order), [tracks, order])) ?? {
-        key: keyOf(IMPORT_ORDER),
-        tracks,
-    };
+    const sorting = useCallback(() => sortedList(tracks, order), [tracks, order]);
+    const sorted = useInSteps(sorting);
 
     // A track that leaves the library leaves the selection.
     const [tickedIds, setTickedIds] = useState(NONE);
@@ -107,8 +105,8 @@ export const LibraryPage = () => {
             }
         >
             <TrackList
-                key={sorted.key}
-                tracks={sorted.tracks}
+                key={sorted?.key ?? keyOf(IMPORT_ORDER)}
+                tracks={sorted?.tracks ?? tracks}
                 header={<LibraryAlerts />}
                 checkedIds={checkedIds}
                 onToggle={toggle}

@@ -11,7 +11,8 @@ export const useKeyFeed = (onKey: KeyHandler): void => {
         const onKeyDown = (event: KeyboardEvent) => {
             const { key, metaKey: meta, ctrlKey: ctrl, target } = event;
             if (key === 'Tab') tabbed = true;
-            if (target instanceof Element && target.matches('textarea, input:not([type=checkbox])')) return;
+            const isTyping = target instanceof Element && target.matches('textarea, input:not([type=checkbox])');
+            if (isTyping && key !== 'Escape') return;
             if ((key === ' ' && tabbed) || !onKey({ key, meta, ctrl, other: event.shiftKey || event.altKey })) return;
             event.preventDefault();
             event.stopPropagation();

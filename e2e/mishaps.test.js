@@ -1,0 +1,86 @@
+import assert from 'node:assert/strict';
+import { mp3File } from '../tests/support/audioBytes';
+import { importTracks, journey, pickMadeUp, searchAndFilter } from './journey';
+
+/** Two taps on one spot, 150 ms apart, whatever lies there by then. */
+const doubleTap = async (app, control) => {
+    await control.hover();
+    await app.settled();
+    await control.hover();
+    await app.page.mouse.down();
+    await app.page.mouse.up();
+    await app.page.mouse.down({ clickCount: 2 });
+    await app.page.mouse.up({ clickCount: 2 });
+    await app.settled();
+};
+
+journey('the second half of a double tap does nothing, and Remove can be undone', {}, async (app) => {
+    await importTracks(
+        app,
+        ['Tide', 'Tide', 'Ebb', 'Ebb', 'Flow', 'Flow'].map((title) => ({ title })),
+    );
+    for (const name of ['Get duplicates', 'Run', 'Filter']) await app.tap(name);
+    await doubleTap(app, app.control('Apply'));
+    assert.equal(await app.page.getByRole('dialog').count(), 0);
+    await app.tap('Purge');
+    await doubleTap(app, app.control('Confirm'));
+    await app.sees('Holds 3 cloud tracks');
+    await app.page.keyboard.press('Escape');
+    await app.goTo('Playlists');
+    await app.tap(/^Cloud purge/);
+    await doubleTap(app, app.control('Remove Tide'));
+    assert.equal(await app.control(/^Remove /).count(), 2);
+    await app.tap('Undo');
+    await app.control('Remove Tide').waitFor();
+});
+
+journey('a held seek thumb stays under the finger while the track plays', {}, async (app) => {
+    await app.tap('Import audio files');
+    await app.pick(/^Chosen files/, ['tests/fixtures/audio-long/song.mp3']);
+    await app.control(/^Tide, /).click({ delay: 700 });
+    await app.page.keyboard.press('Space');
+    await app.sees('0:01 / 0:08');
+    const { x, y, width } = await app.control('Seek', 'slider').boundingBox();
+    await app.page.mouse.move(x + width * 0.15, y + 22);
+    await app.page.mouse.down();
+    await app.page.mouse.move(x + width * 0.8, y + 22, { steps: 5 });
+    await app.settled();
+    await app.settled();
+    assert.equal(await app.page.getByText('0:06 / 0:08').count(), 1);
+    await app.page.mouse.up();
+    await app.sees('0:07 / 0:08');
+});
+
+journey(
+    'with no storage left, the app says so, opens again, and the trash can be emptied',
+    { mayLog: /quota|I\/O/i },
+    async (app) => {
+        const song = mp3File({ title: 'Tide', artist: 'Band', seconds: 300 });
+        await app.tap('Import audio files');
+        await pickMadeUp(app, /^Chosen files/, { 'a.mp3': song, 'b.mp3': song });
+        await searchAndFilter(app);
+        await app.tap('Purge');
+        await app.flip('Also move local files to trash');
+        await app.tap('Confirm');
+        await app.tap('Done');
+
+        const session = await app.page.context().newCDPSession(app.page);
+        const { origin } = new URL(app.page.url());
+        const { usage } = await session.send('Storage.getUsageAndQuota', { origin });
+        await session.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: usage - 2_000_000 });
+        await app.page.reload();
+        await app.sees(/^1 track$/);
+        await app.tap('Import');
+        await importTracks(
+            app,
+            Array.from({ length: 20_000 }, (_, n) => ({ title: `Song ${n}` })),
+        );
+        await app.sees('Storage is full');
+        await app.tap('OK');
+        await app.goTo('Settings');
+        await app.tap(/^Trash/);
+        await app.tap('Empty trash');
+        await app.tap('Delete');
+        await app.sees('The trash is empty');
+    },
+);
