@@ -53,7 +53,7 @@ journey('a held seek thumb stays under the finger while the track plays', {}, as
 
 journey(
     'with no storage left, the app says so, opens again, and the trash can be emptied',
-    { mayLog: /quota|I\/O/i },
+    { mayLog: /quota|No space available|I\/O/i },
     async (app) => {
         const song = mp3File({ title: 'Tide', artist: 'Band', seconds: 300 });
         await app.tap('Import audio files');
@@ -82,5 +82,9 @@ journey(
         await app.tap('Empty trash');
         await app.tap('Delete');
         await app.sees('The trash is empty');
+        await session.send('Storage.overrideQuotaForOrigin', { origin });
+        await app.page.reload();
+        await app.tap(/^Tide, /);
+        await app.page.getByLabel('Status: local').waitFor();
     },
 );

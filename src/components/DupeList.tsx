@@ -63,18 +63,21 @@ export const DupeList = ({
     const chosen = cursor < 0 ? undefined : rows[cursor].group;
     const onScroll = useHeldPlace(list, rows, viewKey);
 
-    const renderItem: ListRenderItem<DupeRow> = ({ item, index }) => {
+    const renderItem: ListRenderItem<DupeRow> = ({ item, index, target }) => {
         const verdict = preview ? null : judge(item.group);
         return item.isHeader ? (
-            <DupeGroupHeading
-                group={item.group}
-                criteria={criteria}
-                position={index}
-                chosenBy={verdict?.keeper.chosenBy ?? null}
-                intentional={intentionalIds.size > 0 && item.group.members.some(({ id }) => intentionalIds.has(id))}
-                chosen={item.group === chosen}
-                onChoose={chooseGroup}
-            />
+            // The copy that sticks to the top is for the eye only.
+            <View aria-hidden={target === 'StickyHeader'}>
+                <DupeGroupHeading
+                    group={item.group}
+                    criteria={criteria}
+                    position={index}
+                    chosenBy={verdict?.keeper.chosenBy ?? null}
+                    intentional={intentionalIds.size > 0 && item.group.members.some(({ id }) => intentionalIds.has(id))}
+                    chosen={item.group === chosen}
+                    onChoose={chooseGroup}
+                />
+            </View>
         ) : (
             <DupeMemberRow
                 row={item}

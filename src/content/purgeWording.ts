@@ -10,7 +10,7 @@ import { STAY_REASONS } from './fateWording';
 export const NEVER_CHANGED = 'The library on your computer or in the cloud is never changed.';
 
 export const COMPUTER_EXPLAINED =
-    "Files on a computer can't be reached from here, so their entries count as dead, though nothing is wrong with them. " +
+    "Files on a computer can't be reached from here, so their entries count as dead, though the files are presumed to be there. " +
     'You can search and purge them, and then delete the same copies in Music.';
 
 export const LOST_EXPLAINED = 'A lost track has no file: it is gone from its folder, or from a newer export.';

@@ -30,10 +30,10 @@ test('Acceptance 2: ignoring case finds one group of two', async () => {
 test('Acceptance 3: respecting case finds none', async () => {
     await app.importTracks(SONG_A);
     await app.search({ flips: ['Album'] });
-    await app.search({ flips: ['Album', 'Case-sensitive'] });
+    await app.search({ flips: ['Case-sensitive'] });
     await app.sees('0 groups, respecting case');
     await app.sees('No duplicates found');
-    await app.sees('Ignoring case would find 1 group.');
+    await app.sees(/Ignoring case would find 1 group\./);
 });
 
 test('Acceptance 4: four seconds apart is outside a tolerance of 2 and inside one of 5', async () => {
@@ -51,7 +51,7 @@ test('Acceptance 5: "most played" stars the track with 9 plays', async () => {
     await app.tap('Filter');
     await app.sees('Most played');
     await app.tap('Apply');
-    await app.sees(/keeper by rule/);
+    await app.sees(/keeper by most played/);
     expect(app.rows()[1]).toContain('9 plays');
     expect(app.stars()).toEqual([false, true]);
 });
@@ -105,7 +105,7 @@ test('Acceptance 9: a file deleted outside the app is dead after Recheck, and De
     fs.rmSync(onDisk(app.MUSIC, 'a.mp3'));
     await app.goTo('Dead Tracks');
     await app.tap('Recheck');
-    await app.sees('Check finished: 1 dead track');
+    await app.sees('Check finished: 1 lost track');
     expect(app.rows()).toEqual([expect.stringMatching(/^Tête-à-tête.*dead$/)]);
     await app.tap('Delete all');
     await app.tap('Delete');
@@ -116,11 +116,10 @@ test('Acceptance 9: a file deleted outside the app is dead after Recheck, and De
 test('Acceptance 10: a group marked intentional is absent from the next search', async () => {
     await app.importTracks([{}, {}]);
     await app.search();
-    await app.tap(/^Tide • Band/, { role: 'radio' });
-    await app.tap('Mark intentional');
+    await app.markIntentional(/^Tide • Band/);
     await app.search();
     await app.sees('No duplicates found');
-    await app.sees('1 group hidden by intentional marks');
+    await app.sees(/1 group hidden as intentional/);
     await app.search({ flips: ['Skip intentional duplicates'] });
     await app.sees('1 group, ignoring case');
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { Job } from '../../src/services/operations';
+import { Job } from '../../src/services/job';
 import { openedEngine } from '../../src/store/session';
 import { phone } from '../support/phone/phone';
 import * as app from '../support/renderedApp';
@@ -52,30 +52,66 @@ test('a cancelled search leaves the one before it', async () => {
 test('a group that depends on case is labelled, and its differing letters are underlined', async () => {
     await app.importTracks(LIBRARY);
     await app.search();
-    expect(screen.getAllByText('Case differs')).toHaveLength(1);
+    expect(screen.getAllByText('Depends on case')).toHaveLength(1);
     const marks = screen.getAllByTestId('case-mark');
     expect(marks.map(({ props }) => props.children)).toEqual(['traße', 'TRASSE']);
     expect(marks[0]).toHaveStyle({ textDecorationLine: 'underline' });
     expect(app.rows().map((row) => row.endsWith('case differs in title'))).toEqual([true, true, false, false]);
 });
 
-test('showing only those groups is a view: Export and Purge cover all, and the confirm names the setting', async () => {
-    await app.importTracks(LIBRARY);
+test('Export and Purge cover the groups that depend on case, or the others, and say so', async () => {
+    await app.importTracks([...LIBRARY, ...titled('Ebb', 'Ebb')]);
     await app.search();
     await app.applyFilter();
-    await app.tap('Show only 1 group where case differs', { role: 'checkbox' });
-    expect(app.titles()).toEqual(['Straße', 'STRASSE']);
-    await app.sees(/Purge and Export still cover all 2/);
+    await app.sees('2 found either way, 1 only ignoring case.');
+    await app.show('Same either way');
+    await app.sees('2 of 3 groups, ignoring case');
     await app.tap('Export');
-    expect(String((await app.lastShared()).bytes).match(/^Group \d/gm)).toHaveLength(4);
+    expect((await app.lastSharedLines()).map((line) => line.split('\t')[2])).toEqual(['Tide', 'Tide', 'Ebb', 'Ebb']);
+    await app.sees('Export covers the 2 groups shown, of 3');
+    await app.show('Depends on case');
+    expect(app.titles()).toEqual(['Straße', 'STRASSE']);
     await app.tap('Purge');
-    await app.sees('Covers all groups (2), found ignoring case.');
-    await app.seesFact('Cloud, to a new playlist: 2');
-    await app.tap('Cancel');
+    await app.sees('Covers the 1 group shown, of 3, found ignoring case.');
+    await app.sees('1 group matches only because case is ignored.');
+    await app.tap('Confirm');
+    await app.controls('Done');
+    expect(app.stored('playlists')[0].trackIds).toEqual([app.stored('tracks')[1].id]);
+});
+
+test('every group that the switch changes is labelled, and what it leaves out can be seen but not purged', async () => {
+    await app.importTracks(
+        [200, 202, 203, 205].map((seconds) => ({
+            title: seconds > 200 ? 'shift' : 'Shift',
+            durationMs: seconds * 1000,
+        })),
+    );
+    await app.search();
+    await app.applyFilter();
+    expect(screen.getAllByText('Depends on case')).toHaveLength(2);
     await app.flip('Case-sensitive');
-    await app.tap('Purge');
-    await app.sees('Covers all groups (1), found respecting case.');
-    await app.seesFact('Cloud, to a new playlist: 1');
+    expect(screen.getAllByText('Depends on case')).toHaveLength(1);
+    await app.sees('0 found either way, 2 only ignoring case, 1 only respecting case.');
+    await app.show('Left out by case');
+    expect([app.titles(), app.stars()]).toEqual([['Shift', 'shift', 'shift', 'shift'], []]);
+    for (const name of ['Purge', 'Export', 'Detailed list'])
+        expect(screen.getByRole('button', { name })).toBeDisabled();
+    await app.flip('Case-sensitive');
+    await app.sees('2 of 2 groups, ignoring case');
+    await app.controls('Purge');
+});
+
+test('a differing letter at the end of a long title is in view, and Best capitalisation keeps the mixed one', async () => {
+    const long = 'a very long title '.repeat(12);
+    await app.importTracks(titled(`${long}(live)`, `${long}(Live)`));
+    await app.search();
+    expect(screen.getByText(/^a very long title a very….{12}Live\)$/).props.numberOfLines).toBeUndefined();
+    await app.tap('Filter');
+    await app.tap(/^Own file first/);
+    await app.tap('Best capitalisation');
+    await app.tap('Apply');
+    await app.sees(/keeper by best capitalisation/);
+    expect(app.stars()).toEqual([false, true]);
 });
 
 test('two picks that meet leave no keeper until a new pick, and switching back restores both', async () => {
@@ -90,7 +126,8 @@ test('two picks that meet leave no keeper until a new pick, and switching back r
     await app.flip('Case-sensitive');
     expect(app.stars()).toEqual([false, true, false, true]);
     await app.flip('Case-sensitive');
-    await app.tap('Keep EBB', { nth: 0 });
+    expect(await app.controls(/^Picked: /)).toHaveLength(2);
+    await app.tap('Keep EBB');
     expect(app.stars()).toEqual([false, false, true, false]);
 });
 

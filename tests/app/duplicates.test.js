@@ -26,7 +26,7 @@ test('the sort menu orders the members within each group', async () => {
     expect(app.rows().map((row) => /(\d) play/.exec(row)[1])).toEqual(['2', '5', '1', '9']);
 });
 
-test('Filter offers ten rules, takes three in order, and remembers them', async () => {
+test('Filter offers twelve rules, takes three in order, and remembers them', async () => {
     await app.importTracks([
         { bitRateKbps: 128, playCount: 9 },
         { bitRateKbps: 320, sizeBytes: 2 },
@@ -34,9 +34,12 @@ test('Filter offers ten rules, takes three in order, and remembers them', async 
     ]);
     await app.search();
     await app.tap('Filter');
+    await app.tap('Remove Own file first');
+    await app.tap('Remove Highest bit rate');
     await app.tap(/^Most played/);
-    const rule = /^(Most|Least) played|^(Oldest|Newest) added|est (bit rate|duration|file)$/;
-    expect(await app.controls(rule)).toHaveLength(10);
+    const rule =
+        /^(Most|Least) played|^(Oldest|Newest) added|est (bit rate|duration|file)$|^Own file first|^Best capitalisation/;
+    expect(await app.controls(rule)).toHaveLength(12);
     await app.tap('Smallest file');
     for (const name of ['Highest bit rate', 'Least played']) {
         await app.tap(/^Add a tie-breaker/);
@@ -45,7 +48,7 @@ test('Filter offers ten rules, takes three in order, and remembers them', async 
     await app.seesNo('Add a tie-breaker');
     await app.tap('Move Highest bit rate up');
     await app.tap('Apply');
-    await app.sees(/keeper by rule/);
+    await app.sees(/keeper by smallest file/);
     expect(app.stars()).toEqual([false, false, true]);
     await app.relaunch();
     await app.search();
@@ -62,7 +65,7 @@ test('the confirm counts dead records and skipped groups, a second tap does noth
     await app.search();
     await app.tap('Keep Tide', { nth: 0 });
     await app.tap('Purge');
-    await app.seesFact('Dead, to remove: 1');
+    await app.seesFact('Lost, to remove: 1');
     const [confirm] = await app.controls('Confirm');
     await app.doing(() => [fireEvent.press(confirm), fireEvent.press(confirm)]);
     await app.seesFact('Removed: 1');
@@ -81,10 +84,11 @@ test('the confirm warns when titles were not compared', async () => {
     await app.applyFilter();
     await app.tap('Purge');
     await app.sees(/^Title was not among the criteria/);
+    await app.sees(/^1 track that goes differs from the keeper/);
 });
 
 describe('intentional duplicates', () => {
-    const markedRow = () => screen.findByLabelText('Tide, 2 tracks • Band • First');
+    const markedRow = () => screen.findByText('2 tracks • Band • First');
 
     beforeEach(async () => {
         await app.importTracks([{}, {}]);
@@ -93,21 +97,35 @@ describe('intentional duplicates', () => {
         await app.sees("Tap a group's heading to choose it first.");
         await app.tap(/^Tide • Band/, { role: 'radio' });
         await app.tap('Mark intentional');
+        await app.sees(/^Tide • Band • First • 3:20 Searches will pass over these 2 tracks/);
+        await app.tap('Mark');
         await app.sees('No duplicates found');
         await app.goTo('Intentional Duplicates');
     });
 
     test.each([
         ['a swipe', (row) => fireEvent(row, 'swipeableOpen')],
-        [
-            'the accessibility action',
-            (row) => fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'unmark' } }),
-        ],
+        ['its button', () => fireEvent.press(screen.getByRole('button', { name: 'Unmark Tide' }))],
     ])('%s unmarks a set, and its group returns', async (_, unmark) => {
         const row = await markedRow();
         await app.doing(() => unmark(row));
         await app.sees('Nothing is marked');
         await app.goTo('Duplicates');
         await app.sees('1 group, ignoring case');
+    });
+
+    test('a set shows its members, and unmarking it can be undone', async () => {
+        await app.tap(/^Tide/);
+        await app.sees('1 of 2');
+        await app.tap('Back');
+        await app.tap('Unmark Tide');
+        await app.tap('Undo');
+        await markedRow();
+    });
+
+    test('a search that does not skip it labels its group', async () => {
+        await app.goTo('Duplicates');
+        await app.search({ flips: ['Skip intentional duplicates'] });
+        await app.sees(/no keeper yet • intentional$/);
     });
 });

@@ -15,7 +15,7 @@ jest.mock('expo', () => {
 });
 
 /** iOS gives USB usage codes. */
-const CODES = { E: 8, F: 9, G: 10, I: 12, Delete: 42, Space: 44, Down: 81, Up: 82 };
+const CODES = { E: 8, F: 9, G: 10, I: 12, Escape: 41, Delete: 42, Space: 44, Down: 81, Up: 82 };
 const keys = requireNativeModule('ExpoKeyEvent');
 const press = (chord) =>
     app.doing(() =>
@@ -57,7 +57,7 @@ test('Cmd+G, Cmd+F and Cmd+E get, filter and export, and Cmd+Delete only opens t
     await app.controls('Filter');
     await press('Cmd+F');
     await app.tap('Apply');
-    await app.sees(/keeper by rule/);
+    await app.sees(/keeper by most played/);
     await press('Cmd+E');
     expect((await app.lastShared()).name).toBe('Duplicates.txt');
     await press('Cmd+Delete');
@@ -75,4 +75,14 @@ test('keys do nothing while a name is typed, and listening starts again after it
     await app.saveName('Mix');
     expect(screen.queryByText('Match on')).toBeNull();
     expect(keys.startListening).toHaveBeenCalledTimes(1);
+});
+
+test('a long press selects the row for Cmd+I and Space, and Escape closes a sheet', async () => {
+    await app.select([/3 plays/]);
+    await press('Space');
+    await app.sees('File missing');
+    await press('Escape');
+    await app.seesNo('File missing');
+    await press('Cmd+I');
+    await app.seesFact('Plays: 3');
 });

@@ -1,6 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 import fs from 'node:fs';
-import { onDisk, phone } from '../support/phone/phone';
+import { mp3File } from '../support/audioBytes';
+import { onDisk, phone, writeOnDisk } from '../support/phone/phone';
 import * as app from '../support/renderedApp';
 import { SONG } from '../support/songs';
 
@@ -34,8 +35,7 @@ test('Delete asks first, and leaves no id in a group, a playlist or an intention
     await app.makePlaylist('Mix', [/^Tide/, /^Ebb/]);
     await app.search();
     await app.tap('Keep Ebb');
-    await app.tap(/^Tide • Band/, { role: 'radio' });
-    await app.tap('Mark intentional');
+    await app.markIntentional(/^Tide • Band/);
     await app.goTo('Library');
     await app.select([/^Tide/, /^Ebb/]);
     await app.tap('Delete');
@@ -57,6 +57,44 @@ test('Delete asks first, and leaves no id in a group, a playlist or an intention
     expect(going.filter((id) => everything.includes(id))).toEqual([]);
 });
 
+test('untagged files are sorted by the names shown, whole', async () => {
+    const names = ['b', `${'a'.repeat(70)} 2`, `${'a'.repeat(70)} 1`].map((name) => `${name}.mp3`);
+    for (const [recording, name] of names.entries()) {
+        await app.importChosen([writeOnDisk(name, mp3File({ recording }))]);
+        await app.sees(name);
+    }
+    await app.tap('Sort');
+    await app.tap('Title');
+    expect(app.titles()).toEqual([...names].reverse());
+});
+
+test('the selection follows the library', async () => {
+    await app.importTracks(['A', 'B', 'C'].map((title) => ({ title, status: 'dead' })));
+    await app.select([/^A,/, /^B,/, /^C,/]);
+    await app.goTo('Dead Tracks');
+    for (const title of ['A', 'B']) {
+        await app.tap(`Delete ${title}`);
+        await app.tap('Delete');
+        await app.seesNo(title);
+    }
+    await app.goTo('Library');
+    await app.sees('1 selected');
+    await app.tap('Add to new playlist');
+    await app.saveName('Mix');
+    await app.sees('1 track added to the new playlist');
+});
+
+test('Dead Tracks lists computer entries apart from lost tracks, each with its own Delete all', async () => {
+    await app.importTracks([{ title: 'Lost', status: 'dead' }, { filePath: '/a.mp3' }]);
+    await app.goTo('Dead Tracks');
+    expect(app.titles()).toEqual(['Lost']);
+    await app.tap('Delete all');
+    await app.tap('Delete');
+    await app.sees('No lost tracks');
+    await app.tap('On your computer (1)');
+    expect(app.rows()).toEqual([expect.stringMatching(/^Tide.*on your computer$/)]);
+});
+
 describe('Track Info', () => {
     test('gives every field, and steps through the list that it was opened from', async () => {
         await app.importTracks([
@@ -69,7 +107,7 @@ describe('Track Info', () => {
         expect(screen.getByRole('button', { name: 'Previous' })).toBeDisabled();
         expect(screen.getByRole('button', { name: 'Show file' })).toBeDisabled();
         await app.tap('Next');
-        const facts = `Title: B|Artist: c|Album: a|Duration: 0:02|Plays: 3|Status: dead|Location: /Music/B.m4a|\
+        const facts = `Title: B|Artist: c|Album: a|Duration: 0:02|Plays: 3|Status: dead, on your computer|Location: /Music/B.m4a|\
 Bit rate: 128 kbps|Size: 4.2 MB (4,200,000 bytes)|Source: Library export|Import order: 1|Cloud ID: AB12`;
         for (const fact of [...facts.split('|'), /^Added: /, /^Last checked: /, /^ID: /]) await app.seesFact(fact);
         expect(screen.getByRole('button', { name: 'Show file' })).toBeDisabled();
@@ -86,17 +124,6 @@ Bit rate: 128 kbps|Size: 4.2 MB (4,200,000 bytes)|Source: Library export|Import 
         await app.tap('Show in library');
         await app.sees('3 tracks');
         expect(within(await screen.findByRole('button', { selected: true })).getByText(/^4 plays/)).toBeOnTheScreen();
-    });
-
-    test('Show file shares the file, or says that sharing is unavailable', async () => {
-        await app.importMusic({ 'Été/100% #1.mp3': SONG });
-        await app.tap(/^Tête-à-tête/);
-        await app.seesFact('Location: Music/Été/100% #1.mp3');
-        await app.tap('Show file');
-        expect(await app.lastShared()).toEqual({ name: '100% #1.mp3', mimeType: 'audio/mpeg', bytes: SONG });
-        phone.canShare = false;
-        await app.tap('Show file');
-        await app.sees("Sharing isn't available on this device.");
     });
 });
 
@@ -116,15 +143,15 @@ describe('the player', () => {
         await app.tap('Play');
         expect(player.status.playing).toBe(true);
         await app.tap('Close');
-        expect([player.status.playing, player.removed]).toEqual([false, true]);
+        expect([player.status.playing, player.removed, player.released]).toEqual([false, true, true]);
     });
 
     test.each([
-        ['is gone', fs.rmSync],
-        ["won't load", fs.truncateSync],
-    ])('says "File missing" when the file %s', async (_, damage) => {
+        ['is gone', fs.rmSync, 'File missing'],
+        ["won't load", fs.truncateSync, "This file can't be played"],
+    ])('says so when the file %s', async (_, damage, message) => {
         damage(onDisk(app.MUSIC, 'a.mp3'));
         await app.tap('Audition');
-        await app.sees('File missing');
+        await app.sees(message);
     });
 });

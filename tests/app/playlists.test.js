@@ -24,6 +24,9 @@ test('a playlist opens, exports as text under a safe name, and loses a track wit
     await app.tap('Remove Tide');
     await app.sees('1 track');
     expect([app.titles(), app.stored('tracks').length]).toEqual([['=Ebb'], 3]);
+    await app.tap('Undo');
+    await app.sees('2 tracks');
+    expect(app.titles()).toEqual(['Tide', '=Ebb']);
 });
 
 test('a name must be unique and 1 to 100 characters', async () => {

@@ -1,7 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor, within } from '@testing-library/react-native';
-import { Linking } from 'react-native';
-import { phone } from '../support/phone/phone';
+import { screen, within } from '@testing-library/react-native';
 import * as app from '../support/renderedApp';
 
 const criteriaOn = () =>
@@ -56,30 +54,14 @@ test('the toolbar editor sets the order and visibility of the five actions', asy
     expect(toolbar()).toEqual(['Filter', 'Get', 'Export', 'Mark intentional']);
 });
 
-test.each(['granted', 'undetermined'])('a finished import posts a notice when permission is %s', async (permission) => {
-    phone.noticePermission = permission;
-    await app.importTracks([{}]);
-    await waitFor(() =>
-        expect(phone.notices).toEqual([{ title: 'Import finished', body: '1 added, 0 skipped, 0 failed' }]),
-    );
-});
-
-test('with notifications off there is only the toast', async () => {
+test('with all five hidden, the toolbar leads back to Settings', async () => {
+    await app.importTracks([{}, {}]);
+    await app.search();
     await app.goTo('Settings');
-    await app.flip('Notifications');
-    await app.goTo('Library');
-    await app.importTracks([{}]);
-    expect(phone.notices).toEqual([]);
-});
-
-test('with permission denied there is only the toast, and Settings explains how to allow it', async () => {
-    phone.noticePermission = 'denied';
-    await app.importTracks([{}]);
-    expect(phone.notices).toEqual([]);
-    await app.goTo('Settings');
-    await app.sees(/turn on Notifications for this app/);
-    await app.tap(/^Allow notifications/);
-    expect(Linking.openSettings).toHaveBeenCalled();
+    for (const name of ['Get', 'Filter', 'Purge', 'Export', 'Mark intentional']) await app.tap(`Hide ${name}`);
+    await app.goTo('Duplicates');
+    await app.tap(/^All actions are hidden/);
+    await app.controls('Show Purge');
 });
 
 test('Settings lists the shortcuts', async () => {
@@ -94,7 +76,8 @@ test('each Help page opens from the contents', async () => {
         ['Matching and letter case', 'Switching during a search'],
         ['Keepers', 'By hand'],
         ['Purge and trash', 'Restoring'],
-        ['Cloud and dead tracks', 'Checks'],
+        ['Cleaning your library in Music', /have not been tried in Music/],
+        ['Dead and damaged tracks', 'Checks'],
         ['Keyboard shortcuts', 'Where they work'],
     ]) {
         await app.tap(title);

@@ -1,10 +1,11 @@
 import { act, cleanupAsync, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { pathToFileURL } from 'node:url';
+import { StyleSheet } from 'react-native';
 import { App } from '../../App';
 import { exportXml } from '../../bench/exportXml';
 import { closeLibrary } from '../../src/store/actions/launch';
 import { openedEngine } from '../../src/store/session';
-import { onDisk, phone, writeOnDisk } from './phone/phone';
+import { phone, writeOnDisk } from './phone/phone';
+import { folderUri } from './phone/uris';
 import { makeTracks } from './tracks';
 
 configure({ asyncUtilTimeout: 15_000 });
@@ -22,7 +23,7 @@ export const doing = async (work) => {
 
 export const launch = async () => {
     render(<App />);
-    await screen.findByRole('button', { name: 'Open menu' });
+    await screen.findByLabelText('Open menu', { includeHiddenElements: true });
 };
 
 export const quit = async () => {
@@ -73,15 +74,22 @@ export const goTo = (name) => {
     return doing(() => fireEvent.press(texts.find(({ props }) => props.role !== 'heading')));
 };
 
+/** A list recycles its rows, so their order on screen is that of their positions, not of the tree. */
+const topOf = (element) => (element ? (StyleSheet.flatten(element.props.style)?.top ?? topOf(element.parent)) : 0);
+const labelsOnScreen = (pattern) =>
+    screen
+        .queryAllByLabelText(pattern)
+        .sort((a, b) => topOf(a) - topOf(b))
+        .map(({ props }) => props.accessibilityLabel);
+
 /** What a screen reader says of each track row in view. */
-export const rows = () =>
-    screen.queryAllByLabelText(/, (local|cloud|dead)(,|$)/).map((row) => row.props.accessibilityLabel);
+export const rows = () => labelsOnScreen(/, (local|cloud|dead|damaged|on your computer)(,|$)/);
 
 export const titles = () => rows().map((row) => row.split(', ')[0]);
 
 /** Whether each member row in view is starred. */
 export const stars = () =>
-    screen.queryAllByLabelText(/^Keep(er:)? /).map((star) => star.props.accessibilityLabel.startsWith('Keeper'));
+    labelsOnScreen(/^(Keep (?!too)|Keeper: |Picked: )/).map((label) => label.startsWith('Keeper'));
 
 export const stored = (collection) => openedEngine().catalog.all(collection);
 
@@ -91,22 +99,27 @@ export const startImport = async (kind) => {
 };
 
 /** Imports an export of these tracks, which are cloud tracks unless they say otherwise. */
-export const importTracks = async (list) => {
-    const tracks = makeTracks(list.map((fields) => ({ status: 'cloud', ...fields })));
-    phone.picked = [writeOnDisk('Library.xml', exportXml(tracks))];
+export const importTracks = async (list, options) => {
+    const tracks = makeTracks(list.map((fields) => ({ status: fields.filePath ? 'dead' : 'cloud', ...fields })));
+    phone.picked = [writeOnDisk('Library.xml', exportXml(tracks, options))];
     await startImport('Import library export');
-    if (tracks.some(({ status }) => status === 'dead')) await tap('OK');
     await sees(`Import finished: ${list.length} added, 0 skipped, 0 failed`);
 };
 
 export const MUSIC = 'storage/Music';
 
 /** Writes the files into the folder `MUSIC`, and starts to import it. */
-export const importMusic = async (files, uri = pathToFileURL(onDisk(MUSIC)).href) => {
+export const importMusic = async (files, uri) => {
     for (const [name, content] of Object.entries(files)) writeOnDisk(`${MUSIC}/${name}`, content);
-    phone.picked = uri;
+    phone.picked = uri === undefined ? folderUri(MUSIC) : uri;
     await startImport('Import audio files');
     await tap(/^A folder/);
+};
+
+export const importChosen = async (paths) => {
+    phone.picked = paths;
+    await startImport('Import audio files');
+    await tap(/^Chosen files/);
 };
 
 /** Long-presses the first of these Library rows, and ticks the rest. */
@@ -150,10 +163,27 @@ export const purge = async ({ trash = false } = {}) => {
     await controls('Done');
 };
 
+export const show = async (view) => {
+    await tap(/^Show: /);
+    await tap(new RegExp(`^${view}`));
+};
+
+export const markIntentional = async (heading) => {
+    await tap(heading, { role: 'radio' });
+    await tap('Mark intentional');
+    await tap('Mark');
+    await sees(/ marked intentional$/);
+};
+
 export const lastShared = async () => {
     await waitFor(() => expect(phone.shared).not.toEqual([]));
     return phone.shared.pop();
 };
+
+export const lastSharedLines = async () =>
+    String((await lastShared()).bytes)
+        .split('\n')
+        .slice(0, -1);
 
 /** Makes the nth call of an async method wait. The result waits for that call, runs `meanwhile`, and lets it go on. */
 export const holdAtCall = (object, method, nth) => {

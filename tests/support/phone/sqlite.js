@@ -48,5 +48,9 @@ export const nativeSqlite = {
     get defaultDatabaseDirectory() {
         return onDisk('documents', 'SQLite');
     },
+    deleteDatabaseAsync: async (file) => {
+        if (phone.database.open) throw new Error('Unable to delete the database that is currently open');
+        fs.rmSync(file);
+    },
     ensureDatabasePathExistsAsync: async (file) => fs.mkdirSync(path.dirname(file), { recursive: true }),
 };
