@@ -1,48 +1,152 @@
-// tests/fixtures/format-1 is a phone's disk and preferences as the first release wrote them. Every later release must
-// open it whole, so the fixture is never changed: a new format gets a migration, and a fixture of its own.
+// Each folder tests/fixtures/format-N is an Android phone's disk and settings as a release wrote them. Every later release
+// must open it whole, so a fixture is never changed: a new format gets a migration, and a fixture of its own.
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { waitFor } from '@testing-library/react-native';
+import Database from 'better-sqlite3';
 import fs from 'node:fs';
+import { openDeviceSql } from '../../src/services/device/database';
+import { CURRENT_FORMAT } from '../../src/services/storage/schema';
+import { openSqliteStore } from '../../src/services/storage/sqliteStore';
 import { usePreferences } from '../../src/store/preferences';
 import { openedEngine } from '../../src/store/session';
-import expected from '../fixtures/format-1/expected.json';
-import settings from '../fixtures/format-1/settings.json';
+import { COLLECTIONS_STORED } from '../../src/types/storage';
 import { onDisk, phone } from '../support/phone/phone';
 import * as app from '../support/renderedApp';
-import { SONG } from '../support/songs';
+import { filesUnder, SONG } from '../support/songs';
 
-const { search, ...collections } = expected;
+const jsonOf = (format, name) => JSON.parse(fs.readFileSync(`tests/fixtures/format-${format}/${name}.json`));
 
-beforeEach(async () => {
+/** Written out, so that a field which is added without a thought for old records fails here. */
+const TRACK_SINCE_1 = {
+    ...{
+        format: null,
+        discNumber: null,
+        trackNumber: null,
+        advisory: null,
+        video: false,
+        titleMayBeCut: false,
+        damaged: false,
+    },
+    ...{
+        digest: null,
+        exactPath: null,
+        samePathIds: [],
+        appleMusic: false,
+        libraryId: null,
+        exportedAt: 0,
+        musicPlaylistIds: [],
+    },
+};
+
+const expectedOfFormat1 = () => {
+    const { search, tracks, trash, ...unchanged } = jsonOf(1, 'expected');
+    const filledIn = (track) => ({ ...track, ...TRACK_SINCE_1, onComputer: track.cloudId === 'D1' });
+    return {
+        ...unchanged,
+        tracks: tracks.map(filledIn),
+        trash: trash.map((entry) => ({ ...entry, track: filledIn(entry.track), purgeId: '2027-01-06' })),
+        searches: [{ ...search, keptIds: [], overrides: {} }],
+        operations: expect.arrayContaining([expect.objectContaining({ id: 'purge', state: 'done' })]),
+        ...{ removals: [], musicDeletions: [], musicLibraries: [], importFailures: [] },
+    };
+};
+
+const install = async (format) => {
     // The clock runs on from the day of the fixture, so that its trash is never old.
-    const [now, shift] = [Date.now, Date.now() - Date.parse(collections.trash[0].trashedAt)];
+    const [now, shift] = [Date.now, Date.now() - Date.parse(jsonOf(format, 'expected').trash[0].trashedAt)];
     app.spyOn(Date, 'now').mockImplementation(() => now() - shift);
-    fs.cpSync('tests/fixtures/format-1/disk', phone.disk, { recursive: true });
-    await AsyncStorage.setItem('settings', JSON.stringify(settings));
-    await app.launch();
-});
+    fs.cpSync(`tests/fixtures/format-${format}/disk`, phone.disk, { recursive: true });
+    await AsyncStorage.setItem('settings', JSON.stringify(jsonOf(format, 'settings')));
+};
 
-test('format 1 opens with every record and preference', async () => {
-    await app.goTo('Dead Tracks');
-    await app.sees('2 tracks');
-    for (const [name, records] of Object.entries(collections)) {
-        expect(records).not.toEqual([]);
-        expect(app.stored(name)).toMatchObject(records);
-    }
-    expect(openedEngine().searching.state.getState().search).toMatchObject(search);
-    expect(usePreferences.getState()).toMatchObject(settings);
-});
+const readEverything = async (store) => {
+    const records = {};
+    for (const name of COLLECTIONS_STORED) records[name] = await store.query(name);
+    return records;
+};
 
-test('format 1 keeps its search, its files play, and its trash restores', async () => {
-    await app.goTo('Duplicates');
-    await app.sees(/keeper picked by hand/);
-    await app.sees('3 groups ignoring case, 2 respecting it');
-    expect(app.stars()).toEqual([true, false, false, true]);
+const restoresAndFindsItsFiles = async () => {
     await app.goTo('Settings');
     await app.tap('1 file to restore');
     await app.tap('Restore Tête-à-tête');
     await app.sees('The trash is empty');
     const { catalog, files } = openedEngine();
-    const places = app.stored('tracks').flatMap((track) => catalog.placeOf(track) ?? []);
-    expect(await Promise.all(places.map(files.sizeOf))).toEqual(Array(3).fill(SONG.length));
+    const local = app.stored('tracks').filter(({ rootId }) => rootId);
+    expect(await Promise.all(local.map((track) => files.sizeOf(catalog.placeOf(track))))).toEqual(
+        local.map(({ sizeBytes }) => sizeBytes),
+    );
     expect(fs.readFileSync(onDisk('storage/Music/Copies/01 é.mp3'))).toEqual(SONG);
+};
+
+test.each([
+    [1, expectedOfFormat1()],
+    [2, jsonOf(2, 'expected')],
+])(
+    'format %d opens with every key of every record and setting, before and after the first write',
+    async (format, expected) => {
+        await install(format);
+        const store = await openSqliteStore(await openDeviceSql());
+        expect(await readEverything(store)).toEqual(expected);
+        await store.transaction({});
+        expect(await readEverything(store)).toEqual(expected);
+        expect(phone.database.pragma('user_version', { simple: true })).toBe(CURRENT_FORMAT);
+        await store.close();
+        await app.launch();
+        expect(usePreferences.getState()).toEqual(jsonOf(format, 'settings'));
+    },
+);
+
+test('format 1 keeps its search, its files are read again at launch, and its trash restores', async () => {
+    await install(1);
+    await app.launch();
+    await waitFor(() => expect(app.stored('tracks').flatMap(({ format }) => format ?? [])).toEqual(['mp3', 'mp3']));
+    await app.goTo('Duplicates');
+    await app.sees(/keeper picked by hand/);
+    await app.sees('3 groups ignoring case, 2 respecting it');
+    expect(app.stars()).toEqual([true, false, false, true]);
+    await restoresAndFindsItsFiles();
+});
+
+test("format 1's computer entries are purged, but not listed to delete in Music until they are imported again", async () => {
+    await install(1);
+    await app.launch();
+    const { commands, searching } = openedEngine();
+    await searching.setCaseSensitive(false);
+    const entry = app.stored('tracks').find(({ cloudId }) => cloudId === 'D1');
+    await openedEngine().catalog.commit(() => ({
+        put: { tracks: [{ ...entry, id: 'twin', importOrder: 99, cloudId: 'D3', filePath: '/twin.m4a' }] },
+    }));
+    await commands.runLaunchChecks();
+    const { tally } = await commands.purge(await commands.planPurge(), false);
+    expect([tally.removed.kinds.computer, app.stored('musicDeletions')]).toEqual([1, []]);
+});
+
+test('format 1 opens on a full disk, where deleting its trash makes the room to migrate', async () => {
+    await install(1);
+    const isFull = () => filesUnder(onDisk('documents/trash')).length > 0;
+    const { exec } = Database.prototype;
+    app.spyOn(Database.prototype, 'exec').mockImplementation(function (sql) {
+        if (sql === 'COMMIT' && isFull()) throw new Error('database or disk is full');
+        return exec.call(this, sql);
+    });
+    await app.launch();
+    await app.sees('8 tracks');
+    await app.goTo('Settings');
+    await app.tap('1 file to restore');
+    await app.tap('Empty trash');
+    await app.tap('Delete');
+    await app.tap('Delete anyway');
+    await app.sees('The trash is empty');
+    expect([isFull(), phone.database.pragma('user_version', { simple: true })]).toEqual([false, CURRENT_FORMAT]);
+});
+
+test('format 2 keeps its choices and its list for Music, settles a removal, and its trash restores', async () => {
+    await install(2);
+    await app.launch();
+    await app.goTo('Duplicates');
+    for (const text of ['Identical files', 'Stays: your choice', /^Goes by your choice/]) await app.sees(text);
+    await app.goTo('Playlists');
+    await app.sees(/^1 copy on your computer/);
+    await waitFor(() => expect([app.stored('removals'), app.stored('playlists')[0].trackIds.length]).toEqual([[], 2]));
+    await restoresAndFindsItsFiles();
 });
