@@ -44,6 +44,19 @@ module.exports = [
         },
     },
     {
+        files: ['src/screens/**', 'src/components/**', 'src/hooks/**'],
+        rules: {
+            'no-restricted-imports': [
+                'error',
+                {
+                    patterns: [
+                        { regex: 'store/session$', importNames: ['openedEngine'], message: 'Use a hook or an action.' },
+                    ],
+                },
+            ],
+        },
+    },
+    {
         files: ['src/dedupe/**', 'src/formats/**'],
         rules: {
             'no-restricted-imports': [
