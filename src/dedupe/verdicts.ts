@@ -2,7 +2,7 @@ import { MUSIC_ROOT } from '../types/files';
 import type { DupeGroup, Keeper, Search } from '../types/search';
 import type { Track } from '../types/track';
 import { memoizeWeakly } from '../utils/collections';
-import { doubtBetween, doubtsAmong, type Doubt } from './doubts';
+import { doubtBetween, doubtsAmong, lookDifferent, type Doubt } from './doubts';
 import { keeperChooser } from './keepers';
 import { haveSameDigest, isLost } from './trackKinds';
 
@@ -55,6 +55,10 @@ const lossWith = (track: Track, keeper: Track): Guard | null => {
     if (keeper.appleMusic && !track.appleMusic) return 'keeperRented';
     return track.musicPlaylistIds.some((id) => !keeper.musicPlaylistIds.includes(id)) ? 'inMusicPlaylist' : null;
 };
+
+/** For a track on a list to delete, and a keeper that no purge has compared it with as the two are now. */
+export const isSafeToList = (track: Track, keeper: Track): boolean =>
+    !lossWith(track, keeper) && !doubtBetween(track, keeper) && !lookDifferent(track, keeper);
 
 const stays = (reason: StayReason, canOverride = false): Fate => ({ outcome: 'stays', reason, canOverride });
 

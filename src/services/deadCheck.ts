@@ -6,6 +6,7 @@ import { inBatches } from './batches';
 import { checkFolders } from './files/fileChecks';
 import { rereadRecord } from './files/fileRecords';
 import type { Job } from './job';
+import { refreshOf } from './purging/recordRefresh';
 import { settleTrash } from './trash/settleTrash';
 import { deleteTracks, type DeleteTally } from './removal';
 import type { Workbench } from './workbench';
@@ -55,7 +56,8 @@ export const checkFiles = async (bench: Workbench, job: Job, depth: 'quick' | 'f
         if (checked.length === 0) return;
         // A card pulled out just now would have made its files look missing.
         const gone = await checkFolders(bench);
-        await catalog.commit(() => ({ put: { tracks: checked.filter(({ rootId }) => !gone.has(rootId ?? '')) } }));
+        const reachable = checked.filter(({ rootId }) => !gone.has(rootId ?? ''));
+        await catalog.commit(() => refreshOf(catalog, reachable));
     });
 };
 

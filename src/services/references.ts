@@ -1,5 +1,5 @@
-import { doubtBetween } from '../dedupe/doubts';
 import { isWhole } from '../dedupe/trackKinds';
+import { isSafeToList } from '../dedupe/verdicts';
 import type { IntentionalSet, MusicDeletion, Playlist, TrashEntry } from '../types/records';
 import type { Change } from '../types/storage';
 import type { Track } from '../types/track';
@@ -80,8 +80,7 @@ class ReferenceUpdate {
     private keeperFor(track: Track | undefined, keeperId: string): string | null {
         const keeper = this.catalog.get('tracks', follow(this.keeperSuccessors, keeperId));
         if (!track || !keeper || !isWhole(keeper)) return null;
-        // The purge that listed the track never compared it with a later keeper.
-        return keeper.id === keeperId || !doubtBetween(track, keeper) ? keeper.id : null;
+        return keeper.id === keeperId || isSafeToList(track, keeper) ? keeper.id : null;
     }
 
     private *userPlaylist(playlist: Playlist): Steps<Playlist | null> {

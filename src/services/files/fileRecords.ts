@@ -5,6 +5,7 @@ import { UnreadableAudio } from '../../formats/audioTags/byteWindow';
 import type { Place } from '../../types/files';
 import type { FileTags, Track } from '../../types/track';
 import { nullUnlessCancelled } from '../../utils/steps';
+import { refreshOf } from '../purging/recordRefresh';
 import type { Workbench } from '../workbench';
 import { compareFiles, paced, uninterrupted, type OnBlock } from './reading';
 
@@ -64,15 +65,16 @@ export const rereadRecord = async (
 
 export type Proof = 'asRecorded' | 'missing' | 'damaged' | 'changed' | 'unreadable';
 
-/** Checks a local track against its file, and stores whatever has changed. A cancel in `onBlock` passes through. */
+/** Checks a track against its file, and stores whatever has changed. A cancel in `onBlock` passes through. */
 export const proveRecord = async (bench: Workbench, track: Track, options: ReadOptions): Promise<Proof> => {
     const { catalog, files } = bench;
     const place = catalog.placeOf(track);
     const read = place && (await rereadRecord(bench, track, place, options).catch(nullUnlessCancelled));
-    if (read === track) return 'asRecorded';
+    if (read === track && track.status === 'local') return 'asRecorded';
     // A card that was pulled out makes its files look missing.
     if (!read || !(await files.canRead(place.root))) return 'unreadable';
-    await catalog.commit(() => ({ put: { tracks: [read] } }));
+    if (read === track) return 'asRecorded';
+    await catalog.commit(() => refreshOf(catalog, [read]));
     if (read.status === 'dead') return 'missing';
     return read.damaged && !track.damaged ? 'damaged' : 'changed';
 };

@@ -3,6 +3,7 @@ import { TRACK_DEFAULTS, type Track } from '../../types/track';
 import { newId } from '../../utils/ids';
 import { BATCH_SIZE, withBatchedWrites } from '../batches';
 import type { Catalog } from '../catalog';
+import { refreshOf } from '../purging/recordRefresh';
 
 export interface ImportTally {
     added: number;
@@ -80,15 +81,16 @@ export const takingIn = (
     work: (intake: Intake) => Promise<void>,
 ): Promise<void> => {
     const makeTrack = trackMaker(catalog);
-    const lastKnown = catalog.all('tracks').at(-1)?.importOrder ?? 0;
-    const count = (written: Track[]): void => {
-        tally.added += written.filter(({ importOrder }) => importOrder > lastKnown).length;
+    const refreshed: Track[] = [];
+    const writeRefreshed = () => catalog.commit(() => refreshOf(catalog, refreshed.splice(0)));
+    const refresh = async (track: Track): Promise<void> => {
+        if (refreshed.push(track) >= batchSize) await writeRefreshed();
     };
     return withBatchedWrites(
         catalog,
         batchSize,
-        (put) => work({ add: (arrival) => put(makeTrack(arrival)), refresh: put }),
-        count,
+        (put) => work({ add: (arrival) => put(makeTrack(arrival)), refresh }).finally(writeRefreshed),
+        (written) => (tally.added += written.length),
     );
 };
 

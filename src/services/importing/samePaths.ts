@@ -18,6 +18,9 @@ function* withSamePathIds(tracks: readonly Track[]): Steps<Track[]> {
         else firstAt.set(key, track);
     });
     const changed: Track[] = [];
+    yield* forEachInSteps([...firstAt.values()], (track) => {
+        if (track.samePathIds.length > 0 && !others.has(track)) changed.push({ ...track, samePathIds: [] });
+    });
     for (const [first, rest] of others) {
         const sharers = [first, ...rest];
         for (const track of sharers) {

@@ -9,10 +9,11 @@ import { FILE_BATCH_SIZE, withBatchedWrites } from '../batches';
 import { rereadRecord } from '../files/fileRecords';
 import { listFiles } from '../files/listFiles';
 import { trackMaker } from '../importing/intake';
+import { pathKey } from '../importing/samePaths';
 import type { Job } from '../job';
 import type { Workbench } from '../workbench';
 import { settleTrash, unsettledEntries } from './settleTrash';
-import { moveToTrash, trashPlaceOf } from './trashMove';
+import { discardEntry, moveToTrash, trashPlaceOf } from './trashMove';
 
 /** Makes the record of a file in one of the app's own folders that has none, even if it doesn't read as audio. */
 const recordMaker = (bench: Workbench): ((place: Place) => Promise<Track>) => {
@@ -26,8 +27,9 @@ export const findLeftoverCopies = async ({ catalog, files }: Workbench, pacer = 
     const { paths } = await listFiles(files, MUSIC_ROOT, pacer);
     const unsettled = unsettledEntries(catalog);
     const users = [...catalog.all('tracks'), ...unsettled.map(({ track, restoreTo }) => restoreTo ?? track)];
-    const used = new Set(users.filter(({ rootId }) => rootId === MUSIC_ROOT).map(({ filePath }) => filePath));
-    return paths.filter((path) => !used.has(path));
+    // A disk may list a name in another Unicode form than it was given.
+    const used = new Set(users.filter(({ rootId }) => rootId === MUSIC_ROOT).map(pathKey));
+    return paths.filter((filePath) => !used.has(pathKey({ filePath })));
 };
 
 export const trashLeftoverCopies = async (bench: Workbench, job: Job, tally: { trashed: number }): Promise<void> => {
@@ -59,11 +61,20 @@ export const recoverKeptCopies = async (bench: Workbench, job: Job): Promise<voi
     });
 };
 
-/** Gives an entry to each file in the trash that has lost its own. Its old place is unknown, so it restores into the app. */
+/**
+ * Gives an entry to each file in the trash that has lost its own. Its old place is unknown, so it restores into the app.
+ * An entry that has lost its file, as when a deletion was cut short, is dropped.
+ */
 export const recoverTrashFiles = async (bench: Workbench, job: Job): Promise<void> => {
     const { catalog, files } = bench;
     const [recordOf, purgeId] = [recordMaker(bench), newId()];
-    for (const file of await files.list({ root: TRASH_ROOT, path: '' })) {
+    const listed = await files.list({ root: TRASH_ROOT, path: '' });
+    const names = new Set(listed.map(({ name }) => name));
+    for (const entry of catalog.all('trash')) {
+        if (entry.state !== 'trashed' || names.has(entry.id)) continue;
+        if ((await files.sizeOf(trashPlaceOf(entry))) === null) await discardEntry(bench, entry);
+    }
+    for (const file of listed) {
         const id = file.name;
         if (catalog.get('trash', id) || id.startsWith('.') || file.isFolder) continue;
         await job.breathe();

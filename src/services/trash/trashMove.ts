@@ -4,6 +4,7 @@ import { newId } from '../../utils/ids';
 import { copyWhole, hasRecordedSize } from '../files/fileChecks';
 import { rereadRecord } from '../files/fileRecords';
 import { compareFiles } from '../files/reading';
+import { refreshOf } from '../purging/recordRefresh';
 import { removalOf } from '../removal';
 import type { Workbench } from '../workbench';
 
@@ -57,13 +58,18 @@ const keepBoth = async (bench: Workbench, entry: TrashEntry, home: Place): Promi
     const known = bench.catalog.get('tracks', entry.track.id);
     const tracks = known ? [await rereadRecord(bench, known, home)] : [];
     const track = await rereadRecord(bench, { ...entry.track, id: newId() }, trashPlaceOf(entry));
-    await bench.catalog.commit(() => ({ put: { tracks, trash: [{ ...finished(entry), track }] } }));
+    await bench.catalog.commit(() => {
+        const refresh = refreshOf(bench.catalog, tracks);
+        return { ...refresh, put: { ...refresh.put, trash: [{ ...finished(entry), track }] } };
+    });
 };
 
+/** The record is written again, since the disk may give another name, and a commit that failed may yet have landed. */
 const putBack = async (bench: Workbench, entry: TrashEntry, home: Place): Promise<void> => {
-    const { path } = await transfer(bench.files, trashPlaceOf(entry), home, entry.track.sizeBytes);
-    if (path !== home.path)
-        await bench.catalog.commit(() => ({ put: { tracks: [{ ...entry.track, filePath: path }] } }));
+    const { catalog, files } = bench;
+    const { path } = await transfer(files, trashPlaceOf(entry), home, entry.track.sizeBytes);
+    const tracks = catalog.tracksOf([entry.track.id]).map((track) => ({ ...track, filePath: path }));
+    await catalog.commit(() => ({ put: { tracks } }));
     await discardEntry(bench, entry);
 };
 

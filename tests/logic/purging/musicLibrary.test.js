@@ -89,6 +89,12 @@ test('an entry whose path is that of a remaining one, but for case, always stays
     expect(await library.fates()).toMatchObject({ Z: 'keptToo', z: 'samePath' });
 });
 
+test('an entry can go again once a newer export lacks the one that shared its path', async () => {
+    const library = await imported(X, Y, entry('OTHER', { title: 'Other', filePath: '/music/y.MP3' }));
+    await library.importExport([X, Y], on(3));
+    expect(await library.fates()).toEqual({ X: 'keeper', Y: 'goes' });
+});
+
 describe('the list to delete in Music', () => {
     test("holds what was purged, and the keepers, a queued cloud track's too", async () => {
         const ebb = [entry('E', { title: 'Ebb' }), { cloudId: 'C', title: 'Ebb', status: 'cloud' }];
