@@ -22,6 +22,10 @@ export const tallyOf = async (operation) => {
     return tally;
 };
 
+/** For `launch`: files as on a phone, which can't see that two paths are one file. */
+export const hidingLinks = (adapter) =>
+    adapter.identify ? { ...adapter, identify: async ({ root, path: inRoot }) => `${root}/${inRoot}` } : adapter;
+
 /** Filter rules from words such as `playCount:max`. */
 export const rulesOf = (...words) =>
     words.map((word, index) => ({ position: index + 1, field: word.split(':')[0], direction: word.split(':')[1] }));
@@ -41,10 +45,14 @@ export class TestLibrary {
         return library;
     }
 
-    /** `wrap` can put something between the app and its SQLite connection or its files. */
-    async launch(wrap = (adapter) => adapter) {
+    /** Opens the library without its launch checks. `wrap` can put something between the app and SQLite or the files. */
+    async open(wrap = (adapter) => adapter) {
         await this.engine?.searching.regrouped();
         this.engine = await openEngine(await openSqliteStore(wrap(this.sql)), wrap(createNodeFiles(this.home)));
+    }
+
+    async launch(wrap) {
+        await this.open(wrap);
         await this.commands.runLaunchChecks();
         return this;
     }
@@ -67,6 +75,12 @@ export class TestLibrary {
         fs.mkdirSync(path.dirname(this.at(name)), { recursive: true });
         fs.writeFileSync(this.at(name), content);
         (this.firstWritten ??= new Map()).set(name, this.firstWritten.get(name) ?? Buffer.from(content));
+    }
+
+    /** Replaces a file or a folder by a link to another. */
+    link(name, target) {
+        fs.rmSync(this.at(name), { recursive: true });
+        fs.symlinkSync(this.at(target), this.at(name));
     }
 
     /** Every record by cloud id or path, every file in `songs` (with `*` if its bytes have changed), and the trash's size. */

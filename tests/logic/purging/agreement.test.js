@@ -1,0 +1,171 @@
+// The rows, the confirm, every export and the purge name the same tracks, and no list to delete holds a whole song.
+import path from 'node:path';
+import { ALL_GROUPS } from '../../../src/dedupe/groupView';
+import { CRITERIA, RULE_CHOICES } from '../../../src/types/search';
+import { mp3File } from '../../support/audioBytes';
+import { playStories, seldomMet } from '../../support/stories';
+import { nameOf, tallyOf } from '../../support/testLibrary';
+
+const TITLES = ['Tide', 'Tide', 'Tide', 'TIDE', 'Ebb', 'ebb'];
+const SCOPES = ['all', 'all', 'all', 'all', 'dependent', 'independent', 'leftOut'];
+
+/** Imports a few files, computer entries, cloud tracks and lost tracks, numbered from `first`. */
+const addTracks = async ({ library, pick, chance }, first, count) => {
+    const entries = [];
+    for (let number = first; number < first + count; number++) {
+        const tags = { title: pick(TITLES), artist: 'Band', album: 'First' };
+        const [seconds, track] = [pick([3, 3, 3, 5, 6]), pick([null, null, null, null, 1, 4])];
+        const kind = pick(['file', 'file', 'computer', 'computer', 'computer', 'cloud', 'cloud', 'cloud', 'lost']);
+        if (kind === 'file') {
+            const bytes = mp3File({ ...tags, seconds, track, kbps: pick([32, 48]) });
+            library.write(`F${number}.mp3`, chance(6) ? bytes.subarray(0, 2000) : bytes);
+            await library.importFolder();
+            continue;
+        }
+        entries.push({
+            ...tags,
+            cloudId: `E${number}`,
+            durationMs: seconds * 1000,
+            trackNumber: track,
+            playCount: pick([0, 1, 2]),
+            bitRateKbps: pick([128, 256]),
+            appleMusic: chance(10),
+            musicPlaylistIds: chance(10) ? ['P'] : [],
+            status: kind === 'cloud' ? 'cloud' : 'dead',
+            filePath: kind === 'computer' ? `/Music/E${number}.mp3` : null,
+        });
+    }
+    if (entries.length > 0) await library.importExport(entries, { libraryId: 'L' });
+};
+
+/** Flips the switch, stars tracks and turns fates round. Gives the view to purge. */
+const review = async ({ library, pick, chance, note }) => {
+    const { searching } = library.engine;
+    for (let taps = pick([0, 1, 2, 4, 6]); taps > 0; taps--) {
+        const { groups, search } = await searching.findings();
+        const [tap, name] = [
+            pick(['switch', 'star', 'turnRound', 'turnRound']),
+            nameOf(pick(pick(groups)?.members ?? [{}])),
+        ];
+        note(`${tap} ${name}`);
+        if (tap === 'switch') await searching.setCaseSensitive(!search.caseSensitive);
+        else if (name) await library[tap](name);
+    }
+    const group = pick((await searching.findings()).groups);
+    if (group && chance(15)) await library.commands.markIntentional(group);
+    const order = { field: pick(['importOrder', 'playCount']), descending: chance(2) };
+    return { ...ALL_GROUPS, scope: pick(SCOPES), text: chance(5) ? 'tid' : '', order };
+};
+
+/** Reads one list in both of its forms, checks that they agree line for line, and gives its rows as `name mark`. */
+const readList = async (write) => {
+    const [text, details] = [(await tallyOf(write('text'))).text, (await tallyOf(write('details'))).text];
+    const rows = [...details.matchAll(/^(\d+),(KEEP|DUP),.*,([^,]*),(\w*)$/gm)].map(
+        ([, group, mark, location, id]) => ({
+            line: `Group ${group}\t${mark}`,
+            name: id || path.basename(location),
+            mark,
+        }),
+    );
+    expect(text.match(/^Group \d+\t\w+/gm) ?? []).toEqual(rows.map(({ line }) => line));
+    return rows.map(({ name, mark }) => `${name} ${mark}`).sort();
+};
+
+/** The names on the lists to delete, read from their exports. */
+const listedNames = async (library) => {
+    const names = (await library.musicPaths('toDelete', 'L')).map((file) => path.parse(file).name);
+    for (const { id } of library.all('playlists')) {
+        const [text, details] = await Promise.all(
+            ['text', 'details'].map((format) => tallyOf(library.commands.exportPlaylist(format, id))),
+        );
+        const queued = [...details.text.matchAll(/^\d+,DUP,.*,(\w+)$/gm)].map(([, name]) => name);
+        expect(text.text.split('\n')).toHaveLength(queued.length + 1);
+        names.push(...queued);
+    }
+    return names.sort();
+};
+
+const namesOf = (rows) => rows.map(({ track }) => nameOf(track)).sort();
+const marksOf = (rows) =>
+    rows
+        .map(({ track, fate }) => `${nameOf(track)} ${['goes', 'queued'].includes(fate.outcome) ? 'DUP' : 'KEEP'}`)
+        .sort();
+const isWhole = ({ status, onComputer, damaged }) => !damaged && (status !== 'dead' || onComputer);
+
+const purgeAndCompare = async ({ library, chance, meet }, view, songOf) => {
+    const { commands } = library;
+    const { groups, judge, search } = await library.engine.searching.findings(view);
+    const rows = groups.flatMap((group) => {
+        const { keeper, fateOf } = judge(group);
+        return group.members.map((track) => ({ group, track, keeper, fate: fateOf(track) }));
+    });
+    const going = rows.filter(({ fate }) => fate.outcome === 'goes');
+    const [before, listedBefore, trash] = [library.remains, await listedNames(library), !chance(4)];
+
+    const plan = await library.plan(view);
+    expect(plan.groups.flatMap((group) => group.going.map(nameOf)).sort()).toEqual(namesOf(going));
+    expect(Object.values(plan.going.kinds).reduce((sum, count) => sum + count, 0)).toBe(going.length);
+    expect(await readList((format) => commands.exportDuplicates(format, view))).toEqual(marksOf(rows));
+
+    const summary = await tallyOf(commands.purge(plan, trash));
+    expect([summary.purgedIds, summary.removed]).toEqual([new Set(going.map(({ track }) => track.id)), plan.going]);
+    const removed = namesOf(going.filter(({ track }) => track.status !== 'cloud'));
+    expect(library.remains).toMatchObject({
+        records: before.records.filter((name) => !removed.includes(name)),
+        files: before.files.filter((name) => !trash || !removed.includes(name)),
+    });
+    const inPurgedGroups = rows.filter(({ group }) => going.some((row) => row.group === group));
+    expect(await readList((format) => commands.exportPurged(format, plan, summary))).toEqual(marksOf(inPurgedGroups));
+
+    // A list never holds a track for a damaged keeper, even after "Remove anyway".
+    const listed = await listedNames(library);
+    const toList = going.filter(
+        ({ track, keeper }) => (track.status === 'cloud' || track.onComputer) && isWhole(keeper.track),
+    );
+    expect(listed.filter((name) => !listedBefore.includes(name))).toEqual(namesOf(toList));
+    expect(new Set(listed).size).toBe(listed.length);
+    const spared = library.all('tracks').filter((track) => isWhole(track) && !listed.includes(nameOf(track)));
+    expect(listed.filter((name) => !spared.some((track) => songOf.get(nameOf(track)) === songOf.get(name)))).toEqual(
+        [],
+    );
+    const keepers = (await library.musicPaths('keepers', 'L')).map((file) => path.parse(file).name);
+    expect(spared.map(nameOf)).toEqual(expect.arrayContaining(keepers));
+    expect(keepers).toEqual(
+        expect.arrayContaining(toList.flatMap(({ keeper }) => (keeper.track.onComputer ? nameOf(keeper.track) : []))),
+    );
+
+    for (const { fate } of rows) meet(fate.despite ? 'removed anyway' : (fate.reason ?? fate.outcome));
+    for (const kind of Object.keys(plan.going.kinds)) meet(`${kind} goes`);
+    if (going.length === 0) return;
+    meet(`scope ${view.scope}`);
+    if (view.text) meet('narrowed by text');
+    if (search.caseSensitive) meet('respecting case');
+    if (going.some(({ keeper }) => keeper.chosenBy === 'hand')) meet('picked by hand');
+    if (listedBefore.length > 0 && toList.length > 0) meet('added to an earlier list');
+};
+
+test('the rows, the confirm, the exports and the purge agree on which tracks go', async () => {
+    const met = await playStories(40, async (story) => {
+        const { library, pick, chance, note } = story;
+        const songOf = new Map();
+        for (let round = 0; round < 3; round++) {
+            await addTracks(story, 10 * round, round === 0 ? 7 : 3);
+            for (const track of library.all('tracks')) songOf.set(nameOf(track), track.title.toLowerCase());
+            if (round === 0 || chance(2)) {
+                const rules = chance(10) ? [] : [{ position: 1, ...pick(RULE_CHOICES) }];
+                await library.search({ criteria: chance(3) ? ['title'] : CRITERIA, skipIntentional: chance(2) }, rules);
+            }
+            const view = await review(story);
+            note(JSON.stringify([view, await library.fates()]));
+            await purgeAndCompare(story, view, songOf);
+        }
+    });
+    const cases = [
+        ...['local', 'cloud', 'computer', 'lost'].map((kind) => `${kind} goes`),
+        ...['queued', 'keptToo', 'removed anyway', 'noKeeper', 'marked', 'keeperLost', 'keeperDamaged'],
+        ...['otherPlace', 'otherTrack', 'keeperRented', 'inMusicPlaylist'],
+        ...['scope all', 'scope dependent', 'scope independent', 'narrowed by text', 'respecting case'],
+        ...['picked by hand', 'added to an earlier list'],
+    ];
+    expect(seldomMet(met, 3, cases)).toEqual([]);
+});
