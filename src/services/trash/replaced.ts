@@ -52,5 +52,5 @@ export const replacementChecker = (bench: Workbench, pacer: Pacer): ((entry: Tra
         }
         return false;
     };
-    return async (entry) => entry.state === 'trashed' && !!(await isReplaced(entry).catch(nullUnlessCancelled));
+    return async (entry) => !!(await isReplaced(entry).catch(nullUnlessCancelled));
 };

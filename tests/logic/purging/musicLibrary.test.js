@@ -1,6 +1,9 @@
 // Newer exports, and the lists that tell the user what to delete in Music.
 import { Parser } from 'm3u8-parser';
+import fs from 'node:fs';
+import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { placeOfPath } from '../../../scripts/node/nodeFiles';
 import { tallyOf, TestLibrary } from '../../support/testLibrary';
 
 const entry = (cloudId, fields) => ({ cloudId, filePath: `/Music/${cloudId}.mp3`, ...fields });
@@ -38,6 +41,66 @@ describe('a newer export', () => {
         await library.importExport([entry('Z', { title: 'Other' })], options);
         expect(library.all('tracks').map(({ onComputer }) => onComputer)).toEqual([true, true, true]);
     });
+
+    test.each([
+        ['is no newer than the entry', on(2), on(2), false],
+        ['is undated, as the entry was', on(2, { date: undefined }), on(2, { date: undefined }), true],
+        [
+            'has no library id, as the entry had none',
+            on(2, { libraryId: undefined }),
+            on(3, { libraryId: undefined }),
+            false,
+        ],
+    ])(
+        'that lacks an entry makes it lost only if it is known to be newer or neither is dated: one that %s',
+        async (_, first, second, isLost) => {
+            const library = await TestLibrary.with([]);
+            await library.importExport([X, Y], first);
+            await library.importExport([Y], second);
+            expect(library.track('X').onComputer).toBe(!isLost);
+        },
+    );
+
+    test('makes no entry lost that it holds but that fails to be read', async () => {
+        const library = await imported(X, Y);
+        const file = path.join(library.home, 'Library.xml');
+        const newer = fs.readFileSync(file, 'utf8').replace('03-02', '03-03').replace('Tête', 'T\0');
+        fs.writeFileSync(
+            file,
+            Buffer.from(newer).map((byte) => byte || 0xff),
+        );
+        const tally = await tallyOf(library.commands.importExport({ open: async () => placeOfPath(file) }));
+        expect([tally.failures.length, tally.lost]).toEqual([1, 0]);
+    });
+
+    test('leaves a file in a picked folder to that folder, wherever the computer has it and if it has none', async () => {
+        const library = await TestLibrary.with(['a.mp3']);
+        library.write('b.mp3');
+        await library.importExport([{ ...X, filePath: library.at('b.mp3') }], on(2));
+        await library.importExport([X], on(3));
+        await library.importExport([Y], on(4));
+        expect(library.track('X')).toMatchObject({ status: 'local', filePath: 'b.mp3' });
+    });
+
+    test('of one playlist is not undone by an older one, and the same one again writes nothing', async () => {
+        const library = await imported(X);
+        const newer = [{ ...X, title: 'New', musicPlaylistIds: ['P'], dateAdded: '2001-01-01T00:00:00.000Z' }];
+        await library.importExport(newer, on(4, { whole: false }));
+        const before = library.all('tracks');
+        await library.importExport([X], on(3, { whole: false }));
+        await library.importExport(newer, on(4, { whole: false }));
+        expect(library.all('tracks')).toBe(before);
+        expect(before).toMatchObject(newer);
+    });
+
+    test.each([[['Q', 'R']], [['P', 'R']], [['P']]])(
+        'follows an entry from playlists P and Q to %j',
+        async (musicPlaylistIds) => {
+            const library = await imported({ ...X, musicPlaylistIds: ['P', 'Q'] });
+            await library.importExport([{ ...X, musicPlaylistIds }], on(2));
+            expect(library.track('X').musicPlaylistIds).toEqual(musicPlaylistIds);
+        },
+    );
 
     test('refreshes a known entry, also under a new id, and keeps its place in the library', async () => {
         const library = await imported(X, Y);
@@ -112,6 +175,11 @@ describe('the list to delete in Music', () => {
 
     test.each([
         ['an import brings it back', (library) => library.importExport([X, Y], on(2))],
+        [
+            'it is back at another path',
+            (library) => library.importExport([{ ...Y, filePath: '/Y.mp3' }], on(3, { whole: false })),
+        ],
+        ['another entry has its path', (library) => library.importExport([entry('y')], on(3, { whole: false }))],
         ['a newer export lacks it', (library) => library.importExport([X], on(3))],
         ['its keeper is lost', (library) => library.importExport([entry('Z', { title: 'Other' })], on(3))],
         ['its keeper is deleted', (library) => library.commands.deleteTracks(library.idsOf('X'))],
