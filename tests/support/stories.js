@@ -8,6 +8,8 @@ import { TestLibrary } from './testLibrary';
  * - `pick`, which draws one item of a list, and `chance`, which is true once in so many draws;
  * - `note`, which logs a step for the message of a failure;
  * - `meet`, which counts a case by name.
+ *
+ * For a longer hunt, set SEED and STORIES. COUNT_CASES prints the counts.
  */
 export const playStories = async (count, story) => {
     const met = {};
@@ -20,7 +22,12 @@ export const playStories = async (count, story) => {
         await library.engine.close();
         fs.rmSync(library.home, { recursive: true });
     };
-    const options = { seed: Number(process.env.SEED ?? SEED), numRuns: count, unbiased: true, endOnFailure: true };
+    const options = {
+        seed: Number(process.env.SEED ?? SEED),
+        numRuns: Number(process.env.STORIES ?? count),
+        unbiased: true,
+        endOnFailure: true,
+    };
     await fc.assert(fc.asyncProperty(fc.gen(), fc.context(), play), { ...options, includeErrorInReport: true });
     if (process.env.COUNT_CASES) process.stdout.write(`${JSON.stringify(met)}\n`);
     return met;

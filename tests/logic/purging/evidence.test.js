@@ -3,19 +3,12 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { DEFAULT_RULES } from '../../../src/types/search';
 import { id3v1, join, mp3File } from '../../support/audioBytes';
+import { entryMakers, TAGS } from '../../support/entries';
 import { filesUnder, SONG } from '../../support/songs';
 import { rulesOf, tallyOf, TestLibrary } from '../../support/testLibrary';
 
-const TAGS = { title: 'Tide', artist: 'Band', album: 'First' };
 const song = (fields) => mp3File({ ...TAGS, seconds: 9, ...fields });
-const entry = (cloudId, fields) => ({
-    ...TAGS,
-    durationMs: 9000,
-    cloudId,
-    filePath: `/Music/${cloudId}.mp3`,
-    ...fields,
-});
-const cloud = (cloudId, fields) => entry(cloudId, { status: 'cloud', filePath: null, ...fields });
+const { entry, cloud } = entryMakers(9000);
 const zeroed = (bytes, from = 0.15) => Buffer.from(bytes).fill(0, Math.floor(bytes.length * from));
 
 /** Searches, purges with trash on, and lets 31 days pass. */

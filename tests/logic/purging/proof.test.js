@@ -3,10 +3,10 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { openNodeSql } from '../../../scripts/node/nodeSql';
 import { mp3File } from '../../support/audioBytes';
+import { TAGS } from '../../support/entries';
 import { filesUnder, SONG } from '../../support/songs';
 import { nameOf, tallyOf, TestLibrary } from '../../support/testLibrary';
 
-const TAGS = { title: 'Tide', artist: 'Band', album: 'First' };
 const [A, B] = ['a.mp3', 'b.mp3'];
 const LONG = mp3File({ ...TAGS, seconds: 300 });
 /** Damage that only a reading of the whole file finds. */

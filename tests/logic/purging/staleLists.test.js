@@ -1,16 +1,9 @@
 // A list to delete must not outlive the evidence that it was made on.
 import { mp3File } from '../../support/audioBytes';
+import { entryMakers, TAGS } from '../../support/entries';
 import { nameOf, TestLibrary } from '../../support/testLibrary';
 
-const TAGS = { title: 'Tide', artist: 'Band', album: 'First' };
-const entry = (cloudId, fields) => ({
-    ...TAGS,
-    durationMs: 3000,
-    cloudId,
-    filePath: `/Music/${cloudId}.mp3`,
-    ...fields,
-});
-const cloud = (cloudId, fields) => entry(cloudId, { status: 'cloud', filePath: null, ...fields });
+const { entry, cloud } = entryMakers(3000);
 
 const listed = (library) => {
     const queued = library
