@@ -48,9 +48,10 @@ const albumsWithSeveral = (tracks: readonly Track[], field: (typeof NUMBERS)[num
 export const doubtsAmong = (members: readonly Track[], keeper: Track): ((track: Track) => Doubt | null) => {
     const versionUnknown = keeper.advisory === null && disagree(members, 'advisory');
     const disputes = NUMBERS.filter((field) => disagree(members, field)).map((field) => {
-        const albums = keeper[field] === null ? null : albumsWithSeveral(members, field);
-        return (track: Track) =>
-            track[field] !== null && (!albums || (albums.has(caselessKey(track.album)) && !onSameAlbum(track, keeper)));
+        let albums: Set<string> | undefined;
+        const isOnDisputedAlbum = (track: Track) =>
+            !onSameAlbum(track, keeper) && (albums ??= albumsWithSeveral(members, field)).has(caselessKey(track.album));
+        return (track: Track) => track[field] !== null && (keeper[field] === null || isOnDisputedAlbum(track));
     });
     return (track) => {
         if (disputes.some((isDisputed) => isDisputed(track))) return 'otherTrack';

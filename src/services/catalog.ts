@@ -31,6 +31,8 @@ export class Catalog {
     private readonly lists: Partial<Lists> = {};
     private readonly queue = createQueue();
     private quiet = false;
+    /** Whether the table itself is known to be in import order. Deleting keeps it so, which spares a sort. */
+    private tracksInOrder = false;
 
     private constructor(
         private readonly store: LibraryStore,
@@ -53,7 +55,11 @@ export class Catalog {
     all<C extends Held>(collection: C): Lists[C] {
         if (!this.lists[collection]) {
             const list: unknown[] = Array.from(this.tables[collection].values());
-            if (collection === 'tracks') (list as Track[]).sort((a, b) => a.importOrder - b.importOrder);
+            if (collection === 'tracks' && !this.tracksInOrder) {
+                const tracks = list as Track[];
+                this.tracksInOrder = tracks.every((track, at) => !at || tracks[at - 1].importOrder < track.importOrder);
+                if (!this.tracksInOrder) tracks.sort((a, b) => a.importOrder - b.importOrder);
+            }
             this.lists[collection] = list as unknown as Lists[C];
         }
         return this.lists[collection] as Lists[C];
@@ -87,6 +93,7 @@ export class Catalog {
             await this.store.transaction(change);
             applyChange(this.tables, change);
             for (const collection of changed) this.lists[collection] = undefined;
+            if (change.put?.tracks?.length) this.tracksInOrder = false;
             this.revision++;
             if (!this.quiet) this.publish();
         });

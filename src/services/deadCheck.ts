@@ -1,6 +1,7 @@
 import type { Place } from '../types/files';
 import type { Track } from '../types/track';
 import { memoize } from '../utils/collections';
+import { forEachInSteps } from '../utils/steps';
 import { baseName } from '../utils/wording';
 import { inBatches } from './batches';
 import { checkFolders } from './files/fileChecks';
@@ -66,10 +67,7 @@ export const deleteDeadTracks = async (bench: Workbench, job: Job, tally: Delete
     await checkFiles(bench, job, 'quick');
     const unreachable = await checkFolders(bench);
     const isDead = (track?: Track) => track?.status === 'dead' && !unreachable.has(track.rootId ?? '');
-    await deleteTracks(
-        bench,
-        job,
-        tally,
-        ids.filter((id) => isDead(bench.catalog.get('tracks', id))),
-    );
+    const deadIds: string[] = [];
+    await job.run(forEachInSteps(ids, (id) => isDead(bench.catalog.get('tracks', id)) && deadIds.push(id)));
+    await deleteTracks(bench, job, tally, deadIds);
 };
