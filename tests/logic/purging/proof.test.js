@@ -222,3 +222,22 @@ test("an export's entry in a picked folder takes its file's tags, and keeps its 
     await library.commands.recheck();
     expect(library.track(A).title).toBe('');
 });
+
+test('Recheck stops taking two files for identical once one has changed, and passes over one it cannot read', async () => {
+    const library = await TestLibrary.with({ [A]: mp3File(), [B]: mp3File(), 'c.mp3': SONG });
+    await library.search();
+    library.write(B, mp3File({ recording: 1 }));
+    failToRead(library, 'c.mp3');
+    await tallyOf(library.commands.recheck());
+    expect([await library.fates(), library.track('c.mp3').status]).toEqual([{}, 'local']);
+});
+
+test('a queued track leaves its playlist when a newer export lacks it', async () => {
+    const library = await TestLibrary.with([A]);
+    const exportOf = (day) => ({ libraryId: 'L', whole: true, date: `2026-03-0${day}T10:00:00Z` });
+    await library.importExport([{ cloudId: 'C', status: 'cloud' }], exportOf(1));
+    await library.search();
+    expect(await library.purge()).toMatchObject({ queued: 1 });
+    await library.importExport([{ cloudId: 'X', title: 'Other' }], exportOf(2));
+    expect(library.all('playlists')[0].trackIds).toEqual([]);
+});

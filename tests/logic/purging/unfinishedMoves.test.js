@@ -213,3 +213,19 @@ describe('Restore all', () => {
         expect([library.remains.records, library.all('folders').length]).toEqual([[A, B], folders]);
     });
 });
+
+test("a copy whose restore into the app can't be settled yet is no leftover, and keeps its entry at launch", async () => {
+    const library = await searched([A]);
+    await library.importChosen(A);
+    await library.purge();
+    const stuck = (adapter) => ({
+        ...adapter,
+        remove: (place) => (place.root === 'trash' ? failing('Busy')() : adapter.remove(place)),
+    });
+    await library.launch(stuck);
+    await expect(library.restoreAll()).rejects.toThrow('Busy');
+    expect(await library.commands.findLeftoverCopies()).toEqual([]);
+    await library.launch((adapter) => ({ ...adapter, canRead: async (root) => root !== 'music' }));
+    await library.launch();
+    expect(library.remains).toMatchObject({ records: [A, expect.stringContaining('01.mp3')], trash: 0 });
+});
