@@ -95,6 +95,8 @@ export const createJudge = (
             if (hold || !keeper) return stays(hold ?? 'noKeeper');
             if (isUnreachable(track)) return stays('unreachable');
             if (isLost(keeper) && !isLost(track)) return stays('keeperLost');
+            // A playlist would release it at once, so there is nothing to override.
+            if (keeper.damaged && track.status === 'cloud') return stays('keeperDamaged');
             if (keptIds.has(track.id)) return stays('keptToo', true);
 
             let guard = lossWith(track, keeper);

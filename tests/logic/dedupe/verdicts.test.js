@@ -45,7 +45,7 @@ test.each([
     ['otherPlace', FOLDER, COMPUTER],
     ['otherPlace', COMPUTER, { ...COMPUTER, libraryId: 'M' }],
     ['keeperOnlyInApp', APP, FOLDER],
-    ['keeperDamaged', { ...FOLDER, damaged: true }, CLOUD],
+    ['keeperDamaged', { ...FOLDER, damaged: true }, FOLDER],
     ['keeperRented', { ...COMPUTER, appleMusic: true }, COMPUTER],
     ['inMusicPlaylist', { ...CLOUD, musicPlaylistIds: ['a'] }, { ...CLOUD, musicPlaylistIds: ['a', 'b'] }],
     ['otherTrack', { ...CLOUD, discNumber: 1 }, { ...CLOUD, discNumber: 2, album: 'FIRST' }],
@@ -61,6 +61,7 @@ test.each([
 });
 
 test.each([
+    ['keeperDamaged', { ...FOLDER, damaged: true }, CLOUD],
     ['keeperLost', LOST, CLOUD],
     ['unreachable', FOLDER, { ...FOLDER, rootId: 'card' }],
     ['keeperUnreachable', { ...FOLDER, rootId: 'card' }, FOLDER],
