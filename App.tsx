@@ -11,14 +11,14 @@ import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { CrashGuard } from './src/components/CrashGuard';
-import { FailureNote } from './src/components/FailureNote';
+import { ErrorBoundary } from './src/components/ErrorBoundary';
+import { ErrorState } from './src/components/ErrorState';
 import { KeyListener } from './src/components/KeyListener';
 import { OverlayHost } from './src/navigation/OverlayHost';
 import { RootStack } from './src/navigation/RootStack';
 import { closeLibrary, openLibrary, startAfresh } from './src/store/actions/launch';
 import { useSession } from './src/store/session';
-import { blackLook, lightLook } from './src/theme/look';
+import { blackTheme, lightTheme } from './src/theme/theme';
 import { LibraryDamaged } from './src/types/errors';
 
 const TRY_AGAIN: [string, () => unknown] = ['Try again', openLibrary];
@@ -26,7 +26,7 @@ const TRY_AGAIN: [string, () => unknown] = ['Try again', openLibrary];
 void SplashScreen.preventAutoHideAsync();
 
 export const App = () => {
-    const look = useColorScheme() === 'light' ? lightLook : blackLook;
+    const theme = useColorScheme() === 'light' ? lightTheme : blackTheme;
     const { engine, failure } = useSession();
     const [fontsLoaded, fontFailure] = useFonts({
         PlusJakartaSans_400Regular,
@@ -47,12 +47,12 @@ export const App = () => {
     }, [ready]);
 
     return (
-        <GestureHandlerRootView style={[styles.root, { backgroundColor: look.colors.background }]}>
+        <GestureHandlerRootView style={[styles.root, { backgroundColor: theme.colors.background }]}>
             <SafeAreaProvider>
-                <PaperProvider theme={look}>
-                    <StatusBar style={look.dark ? 'light' : 'dark'} />
+                <PaperProvider theme={theme}>
+                    <StatusBar style={theme.dark ? 'light' : 'dark'} />
                     {ready && failure && (
-                        <FailureNote
+                        <ErrorState
                             title={failure.title}
                             detail={failure.message}
                             actions={
@@ -63,13 +63,13 @@ export const App = () => {
                         />
                     )}
                     {ready && engine && (
-                        <CrashGuard>
+                        <ErrorBoundary>
                             <OverlayHost>
                                 <RootStack />
                             </OverlayHost>
 
                             <KeyListener />
-                        </CrashGuard>
+                        </ErrorBoundary>
                     )}
                 </PaperProvider>
             </SafeAreaProvider>

@@ -4,8 +4,8 @@ import { journey } from './journey';
 
 const FILES = ['tone.flac', 'cbr-id3v23.mp3', 'vorbis.ogg'].map((name) => `tests/fixtures/audio/${name}`);
 
-for (const look of ['dark', 'light']) {
-    journey(`audio files: play, purge with trash, reload and restore, ${look}`, { look }, async (app, shot) => {
+for (const theme of ['dark', 'light']) {
+    journey(`audio files: play, purge with trash, reload and restore, ${theme}`, { theme }, async (app, shot) => {
         await app.tap('Import audio files');
         await shot('30-import');
         await app.pick(/^Chosen files/, [...FILES, 'package.json']);

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { importExample, journey } from './journey';
 
-for (const look of ['dark', 'light']) {
-    journey(`every screen and shortcut, ${look}`, { look }, async (app, shot) => {
+for (const theme of ['dark', 'light']) {
+    journey(`every screen and shortcut, ${theme}`, { theme }, async (app, shot) => {
         const press = (keys) => app.page.keyboard.press(keys);
         await app.sees('Your library is empty');
         await shot('01-empty');

@@ -27,14 +27,14 @@ const poorControls = (page) =>
 /** A test on a fresh install, which fails on any console error or request that leaves localhost. */
 export const journey = (name, options, steps) =>
     test(name, { skip: options.skip }, async () => {
-        const look = options.look ?? 'dark';
-        const app = await AppInBrowser.open(look);
+        const theme = options.theme ?? 'dark';
+        const app = await AppInBrowser.open(theme);
         /** Checks the screen's controls. With SHOTS=1, also saves a picture of it in shots/. */
         const shot = async (label) => {
             assert.deepEqual(await poorControls(app.page), [], label);
             if (!process.env.SHOTS) return;
             await app.settled();
-            await app.page.screenshot({ path: `shots/${look}-${label}.png` });
+            await app.page.screenshot({ path: `shots/${theme}-${label}.png` });
         };
         try {
             await steps(app, shot);

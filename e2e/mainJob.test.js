@@ -10,8 +10,8 @@ const pathsIn = (playlist) =>
         .split('\n')
         .filter((line) => line && !line.startsWith('#'));
 
-for (const look of ['dark', 'light']) {
-    journey(`an export, through to the playlists for Music, ${look}`, { look }, async (app, shot) => {
+for (const theme of ['dark', 'light']) {
+    journey(`an export, through to the playlists for Music, ${theme}`, { theme }, async (app, shot) => {
         const file = (name, fields) => ({
             filePath: `/Users/sam/Music/Band/First/${name}.m4a`,
             format: 'aac',
@@ -59,7 +59,7 @@ for (const look of ['dark', 'light']) {
         assert.ok(app.taps <= MAX_TAPS, `${app.taps} taps`);
     });
 
-    journey(`audio files, through to freed storage, ${look}`, { look }, async (app, shot) => {
+    journey(`audio files, through to freed storage, ${theme}`, { theme }, async (app, shot) => {
         const song = (title, kbps) => mp3File({ title, artist: 'Band', album: 'First', seconds: 180, kbps });
         const untagged = mp3File({ seconds: 180 });
         const keepers = { 'Tide.mp3': song('Tide', 320), 'Ebb.mp3': song('Ebb', 128), 'Memo.mp3': untagged };

@@ -11,8 +11,8 @@ import { m3uOf } from '../src/services/lists/musicLists';
 import { createMemoryStore } from '../src/services/storage/memoryStore';
 import { AppError } from '../src/types/errors';
 import { Pacer } from '../src/utils/steps';
-import { counted, messageOf } from '../src/utils/wording';
-import { createNodeFiles, folderAt, placeOfPath } from './node/nodeFiles';
+import { pluralize, messageOf } from '../src/utils/wording';
+import { createNodeFiles, folderAt, fileRefAt } from './node/nodeFiles';
 import { parseReportOptions, USAGE, type ReportOptions } from './reportOptions';
 
 const describe = (error: unknown): string =>
@@ -20,7 +20,7 @@ const describe = (error: unknown): string =>
 
 const startImport = async ({ commands }: Engine, file: string) => {
     if ((await fs.stat(file)).isDirectory()) return commands.importFolder(folderAt(file));
-    if (!audioTypeOf(file)) return commands.importExport({ open: async () => placeOfPath(file) });
+    if (!audioTypeOf(file)) return commands.importExport({ open: async () => fileRefAt(file) });
     return commands.importFolder(folderAt(path.dirname(file)), [path.basename(file)]);
 };
 
@@ -50,7 +50,7 @@ const report = async ({ paths, search, rules, output }: ReportOptions): Promise<
     if (!plan || !matches) throw failure;
     const notes =
         rules.length > 0 ? [...planWarnings(plan, search), ...holdLines(plan)] : ['Without --keep, nothing would go.'];
-    console.error([counted(plan.shownCount, 'group'), ...leftOutLines(matches.leftOut), ...notes].join('\n'));
+    console.error([pluralize(plan.shownCount, 'group'), ...leftOutLines(matches.leftOut), ...notes].join('\n'));
 
     if (output === 'playlist') {
         const going = plan.groups.flatMap((group) => group.going).filter(({ onComputer }) => onComputer);

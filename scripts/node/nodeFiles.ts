@@ -7,14 +7,14 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 import { chosenFile } from '../../src/services/device/chosenFile';
 import { nameIsTaken, requireOwnRoots } from '../../src/services/device/fileErrors';
 import { byteSource } from '../../src/services/device/byteSource';
-import { isOwnRoot, type ChosenFile, type FileAccess, type Place } from '../../src/types/files';
+import { isOwnRoot, type ChosenFile, type FileAccess, type FileRef } from '../../src/types/files';
 
 const orNullIfMissing = (error: NodeJS.ErrnoException): null => {
     if (error.code === 'ENOENT' || error.code === 'ENOTDIR') return null;
     throw error;
 };
 
-export const placeOfPath = (file: string): Place => ({ root: pathToFileURL(file).href, path: '' });
+export const fileRefAt = (file: string): FileRef => ({ root: pathToFileURL(file).href, path: '' });
 
 export const folderAt = (folder: string) => ({ name: path.basename(folder), uri: pathToFileURL(folder).href });
 
@@ -23,15 +23,15 @@ export const chosenFileAt = (file: string): ChosenFile => {
     const copy = path.join(os.tmpdir(), `chosen-${randomUUID()}`);
     return chosenFile(
         path.basename(file),
-        () => fs.copyFile(file, copy).then(() => placeOfPath(copy)),
+        () => fs.copyFile(file, copy).then(() => fileRefAt(copy)),
         () => fs.rm(copy, { force: true }),
     );
 };
 
 /** File access for the scripts and tests. The app's own two folders are made under `home` when first written to. */
 export const createNodeFiles = (home: string): FileAccess => {
-    const locate = (place: Place): string =>
-        path.resolve(isOwnRoot(place.root) ? path.join(home, place.root) : fileURLToPath(place.root), place.path);
+    const locate = (ref: FileRef): string =>
+        path.resolve(isOwnRoot(ref.root) ? path.join(home, ref.root) : fileURLToPath(ref.root), ref.path);
 
     return {
         canRead: async (root) => {
@@ -53,7 +53,7 @@ export const createNodeFiles = (home: string): FileAccess => {
             const stats = await fs.stat(locate(file)).catch(orNullIfMissing);
             return stats?.isFile() ? stats.size : null;
         },
-        identify: (place) => fs.realpath(locate(place)).catch(() => locate(place)),
+        identify: (ref) => fs.realpath(locate(ref)).catch(() => locate(ref)),
         reading: async (file, work) => {
             const handle = await fs.open(locate(file), constants.O_RDONLY | constants.O_NONBLOCK);
             try {
@@ -79,6 +79,6 @@ export const createNodeFiles = (home: string): FileAccess => {
             await fs.rename(locate(from), locate(to));
         },
         remove: (file) => fs.rm(locate(file), { force: true }),
-        lend: async (file) => ({ uri: pathToFileURL(locate(file)).href, release: () => undefined }),
+        openUri: async (file) => ({ uri: pathToFileURL(locate(file)).href, release: () => undefined }),
     };
 };

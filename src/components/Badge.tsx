@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useLook } from '../theme/look';
+import { useAppTheme } from '../theme/theme';
 
 interface BadgeProps {
     children: string;
@@ -8,11 +8,11 @@ interface BadgeProps {
 }
 
 export const Badge = ({ children, tone = 'plain' }: BadgeProps) => {
-    const { colors } = useLook();
-    const color = tone === 'warning' ? colors.error : colors.quietText;
+    const { colors } = useAppTheme();
+    const color = tone === 'warning' ? colors.error : colors.secondaryText;
     const paint =
         tone === 'case'
-            ? { color: colors.onMark, borderColor: colors.mark, backgroundColor: colors.mark }
+            ? { color: colors.onHighlight, borderColor: colors.highlight, backgroundColor: colors.highlight }
             : { color, borderColor: color };
     return (
         <Text variant="labelSmall" style={[styles.badge, paint]}>

@@ -1,6 +1,6 @@
 import type { TextProps } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useLook } from '../theme/look';
+import { useAppTheme } from '../theme/theme';
 
 interface CaptionProps extends TextProps {
     children: React.ReactNode;
@@ -10,7 +10,7 @@ interface CaptionProps extends TextProps {
 
 /** Secondary text. */
 export const Caption = ({ large, warning, style, ...props }: CaptionProps) => {
-    const { colors } = useLook();
-    const color = warning ? colors.error : colors.quietText;
+    const { colors } = useAppTheme();
+    const color = warning ? colors.error : colors.secondaryText;
     return <Text variant={large ? 'bodyMedium' : 'bodySmall'} style={[{ color }, style]} {...props} />;
 };

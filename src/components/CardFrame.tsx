@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { GUTTER, useLook } from '../theme/look';
+import { GUTTER, useAppTheme } from '../theme/theme';
 import type { IconName } from '../types/icons';
 import { IconTile } from './IconTile';
 import { Overlay } from './Overlay';
-import { PillRow } from './PillRow';
+import { ButtonRow } from './ButtonRow';
 
 interface CardFrameProps {
     title: string;
@@ -20,7 +20,7 @@ interface CardFrameProps {
 
 /** The centred card of every confirm, message and progress. */
 export const CardFrame = ({ title, icon, destructive, sticky, onDismiss, buttons, children }: CardFrameProps) => {
-    const { colors } = useLook();
+    const { colors } = useAppTheme();
     return (
         <Overlay title={title} sticky={sticky} onDismiss={onDismiss} surfaceStyle={styles.card}>
             <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
@@ -33,7 +33,7 @@ export const CardFrame = ({ title, icon, destructive, sticky, onDismiss, buttons
                 {children}
             </ScrollView>
             <View style={styles.buttons}>
-                <PillRow>{buttons}</PillRow>
+                <ButtonRow>{buttons}</ButtonRow>
             </View>
         </Overlay>
     );

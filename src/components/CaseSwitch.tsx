@@ -4,7 +4,7 @@ import { bothCounts, caseSetting } from '../content/searchWording';
 import { underSetting } from '../dedupe/findMatches';
 import { switchCase } from '../store/actions/searching';
 import type { Matches } from '../types/search';
-import { counted } from '../utils/wording';
+import { pluralize } from '../utils/wording';
 import { SwitchRow } from './SwitchRow';
 
 interface CaseSwitchProps {
@@ -15,7 +15,7 @@ interface CaseSwitchProps {
 
 /** Changes the current search at once, and tells a screen reader the new setting and count. */
 export const CaseSwitch = ({ caseSensitive, matches }: CaseSwitchProps) => {
-    const count = matches ? `: ${counted(underSetting(matches, caseSensitive).groups.length, 'group')}` : '';
+    const count = matches ? `: ${pluralize(underSetting(matches, caseSensitive).groups.length, 'group')}` : '';
     const spoken = `Now ${caseSetting(caseSensitive)}${count}`;
     const announced = useRef(caseSensitive);
     useEffect(() => {

@@ -1,5 +1,5 @@
 import type { Choice } from '../store/overlays';
-import { Glyph } from './Glyph';
+import { Icon } from './Icon';
 import { OptionRow } from './OptionRow';
 import { RowGroup } from './RowGroup';
 import { SheetFrame } from './SheetFrame';
@@ -16,7 +16,7 @@ export const ChoiceSheet = ({ title, choices, onChoose, onDismiss }: ChoiceSheet
         <RowGroup>
             {choices.map(({ label, detail, icon, current }, position) => (
                 <OptionRow key={label} title={label} detail={detail} icon={icon} onPress={() => onChoose(position)}>
-                    {current && <Glyph name="checkmark" size={24} />}
+                    {current && <Icon name="checkmark" size={24} />}
                 </OptionRow>
             ))}
         </RowGroup>

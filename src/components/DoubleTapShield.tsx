@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { forgetTap, useLastTap } from '../store/lastTap';
-import { TAP_SIZE } from '../theme/look';
+import { TAP_SIZE } from '../theme/theme';
 
 const DOUBLE_TAP_MS = 450;
 

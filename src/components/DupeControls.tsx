@@ -3,13 +3,13 @@ import { Text } from 'react-native-paper';
 import { SCOPE_LABELS, scopeChoices } from '../content/searchWording';
 import { choose } from '../store/dialogs';
 import { changeGroupView } from '../store/groupView';
-import { GUTTER, TAP_SIZE, useLook } from '../theme/look';
+import { GUTTER, TAP_SIZE, useAppTheme } from '../theme/theme';
 import type { GroupView, Matches } from '../types/search';
 import { CaseSwitch } from './CaseSwitch';
-import { Glyph } from './Glyph';
+import { Icon } from './Icon';
 import { RowGroup } from './RowGroup';
 import { SearchPill } from './SearchPill';
-import { Tap } from './Tap';
+import { Touchable } from './Touchable';
 
 interface DupeControlsProps extends Pick<GroupView, 'scope' | 'text'> {
     matches: Matches;
@@ -18,7 +18,7 @@ interface DupeControlsProps extends Pick<GroupView, 'scope' | 'text'> {
 
 /** The case switch, the text box and the choice of groups. Its height never changes, so the list stays put. */
 export const DupeControls = ({ matches, caseSensitive, scope, text }: DupeControlsProps) => {
-    const { colors } = useLook();
+    const { colors } = useAppTheme();
     const chooseScope = async (): Promise<void> => {
         const choices = scopeChoices(matches, caseSensitive).map((choice) => ({
             ...choice,
@@ -40,7 +40,7 @@ export const DupeControls = ({ matches, caseSensitive, scope, text }: DupeContro
                     text={text}
                     onChange={(typed) => changeGroupView({ text: typed })}
                 />
-                <Tap
+                <Touchable
                     aria-label={`Show: ${SCOPE_LABELS[scope]}`}
                     onPress={chooseScope}
                     style={[styles.scope, { backgroundColor }]}
@@ -48,8 +48,8 @@ export const DupeControls = ({ matches, caseSensitive, scope, text }: DupeContro
                     <Text variant="labelMedium" maxFontSizeMultiplier={1.3} style={{ color }}>
                         {SCOPE_LABELS[scope]}
                     </Text>
-                    <Glyph name="chevron-down" size={14} color={color} />
-                </Tap>
+                    <Icon name="chevron-down" size={14} color={color} />
+                </Touchable>
             </View>
         </View>
     );

@@ -2,13 +2,13 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { keeperNote, matchKeyOf } from '../content/searchWording';
-import { GUTTER, useLook } from '../theme/look';
+import { GUTTER, useAppTheme } from '../theme/theme';
 import type { DupeGroup, Keeper, SearchOptions } from '../types/search';
-import { counted } from '../utils/wording';
+import { pluralize } from '../utils/wording';
 import { Badge } from './Badge';
 import { Caption } from './Caption';
-import { Glyph } from './Glyph';
-import { Tap } from './Tap';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
 
 interface DupeGroupHeadingProps extends Pick<SearchOptions, 'criteria'> {
     group: DupeGroup;
@@ -22,9 +22,9 @@ interface DupeGroupHeadingProps extends Pick<SearchOptions, 'criteria'> {
 
 export const DupeGroupHeading = memo(function DupeGroupHeading(props: DupeGroupHeadingProps) {
     const { group, criteria, position, chosenBy, intentional, chosen, onChoose } = props;
-    const { colors } = useLook();
+    const { colors } = useAppTheme();
     return (
-        <Tap
+        <Touchable
             role="radio"
             aria-checked={chosen}
             onPress={() => onChoose(position)}
@@ -35,16 +35,17 @@ export const DupeGroupHeading = memo(function DupeGroupHeading(props: DupeGroupH
                     {matchKeyOf(group, criteria)}
                 </Text>
                 <Caption warning={chosenBy === 'rivals'}>
-                    {counted(group.members.length, 'track')} • {chosenBy ? keeperNote(chosenBy) : 'only ignoring case'}
+                    {pluralize(group.members.length, 'track')} •{' '}
+                    {chosenBy ? keeperNote(chosenBy) : 'only ignoring case'}
                     {intentional && ' • intentional'}
                 </Caption>
             </View>
             {group.dependsOnCase && <Badge tone="case">Depends on case</Badge>}
-            <Glyph
+            <Icon
                 name={chosen ? 'checkmark-circle' : 'ellipse-outline'}
-                color={chosen ? colors.primary : colors.quietText}
+                color={chosen ? colors.primary : colors.secondaryText}
             />
-        </Tap>
+        </Touchable>
     );
 });
 

@@ -3,11 +3,11 @@ import { useCallback, useMemo, useRef, type ReactElement, type ReactNode } from 
 import { StyleSheet, View } from 'react-native';
 import type { DupeRow, DupeRows } from '../dedupe/dupeRows';
 import { useCursor } from '../hooks/useCursor';
-import { useHeldPlace } from '../hooks/useHeldPlace';
+import { useScrollAnchor } from '../hooks/useScrollAnchor';
 import { useJudge } from '../hooks/useJudge';
 import { markedIds } from '../services/intentional';
 import { openTrackInfo } from '../store/actions/tracks';
-import { useShelf } from '../store/session';
+import { useCatalog } from '../store/session';
 import type { DupeGroup, Search } from '../types/search';
 import { DupeGroupHeading } from './DupeGroupHeading';
 import { DupeMemberRow } from './DupeMemberRow';
@@ -28,7 +28,7 @@ interface DupeListProps extends DupeRows {
 const memberOf = (row: DupeRow) => (row.isHeader ? null : row.track);
 const typeOf = (row: DupeRow) => (row.isHeader ? 'heading' : 'member');
 const keyOf = (row: DupeRow) => row.key;
-const OWN_PLACE_KEEPING = { disabled: true };
+const NO_BUILT_IN_ANCHOR = { disabled: true };
 
 export const DupeList = ({
     rows,
@@ -44,7 +44,7 @@ export const DupeList = ({
     const { picks, criteria } = search;
     const judge = useJudge(search);
     const pickedIds = useMemo(() => new Set(picks), [picks]);
-    const sets = useShelf((shelves) => shelves.intentionalSets);
+    const sets = useCatalog((state) => state.intentionalSets);
     const intentionalIds = useMemo(() => markedIds(sets), [sets]);
 
     const open = useCallback(
@@ -61,7 +61,7 @@ export const DupeList = ({
     const selectMember = useCallback((index: number) => select(index, rows[index].track), [rows, select]);
     const chooseGroup = useCallback((index: number) => selectMember(index + 1), [selectMember]);
     const chosen = cursor < 0 ? undefined : rows[cursor].group;
-    const onScroll = useHeldPlace(list, rows, viewKey);
+    const onScroll = useScrollAnchor(list, rows, viewKey);
 
     const renderItem: ListRenderItem<DupeRow> = ({ item, index, target }) => {
         const verdict = preview ? null : judge(item.group);
@@ -109,7 +109,7 @@ export const DupeList = ({
                         onScroll={onScroll}
                         keyboardDismissMode="on-drag"
                         keyboardShouldPersistTaps="handled"
-                        maintainVisibleContentPosition={OWN_PLACE_KEEPING}
+                        maintainVisibleContentPosition={NO_BUILT_IN_ANCHOR}
                         ListHeaderComponent={header}
                     />
                 )}

@@ -2,21 +2,21 @@ import { Fragment, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { fateControl, fateReason } from '../content/fateWording';
-import { copyFactsOf, lengthOf, shortLocationOf, spokenTrack, statusOf } from '../content/trackWording';
-import { aroundDifferences, caseRuns } from '../dedupe/caseMarks';
+import { copyFactsOf, lengthOf, shortLocationOf, accessibilityLabelOf, statusOf } from '../content/trackWording';
+import { aroundDifferences, caseRuns } from '../dedupe/caseDifferences';
 import type { DupeRow } from '../dedupe/dupeRows';
 import { isBlank } from '../dedupe/matchText';
 import { isWhole, shownTitle } from '../dedupe/trackKinds';
 import type { Verdict } from '../dedupe/verdicts';
 import { toggleFate, togglePick } from '../store/actions/searching';
-import { useShelf } from '../store/session';
-import { FONTS, GUTTER, useLook } from '../theme/look';
+import { useCatalog } from '../store/session';
+import { FONTS, GUTTER, useAppTheme } from '../theme/theme';
 import { TEXT_FIELDS, type Criterion } from '../types/search';
 import { Caption } from './Caption';
-import { IconAction } from './IconAction';
-import { MarkedText } from './MarkedText';
+import { IconButton } from './IconButton';
+import { HighlightedText } from './HighlightedText';
 import { RowHighlight } from './RowHighlight';
-import { Tap } from './Tap';
+import { Touchable } from './Touchable';
 
 /** How many other members a row's location is told apart from. */
 const MAX_COMPARED = 8;
@@ -50,8 +50,8 @@ const keepPartsWhole = (facts: string): string => facts.replace(/(?<!•) /g, '\
 export const DupeMemberRow = memo(function DupeMemberRow(props: DupeMemberRowProps) {
     const { row, position, criteria, verdict, picked, highlighted, onOpen, onSelect } = props;
     const { group, track } = row;
-    const { colors } = useLook();
-    const folders = useShelf((shelves) => shelves.folders);
+    const { colors } = useAppTheme();
+    const folders = useCatalog((state) => state.folders);
 
     const texts = textsOf(row, criteria);
     const title = texts.find(({ field }) => field === 'title');
@@ -67,7 +67,7 @@ export const DupeMemberRow = memo(function DupeMemberRow(props: DupeMemberRowPro
     const reason = fate && !isUndecided ? fateReason(fate) : '';
     const control = fate && fateControl(fate);
     const spoken = [
-        spokenTrack(track, facts),
+        accessibilityLabelOf(track, facts),
         location,
         reason,
         differing.length > 0 && `case differs in ${differing.join(' and ')}`,
@@ -77,14 +77,14 @@ export const DupeMemberRow = memo(function DupeMemberRow(props: DupeMemberRowPro
         <RowHighlight highlighted={highlighted}>
             <View style={styles.star}>
                 {verdict && (
-                    <IconAction
+                    <IconButton
                         icon={isKeeper ? 'star' : picked ? 'star-half' : 'star-outline'}
                         label={`${isKeeper ? 'Keeper:' : picked ? 'Picked:' : 'Keep'} ${shownTitle(track)}`}
                         onPress={() => togglePick(group, track)}
                     />
                 )}
             </View>
-            <Tap
+            <Touchable
                 aria-selected={highlighted}
                 aria-label={spoken.filter(Boolean).join(', ')}
                 onPress={() => onOpen(row)}
@@ -92,14 +92,14 @@ export const DupeMemberRow = memo(function DupeMemberRow(props: DupeMemberRowPro
                 style={[styles.main, !control && styles.toGutter]}
             >
                 <Text variant="titleMedium" numberOfLines={title && !title.differs ? 1 : undefined}>
-                    {title ? <MarkedText runs={title.runs} /> : shownTitle(track)}
+                    {title ? <HighlightedText runs={title.runs} /> : shownTitle(track)}
                 </Text>
                 {byline.length > 0 && (
                     <Caption numberOfLines={byline.some(({ differs }) => differs) ? undefined : 1}>
                         {byline.map(({ field, runs }, index) => (
                             <Fragment key={field}>
                                 {index > 0 && ' • '}
-                                <MarkedText runs={runs} />
+                                <HighlightedText runs={runs} />
                             </Fragment>
                         ))}
                     </Caption>
@@ -119,9 +119,9 @@ export const DupeMemberRow = memo(function DupeMemberRow(props: DupeMemberRowPro
                         {reason}
                     </Text>
                 )}
-            </Tap>
+            </Touchable>
             {!!control && (
-                <Tap
+                <Touchable
                     aria-label={`${control}: ${shownTitle(track)}`}
                     onPress={() => toggleFate(group, track)}
                     style={[styles.control, { backgroundColor: colors.tint }]}
@@ -129,7 +129,7 @@ export const DupeMemberRow = memo(function DupeMemberRow(props: DupeMemberRowPro
                     <Text variant="labelSmall" maxFontSizeMultiplier={1.3} style={styles.controlLabel}>
                         {control}
                     </Text>
-                </Tap>
+                </Touchable>
             )}
         </RowHighlight>
     );

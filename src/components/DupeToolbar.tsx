@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { TOOLBAR_ITEMS } from '../content/toolbarWording';
-import { usePreferences } from '../store/preferences';
+import { useSettings } from '../store/settings';
 import { goHome } from '../store/router';
-import { useLook } from '../theme/look';
+import { useAppTheme } from '../theme/theme';
 import type { ToolbarAction } from '../types/records';
-import { Glyph } from './Glyph';
+import { Icon } from './Icon';
 import { OptionRow } from './OptionRow';
-import { Tap } from './Tap';
+import { Touchable } from './Touchable';
 
 interface DupeToolbarProps {
     /** An action without a handler is disabled. */
@@ -15,8 +15,8 @@ interface DupeToolbarProps {
 }
 
 export const DupeToolbar = ({ handlers }: DupeToolbarProps) => {
-    const { colors } = useLook();
-    const { toolbarOrder, toolbarHidden } = usePreferences();
+    const { colors } = useAppTheme();
+    const { toolbarOrder, toolbarHidden } = useSettings();
     const shown = toolbarOrder.filter((name) => !toolbarHidden.includes(name));
     if (shown.length === 0) {
         return (
@@ -31,12 +31,12 @@ export const DupeToolbar = ({ handlers }: DupeToolbarProps) => {
     return (
         <View role="toolbar" testID="toolbar" style={[styles.bar, { borderColor: colors.hairline }]}>
             {shown.map((name) => (
-                <Tap key={name} disabled={!handlers[name]} onPress={() => handlers[name]?.()} style={styles.item}>
-                    <Glyph name={TOOLBAR_ITEMS[name].icon} size={22} />
+                <Touchable key={name} disabled={!handlers[name]} onPress={() => handlers[name]?.()} style={styles.item}>
+                    <Icon name={TOOLBAR_ITEMS[name].icon} size={22} />
                     <Text variant="labelSmall" maxFontSizeMultiplier={1.3} style={styles.label}>
                         {TOOLBAR_ITEMS[name].label}
                     </Text>
-                </Tap>
+                </Touchable>
             ))}
         </View>
     );

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { useLook } from '../theme/look';
+import { useAppTheme } from '../theme/theme';
 import type { IconName } from '../types/icons';
-import { Glyph } from './Glyph';
+import { Icon } from './Icon';
 
 interface IconTileProps {
     icon: IconName;
@@ -10,12 +10,12 @@ interface IconTileProps {
 }
 
 export const IconTile = ({ icon, size, color }: IconTileProps) => {
-    const { colors } = useLook();
+    const { colors } = useAppTheme();
     return (
         <View
             style={[styles.tile, { width: size, height: size, borderRadius: size / 4, backgroundColor: colors.tint }]}
         >
-            <Glyph name={icon} size={size / 2} color={color} />
+            <Icon name={icon} size={size / 2} color={color} />
         </View>
     );
 };

@@ -7,10 +7,10 @@ import { shownTitle } from '../dedupe/trackKinds';
 import { useTracks } from '../hooks/useTracks';
 import { unmarkSet } from '../store/actions/searching';
 import { openTrackInfo } from '../store/actions/tracks';
-import { CARD_RADIUS, GUTTER, useLook } from '../theme/look';
+import { CARD_RADIUS, GUTTER, useAppTheme } from '../theme/theme';
 import type { IntentionalSet } from '../types/records';
-import { counted } from '../utils/wording';
-import { IconAction } from './IconAction';
+import { pluralize } from '../utils/wording';
+import { IconButton } from './IconButton';
 import { OptionRow } from './OptionRow';
 import { RowGroup } from './RowGroup';
 
@@ -19,7 +19,7 @@ interface IntentionalRowProps {
 }
 
 export const IntentionalRow = ({ set }: IntentionalRowProps) => {
-    const { colors } = useLook();
+    const { colors } = useAppTheme();
     const members = useTracks(set.trackIds);
     // In a browser, a swipe that ends on the row also clicks it.
     const swiping = useRef(false);
@@ -52,10 +52,10 @@ export const IntentionalRow = ({ set }: IntentionalRowProps) => {
                 <OptionRow
                     icon="shield-checkmark-outline"
                     title={title}
-                    detail={`${counted(members.length, 'track')} • ${bylineOf(members[0])}`}
+                    detail={`${pluralize(members.length, 'track')} • ${bylineOf(members[0])}`}
                     onPress={() => swiping.current || openTrackInfo(members, 0)}
                 >
-                    <IconAction icon="close" label={`Unmark ${title}`} onPress={unmark} />
+                    <IconButton icon="close" label={`Unmark ${title}`} onPress={unmark} />
                 </OptionRow>
             </RowGroup>
         </Swipeable>

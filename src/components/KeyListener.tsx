@@ -1,8 +1,8 @@
-import { useKeyFeed } from '../services/device/keyFeed';
+import { useHardwareKeys } from '../services/device/hardwareKeys';
 import { handleKey, useKeyListening } from '../store/shortcuts';
 
 const Listening = () => {
-    useKeyFeed(handleKey);
+    useHardwareKeys(handleKey);
     return null;
 };
 

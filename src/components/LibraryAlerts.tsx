@@ -4,21 +4,21 @@ import { forgetUnreachable, pickFolderAgain } from '../store/actions/folders';
 import { clearImportFailures } from '../store/actions/importing';
 import { dismissInterrupted } from '../store/actions/running';
 import { router } from '../store/router';
-import { useOperations, useShelf } from '../store/session';
-import { GUTTER } from '../theme/look';
-import { withCommas } from '../utils/wording';
-import { IconAction } from './IconAction';
+import { useOperations, useCatalog } from '../store/session';
+import { GUTTER } from '../theme/theme';
+import { formatCount } from '../utils/wording';
+import { IconButton } from './IconButton';
 import { OptionRow } from './OptionRow';
-import { Pill } from './Pill';
-import { PillRow } from './PillRow';
+import { PillButton } from './PillButton';
+import { ButtonRow } from './ButtonRow';
 import { RowGroup } from './RowGroup';
 
 /** An operation that a kill cut short, what the last import couldn't take, and the folders that can't be read. */
 export const LibraryAlerts = () => {
     const interrupted = useOperations((state) => state.interrupted);
-    const failureCount = useShelf(({ importFailures }) => importFailures.length);
-    const unreachableRootIds = useShelf((shelves) => shelves.unreachableRootIds);
-    const folders = useShelf((shelves) => shelves.folders).filter(({ id }) => unreachableRootIds.has(id));
+    const failureCount = useCatalog(({ importFailures }) => importFailures.length);
+    const unreachableRootIds = useCatalog((state) => state.unreachableRootIds);
+    const folders = useCatalog((state) => state.folders).filter(({ id }) => unreachableRootIds.has(id));
     if (!interrupted && failureCount === 0 && folders.length === 0) return null;
     return (
         <View style={styles.alerts}>
@@ -29,7 +29,7 @@ export const LibraryAlerts = () => {
                         title={`${OPERATION_WORDING[interrupted.id].name} was interrupted`}
                         detail={`${interrupted.error} What was done is kept. ${OPERATION_WORDING[interrupted.id].toFinish}`}
                     >
-                        <IconAction icon="close" label="Dismiss" onPress={dismissInterrupted} />
+                        <IconButton icon="close" label="Dismiss" onPress={dismissInterrupted} />
                     </OptionRow>
                 </RowGroup>
             )}
@@ -37,11 +37,11 @@ export const LibraryAlerts = () => {
                 <RowGroup>
                     <OptionRow
                         icon="alert-circle-outline"
-                        title={`${withCommas(failureCount)} not imported`}
+                        title={`${formatCount(failureCount)} not imported`}
                         detail="Tap to see which, and why"
                         onPress={() => router.navigate('ImportFailures')}
                     >
-                        <IconAction icon="close" label="Clear the list of failures" onPress={clearImportFailures} />
+                        <IconButton icon="close" label="Clear the list of failures" onPress={clearImportFailures} />
                     </OptionRow>
                 </RowGroup>
             )}
@@ -53,10 +53,10 @@ export const LibraryAlerts = () => {
                         detail="Its tracks keep their status and are never purged."
                     />
                     <View style={styles.buttons}>
-                        <PillRow>
-                            <Pill label="Forget" onPress={() => forgetUnreachable(folder)} />
-                            <Pill tone="main" label="Pick again" onPress={() => pickFolderAgain(folder)} />
-                        </PillRow>
+                        <ButtonRow>
+                            <PillButton label="Forget" onPress={() => forgetUnreachable(folder)} />
+                            <PillButton tone="main" label="Pick again" onPress={() => pickFolderAgain(folder)} />
+                        </ButtonRow>
                     </View>
                 </RowGroup>
             ))}

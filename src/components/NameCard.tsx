@@ -4,7 +4,7 @@ import type { NameRequest } from '../store/overlays';
 import { restartKeyListening } from '../store/shortcuts';
 import { Caption } from './Caption';
 import { CardFrame } from './CardFrame';
-import { Pill } from './Pill';
+import { PillButton } from './PillButton';
 
 interface NameCardProps {
     request: NameRequest;
@@ -24,8 +24,8 @@ export const NameCard = ({ request, onSave, onDismiss }: NameCardProps) => {
             title={request.title}
             onDismiss={onDismiss}
             buttons={[
-                <Pill key="no" label="Cancel" onPress={onDismiss} />,
-                <Pill key="yes" tone="main" label="Save" onPress={save} />,
+                <PillButton key="no" label="Cancel" onPress={onDismiss} />,
+                <PillButton key="yes" tone="main" label="Save" onPress={save} />,
             ]}
         >
             <TextInput

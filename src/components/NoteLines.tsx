@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { GUTTER } from '../theme/look';
+import { GUTTER } from '../theme/theme';
 import { Caption } from './Caption';
 
 interface NoteLinesProps {

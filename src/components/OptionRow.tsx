@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { List } from 'react-native-paper';
 import { noteTap } from '../store/lastTap';
-import { useLook } from '../theme/look';
+import { useAppTheme } from '../theme/theme';
 import type { IconName } from '../types/icons';
 import { IconTile } from './IconTile';
 
@@ -14,12 +14,12 @@ export interface OptionRowProps {
     detail?: string;
     icon?: IconName;
     onPress?: () => void;
-    /** Controls or a mark at the right, outside the row's own tappable part. */
+    /** Controls or an icon at the right, outside the row's own tappable part. */
     children?: ReactNode;
 }
 
 export const OptionRow = ({ title, detail, icon, onPress, children }: OptionRowProps) => {
-    const { fonts } = useLook();
+    const { fonts } = useAppTheme();
     const press = (event: GestureResponderEvent): void => {
         noteTap(event);
         onPress?.();

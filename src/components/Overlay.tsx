@@ -2,7 +2,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GUTTER, useLook } from '../theme/look';
+import { GUTTER, useAppTheme } from '../theme/theme';
 
 interface OverlayProps {
     title: string;
@@ -17,7 +17,7 @@ interface OverlayProps {
 
 /** The base of every sheet and card: Paper's modal, which is a view like any other, kept clear of the keyboard. */
 export const Overlay = ({ title, sheet, sticky, onDismiss, surfaceStyle, children }: OverlayProps) => {
-    const { colors } = useLook();
+    const { colors } = useAppTheme();
     const { top, bottom } = useSafeAreaInsets();
     const maxHeight = useWindowDimensions().height - top - (sheet ? GUTTER : bottom + 2 * GUTTER);
     return (

@@ -6,9 +6,9 @@ import { Appbar, Text } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useShortcuts } from '../hooks/useShortcuts';
 import { openGetDuplicates } from '../store/actions/searching';
-import { GUTTER, useLook } from '../theme/look';
+import { GUTTER, useAppTheme } from '../theme/theme';
 import { Caption } from './Caption';
-import { IconAction } from './IconAction';
+import { IconButton } from './IconButton';
 
 const titleVariant = ({ length }: string, stacked?: boolean) => {
     if (length > 24) return 'titleMedium';
@@ -30,7 +30,7 @@ interface PageFrameProps {
 }
 
 export const PageFrame = ({ title, subtitle, stacked, scrolls, onGet, actions, footer, children }: PageFrameProps) => {
-    const { colors } = useLook();
+    const { colors } = useAppTheme();
     const navigation = useNavigation();
     useShortcuts({ get: onGet ?? openGetDuplicates });
     return (
@@ -38,9 +38,9 @@ export const PageFrame = ({ title, subtitle, stacked, scrolls, onGet, actions, f
             <SafeAreaView style={styles.fill}>
                 <Appbar style={styles.header}>
                     {stacked ? (
-                        <IconAction icon="arrow-back" label="Back" onPress={navigation.goBack} />
+                        <IconButton icon="arrow-back" label="Back" onPress={navigation.goBack} />
                     ) : (
-                        <IconAction
+                        <IconButton
                             icon="menu"
                             label="Open menu"
                             onPress={() => navigation.dispatch(DrawerActions.openDrawer())}

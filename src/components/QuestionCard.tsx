@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import type { Question } from '../store/overlays';
 import { Caption } from './Caption';
 import { CardFrame } from './CardFrame';
-import { Pill } from './Pill';
+import { PillButton } from './PillButton';
 
 interface QuestionCardProps {
     question: Question;
@@ -14,10 +14,10 @@ export const QuestionCard = ({ question, onYes, onDismiss }: QuestionCardProps) 
     const { icon, title, message, action, harmless, refusal = 'Cancel' } = question;
     const buttons = action
         ? [
-              <Pill key="no" label={refusal} onPress={onDismiss} />,
-              <Pill key="yes" tone={harmless ? 'main' : 'destructive'} label={action} onPress={onYes} />,
+              <PillButton key="no" label={refusal} onPress={onDismiss} />,
+              <PillButton key="yes" tone={harmless ? 'main' : 'destructive'} label={action} onPress={onYes} />,
           ]
-        : [<Pill key="ok" tone="main" label="OK" onPress={onDismiss} />];
+        : [<PillButton key="ok" tone="main" label="OK" onPress={onDismiss} />];
     return (
         <CardFrame
             icon={icon}

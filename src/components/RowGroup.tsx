@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { List } from 'react-native-paper';
-import { CARD_RADIUS, useLook } from '../theme/look';
+import { CARD_RADIUS, useAppTheme } from '../theme/theme';
 
 interface RowGroupProps {
     heading?: string;
@@ -10,7 +10,7 @@ interface RowGroupProps {
 
 /** A card of rows under a small heading. */
 export const RowGroup = ({ heading, children }: RowGroupProps) => {
-    const { colors, fonts } = useLook();
+    const { colors, fonts } = useAppTheme();
     return (
         <View style={styles.group}>
             {heading && (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLook } from '../theme/look';
+import { useAppTheme } from '../theme/theme';
 
 interface RowHighlightProps {
     /** The row is the one that keyboard shortcuts act on. */
@@ -11,7 +11,7 @@ interface RowHighlightProps {
 
 /** The frame of a track's row. */
 export const RowHighlight = ({ highlighted, checked, children }: RowHighlightProps) => {
-    const { colors } = useLook();
+    const { colors } = useAppTheme();
     return (
         <View style={[styles.row, (highlighted || checked) && { backgroundColor: colors.tint }]}>
             {highlighted && <View testID="cursor" style={[styles.cursor, { backgroundColor: colors.primary }]} />}

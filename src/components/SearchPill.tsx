@@ -1,8 +1,8 @@
 import { StyleSheet, TextInput, View } from 'react-native';
 import { restartKeyListening } from '../store/shortcuts';
-import { TAP_SIZE, useLook } from '../theme/look';
-import { Glyph } from './Glyph';
-import { IconAction } from './IconAction';
+import { TAP_SIZE, useAppTheme } from '../theme/theme';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 
 interface SearchPillProps {
     label: string;
@@ -12,14 +12,14 @@ interface SearchPillProps {
 }
 
 export const SearchPill = ({ label, placeholder, text, onChange }: SearchPillProps) => {
-    const { colors, fonts } = useLook();
+    const { colors, fonts } = useAppTheme();
     return (
         <View style={[styles.pill, { backgroundColor: colors.card, borderColor: colors.hairline }]}>
-            <Glyph name="search-outline" size={18} color={colors.quietText} />
+            <Icon name="search-outline" size={18} color={colors.secondaryText} />
             <TextInput
                 aria-label={label}
                 placeholder={placeholder}
-                placeholderTextColor={colors.quietText}
+                placeholderTextColor={colors.secondaryText}
                 value={text}
                 onChangeText={onChange}
                 onBlur={restartKeyListening}
@@ -28,7 +28,7 @@ export const SearchPill = ({ label, placeholder, text, onChange }: SearchPillPro
                 returnKeyType="search"
                 style={[fonts.bodyMedium, styles.input, { color: colors.text }]}
             />
-            {!!text && <IconAction icon="close-circle" label="Clear" onPress={() => onChange('')} />}
+            {!!text && <IconButton icon="close-circle" label="Clear" onPress={() => onChange('')} />}
         </View>
     );
 };

@@ -2,8 +2,8 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, Easing, Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GUTTER, MAX_CARD_WIDTH, useLook } from '../theme/look';
-import { IconAction } from './IconAction';
+import { GUTTER, MAX_CARD_WIDTH, useAppTheme } from '../theme/theme';
+import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 
 const RISE = { toValue: 0, duration: 240, easing: Easing.out(Easing.cubic), useNativeDriver: Platform.OS !== 'web' };
@@ -15,7 +15,7 @@ interface SheetFrameProps {
 }
 
 export const SheetFrame = ({ title, onClose, children }: SheetFrameProps) => {
-    const { colors } = useLook();
+    const { colors } = useAppTheme();
     const { bottom } = useSafeAreaInsets();
     const { height } = useWindowDimensions();
     const [translateY] = useState(() => new Animated.Value(height / 2));
@@ -27,12 +27,12 @@ export const SheetFrame = ({ title, onClose, children }: SheetFrameProps) => {
 
     return (
         <Overlay sheet title={title} onDismiss={onClose} surfaceStyle={[styles.sheet, { transform: [{ translateY }] }]}>
-            <View style={[styles.handle, { backgroundColor: colors.quietText }]} />
+            <View style={[styles.handle, { backgroundColor: colors.secondaryText }]} />
             <View style={styles.header}>
                 <Text variant="titleLarge" role="heading" numberOfLines={2} style={styles.title}>
                     {title}
                 </Text>
-                <IconAction icon="close" label="Close" onPress={onClose} />
+                <IconButton icon="close" label="Close" onPress={onClose} />
             </View>
             <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + GUTTER }]}>
                 {children}

@@ -1,8 +1,8 @@
 import { Platform, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
-import { useLook } from '../theme/look';
+import { useAppTheme } from '../theme/theme';
 import { OptionRow, type OptionRowProps } from './OptionRow';
-import { Tap } from './Tap';
+import { Touchable } from './Touchable';
 
 interface SwitchRowProps extends Omit<OptionRowProps, 'onPress' | 'children'> {
     value: boolean;
@@ -11,10 +11,10 @@ interface SwitchRowProps extends Omit<OptionRowProps, 'onPress' | 'children'> {
 
 /** The whole row takes the tap. The switch is what a screen reader and the Tab key reach. */
 export const SwitchRow = ({ value, onChange, ...row }: SwitchRowProps) => {
-    const { colors } = useLook();
+    const { colors } = useAppTheme();
     const thumbOn = Platform.OS === 'ios' ? colors.onPrimary : colors.primary;
     return (
-        <Tap repeatable role="none" accessible={false} tabIndex={-1} onPress={() => onChange(!value)}>
+        <Touchable repeatable role="none" accessible={false} tabIndex={-1} onPress={() => onChange(!value)}>
             <OptionRow {...row}>
                 <View style={styles.control}>
                     <Switch
@@ -27,7 +27,7 @@ export const SwitchRow = ({ value, onChange, ...row }: SwitchRowProps) => {
                     />
                 </View>
             </OptionRow>
-        </Tap>
+        </Touchable>
     );
 };
 

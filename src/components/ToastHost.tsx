@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { noteTap } from '../store/lastTap';
 import { useOverlays } from '../store/overlays';
 import { hideToast, useToast } from '../store/toast';
-import { TAP_SIZE } from '../theme/look';
+import { TAP_SIZE } from '../theme/theme';
 
 const SHOWN_MS = 4000;
 /** Clears the toolbar and the footer buttons. */

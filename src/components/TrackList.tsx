@@ -6,7 +6,7 @@ import { openTrackInfo } from '../store/actions/tracks';
 import type { IconName } from '../types/icons';
 import type { Track } from '../types/track';
 import { idOf } from '../utils/ids';
-import { IconAction } from './IconAction';
+import { IconButton } from './IconButton';
 import { TrackRow } from './TrackRow';
 
 export interface RowAction {
@@ -52,7 +52,7 @@ const Line = memo(function Line({ track, position, rowAction, onToggle, onOpen, 
             onLongPress={select}
             trailing={
                 rowAction && (
-                    <IconAction
+                    <IconButton
                         icon={rowAction.icon}
                         label={`${rowAction.verb} ${shownTitle(track)}`}
                         onPress={() => rowAction.run(track, position)}

@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { bylineOf, factsOf, lengthOf, spokenTrack, statusOf } from '../content/trackWording';
+import { bylineOf, factsOf, lengthOf, accessibilityLabelOf, statusOf } from '../content/trackWording';
 import { isBlank } from '../dedupe/matchText';
 import { kindOf, type TrackKind } from '../dedupe/purgePlan';
 import { isWhole, shownTitle } from '../dedupe/trackKinds';
-import { GUTTER, useLook } from '../theme/look';
+import { GUTTER, useAppTheme } from '../theme/theme';
 import type { IconName } from '../types/icons';
 import type { Track } from '../types/track';
 import { Badge } from './Badge';
 import { Caption } from './Caption';
-import { Glyph } from './Glyph';
+import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { RowHighlight } from './RowHighlight';
-import { Tap } from './Tap';
+import { Touchable } from './Touchable';
 
 const KIND_ICONS: Record<TrackKind, IconName> = {
     local: 'musical-note',
@@ -34,24 +34,24 @@ interface TrackRowProps {
 }
 
 export const TrackRow = ({ track, onPress, onLongPress, highlighted, checked, note, trailing }: TrackRowProps) => {
-    const { colors } = useLook();
+    const { colors } = useAppTheme();
     const facts = factsOf(track);
     return (
         <RowHighlight highlighted={highlighted} checked={checked}>
-            <Tap
+            <Touchable
                 role={checked === undefined ? 'button' : 'checkbox'}
                 aria-checked={checked}
                 aria-selected={highlighted}
-                aria-label={spokenTrack(track, facts) + (note ? `, ${note}` : '')}
+                aria-label={accessibilityLabelOf(track, facts) + (note ? `, ${note}` : '')}
                 onPress={onPress}
                 onLongPress={onLongPress}
                 style={[styles.main, !trailing && styles.rightGutter]}
             >
                 {checked === undefined ? (
-                    <IconTile icon={KIND_ICONS[kindOf(track)]} size={48} color={colors.quietText} />
+                    <IconTile icon={KIND_ICONS[kindOf(track)]} size={48} color={colors.secondaryText} />
                 ) : (
                     <View style={styles.check}>
-                        <Glyph name={checked ? 'checkmark-circle' : 'ellipse-outline'} size={26} />
+                        <Icon name={checked ? 'checkmark-circle' : 'ellipse-outline'} size={26} />
                     </View>
                 )}
                 <View style={styles.texts}>
@@ -67,7 +67,7 @@ export const TrackRow = ({ track, onPress, onLongPress, highlighted, checked, no
                     <Caption>{lengthOf(track)}</Caption>
                     <Badge tone={isWhole(track) ? 'plain' : 'warning'}>{statusOf(track)}</Badge>
                 </View>
-            </Tap>
+            </Touchable>
             {trailing && <View style={styles.trailing}>{trailing}</View>}
         </RowHighlight>
     );

@@ -1,42 +1,25 @@
-import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
-import { bylineOf, copyFactsOf, dayOf, locationOf, momentOf } from '../content/trackWording';
+import { View } from 'react-native';
+import { bylineOf, copyFactsOf, dayOf, locationOf } from '../content/trackWording';
 import { shownTitle } from '../dedupe/trackKinds';
 import { expiryOf } from '../services/trash/emptyTrash';
 import { deleteEntriesForGood, restoreEntries } from '../store/actions/trash';
-import { useShelf } from '../store/session';
-import { GUTTER, useLook } from '../theme/look';
+import { useCatalog } from '../store/session';
 import type { TrashEntry } from '../types/records';
-import { counted, fileSize } from '../utils/wording';
-import { Caption } from './Caption';
-import { IconAction } from './IconAction';
+import { IconButton } from './IconButton';
 import { OPTION_LIST, OptionRow } from './OptionRow';
-import { Pill } from './Pill';
-
-export const sizeOfEntries = (entries: readonly TrashEntry[]): string =>
-    `${counted(entries.length, 'file')}, ${fileSize(entries.reduce((sum, { track }) => sum + (track.sizeBytes ?? 0), 0))}`;
 
 const standingOf = (entry: TrashEntry): string => {
     if (entry.state !== 'trashed') return 'Interrupted. Restore puts it right.';
     return expiryOf(entry) < Date.now() ? 'Held: it may be the last copy' : `Kept until ${dayOf(expiryOf(entry))}`;
 };
 
-export const PurgeHeading = ({ entries }: { entries: readonly TrashEntry[] }) => {
-    const { colors } = useLook();
-    return (
-        <View style={[styles.heading, { backgroundColor: colors.card, borderColor: colors.hairline }]}>
-            <View style={styles.texts}>
-                <Text variant="titleSmall">{momentOf(entries[0].trashedAt)}</Text>
-                <Caption>{sizeOfEntries(entries)}</Caption>
-            </View>
-            <Pill label="Restore all" onPress={() => restoreEntries(entries)} />
-        </View>
-    );
-};
+interface TrashRowProps {
+    entry: TrashEntry;
+}
 
-export const TrashRow = ({ entry }: { entry: TrashEntry }) => {
+export const TrashRow = ({ entry }: TrashRowProps) => {
     const { track } = entry;
-    const folders = useShelf((shelves) => shelves.folders);
+    const folders = useCatalog((state) => state.folders);
     const title = shownTitle(track);
     const facts = `${track.damaged ? 'Damaged • ' : ''}${copyFactsOf(track)}`;
     return (
@@ -45,12 +28,12 @@ export const TrashRow = ({ entry }: { entry: TrashEntry }) => {
                 title={title}
                 detail={[bylineOf(track), locationOf(track, folders), facts, standingOf(entry)].join('\n')}
             >
-                <IconAction
+                <IconButton
                     icon="arrow-undo-outline"
                     label={`Restore ${title}`}
                     onPress={() => restoreEntries([entry])}
                 />
-                <IconAction
+                <IconButton
                     icon="trash-outline"
                     label={`Delete ${title} for good`}
                     disabled={entry.state !== 'trashed'}
@@ -60,14 +43,3 @@ export const TrashRow = ({ entry }: { entry: TrashEntry }) => {
         </View>
     );
 };
-
-const styles = StyleSheet.create({
-    heading: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        paddingHorizontal: GUTTER,
-        paddingVertical: 6,
-        borderTopWidth: 1,
-    },
-    texts: { flex: 1 },
-});

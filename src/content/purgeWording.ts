@@ -4,7 +4,7 @@ import type { GroupHold } from '../dedupe/verdicts';
 import type { SearchOptions } from '../types/search';
 import type { Track } from '../types/track';
 import { appendTo, type Tally } from '../utils/collections';
-import { counted, fileSize, withCommas } from '../utils/wording';
+import { pluralize, formatBytes, formatCount } from '../utils/wording';
 import { STAY_REASONS } from './fateWording';
 
 export const NEVER_CHANGED = 'The library on your computer or in the cloud is never changed.';
@@ -41,9 +41,9 @@ const countedLines = (lines: [count: number | undefined, line: (count: number) =
     lines.flatMap(([count, line]) => (count ? line(count) : []));
 
 export const holdLines = ({ held, staying }: PurgePlan): string[] => [
-    ...entriesOf(held).map(([hold, count]) => `${counted(count, 'group')} skipped: ${HOLDS[hold]}.`),
+    ...entriesOf(held).map(([hold, count]) => `${pluralize(count, 'group')} skipped: ${HOLDS[hold]}.`),
     ...entriesOf(staying).map(
-        ([reason, count]) => `${counted(count, 'track stays', 'tracks stay')}: ${STAY_REASONS[reason]}.`,
+        ([reason, count]) => `${pluralize(count, 'track stays', 'tracks stay')}: ${STAY_REASONS[reason]}.`,
     ),
 ];
 
@@ -52,8 +52,8 @@ export const skipLines = (skipped: readonly { group: { keeper: Track }; reason: 
     for (const { group, reason } of skipped) appendTo(titles, reason, shownTitle(group.keeper));
     return [...titles].map(([reason, all]) => {
         const named = all.slice(0, MAX_NAMED).map((title) => `"${title}"`);
-        const rest = all.length > MAX_NAMED ? ` and ${withCommas(all.length - MAX_NAMED)} more` : '';
-        return `${counted(all.length, 'group')} skipped: ${SKIPS[reason]} (${named.join(', ')}${rest}).`;
+        const rest = all.length > MAX_NAMED ? ` and ${formatCount(all.length - MAX_NAMED)} more` : '';
+        return `${pluralize(all.length, 'group')} skipped: ${SKIPS[reason]} (${named.join(', ')}${rest}).`;
     });
 };
 
@@ -66,13 +66,13 @@ export const planWarnings = (plan: PurgePlan, { criteria }: SearchOptions): stri
         [
             plan.differing,
             (n) =>
-                `${counted(n, 'track that goes differs', 'tracks that go differ')} from the keeper in title, in artist or by over 10 seconds.`,
+                `${pluralize(n, 'track that goes differs', 'tracks that go differ')} from the keeper in title, in artist or by over 10 seconds.`,
         ],
-        [plan.cloudOnlySongs, (n) => `${counted(n, 'song')} would be left with only a cloud copy.`],
+        [plan.cloudOnlySongs, (n) => `${pluralize(n, 'song')} would be left with only a cloud copy.`],
         [
             plan.poorerKeepers,
             (n) =>
-                `${counted(n, 'keeper is', 'keepers are')} poorer than a copy that goes: a lower bit rate, or lossy where it is lossless.`,
+                `${pluralize(n, 'keeper is', 'keepers are')} poorer than a copy that goes: a lower bit rate, or lossy where it is lossless.`,
         ],
     ]);
 
@@ -83,7 +83,7 @@ export const planFacts = ({ kinds: { local = 0, cloud = 0, computer, lost } }: R
         ['On your computer, to remove', computer],
         ['Lost, to remove', lost],
     ];
-    return counts.flatMap(([label, count]) => (count === undefined ? [] : [[label, withCommas(count)]]));
+    return counts.flatMap(([label, count]) => (count === undefined ? [] : [[label, formatCount(count)]]));
 };
 
 export const caseLines = ({ caseGroups }: PurgePlan, { caseSensitive }: SearchOptions): string[] =>
@@ -92,8 +92,8 @@ export const caseLines = ({ caseGroups }: PurgePlan, { caseSensitive }: SearchOp
             caseGroups,
             (n) =>
                 caseSensitive
-                    ? `${counted(n, 'group')} would be grouped otherwise if case were ignored.`
-                    : `${counted(n, 'group matches', 'groups match')} only because case is ignored.`,
+                    ? `${pluralize(n, 'group')} would be grouped otherwise if case were ignored.`
+                    : `${pluralize(n, 'group matches', 'groups match')} only because case is ignored.`,
         ],
     ]);
 
@@ -109,13 +109,13 @@ export const reachLines = ({ kinds: { computer = 0, cloud = 0 }, appCopies }: Re
 
 export const trashChoiceDetail = ({ bytes }: Removed, trash: boolean): string =>
     trash
-        ? `${fileSize(bytes)} comes back when you empty the trash, or after 30 days`
-        : `Off: no file is touched, so ${fileSize(bytes)} stays in use`;
+        ? `${formatBytes(bytes)} comes back when you empty the trash, or after 30 days`
+        : `Off: no file is touched, so ${formatBytes(bytes)} stays in use`;
 
 /** For the files whose records went with the trash switch off. */
 export const spaceLines = ({ kinds: { local = 0 }, bytes, appCopies }: Removed): string[] =>
     countedLines([
-        [local, () => `No file was touched, so ${fileSize(bytes)} still takes space.`],
+        [local, () => `No file was touched, so ${formatBytes(bytes)} still takes space.`],
         [appCopies, () => "To free the app's copies, use Leftover copies in Settings and empty the trash."],
         [local - appCopies, () => "To free a folder's files, import the folder again and purge with trash on."],
     ]);

@@ -1,5 +1,5 @@
 import { underSetting } from '../dedupe/findMatches';
-import { tidy } from '../dedupe/matchText';
+import { normalizeText } from '../dedupe/matchText';
 import { MAX_TOLERANCE_SEC } from '../types/search';
 import type {
     Criterion,
@@ -12,7 +12,7 @@ import type {
     Search,
     SearchOptions,
 } from '../types/search';
-import { clockTime, counted, withCommas } from '../utils/wording';
+import { formatClockTime, pluralize, formatCount } from '../utils/wording';
 
 export const CRITERION_LABELS: Record<Criterion, string> = {
     title: 'Title',
@@ -55,12 +55,12 @@ const LEFT_OUT: Record<LeftOutReason, string> = {
 export const leftOutLines = (leftOut: Matches['leftOut']): string[] =>
     (Object.keys(LEFT_OUT) as LeftOutReason[])
         .filter((reason) => leftOut[reason] > 0)
-        .map((reason) => `${counted(leftOut[reason], 'track')} left out: ${LEFT_OUT[reason]}`);
+        .map((reason) => `${pluralize(leftOut[reason], 'track')} left out: ${LEFT_OUT[reason]}`);
 
 export const caseSetting = (caseSensitive: boolean): string => (caseSensitive ? 'respecting case' : 'ignoring case');
 
 export const bothCounts = ({ ignoringCase, respectingCase }: Matches): string =>
-    `${counted(ignoringCase.groups.length, 'group')} ignoring case, ${withCommas(respectingCase.groups.length)} respecting it`;
+    `${pluralize(ignoringCase.groups.length, 'group')} ignoring case, ${formatCount(respectingCase.groups.length)} respecting it`;
 
 /** How many groups only that setting finds. */
 const onlyUnder = (matches: Matches, caseSensitive: boolean): number =>
@@ -70,8 +70,8 @@ const onlyUnder = (matches: Matches, caseSensitive: boolean): number =>
 const caseBreakdown = (matches: Matches): string => {
     const parts = [false, true]
         .filter((setting) => onlyUnder(matches, setting) > 0)
-        .map((setting) => `${withCommas(onlyUnder(matches, setting))} only ${caseSetting(setting)}`);
-    return `${withCommas(matches.commonCount)} found either way, ${parts.join(', ')}.`;
+        .map((setting) => `${formatCount(onlyUnder(matches, setting))} only ${caseSetting(setting)}`);
+    return `${formatCount(matches.commonCount)} found either way, ${parts.join(', ')}.`;
 };
 
 export const SCOPE_LABELS: Record<GroupView['scope'], string> = {
@@ -82,7 +82,7 @@ export const SCOPE_LABELS: Record<GroupView['scope'], string> = {
 };
 
 export const scopeChoices = (matches: Matches, caseSensitive: boolean) => {
-    const groups = (count: number) => counted(count, 'group');
+    const groups = (count: number) => pluralize(count, 'group');
     const details: Partial<typeof SCOPE_LABELS> = {
         all: `${groups(underSetting(matches, caseSensitive).groups.length)}, found ${caseSetting(caseSensitive)}`,
         dependent: `${groups(onlyUnder(matches, caseSensitive))} that the switch would change`,
@@ -100,13 +100,15 @@ export const scopeChoices = (matches: Matches, caseSensitive: boolean) => {
 /** Which groups a purge or an export covers. */
 export const coverage = (shownCount: number, groupCount: number): string =>
     shownCount === groupCount
-        ? `all groups (${withCommas(groupCount)})`
-        : `the ${counted(shownCount, 'group')} shown, of ${withCommas(groupCount)}`;
+        ? `all groups (${formatCount(groupCount)})`
+        : `the ${pluralize(shownCount, 'group')} shown, of ${formatCount(groupCount)}`;
 
 /** What a group's members have in common, as its first member spells it. */
 export const matchKeyOf = ({ members: [first], identicalFiles }: DupeGroup, criteria: readonly Criterion[]): string => {
     if (identicalFiles) return 'Identical files';
-    const texts = criteria.map((name) => (name === 'duration' ? clockTime(first.durationMs) : tidy(first[name])));
+    const texts = criteria.map((name) =>
+        name === 'duration' ? formatClockTime(first.durationMs) : normalizeText(first[name]),
+    );
     return texts.filter(Boolean).join(' • ');
 };
 
@@ -123,7 +125,7 @@ const howToLoosen = ({ criteria, toleranceSec }: SearchOptions): string[] => {
 
 const searchNotes = (matches: Matches, caseSensitive: boolean): string[] => {
     const { hiddenByMarks } = underSetting(matches, caseSensitive);
-    const hidden = hiddenByMarks > 0 ? [`${counted(hiddenByMarks, 'group')} hidden as intentional`] : [];
+    const hidden = hiddenByMarks > 0 ? [`${pluralize(hiddenByMarks, 'group')} hidden as intentional`] : [];
     return [...hidden, ...leftOutLines(matches.leftOut)];
 };
 
@@ -147,7 +149,7 @@ export const emptyResultLines = (search: Search, matches: Matches): string[] => 
     const { length } = matches.ignoringCase.groups;
     return [
         whatWasCompared(search),
-        ...(length > 0 ? [`Ignoring case would find ${counted(length, 'group')}.`] : howToLoosen(search)),
+        ...(length > 0 ? [`Ignoring case would find ${pluralize(length, 'group')}.`] : howToLoosen(search)),
         ...searchNotes(matches, search.caseSensitive),
     ];
 };

@@ -2,9 +2,9 @@ import { format } from 'date-fns/format';
 import { fileNameOf, shownTitle } from '../dedupe/trackKinds';
 import { computerPathOf } from '../formats/m3u';
 import { MUSIC_ROOT } from '../types/files';
-import type { Folder } from '../types/records';
+import type { Folder, TrashEntry } from '../types/records';
 import type { AudioFormat, SortField, Track } from '../types/track';
-import { clockTime, counted, fileSize } from '../utils/wording';
+import { formatClockTime, pluralize, formatBytes } from '../utils/wording';
 
 export const SORT_LABELS: Record<SortField, string> = {
     importOrder: 'Import order',
@@ -24,7 +24,7 @@ export const dayOf = (instant: string | number): string => format(instant, 'd MM
 
 export const momentOf = (instant: string): string => format(instant, 'd MMM yyyy, HH:mm');
 
-export const lengthOf = ({ durationMs }: Track): string => (durationMs > 0 ? clockTime(durationMs) : '–:––');
+export const lengthOf = ({ durationMs }: Track): string => (durationMs > 0 ? formatClockTime(durationMs) : '–:––');
 
 export const formatOf = ({ format: name }: Track): string => (name ? (FORMAT_LABELS[name] ?? name.toUpperCase()) : '');
 
@@ -42,7 +42,7 @@ const dotted = (parts: (string | number | boolean | null)[]): string => parts.fi
 const bitRateOf = ({ bitRateKbps }: Track) => bitRateKbps && `${bitRateKbps} kbps`;
 
 export const factsOf = (track: Track): string =>
-    dotted([counted(track.playCount, 'play'), bitRateOf(track), dayOf(track.dateAdded)]);
+    dotted([pluralize(track.playCount, 'play'), bitRateOf(track), dayOf(track.dateAdded)]);
 
 /** What tells one copy of a song from another. An audio file has no plays or date of its own. */
 export const copyFactsOf = (track: Track): string => {
@@ -50,13 +50,13 @@ export const copyFactsOf = (track: Track): string => {
     return dotted([
         formatOf(track),
         bitRateOf(track),
-        sizeBytes && fileSize(sizeBytes),
+        sizeBytes && formatBytes(sizeBytes),
         trackNumber && `track ${trackNumber}`,
         discNumber !== 1 && discNumber && `disc ${discNumber}`,
         track.advisory,
         track.video && 'video',
         track.appleMusic && 'Apple Music',
-        track.source === 'export' && counted(track.playCount, 'play'),
+        track.source === 'export' && pluralize(track.playCount, 'play'),
         track.source === 'export' && !track.filePath && dayOf(track.dateAdded),
     ]);
 };
@@ -77,5 +77,8 @@ export const shortLocationOf = (track: Track, others: readonly Track[], folders:
     return depth === 0 ? names[0] : [names[depth], ...(depth > 1 ? ['…'] : []), names[0]].join('/');
 };
 
-export const spokenTrack = (track: Track, facts: string): string =>
+export const accessibilityLabelOf = (track: Track, facts: string): string =>
     [shownTitle(track), bylineOf(track), lengthOf(track), facts, statusOf(track)].filter(Boolean).join(', ');
+
+export const sizeOfEntries = (entries: readonly TrashEntry[]): string =>
+    `${pluralize(entries.length, 'file')}, ${formatBytes(entries.reduce((sum, { track }) => sum + (track.sizeBytes ?? 0), 0))}`;

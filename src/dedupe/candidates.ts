@@ -8,7 +8,7 @@ import { caselessKey, isBlank } from './matchText';
 export interface Candidates {
     tracks: Track[];
     /** One for each track: equal for tracks whose text matches, and rarely for others. */
-    prints: number[];
+    fingerprints: number[];
     leftOut: Matches['leftOut'];
     /** The files among the tracks left out, by digest. */
     leftOutFiles: Map<string, Track[]>;
@@ -29,7 +29,7 @@ export const whyLeftOut = (track: Track, fields: TextField[], timed: boolean): L
 /**
  * Sifts out the tracks that can't be in a group, so that few need a match key.
  *
- * Each track falls in a slot given by a print of its first two chosen fields, plus its length in units of the
+ * Each track falls in a slot given by a fingerprint of its first two chosen fields, plus its length in units of the
  * tolerance. Two tracks that match are in the same slot or in adjacent ones. A track with no such neighbour is a
  * cluster of its own and moves no other cluster's start, so dropping it changes nothing.
  */
@@ -55,28 +55,28 @@ export function* siftCandidates(
         return number;
     };
 
-    // A hash table with a chain for each slot. Tracks are known by their place, counted from 1, and 0 ends a chain.
+    // A hash table with a chain for each slot. Tracks are known by their position, counted from 1, and 0 ends a chain.
     const count = tracks.length;
     const mask = 2 ** Math.min(20, Math.ceil(Math.log2(count + 1)) + 2) - 1;
     const heads = new Int32Array(mask + 1);
     const links = new Int32Array(count + 1);
-    const prints = new Int32Array(count + 1);
+    const fingerprints = new Int32Array(count + 1);
     const hasNeighbour = new Uint8Array(count + 1);
     const { imul } = Math;
 
-    /** Looks along a chain for a track with the same print, and notes that the two are neighbours. */
-    const meets = (place: number, head: number): boolean => {
+    /** Looks along a chain for a track with the same fingerprint, and notes that the two are neighbours. */
+    const meets = (position: number, head: number): boolean => {
         let other = head;
-        while (other !== 0 && prints[other] !== prints[place]) other = links[other];
-        if (other !== 0) hasNeighbour[place] = hasNeighbour[other] = 1;
+        while (other !== 0 && fingerprints[other] !== fingerprints[position]) other = links[other];
+        if (other !== 0) hasNeighbour[position] = hasNeighbour[other] = 1;
         return other !== 0;
     };
 
     // This loop meets every track. It is written out because calls are dear without a JIT.
     for (let start = 0; start < count; start += 2 * STEP_SIZE) {
         yield start / count;
-        for (let place = start, end = Math.min(count, start + 2 * STEP_SIZE); place < end;) {
-            const track = tracks[place++];
+        for (let position = start, end = Math.min(count, start + 2 * STEP_SIZE); position < end;) {
+            const track = tracks[position++];
             const { durationMs } = track;
             const ending = first ? fingerprint(track[first]) : 1;
             const number = second ? (numbers.get(track[second]) ?? learnNumber(track[second])) : 1;
@@ -88,24 +88,24 @@ export function* siftCandidates(
                     continue;
                 }
             }
-            const print = (prints[place] = (number << FINGERPRINT_BITS) | ending);
-            const slot = ((imul(print, -0x61c8864f) >>> 10) + ((durationMs / unit) | 0)) & mask;
+            const own = (fingerprints[position] = (number << FINGERPRINT_BITS) | ending);
+            const slot = ((imul(own, -0x61c8864f) >>> 10) + ((durationMs / unit) | 0)) & mask;
             const below = heads[(slot - 1) & mask];
             const here = heads[slot];
             const above = heads[(slot + 1) & mask];
-            if (below) meets(place, below);
-            if (above) meets(place, above);
-            // One track stands for its print in a slot, so a huge group makes no long chain.
-            if (here && meets(place, here)) continue;
-            links[place] = here;
-            heads[slot] = place;
+            if (below) meets(position, below);
+            if (above) meets(position, above);
+            // One track stands for its fingerprint in a slot, so a huge group makes no long chain.
+            if (here && meets(position, here)) continue;
+            links[position] = here;
+            heads[slot] = position;
         }
     }
 
-    const candidates: Candidates = { tracks: [], prints: [], leftOut, leftOutFiles };
-    for (let place = hasNeighbour.indexOf(1, 1); place > 0; place = hasNeighbour.indexOf(1, place + 1)) {
-        candidates.tracks.push(tracks[place - 1]);
-        if (candidates.prints.push(prints[place]) % (8 * STEP_SIZE) === 0) yield;
+    const candidates: Candidates = { tracks: [], fingerprints: [], leftOut, leftOutFiles };
+    for (let position = hasNeighbour.indexOf(1, 1); position > 0; position = hasNeighbour.indexOf(1, position + 1)) {
+        candidates.tracks.push(tracks[position - 1]);
+        if (candidates.fingerprints.push(fingerprints[position]) % (8 * STEP_SIZE) === 0) yield;
     }
     return candidates;
 }

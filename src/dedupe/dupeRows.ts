@@ -53,7 +53,7 @@ export const rowsOfGroups = ({ rowsByGroup }: MatchRows, groups: readonly DupeGr
 };
 
 /** Where to hold the list when its rows change: at the same row, or at the group that would follow its own. */
-export const placeOfRow = (rows: readonly DupeRow[], anchor: DupeRow): number => {
+export const anchorIndex = (rows: readonly DupeRow[], anchor: DupeRow): number => {
     const order = anchor.group.members[0].importOrder;
     let low = 0;
     for (let high = rows.length; low < high;) {

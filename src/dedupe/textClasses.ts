@@ -3,7 +3,7 @@ import type { Track } from '../types/track';
 import { memoize } from '../utils/collections';
 import { forEachInSteps, type Steps } from '../utils/steps';
 import type { Candidates } from './candidates';
-import { foldCase, tidy } from './matchText';
+import { foldCase, normalizeText } from './matchText';
 
 /** Tracks whose chosen text fields match when case is ignored, in import order. */
 export interface TextClass {
@@ -13,9 +13,9 @@ export interface TextClass {
 }
 
 /** Sorts tracks into classes of matching text, noting the differences of case within each. */
-export function* classifyByText({ tracks, prints }: Candidates, fields: TextField[]): Steps<TextClass[]> {
+export function* classifyByText({ tracks, fingerprints }: Candidates, fields: TextField[]): Steps<TextClass[]> {
     const classes = new Map<number | string, TextClass>();
-    const tidied = memoize(tidy);
+    const normalized = memoize(normalizeText);
     const folded = memoize(foldCase);
 
     /** Adds the track to the class if its text matches there, and says whether it did. */
@@ -25,8 +25,8 @@ export function* classifyByText({ tracks, prints }: Candidates, fields: TextFiel
         for (let index = 0; index < fields.length; index++) {
             const field = fields[index];
             if (track[field] === leader[field]) continue;
-            const text = tidied(track[field]);
-            const leaderText = tidied(leader[field]);
+            const text = normalized(track[field]);
+            const leaderText = normalized(leader[field]);
             if (text === leaderText) continue;
             if (folded(text) !== folded(leaderText)) return false;
             spelling += `${index}${text}\n`;
@@ -36,14 +36,14 @@ export function* classifyByText({ tracks, prints }: Candidates, fields: TextFiel
         return true;
     };
 
-    // A tidy text has no line break, so fields joined by one never run together.
-    const keyOf = (track: Track): string => fields.map((field) => folded(tidied(track[field]))).join('\n');
+    // A normalised text has no line break, so fields joined by one never run together.
+    const keyOf = (track: Track): string => fields.map((field) => folded(normalized(track[field]))).join('\n');
 
-    // Most duplicates match the first track with their print, and never need a key.
+    // Most duplicates match the first track with their fingerprint, and never need a key.
     yield* forEachInSteps(tracks, (track, index) => {
-        const byPrint = classes.get(prints[index]);
+        const byPrint = classes.get(fingerprints[index]);
         if (byPrint && join(track, byPrint)) return;
-        const name = byPrint ? keyOf(track) : prints[index];
+        const name = byPrint ? keyOf(track) : fingerprints[index];
         const byKey = byPrint && classes.get(name);
         if (byKey) join(track, byKey);
         else classes.set(name, { tracks: [track], otherSpellings: null });

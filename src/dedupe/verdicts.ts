@@ -32,7 +32,7 @@ export interface Verdict {
 export type Judge = (group: DupeGroup) => Verdict;
 
 /** What a verdict rests on, besides the search and the members' records. */
-export interface Circumstances {
+export interface VerdictInputs {
     unreachableRootIds: ReadonlySet<string>;
     /** Tracks that are in a cloud purge playlist. */
     queuedIds: ReadonlySet<string>;
@@ -71,7 +71,7 @@ export const isDup = ({ outcome }: Fate): boolean => outcome === 'goes' || outco
  */
 export const createJudge = (
     search: Pick<Search, 'picks' | 'rules' | 'criteria' | 'keptIds' | 'overrides'>,
-    { unreachableRootIds, queuedIds, markedIds }: Circumstances,
+    { unreachableRootIds, queuedIds, markedIds }: VerdictInputs,
 ): Judge => {
     const chooseKeeper = keeperChooser(search, queuedIds);
     const keptIds = new Set(search.keptIds);

@@ -10,12 +10,12 @@ const MIME_TYPES: Record<string, string> = {
     ogg: 'audio/ogg',
 };
 
-const AUDIO_ENDING = new RegExp(`\\.(${Object.keys(MIME_TYPES).join('|')})$`, 'i');
+const AUDIO_EXTENSION = new RegExp(`\\.(${Object.keys(MIME_TYPES).join('|')})$`, 'i');
 
 /** Null for a name that is not that of a supported audio file. */
 export const audioTypeOf = (name: string): string | null => {
-    const ending = AUDIO_ENDING.exec(name);
-    return ending && MIME_TYPES[ending[1].toLowerCase()];
+    const extension = AUDIO_EXTENSION.exec(name);
+    return extension && MIME_TYPES[extension[1].toLowerCase()];
 };
 
 const EXTENSIONS: Partial<Record<AudioFormat, string>> = {
@@ -31,9 +31,9 @@ const EXTENSIONS: Partial<Record<AudioFormat, string>> = {
 export const extensionOf = (format: AudioFormat | null): string => (format && EXTENSIONS[format]) ?? 'mp3';
 
 /** Splits a path before its extension. */
-export const splitEnding = (path: string): [stem: string, ending: string] => {
-    const ending = /\.[^./]+$/.exec(path)?.[0] ?? '';
-    return [path.slice(0, path.length - ending.length), ending];
+export const splitExtension = (path: string): [stem: string, extension: string] => {
+    const extension = /\.[^./]+$/.exec(path)?.[0] ?? '';
+    return [path.slice(0, path.length - extension.length), extension];
 };
 
 const MAX_NAME_BYTES = 255;
@@ -51,7 +51,7 @@ export const safeFileName = (name: string): string => {
 
 /** Orders names without regard to their extensions, so that "Song.mp3" comes before "Song (1).mp3". */
 export const compareFileNames = (a: string, b: string): number => {
-    const [[stemA], [stemB]] = [splitEnding(a), splitEnding(b)];
+    const [[stemA], [stemB]] = [splitExtension(a), splitExtension(b)];
     if (stemA !== stemB) return stemA < stemB ? -1 : 1;
     return a < b ? -1 : Number(a > b);
 };

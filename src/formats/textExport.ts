@@ -1,6 +1,6 @@
 import type { Track } from '../types/track';
 import { STEP_SIZE, type Steps } from '../utils/steps';
-import { clockTime } from '../utils/wording';
+import { formatClockTime } from '../utils/wording';
 
 /** A track as a list shows it. */
 export interface ListedTrack {
@@ -27,7 +27,7 @@ const csvCell = (text: string): string => (/[",;]/.test(text) ? `"${cell(text).r
 const markOf = ({ isDup }: ListedTrack): string => (isDup ? 'DUP' : 'KEEP');
 
 export const trackLine = ({ track, title }: Pick<ListedTrack, 'track' | 'title'>): string =>
-    `${cell(title)}\t${cell(track.artist)}\t${cell(track.album)}\t${clockTime(track.durationMs)}\t${track.status}\n`;
+    `${cell(title)}\t${cell(track.artist)}\t${cell(track.album)}\t${formatClockTime(track.durationMs)}\t${track.status}\n`;
 
 export const groupLine = (listed: ListedTrack): string =>
     `Group ${listed.group}\t${markOf(listed)}\t${trackLine(listed)}`;
@@ -39,7 +39,7 @@ const COLUMNS: Record<string, (listed: DetailedTrack) => string | number | null>
     title: ({ title }) => title,
     artist: ({ track }) => track.artist,
     album: ({ track }) => track.album,
-    duration: ({ track }) => clockTime(track.durationMs),
+    duration: ({ track }) => formatClockTime(track.durationMs),
     status: ({ track }) => track.status,
     format: ({ track }) => track.format,
     bitRateKbps: ({ track }) => track.bitRateKbps,

@@ -15,9 +15,9 @@ export const useAudition = (track: Track) => {
 
         const start = async (): Promise<void> => {
             await setAudioModeAsync({ playsInSilentMode: true });
-            const loan = await openTrackUri(track);
-            if (!loan) return setProblem('missing');
-            if (closed) return loan.release();
+            const opened = await openTrackUri(track);
+            if (!opened) return setProblem('missing');
+            if (closed) return opened.release();
 
             const audio = (player.current = createAudioPlayer(null, { updateInterval: 250 }));
             let started = false;
@@ -36,9 +36,9 @@ export const useAudition = (track: Track) => {
                 // `remove` only takes it off the module's list. `release` frees the native player.
                 audio.remove();
                 audio.release();
-                loan.release();
+                opened.release();
             };
-            audio.replace({ uri: loan.uri });
+            audio.replace({ uri: opened.uri });
         };
         start().catch(() => setProblem('unplayable'));
 

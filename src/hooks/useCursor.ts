@@ -14,14 +14,14 @@ export const useCursor = <Row>(
     trackOf: (row: Row) => Track | null,
     openInfo: (index: number) => void,
 ) => {
-    const [mark, setMark] = useState<{ index: number; id: string } | null>(null);
+    const [selection, setSelection] = useState<{ index: number; id: string } | null>(null);
     const cursor = useMemo(() => {
-        if (!mark) return -1;
-        const isMarked = (row?: Row) => !!row && trackOf(row)?.id === mark.id;
-        return isMarked(rows[mark.index]) ? mark.index : rows.findIndex(isMarked);
-    }, [mark, rows, trackOf]);
+        if (!selection) return -1;
+        const isSelected = (row?: Row) => !!row && trackOf(row)?.id === selection.id;
+        return isSelected(rows[selection.index]) ? selection.index : rows.findIndex(isSelected);
+    }, [selection, rows, trackOf]);
 
-    const select = useCallback((index: number, track: Track) => setMark({ index, id: track.id }), []);
+    const select = useCallback((index: number, track: Track) => setSelection({ index, id: track.id }), []);
 
     const moveTo = useCallback(
         (index: number, track: Track) => {

@@ -9,7 +9,7 @@ export const useInSteps = <T>(start: () => Steps<T>): T | null => {
         pacer.run(start()).then(
             (value) => pacer.cancelled || setResult(value),
             (error: unknown) =>
-                // Throwing from an updater hands the error to the crash guard.
+                // Throwing from an updater hands the error to the error boundary.
                 error instanceof Cancelled ||
                 setResult(() => {
                     throw error;

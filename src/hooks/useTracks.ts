@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useShelf } from '../store/session';
+import { useCatalog } from '../store/session';
 import type { Track } from '../types/track';
 import { memoizeWeakly } from '../utils/collections';
 
@@ -16,7 +16,7 @@ const lookupIn = memoizeWeakly((tracks: readonly Track[]) => {
 });
 
 /** Finds a track by id. It is a new function whenever the library changes. */
-export const useTrackLookup = (): ((id: string) => Track | undefined) => useShelf(({ tracks }) => lookupIn(tracks));
+export const useTrackLookup = (): ((id: string) => Track | undefined) => useCatalog(({ tracks }) => lookupIn(tracks));
 
 export const useTrack = (id: string): Track | undefined => useTrackLookup()(id);
 

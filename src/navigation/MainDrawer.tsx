@@ -1,6 +1,6 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
 import type { ComponentType } from 'react';
-import { Glyph } from '../components/Glyph';
+import { Icon } from '../components/Icon';
 import { DeadTracksPage } from '../screens/DeadTracksPage';
 import { DuplicatesPage } from '../screens/DuplicatesPage';
 import { HelpPage } from '../screens/HelpPage';
@@ -8,7 +8,7 @@ import { IntentionalPage } from '../screens/IntentionalPage';
 import { LibraryPage } from '../screens/LibraryPage';
 import { PlaylistsPage } from '../screens/PlaylistsPage';
 import { SettingsPage } from '../screens/SettingsPage';
-import { FONTS, useLook } from '../theme/look';
+import { FONTS, useAppTheme } from '../theme/theme';
 import type { IconName } from '../types/icons';
 import type { DrawerRoutes } from '../types/routes';
 
@@ -25,7 +25,7 @@ const PAGES: [name: keyof DrawerRoutes, title: string, icon: IconName, page: Com
 ];
 
 export const MainDrawer = () => {
-    const { colors } = useLook();
+    const { colors } = useAppTheme();
     return (
         <Drawer.Navigator
             screenOptions={{
@@ -34,7 +34,7 @@ export const MainDrawer = () => {
                 overlayColor: colors.backdrop,
                 drawerStyle: { width: 296, backgroundColor: colors.sheet },
                 drawerActiveTintColor: colors.text,
-                drawerInactiveTintColor: colors.quietText,
+                drawerInactiveTintColor: colors.secondaryText,
                 drawerLabelStyle: { fontFamily: FONTS.semibold, fontWeight: '400', fontSize: 15 },
             }}
         >
@@ -43,7 +43,7 @@ export const MainDrawer = () => {
                     key={name}
                     name={name}
                     component={page}
-                    options={{ title, drawerIcon: ({ color }) => <Glyph name={icon} size={22} color={color} /> }}
+                    options={{ title, drawerIcon: ({ color }) => <Icon name={icon} size={22} color={color} /> }}
                 />
             ))}
         </Drawer.Navigator>

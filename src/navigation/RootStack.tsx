@@ -8,7 +8,7 @@ import { PlaylistPage } from '../screens/PlaylistPage';
 import { TrackInfoPage } from '../screens/TrackInfoPage';
 import { TrashPage } from '../screens/TrashPage';
 import { router } from '../store/router';
-import { useLook } from '../theme/look';
+import { useAppTheme } from '../theme/theme';
 import type { StackRoutes } from '../types/routes';
 import './coveredPages.css';
 import { MainDrawer } from './MainDrawer';
@@ -18,7 +18,7 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 const PAGE_TITLE = { formatter: () => 'Itunes Duplicate Remover' };
 
 export const RootStack = () => {
-    const { dark, colors } = useLook();
+    const { dark, colors } = useAppTheme();
     const theme = useMemo(
         () => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, ...colors, border: colors.hairline } }),
         [dark, colors],

@@ -1,26 +1,26 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EmptyNote } from '../components/EmptyNote';
+import { EmptyState } from '../components/EmptyState';
 import { NoteLines } from '../components/NoteLines';
 import { PageFrame } from '../components/PageFrame';
-import { Pill } from '../components/Pill';
-import { PillRow } from '../components/PillRow';
+import { PillButton } from '../components/PillButton';
+import { ButtonRow } from '../components/ButtonRow';
 import { TrackList, type RowAction } from '../components/TrackList';
 import { COMPUTER_EXPLAINED, LOST_EXPLAINED } from '../content/purgeWording';
 import { isLost } from '../dedupe/trackKinds';
 import { trashedCopyFinder } from '../dedupe/trashedCopies';
 import { deleteDead, recheckFiles } from '../store/actions/tracks';
-import { useShelf } from '../store/session';
-import { GUTTER } from '../theme/look';
+import { useCatalog } from '../store/session';
+import { GUTTER } from '../theme/theme';
 import type { Track } from '../types/track';
-import { counted, withCommas } from '../utils/wording';
+import { pluralize, formatCount } from '../utils/wording';
 
 const DELETE_ONE: RowAction = { icon: 'trash-outline', verb: 'Delete', run: (track) => deleteDead([track]) };
 
 /** Lost tracks and computer entries are listed apart, and Delete all covers only the list that is shown. */
 export const DeadTracksPage = () => {
-    const tracks = useShelf((shelves) => shelves.tracks);
-    const trash = useShelf((shelves) => shelves.trash);
+    const tracks = useCatalog((state) => state.tracks);
+    const trash = useCatalog((state) => state.trash);
     const lost = useMemo(() => tracks.filter(isLost), [tracks]);
     const onComputer = useMemo(() => tracks.filter((track) => track.onComputer), [tracks]);
     const noteOf = useMemo(() => {
@@ -35,34 +35,34 @@ export const DeadTracksPage = () => {
     return (
         <PageFrame
             title="Dead Tracks"
-            subtitle={counted(lost.length + onComputer.length, 'track')}
+            subtitle={pluralize(lost.length + onComputer.length, 'track')}
             footer={
-                <PillRow>
-                    <Pill icon="refresh" label="Recheck" onPress={recheckFiles} />
+                <ButtonRow>
+                    <PillButton icon="refresh" label="Recheck" onPress={recheckFiles} />
                     {shown.length > 0 && (
-                        <Pill tone="destructive" label="Delete all" onPress={() => deleteDead(shown)} />
+                        <PillButton tone="destructive" label="Delete all" onPress={() => deleteDead(shown)} />
                     )}
-                </PillRow>
+                </ButtonRow>
             }
         >
             {onComputer.length > 0 && (
                 <View style={styles.lists}>
-                    <PillRow>
-                        <Pill
+                    <ButtonRow>
+                        <PillButton
                             tone={showsLost ? 'main' : 'plain'}
-                            label={`Lost (${withCommas(lost.length)})`}
+                            label={`Lost (${formatCount(lost.length)})`}
                             onPress={() => setShowsComputer(false)}
                         />
-                        <Pill
+                        <PillButton
                             tone={showsLost ? 'plain' : 'main'}
-                            label={`On your computer (${withCommas(onComputer.length)})`}
+                            label={`On your computer (${formatCount(onComputer.length)})`}
                             onPress={() => setShowsComputer(true)}
                         />
-                    </PillRow>
+                    </ButtonRow>
                 </View>
             )}
             {shown.length === 0 ? (
-                <EmptyNote icon="unlink-outline" title={onComputer.length > 0 ? 'No lost tracks' : 'No dead tracks'} />
+                <EmptyState icon="unlink-outline" title={onComputer.length > 0 ? 'No lost tracks' : 'No dead tracks'} />
             ) : (
                 <TrackList
                     key={String(showsLost)}

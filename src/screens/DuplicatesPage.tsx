@@ -2,11 +2,11 @@ import { useCallback, useMemo } from 'react';
 import { DupeControls } from '../components/DupeControls';
 import { DupeList } from '../components/DupeList';
 import { DupeToolbar } from '../components/DupeToolbar';
-import { EmptyNote } from '../components/EmptyNote';
-import { IconAction } from '../components/IconAction';
+import { EmptyState } from '../components/EmptyState';
+import { IconButton } from '../components/IconButton';
 import { NoteLines } from '../components/NoteLines';
 import { PageFrame } from '../components/PageFrame';
-import { Pill } from '../components/Pill';
+import { PillButton } from '../components/PillButton';
 import { caseSetting, emptyResultLines, listNotes } from '../content/searchWording';
 import { layOutMatches, rowsOfGroups } from '../dedupe/dupeRows';
 import { underSetting } from '../dedupe/findMatches';
@@ -20,7 +20,7 @@ import { chooseOrder } from '../store/actions/sorting';
 import { changeGroupView, useGroupView } from '../store/groupView';
 import { useSearchState } from '../store/session';
 import type { Matches, Search } from '../types/search';
-import { counted, withCommas } from '../utils/wording';
+import { pluralize, formatCount } from '../utils/wording';
 
 const ON_GROUPS = { filter: openFilter, purge: openPurgeConfirm, export: () => exportDuplicates('text') };
 
@@ -51,17 +51,17 @@ const Results = ({ search, matches }: ResultsProps) => {
     return (
         <PageFrame
             title="Duplicates"
-            subtitle={`${narrowed && !preview ? `${withCommas(shownCount)} of ` : ''}${counted(groupCount, 'group')}, ${caseSetting(caseSensitive)}`}
+            subtitle={`${narrowed && !preview ? `${formatCount(shownCount)} of ` : ''}${pluralize(groupCount, 'group')}, ${caseSetting(caseSensitive)}`}
             onGet={get}
             actions={
                 <>
-                    <IconAction
+                    <IconButton
                         icon="grid-outline"
                         label="Detailed list"
                         disabled={!canAct}
                         onPress={() => exportDuplicates('details')}
                     />
-                    <IconAction
+                    <IconButton
                         icon="swap-vertical"
                         label="Sort"
                         onPress={() =>
@@ -81,14 +81,14 @@ const Results = ({ search, matches }: ResultsProps) => {
                     header={<NoteLines overList lines={listNotes(search, matches, { preview, narrowed })} />}
                     empty={
                         narrowed && (groupCount > 0 || preview) ? (
-                            <EmptyNote icon="search-outline" title="No group in this view">
-                                <Pill
+                            <EmptyState icon="search-outline" title="No group in this view">
+                                <PillButton
                                     label="Show all groups"
                                     onPress={() => changeGroupView({ scope: 'all', text: '' })}
                                 />
-                            </EmptyNote>
+                            </EmptyState>
                         ) : (
-                            <EmptyNote
+                            <EmptyState
                                 icon="checkmark-done-outline"
                                 title="No duplicates found"
                                 detail={emptyResultLines(search, matches).join('\n')}
@@ -116,9 +116,9 @@ export const DuplicatesPage = () => {
     if (search && matches) return <Results key={search.id} search={search} matches={matches} />;
     return (
         <PageFrame title="Duplicates">
-            <EmptyNote icon="copy-outline" title={search ? 'Restoring your search' : 'No search yet'}>
-                <Pill tone="main" icon="search-outline" label="Get duplicates" onPress={openGetDuplicates} />
-            </EmptyNote>
+            <EmptyState icon="copy-outline" title={search ? 'Restoring your search' : 'No search yet'}>
+                <PillButton tone="main" icon="search-outline" label="Get duplicates" onPress={openGetDuplicates} />
+            </EmptyState>
         </PageFrame>
     );
 };

@@ -1,14 +1,14 @@
 import { useState } from 'react';
-import { IconAction } from '../components/IconAction';
+import { IconButton } from '../components/IconButton';
 import { OptionRow } from '../components/OptionRow';
-import { Pill } from '../components/Pill';
+import { PillButton } from '../components/PillButton';
 import { RowGroup } from '../components/RowGroup';
 import { SheetFrame } from '../components/SheetFrame';
 import { SwitchRow } from '../components/SwitchRow';
 import { ruleLabel } from '../content/searchWording';
 import { applyFilter } from '../store/actions/searching';
 import { choose } from '../store/dialogs';
-import { usePreferences } from '../store/preferences';
+import { useSettings } from '../store/settings';
 import { MAX_RULES, RULE_CHOICES } from '../types/search';
 import { swapped } from '../utils/collections';
 
@@ -17,7 +17,7 @@ interface FilterSheetProps {
 }
 
 export const FilterSheet = ({ onClose }: FilterSheetProps) => {
-    const [rules, setRules] = useState(usePreferences((settings) => settings.filterRules));
+    const [rules, setRules] = useState(useSettings((settings) => settings.filterRules));
     const [override, setOverride] = useState(false);
 
     const chooseRule = async (index: number): Promise<void> => {
@@ -52,14 +52,14 @@ export const FilterSheet = ({ onClose }: FilterSheetProps) => {
                             onPress={() => void chooseRule(index)}
                         >
                             {index > 0 && (
-                                <IconAction
+                                <IconButton
                                     icon="arrow-up"
                                     label={`Move ${label} up`}
                                     onPress={() => setRules(swapped(rules, index, index - 1))}
                                 />
                             )}
                             {rules.length > 1 && (
-                                <IconAction
+                                <IconButton
                                     icon="close"
                                     label={`Remove ${label}`}
                                     onPress={() => setRules(rules.filter((_, at) => at !== index))}
@@ -80,7 +80,7 @@ export const FilterSheet = ({ onClose }: FilterSheetProps) => {
             <RowGroup>
                 <SwitchRow title="Override manual keepers" value={override} onChange={setOverride} />
             </RowGroup>
-            <Pill tone="main" label="Apply" onPress={apply} />
+            <PillButton tone="main" label="Apply" onPress={apply} />
         </SheetFrame>
     );
 };

@@ -1,21 +1,21 @@
 import { useState } from 'react';
 import { Caption } from '../components/Caption';
 import { CriteriaRows } from '../components/CriteriaRows';
-import { IconAction } from '../components/IconAction';
+import { IconButton } from '../components/IconButton';
 import { OptionRow } from '../components/OptionRow';
 import { PageFrame } from '../components/PageFrame';
-import { Pill } from '../components/Pill';
+import { PillButton } from '../components/PillButton';
 import { RowGroup } from '../components/RowGroup';
 import { SwitchRow } from '../components/SwitchRow';
 import { NO_CRITERIA } from '../content/searchWording';
 import { runSearch } from '../store/actions/searching';
-import { usePreferences } from '../store/preferences';
+import { useSettings } from '../store/settings';
 import type { PageProps } from '../types/routes';
 import { DEFAULT_SEARCH, MAX_TOLERANCE_SEC, type SearchOptions } from '../types/search';
-import { counted } from '../utils/wording';
+import { pluralize } from '../utils/wording';
 
 export const GetDuplicatesPage = ({ route }: PageProps<'GetDuplicates'>) => {
-    const defaultCriteria = usePreferences((settings) => settings.defaultCriteria);
+    const defaultCriteria = useSettings((settings) => settings.defaultCriteria);
     const [options, setOptions] = useState<SearchOptions>(
         route.params?.options ?? { ...DEFAULT_SEARCH, criteria: defaultCriteria },
     );
@@ -29,7 +29,12 @@ export const GetDuplicatesPage = ({ route }: PageProps<'GetDuplicates'>) => {
             scrolls
             title="Get Duplicates"
             footer={
-                <Pill tone="main" label="Run" disabled={criteria.length === 0} onPress={() => runSearch(options)} />
+                <PillButton
+                    tone="main"
+                    label="Run"
+                    disabled={criteria.length === 0}
+                    onPress={() => runSearch(options)}
+                />
             }
         >
             <RowGroup heading="Match on">
@@ -49,16 +54,16 @@ export const GetDuplicatesPage = ({ route }: PageProps<'GetDuplicates'>) => {
                 />
                 <OptionRow
                     title="Fuzzy time"
-                    detail={timed ? `Within ${counted(toleranceSec, 'second')}` : 'Not used without Duration'}
+                    detail={timed ? `Within ${pluralize(toleranceSec, 'second')}` : 'Not used without Duration'}
                 >
-                    <IconAction
+                    <IconButton
                         icon="remove"
                         repeatable
                         label="Less tolerance"
                         disabled={!timed || toleranceSec === 0}
                         onPress={() => change({ toleranceSec: toleranceSec - 1 })}
                     />
-                    <IconAction
+                    <IconButton
                         icon="add"
                         repeatable
                         label="More tolerance"

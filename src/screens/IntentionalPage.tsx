@@ -1,22 +1,22 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { EmptyNote } from '../components/EmptyNote';
+import { EmptyState } from '../components/EmptyState';
 import { IntentionalRow } from '../components/IntentionalRow';
 import { PageFrame } from '../components/PageFrame';
-import { useShelf } from '../store/session';
+import { useCatalog } from '../store/session';
 import type { IntentionalSet } from '../types/records';
 import { idOf } from '../utils/ids';
 
 const renderSet: ListRenderItem<IntentionalSet> = ({ item }) => <IntentionalRow set={item} />;
 
 export const IntentionalPage = () => {
-    const sets = useShelf((shelves) => shelves.intentionalSets);
+    const sets = useCatalog((state) => state.intentionalSets);
     return (
         <PageFrame
             title="Intentional Duplicates"
             subtitle={sets.length > 0 ? 'Tap to see a set, swipe left to unmark' : undefined}
         >
             {sets.length === 0 ? (
-                <EmptyNote
+                <EmptyState
                     icon="shield-checkmark-outline"
                     title="Nothing is marked"
                     detail="In Duplicates, tap a group's heading and then Mark intentional."

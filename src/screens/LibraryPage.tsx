@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
-import { EmptyNote } from '../components/EmptyNote';
-import { IconAction } from '../components/IconAction';
+import { EmptyState } from '../components/EmptyState';
+import { IconButton } from '../components/IconButton';
 import { LibraryAlerts } from '../components/LibraryAlerts';
 import { PageFrame } from '../components/PageFrame';
-import { Pill } from '../components/Pill';
-import { PillRow } from '../components/PillRow';
+import { PillButton } from '../components/PillButton';
+import { ButtonRow } from '../components/ButtonRow';
 import { TrackList } from '../components/TrackList';
 import { IMPORT_ORDER, sortTracks } from '../dedupe/trackOrder';
 import { useBackButton } from '../hooks/useBackButton';
@@ -17,12 +17,12 @@ import { openGetDuplicates } from '../store/actions/searching';
 import { chooseOrder } from '../store/actions/sorting';
 import { deleteRecords } from '../store/actions/tracks';
 import { useBrowsing } from '../store/browsing';
-import { useShelf } from '../store/session';
+import { useCatalog } from '../store/session';
 import type { Track, TrackOrder } from '../types/track';
 import { toggled } from '../utils/collections';
 import { idOf } from '../utils/ids';
 import type { Steps } from '../utils/steps';
-import { counted, withCommas } from '../utils/wording';
+import { pluralize, formatCount } from '../utils/wording';
 
 const NONE: readonly string[] = [];
 
@@ -34,7 +34,7 @@ function* sortedList(tracks: readonly Track[], order: TrackOrder): Steps<{ key: 
 const keyOf = ({ field, descending }: TrackOrder): string => `${field} ${descending}`;
 
 export const LibraryPage = () => {
-    const tracks = useShelf((shelves) => shelves.tracks);
+    const tracks = useCatalog((state) => state.tracks);
     const reveal = useBrowsing((state) => state.reveal);
     const [order, setOrder] = useState(IMPORT_ORDER);
     const sorting = useCallback(() => sortedList(tracks, order), [tracks, order]);
@@ -53,13 +53,13 @@ export const LibraryPage = () => {
         return (
             <PageFrame title="Library">
                 <LibraryAlerts />
-                <EmptyNote
+                <EmptyState
                     icon="musical-notes-outline"
                     title="Your library is empty"
                     detail="Bring in your music to find its duplicates."
                 >
                     {IMPORT_KINDS.map(({ label, icon, start }, index) => (
-                        <Pill
+                        <PillButton
                             key={label}
                             tone={index === 0 ? 'main' : 'plain'}
                             icon={icon}
@@ -67,40 +67,40 @@ export const LibraryPage = () => {
                             onPress={start}
                         />
                     ))}
-                </EmptyNote>
+                </EmptyState>
             </PageFrame>
         );
     }
 
     return (
         <PageFrame
-            title={selecting ? `${withCommas(checkedIds.size)} selected` : 'Library'}
-            subtitle={counted(tracks.length, 'track')}
+            title={selecting ? `${formatCount(checkedIds.size)} selected` : 'Library'}
+            subtitle={pluralize(tracks.length, 'track')}
             actions={
                 selecting ? (
-                    <IconAction icon="close" label="End selection" onPress={endSelection} />
+                    <IconButton icon="close" label="End selection" onPress={endSelection} />
                 ) : (
                     <>
-                        <IconAction
+                        <IconButton
                             icon="swap-vertical"
                             label="Sort"
                             onPress={() => chooseOrder('Sort by', order, setOrder)}
                         />
-                        <IconAction icon="add" label="Import" onPress={chooseImport} />
+                        <IconButton icon="add" label="Import" onPress={chooseImport} />
                     </>
                 )
             }
             footer={
                 selecting ? (
-                    <PillRow>
-                        <Pill
+                    <ButtonRow>
+                        <PillButton
                             label="Add to new playlist"
                             onPress={() => addToNewPlaylist([...checkedIds], endSelection)}
                         />
-                        <Pill tone="destructive" label="Delete" onPress={() => deleteRecords([...checkedIds])} />
-                    </PillRow>
+                        <PillButton tone="destructive" label="Delete" onPress={() => deleteRecords([...checkedIds])} />
+                    </ButtonRow>
                 ) : (
-                    <Pill tone="main" icon="search-outline" label="Get duplicates" onPress={openGetDuplicates} />
+                    <PillButton tone="main" icon="search-outline" label="Get duplicates" onPress={openGetDuplicates} />
                 )
             }
         >

@@ -6,7 +6,7 @@ import { SheetFrame } from '../components/SheetFrame';
 import { MUSIC_STEPS, NOT_TRIED_IN_MUSIC } from '../content/musicWording';
 import { useMusicLists } from '../hooks/useMusicLists';
 import { exportMusicPlaylist } from '../store/actions/exporting';
-import { counted } from '../utils/wording';
+import { pluralize } from '../utils/wording';
 
 interface MusicListsSheetProps {
     onClose: () => void;
@@ -26,7 +26,7 @@ export const MusicListsSheet = ({ onClose }: MusicListsSheetProps) => {
                         <OptionRow
                             icon="star-outline"
                             title='Share "Keepers"'
-                            detail={`In Music it must show ${counted(keepers.length, 'song')}. If one is missing, delete nothing.`}
+                            detail={`In Music it must show ${pluralize(keepers.length, 'song')}. If one is missing, delete nothing.`}
                             onPress={() => exportMusicPlaylist(libraryId, 'keepers')}
                         />
                     )}
@@ -34,7 +34,7 @@ export const MusicListsSheet = ({ onClose }: MusicListsSheetProps) => {
                         <OptionRow
                             icon="trash-outline"
                             title='Share "To delete"'
-                            detail={`${counted(toDelete.length, 'copy', 'copies')} that you purged here`}
+                            detail={`${pluralize(toDelete.length, 'copy', 'copies')} that you purged here`}
                             onPress={() => exportMusicPlaylist(libraryId, 'toDelete')}
                         />
                     )}

@@ -1,8 +1,8 @@
 import { Caption } from '../components/Caption';
 import { OptionRow } from '../components/OptionRow';
-import { Pill } from '../components/Pill';
+import { PillButton } from '../components/PillButton';
 import { RowGroup } from '../components/RowGroup';
-import { Scrubber } from '../components/Scrubber';
+import { SeekBar } from '../components/SeekBar';
 import { SheetFrame } from '../components/SheetFrame';
 import { bylineOf } from '../content/trackWording';
 import { shownTitle } from '../dedupe/trackKinds';
@@ -40,8 +40,8 @@ export const PlayerSheet = ({ track, onClose }: PlayerSheetProps) => {
                 </RowGroup>
             ) : (
                 <>
-                    <Scrubber seconds={seconds} duration={duration} onSeek={seek} />
-                    <Pill
+                    <SeekBar seconds={seconds} duration={duration} onSeek={seek} />
+                    <PillButton
                         tone="main"
                         icon={playing ? 'pause' : 'play'}
                         label={playing ? 'Pause' : 'Play'}

@@ -1,21 +1,21 @@
 import { useMemo } from 'react';
-import { EmptyNote } from '../components/EmptyNote';
-import { IconAction } from '../components/IconAction';
+import { EmptyState } from '../components/EmptyState';
+import { IconButton } from '../components/IconButton';
 import { PageFrame } from '../components/PageFrame';
-import { Pill } from '../components/Pill';
-import { PillRow } from '../components/PillRow';
+import { PillButton } from '../components/PillButton';
+import { ButtonRow } from '../components/ButtonRow';
 import { TrackList, type RowAction } from '../components/TrackList';
 import { useShortcuts } from '../hooks/useShortcuts';
 import { useTracks } from '../hooks/useTracks';
 import { exportPlaylist } from '../store/actions/exporting';
 import { deleteOnePlaylist, removeTrackFrom, renameOnePlaylist } from '../store/actions/playlists';
-import { useShelf } from '../store/session';
+import { useCatalog } from '../store/session';
 import type { PageProps } from '../types/routes';
-import { counted } from '../utils/wording';
+import { pluralize } from '../utils/wording';
 
 export const PlaylistPage = ({ route }: PageProps<'Playlist'>) => {
     const { id } = route.params;
-    const playlist = useShelf(({ playlists }) => playlists.find((other) => other.id === id));
+    const playlist = useCatalog(({ playlists }) => playlists.find((other) => other.id === id));
     const tracks = useTracks(playlist?.trackIds);
     const remove = useMemo<RowAction>(
         () => ({
@@ -32,34 +32,38 @@ export const PlaylistPage = ({ route }: PageProps<'Playlist'>) => {
         <PageFrame
             stacked
             title={playlist.name}
-            subtitle={counted(tracks.length, 'track')}
+            subtitle={pluralize(tracks.length, 'track')}
             actions={
                 <>
                     {playlist.kind === 'cloudPurge' && (
-                        <IconAction
+                        <IconButton
                             icon="grid-outline"
                             label="Detailed list"
                             disabled={tracks.length === 0}
                             onPress={() => exportPlaylist(playlist, 'details')}
                         />
                     )}
-                    <IconAction icon="create-outline" label="Rename" onPress={() => renameOnePlaylist(playlist)} />
+                    <IconButton icon="create-outline" label="Rename" onPress={() => renameOnePlaylist(playlist)} />
                 </>
             }
             footer={
-                <PillRow>
-                    <Pill
+                <ButtonRow>
+                    <PillButton
                         icon="share-outline"
                         label="Export"
                         disabled={tracks.length === 0}
                         onPress={() => exportPlaylist(playlist, 'text')}
                     />
-                    <Pill tone="destructive" label="Delete playlist" onPress={() => deleteOnePlaylist(playlist)} />
-                </PillRow>
+                    <PillButton
+                        tone="destructive"
+                        label="Delete playlist"
+                        onPress={() => deleteOnePlaylist(playlist)}
+                    />
+                </ButtonRow>
             }
         >
             {tracks.length === 0 ? (
-                <EmptyNote icon="list-outline" title="This playlist is empty" />
+                <EmptyState icon="list-outline" title="This playlist is empty" />
             ) : (
                 <TrackList repeats tracks={tracks} rowAction={remove} />
             )}

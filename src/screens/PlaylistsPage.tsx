@@ -1,31 +1,31 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { View } from 'react-native';
-import { EmptyNote } from '../components/EmptyNote';
-import { IconAction } from '../components/IconAction';
+import { EmptyState } from '../components/EmptyState';
+import { IconButton } from '../components/IconButton';
 import { OPTION_LIST, OptionRow } from '../components/OptionRow';
 import { PageFrame } from '../components/PageFrame';
 import { useMusicLists } from '../hooks/useMusicLists';
 import { deleteOnePlaylist } from '../store/actions/playlists';
 import { openMusicLists } from '../store/actions/purging';
 import { router } from '../store/router';
-import { useShelf } from '../store/session';
+import { useCatalog } from '../store/session';
 import type { Playlist } from '../types/records';
 import { idOf } from '../utils/ids';
-import { counted } from '../utils/wording';
+import { pluralize } from '../utils/wording';
 
 const renderPlaylist: ListRenderItem<Playlist> = ({ item }) => (
     <OptionRow
         icon={item.kind === 'user' ? 'list-outline' : 'cloud-offline-outline'}
         title={item.name}
-        detail={counted(item.trackIds.length, 'track') + (item.kind === 'user' ? '' : ' waiting to be removed')}
+        detail={pluralize(item.trackIds.length, 'track') + (item.kind === 'user' ? '' : ' waiting to be removed')}
         onPress={() => router.navigate('Playlist', { id: item.id })}
     >
-        <IconAction icon="trash-outline" label={`Delete ${item.name}`} onPress={() => deleteOnePlaylist(item)} />
+        <IconButton icon="trash-outline" label={`Delete ${item.name}`} onPress={() => deleteOnePlaylist(item)} />
     </OptionRow>
 );
 
 export const PlaylistsPage = () => {
-    const playlists = useShelf((shelves) => shelves.playlists);
+    const playlists = useCatalog((state) => state.playlists);
     const musicLists = useMusicLists() ?? [];
     const toDelete = musicLists.reduce((count, list) => count + list.toDelete.length, 0);
     return (
@@ -35,13 +35,13 @@ export const PlaylistsPage = () => {
                     <OptionRow
                         icon="laptop-outline"
                         title="To delete in Music"
-                        detail={`${counted(toDelete, 'copy', 'copies')} on your computer, and the keepers to check`}
+                        detail={`${pluralize(toDelete, 'copy', 'copies')} on your computer, and the keepers to check`}
                         onPress={openMusicLists}
                     />
                 </View>
             )}
             {playlists.length === 0 ? (
-                <EmptyNote
+                <EmptyState
                     icon="list-outline"
                     title="No playlists"
                     detail="Long-press a track in Library to start one."

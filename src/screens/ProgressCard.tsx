@@ -3,15 +3,15 @@ import { ProgressBar } from 'react-native-paper';
 import { Caption } from '../components/Caption';
 import { CardFrame } from '../components/CardFrame';
 import { CaseSwitch } from '../components/CaseSwitch';
-import { Pill } from '../components/Pill';
+import { PillButton } from '../components/PillButton';
 import { RowGroup } from '../components/RowGroup';
 import type { Progress } from '../services/job';
 import { useOperations, useSearchState } from '../store/session';
-import { fileSize, withCommas } from '../utils/wording';
+import { formatBytes, formatCount } from '../utils/wording';
 
 const countOf = ({ done, total, unit }: Progress): string => {
     if (unit === 'percent') return `${done}%`;
-    const show = unit === 'bytes' ? fileSize : withCommas;
+    const show = unit === 'bytes' ? formatBytes : formatCount;
     return total > 0 ? `${show(done)} / ${show(total)}` : ' ';
 };
 
@@ -29,7 +29,7 @@ export const ProgressCard = ({ onCancel }: ProgressCardProps) => {
             sticky
             title={cancelling ? 'Cancelling' : progress.label}
             onDismiss={onCancel}
-            buttons={[<Pill key="cancel" label="Cancel" disabled={cancelling} onPress={onCancel} />]}
+            buttons={[<PillButton key="cancel" label="Cancel" disabled={cancelling} onPress={onCancel} />]}
         >
             <Caption large style={styles.count}>
                 {countOf(progress)}

@@ -4,7 +4,7 @@ import { Caption } from '../components/Caption';
 import { CardFrame } from '../components/CardFrame';
 import { FactRows } from '../components/FactRows';
 import { NoteLines } from '../components/NoteLines';
-import { Pill } from '../components/Pill';
+import { PillButton } from '../components/PillButton';
 import { RowGroup } from '../components/RowGroup';
 import { SwitchRow } from '../components/SwitchRow';
 import { caseLines, holdLines, planFacts, planWarnings, reachLines, trashChoiceDetail } from '../content/purgeWording';
@@ -46,8 +46,8 @@ export const PurgeConfirmCard = ({ onClose }: PurgeConfirmCardProps) => {
             title="Purge duplicates?"
             onDismiss={onClose}
             buttons={[
-                <Pill key="no" label="Cancel" onPress={onClose} />,
-                <Pill
+                <PillButton key="no" label="Cancel" onPress={onClose} />,
+                <PillButton
                     key="yes"
                     tone="destructive"
                     label="Confirm"
@@ -79,7 +79,7 @@ export const PurgeConfirmCard = ({ onClose }: PurgeConfirmCardProps) => {
                         lines={[...caseLines(plan, plan.search), ...holdLines(plan), ...reachLines(plan.going)]}
                     />
                     {!!plan.held.noKeeper && plan.search.rules.length === 0 && (
-                        <Pill
+                        <PillButton
                             tone="main"
                             icon="funnel-outline"
                             label="Choose keepers with Filter"

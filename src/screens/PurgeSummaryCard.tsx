@@ -2,7 +2,7 @@ import { CardFrame } from '../components/CardFrame';
 import { FactRows } from '../components/FactRows';
 import { NoteLines } from '../components/NoteLines';
 import { OptionRow } from '../components/OptionRow';
-import { Pill } from '../components/Pill';
+import { PillButton } from '../components/PillButton';
 import { RowGroup } from '../components/RowGroup';
 import { holdLines, reachLines, skipLines, spaceLines } from '../content/purgeWording';
 import { useMusicLists } from '../hooks/useMusicLists';
@@ -11,7 +11,7 @@ import { openMusicLists } from '../store/actions/purging';
 import { endingOf } from '../store/actions/running';
 import type { FinishedPurge } from '../store/overlays';
 import { router } from '../store/router';
-import { counted, fileSize, withCommas } from '../utils/wording';
+import { pluralize, formatBytes, formatCount } from '../utils/wording';
 
 interface PurgeSummaryCardProps {
     purge: FinishedPurge;
@@ -29,7 +29,9 @@ export const PurgeSummaryCard = ({ purge, onClose }: PurgeSummaryCardProps) => {
         ...skipLines(skipped),
     ];
     const shared =
-        sharedFiles > 0 ? [`${counted(sharedFiles, 'file')} left in place: a remaining track uses the same file.`] : [];
+        sharedFiles > 0
+            ? [`${pluralize(sharedFiles, 'file')} left in place: a remaining track uses the same file.`]
+            : [];
     const openTrash = (): void => {
         onClose();
         router.navigate('Trash');
@@ -41,20 +43,20 @@ export const PurgeSummaryCard = ({ purge, onClose }: PurgeSummaryCardProps) => {
             title={endingOf(result)}
             onDismiss={onClose}
             buttons={[
-                <Pill
+                <PillButton
                     key="export"
                     label="Export"
                     disabled={purgedIds.size === 0}
                     onPress={() => exportPurged(purge, 'text')}
                 />,
-                <Pill key="done" tone="main" label="Done" onPress={onClose} />,
+                <PillButton key="done" tone="main" label="Done" onPress={onClose} />,
             ]}
         >
             <FactRows
                 facts={[
-                    ['Removed', withCommas(purgedIds.size - queued)],
-                    ['Files trashed', withCommas(trashed)],
-                    ['Failed', withCommas(failed)],
+                    ['Removed', formatCount(purgedIds.size - queued)],
+                    ['Files trashed', formatCount(trashed)],
+                    ['Failed', formatCount(failed)],
                 ]}
             />
             <NoteLines warning lines={problems} />
@@ -65,7 +67,7 @@ export const PurgeSummaryCard = ({ purge, onClose }: PurgeSummaryCardProps) => {
                         <OptionRow
                             icon="trash-outline"
                             title="Open the trash"
-                            detail={`${fileSize(trashedBytes)} comes back when you empty it, or after 30 days`}
+                            detail={`${formatBytes(trashedBytes)} comes back when you empty it, or after 30 days`}
                             onPress={openTrash}
                         />
                     )}
@@ -81,7 +83,7 @@ export const PurgeSummaryCard = ({ purge, onClose }: PurgeSummaryCardProps) => {
                         <OptionRow
                             icon="cloud-offline-outline"
                             title={cloudPlaylist}
-                            detail={`Holds ${counted(queued, 'cloud track')}. Delete it in Playlists to remove them here.`}
+                            detail={`Holds ${pluralize(queued, 'cloud track')}. Delete it in Playlists to remove them here.`}
                         />
                     )}
                     <OptionRow

@@ -8,20 +8,20 @@ import { SwitchRow } from '../components/SwitchRow';
 import { ToolbarEditor } from '../components/ToolbarEditor';
 import { NO_CRITERIA } from '../content/searchWording';
 import { keysOf, SHORTCUTS } from '../content/shortcutList';
-import { useNoticePermission } from '../hooks/useNoticePermission';
+import { useNotificationPermission } from '../hooks/useNotificationPermission';
 import { changeSettings } from '../store/actions/settings';
-import { tidyLeftoverCopies } from '../store/actions/trash';
-import { usePreferences } from '../store/preferences';
+import { confirmTrashLeftovers } from '../store/actions/trash';
+import { useSettings } from '../store/settings';
 import { router } from '../store/router';
-import { useShelf } from '../store/session';
+import { useCatalog } from '../store/session';
 import { COMMAND_KEY } from '../store/shortcuts';
 import { showToast } from '../store/toast';
-import { counted } from '../utils/wording';
+import { pluralize } from '../utils/wording';
 
 export const SettingsPage = () => {
-    const { defaultCriteria, notificationsOn } = usePreferences();
-    const trashCount = useShelf((shelves) => shelves.trash.length);
-    const [permission, askPermission] = useNoticePermission();
+    const { defaultCriteria, notificationsOn } = useSettings();
+    const trashCount = useCatalog((state) => state.trash.length);
+    const [permission, askPermission] = useNotificationPermission();
     const blocked = notificationsOn && (permission === 'denied' || permission === 'undetermined');
 
     return (
@@ -30,14 +30,14 @@ export const SettingsPage = () => {
                 <OptionRow
                     icon="trash-outline"
                     title="Trash"
-                    detail={`${counted(trashCount, 'file')} to restore`}
+                    detail={`${pluralize(trashCount, 'file')} to restore`}
                     onPress={() => router.navigate('Trash')}
                 />
                 <OptionRow
                     icon="documents-outline"
                     title="Leftover copies"
                     detail="Trash the app's copies of tracks that you removed"
-                    onPress={tidyLeftoverCopies}
+                    onPress={confirmTrashLeftovers}
                 />
             </RowGroup>
             <RowGroup heading="Default criteria">

@@ -1,18 +1,18 @@
 import { FactRows } from '../components/FactRows';
-import { IconAction } from '../components/IconAction';
+import { IconButton } from '../components/IconButton';
 import { PageFrame } from '../components/PageFrame';
-import { Pill } from '../components/Pill';
-import { PillRow } from '../components/PillRow';
+import { PillButton } from '../components/PillButton';
+import { ButtonRow } from '../components/ButtonRow';
 import { dayOf, formatOf, lengthOf, locationOf, momentOf, statusOf } from '../content/trackWording';
 import { useShortcuts } from '../hooks/useShortcuts';
 import { useTrack } from '../hooks/useTracks';
 import { showFile } from '../store/actions/exporting';
 import { audition, showInLibrary } from '../store/actions/tracks';
 import { useBrowsing } from '../store/browsing';
-import { useShelf } from '../store/session';
+import { useCatalog } from '../store/session';
 import type { PageProps } from '../types/routes';
 import type { Track } from '../types/track';
-import { counted, fileSize, withCommas } from '../utils/wording';
+import { pluralize, formatBytes, formatCount } from '../utils/wording';
 
 const NOT_SET = '–';
 
@@ -25,7 +25,7 @@ const notesOn = ({ advisory, video, appleMusic, titleMayBeCut, musicPlaylistIds:
         video && 'video',
         appleMusic && 'Apple Music',
         titleMayBeCut && 'title may be cut short',
-        length && `in ${counted(length, 'playlist')} in Music`,
+        length && `in ${pluralize(length, 'playlist')} in Music`,
     ]
         .filter(Boolean)
         .join(', ');
@@ -33,7 +33,7 @@ const notesOn = ({ advisory, video, appleMusic, titleMayBeCut, musicPlaylistIds:
 export const TrackInfoPage = ({ route, navigation }: PageProps<'TrackInfo'>) => {
     const { position } = route.params;
     const tracks = useBrowsing((state) => state.tracks);
-    const folders = useShelf((shelves) => shelves.folders);
+    const folders = useCatalog((state) => state.folders);
     // The list is as it was when this page opened; a check may have changed the track since.
     const track = useTrack(tracks[position].id) ?? tracks[position];
     const stepper = (by: number) =>
@@ -46,20 +46,20 @@ export const TrackInfoPage = ({ route, navigation }: PageProps<'TrackInfo'>) => 
             stacked
             scrolls
             title="Track Info"
-            subtitle={`${withCommas(position + 1)} of ${withCommas(tracks.length)}`}
+            subtitle={`${formatCount(position + 1)} of ${formatCount(tracks.length)}`}
             actions={
                 <>
-                    <IconAction
+                    <IconButton
                         icon="chevron-up"
                         repeatable
                         label="Previous"
                         disabled={!previous}
                         onPress={() => previous?.()}
                     />
-                    <IconAction icon="chevron-down" repeatable label="Next" disabled={!next} onPress={() => next?.()} />
+                    <IconButton icon="chevron-down" repeatable label="Next" disabled={!next} onPress={() => next?.()} />
                 </>
             }
-            footer={<Pill tone="main" icon="play" label="Audition" onPress={() => audition(track)} />}
+            footer={<PillButton tone="main" icon="play" label="Audition" onPress={() => audition(track)} />}
         >
             <FactRows
                 facts={[
@@ -69,14 +69,14 @@ export const TrackInfoPage = ({ route, navigation }: PageProps<'TrackInfo'>) => 
                     ['Disc', String(track.discNumber ?? NOT_SET)],
                     ['Track', String(track.trackNumber ?? NOT_SET)],
                     ['Duration', lengthOf(track)],
-                    ['Plays', withCommas(track.playCount)],
+                    ['Plays', formatCount(track.playCount)],
                     ['Added', dayOf(track.dateAdded)],
                 ]}
             />
-            <PillRow>
-                <Pill label="Show file" disabled={track.status !== 'local'} onPress={() => showFile(track)} />
-                <Pill label="Show in library" onPress={() => showInLibrary(track)} />
-            </PillRow>
+            <ButtonRow>
+                <PillButton label="Show file" disabled={track.status !== 'local'} onPress={() => showFile(track)} />
+                <PillButton label="Show in library" onPress={() => showInLibrary(track)} />
+            </ButtonRow>
             <FactRows
                 facts={[
                     ['Status', statusLine(track)],
@@ -87,11 +87,11 @@ export const TrackInfoPage = ({ route, navigation }: PageProps<'TrackInfo'>) => 
                         'Size',
                         track.sizeBytes === null
                             ? NOT_SET
-                            : `${fileSize(track.sizeBytes)} (${withCommas(track.sizeBytes)} bytes)`,
+                            : `${formatBytes(track.sizeBytes)} (${formatCount(track.sizeBytes)} bytes)`,
                     ],
                     ['Notes', notesOn(track) || NOT_SET],
                     ['Source', track.source === 'file' ? 'Audio file' : 'Library export'],
-                    ['Import order', withCommas(track.importOrder)],
+                    ['Import order', formatCount(track.importOrder)],
                     ['Last checked', track.lastCheckedAt ? momentOf(track.lastCheckedAt) : NOT_SET],
                     ['Cloud ID', track.cloudId ?? NOT_SET],
                     ['Library ID', track.libraryId || NOT_SET],

@@ -1,12 +1,14 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { useMemo } from 'react';
-import { EmptyNote } from '../components/EmptyNote';
+import { EmptyState } from '../components/EmptyState';
 import { NoteLines } from '../components/NoteLines';
 import { PageFrame } from '../components/PageFrame';
-import { Pill } from '../components/Pill';
-import { PurgeHeading, sizeOfEntries, TrashRow } from '../components/TrashRow';
+import { PillButton } from '../components/PillButton';
+import { PurgeHeading } from '../components/PurgeHeading';
+import { TrashRow } from '../components/TrashRow';
+import { sizeOfEntries } from '../content/trackWording';
 import { deleteEntriesForGood } from '../store/actions/trash';
-import { useShelf } from '../store/session';
+import { useCatalog } from '../store/session';
 import type { TrashEntry } from '../types/records';
 import { appendTo } from '../utils/collections';
 
@@ -28,7 +30,7 @@ const keyOf = (row: Row) => (Array.isArray(row) ? `${row[0].purgeId}/purge` : ro
 const typeOf = (row: Row) => (Array.isArray(row) ? 'heading' : 'entry');
 
 export const TrashPage = () => {
-    const entries = useShelf((shelves) => shelves.trash);
+    const entries = useCatalog((state) => state.trash);
     const rows = useMemo(() => rowsOf(entries), [entries]);
     return (
         <PageFrame
@@ -37,12 +39,12 @@ export const TrashPage = () => {
             subtitle={sizeOfEntries(entries)}
             footer={
                 entries.length > 0 && (
-                    <Pill tone="destructive" label="Empty trash" onPress={() => deleteEntriesForGood(entries)} />
+                    <PillButton tone="destructive" label="Empty trash" onPress={() => deleteEntriesForGood(entries)} />
                 )
             }
         >
             {entries.length === 0 ? (
-                <EmptyNote icon="trash-outline" title="The trash is empty" />
+                <EmptyState icon="trash-outline" title="The trash is empty" />
             ) : (
                 <FlashList
                     data={rows}

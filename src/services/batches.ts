@@ -17,7 +17,7 @@ export const inBatches = async <T>(
 ): Promise<void> => {
     if (items.length > 0) job.begin(label, items.length);
     for (let start = 0; start < items.length; start += BATCH_SIZE) {
-        await job.reach(start);
+        await job.reportProgress(start);
         await work(items.slice(start, start + BATCH_SIZE), start);
     }
 };

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
-import { MUSIC_ROOT, type Place } from '../types/files';
+import { MUSIC_ROOT, type FileRef } from '../types/files';
 import type { Collection, Records } from '../types/records';
 import { COLLECTIONS_STORED, type Change, type LibraryStore } from '../types/storage';
 import type { Track } from '../types/track';
@@ -14,7 +14,7 @@ const HELD = COLLECTIONS_STORED.filter((name): name is Held => name !== 'searche
 
 type Lists = { [C in Held]: readonly Records[C][] };
 
-export interface Shelves extends Lists {
+export interface CatalogState extends Lists {
     /** The picked folders that could not be read when they were last asked. It is not stored. */
     unreachableRootIds: ReadonlySet<string>;
 }
@@ -23,14 +23,14 @@ const localAmong = memoizeWeakly((tracks: readonly Track[]) => tracks.filter(({ 
 
 /** The library, held in memory and written through: memory changes only once the store has. */
 export class Catalog {
-    /** What screens show. It follows every commit, except that it waits for the end of `quietly`. */
-    readonly shown;
+    /** What screens show. It follows every commit, except that it waits for the end of `batched`. */
+    readonly state;
     /** Rises with each commit. */
     revision = 0;
 
     private readonly lists: Partial<Lists> = {};
     private readonly queue = createQueue();
-    private quiet = false;
+    private batching = false;
     /** Whether the table itself is known to be in import order. Deleting keeps it so, which spares a sort. */
     private tracksInOrder = false;
 
@@ -38,7 +38,7 @@ export class Catalog {
         private readonly store: LibraryStore,
         private readonly tables: ReturnType<typeof emptyTables>,
     ) {
-        this.shown = createStore<Shelves>(() => ({ ...this.allLists(), unreachableRootIds: new Set() }));
+        this.state = createStore<CatalogState>(() => ({ ...this.allLists(), unreachableRootIds: new Set() }));
     }
 
     static async open(store: LibraryStore): Promise<Catalog> {
@@ -74,14 +74,14 @@ export class Catalog {
     }
 
     /** Null unless the track's file is in one of the music roots. Nothing else is ever opened, moved or shared. */
-    placeOf({ rootId, filePath }: Pick<Track, 'rootId' | 'filePath'>): Place | null {
+    fileRefOf({ rootId, filePath }: Pick<Track, 'rootId' | 'filePath'>): FileRef | null {
         const root = rootId === MUSIC_ROOT ? MUSIC_ROOT : this.get('folders', rootId)?.uri;
         return root && filePath ? { root, path: filePath } : null;
     }
 
     setUnreachableRootIds(unreachableRootIds: ReadonlySet<string>): void {
-        if (!shallow(unreachableRootIds, this.shown.getState().unreachableRootIds))
-            this.shown.setState({ unreachableRootIds });
+        if (!shallow(unreachableRootIds, this.state.getState().unreachableRootIds))
+            this.state.setState({ unreachableRootIds });
     }
 
     /** `describe` runs when all earlier commits have landed, so it can safely build on what it reads. */
@@ -95,17 +95,17 @@ export class Catalog {
             for (const collection of changed) this.lists[collection] = undefined;
             if (change.put?.tracks?.length) this.tracksInOrder = false;
             this.revision++;
-            if (!this.quiet) this.publish();
+            if (!this.batching) this.publish();
         });
     }
 
     /** Spares the screens from redrawing, and the search from regrouping, at each batch of a long operation. */
-    async quietly<T>(work: () => Promise<T>): Promise<T> {
-        this.quiet = true;
+    async batched<T>(work: () => Promise<T>): Promise<T> {
+        this.batching = true;
         try {
             return await work();
         } finally {
-            this.quiet = false;
+            this.batching = false;
             this.publish();
         }
     }
@@ -115,6 +115,6 @@ export class Catalog {
     }
 
     private publish(): void {
-        this.shown.setState(this.allLists());
+        this.state.setState(this.allLists());
     }
 }

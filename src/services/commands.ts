@@ -10,7 +10,7 @@ import { checkFolders } from './files/fileChecks';
 import { forgetFolder, relinkFolder, type PickedFolder } from './folders';
 import { importChosenFiles, importFolder } from './importing/importAudio';
 import { importLibraryExport } from './importing/importExport';
-import { emptyTally, storeFailures, type ImportTally } from './importing/intake';
+import { emptyTally, storeFailures, type ImportTally } from './importing/trackWriter';
 import { markIntentional, putIntentionalSet, unmarkIntentional } from './intentional';
 import type { Job } from './job';
 import { checkLibrary } from './launchChecks';
@@ -26,14 +26,14 @@ import type { Searching } from './searching';
 import { deleteEntries, emptyTrashTally } from './trash/emptyTrash';
 import { findLeftoverCopies, recoverKeptCopies, trashLeftoverCopies } from './trash/strayFiles';
 import { restoreEntries } from './trash/trashRestore';
-import type { Workbench } from './workbench';
+import type { LibraryContext } from './libraryContext';
 
 /** How an operation ended, with what it did up to then. */
 export interface Result<T> extends Outcome {
     tally: T;
 }
 
-type Service<T, Args extends unknown[]> = (bench: Workbench, job: Job, tally: T, ...args: Args) => Promise<void>;
+type Service<T, Args extends unknown[]> = (context: LibraryContext, job: Job, tally: T, ...args: Args) => Promise<void>;
 
 export type Commands = ReturnType<typeof createCommands>;
 
@@ -41,33 +41,38 @@ export type Commands = ReturnType<typeof createCommands>;
  * Everything that can be asked of the library, and the only place where its lock is taken. A service is handed no way
  * to take it, so services can call each other without a deadlock.
  */
-export const createCommands = (bench: Workbench, operations: Operations, searching: Searching, isNew: boolean) => {
-    const { catalog } = bench;
+export const createCommands = (
+    context: LibraryContext,
+    operations: Operations,
+    searching: Searching,
+    isNew: boolean,
+) => {
+    const { catalog } = context;
 
     /** A short change. It rejects if it fails. */
     const change =
-        <T, Args extends unknown[]>(service: (bench: Workbench, ...args: Args) => Promise<T>) =>
+        <T, Args extends unknown[]>(service: (context: LibraryContext, ...args: Args) => Promise<T>) =>
         (...args: Args): Promise<T> =>
-            operations.exclusively(() => service(bench, ...args));
+            operations.exclusively(() => service(context, ...args));
 
     /** Long work, with progress and Cancel. It never rejects. */
     const operation =
         <T, Args extends unknown[]>(name: OperationName, newTally: () => T, service: Service<T, Args>) =>
         async (...args: Args): Promise<Result<T>> => {
             const tally = newTally();
-            return { ...(await operations.run(name, (job) => service(bench, job, tally, ...args))), tally };
+            return { ...(await operations.run(name, (job) => service(context, job, tally, ...args))), tally };
         };
 
     /** New and refreshed files join the current search as they would a fresh one. */
     const digestForSearch = async (job: Job): Promise<void> => {
         const { search } = searching.state.getState();
-        if (search) await digestFiles(bench, job, search.criteria);
+        if (search) await digestFiles(context, job, search.criteria);
     };
 
     const importer = <Args extends unknown[]>(service: Service<ImportTally, Args>) =>
         operation('import', emptyTally, async (_, job, tally, ...args: Args) => {
             try {
-                await service(bench, job, tally, ...args);
+                await service(context, job, tally, ...args);
             } finally {
                 // The counts are shown either way, and a full disk must not hide why the import stopped.
                 await storeFailures(catalog, tally.failures).catch(() => undefined);
@@ -85,12 +90,14 @@ export const createCommands = (bench: Workbench, operations: Operations, searchi
             },
         );
 
-    const exporter = <Args extends unknown[]>(write: (bench: Workbench, job: Job, ...args: Args) => Promise<string>) =>
+    const exporter = <Args extends unknown[]>(
+        write: (context: LibraryContext, job: Job, ...args: Args) => Promise<string>,
+    ) =>
         operation(
             'export',
             () => ({ text: '' }),
             async (_, job, tally, ...args: Args) => {
-                tally.text = await write(bench, job, ...args);
+                tally.text = await write(context, job, ...args);
             },
         );
 
@@ -100,22 +107,22 @@ export const createCommands = (bench: Workbench, operations: Operations, searchi
     return {
         runLaunchChecks: () =>
             operations.runInBackground('deadCheck', async (job) => {
-                if (isNew) await recoverKeptCopies(bench, job);
+                if (isNew) await recoverKeptCopies(context, job);
                 isNew = false;
-                await checkLibrary(bench, job);
+                await checkLibrary(context, job);
                 await digestForSearch(job);
             }),
-        recheck: fileCheck((job) => checkFiles(bench, job, 'full')),
+        recheck: fileCheck((job) => checkFiles(context, job, 'full')),
         // On iOS no picked folder can be read at launch, so this is when its launch checks run.
         pickFolderAgain: fileCheck(async (job, id: string, picked: PickedFolder) => {
-            if (!(await relinkFolder(bench, id, picked))) {
+            if (!(await relinkFolder(context, id, picked))) {
                 const name = catalog.get('folders', id)?.name;
                 throw new AppError(
                     'That is another folder',
                     `None of the files of "${name}" is in it. Nothing was changed.`,
                 );
             }
-            await checkLibrary(bench, job);
+            await checkLibrary(context, job);
         }),
         forgetFolder: change(forgetFolder),
 
@@ -127,7 +134,7 @@ export const createCommands = (bench: Workbench, operations: Operations, searchi
         search: (options: SearchOptions) =>
             searching.whileRunning(options.caseSensitive, () =>
                 operations.run('search', async (job) => {
-                    await digestFiles(bench, job, options.criteria);
+                    await digestFiles(context, job, options.criteria);
                     await searching.run(job, options);
                 }),
             ),
@@ -145,10 +152,10 @@ export const createCommands = (bench: Workbench, operations: Operations, searchi
 
         /** Plans a purge of the groups that `view` shows. Null before the first search. */
         async planPurge(view?: GroupView): Promise<PreparedPurge | null> {
-            await checkFolders(bench);
-            const findings = await searching.findings(view);
-            if (!findings) return null;
-            const { search, groups, judge } = findings;
+            await checkFolders(context);
+            const results = await searching.results(view);
+            if (!results) return null;
+            const { search, groups, judge } = results;
             return { ...(await new Pacer().run(planPurge(groups, judge))), search, shownCount: groups.length };
         },
         purge: operation('purge', emptySummary, async (_, job, summary, plan: PreparedPurge, trashFiles: boolean) => {
@@ -156,7 +163,7 @@ export const createCommands = (bench: Workbench, operations: Operations, searchi
             if (search?.id !== plan.search.id || search.caseSensitive !== plan.search.caseSensitive) {
                 throw new AppError('The search changed', 'Nothing was purged.');
             }
-            await new PurgeRun(bench, job, summary, plan).run(trashFiles);
+            await new PurgeRun(context, job, summary, plan).run(trashFiles);
         }),
         deleteTracks: operation('deleteTracks', newDeleteTally, deleteTracks),
         deleteDeadTracks: operation('deleteDead', newDeleteTally, deleteDeadTracks),
@@ -174,12 +181,12 @@ export const createCommands = (bench: Workbench, operations: Operations, searchi
             restoreEntries,
         ),
         deleteTrashEntries: operation('emptyTrash', emptyTrashTally, deleteEntries),
-        findLeftoverCopies: change(() => findLeftoverCopies(bench)),
+        findLeftoverCopies: change(() => findLeftoverCopies(context)),
         trashLeftoverCopies: operation('trashLeftovers', () => ({ trashed: 0 }), trashLeftoverCopies),
 
         exportDuplicates: exporter(async (_, job, format: ListFormat, view: GroupView) => {
-            await checkFolders(bench);
-            return duplicatesList(bench, job, format, await searching.findings(view), view.order);
+            await checkFolders(context);
+            return duplicatesList(context, job, format, await searching.results(view), view.order);
         }),
         exportPurged: exporter(purgedList),
         exportPlaylist: exporter(playlistList),

@@ -1,4 +1,4 @@
-import type { Place } from '../types/files';
+import type { FileRef } from '../types/files';
 import type { Track } from '../types/track';
 import { memoize } from '../utils/collections';
 import { forEachInSteps } from '../utils/steps';
@@ -10,10 +10,10 @@ import type { Job } from './job';
 import { refreshOf } from './purging/recordRefresh';
 import { settleTrash } from './trash/settleTrash';
 import { deleteTracks, type DeleteTally } from './removal';
-import type { Workbench } from './workbench';
+import type { LibraryContext } from './libraryContext';
 
 /** Tells whether a file is there from one listing of its folder, which on Android is far cheaper than asking for each. */
-const listingsOf = ({ files }: Workbench): ((file: Place) => Promise<boolean>) => {
+const listingsOf = ({ files }: LibraryContext): ((file: FileRef) => Promise<boolean>) => {
     const namesUnder = memoize((root: string) =>
         memoize(async (path: string) => {
             const entries = await files.list({ root, path }).catch(() => []);
@@ -31,43 +31,48 @@ const listingsOf = ({ files }: Workbench): ((file: Place) => Promise<boolean>) =
  * folder can't be read. A `quick` check reads only a file that is back, or whose record is from format 1, and nearly
  * always writes nothing. A `full` one refreshes every record from its file.
  */
-export const checkFiles = async (bench: Workbench, job: Job, depth: 'quick' | 'full'): Promise<void> => {
-    const { catalog } = bench;
-    await settleTrash(bench);
-    const unreachable = await checkFolders(bench);
+export const checkFiles = async (context: LibraryContext, job: Job, depth: 'quick' | 'full'): Promise<void> => {
+    const { catalog } = context;
+    await settleTrash(context);
+    const unreachable = await checkFolders(context);
     const tracks = catalog.all('tracks').filter(({ rootId }) => rootId && !unreachable.has(rootId));
-    const isListed = listingsOf(bench);
+    const isListed = listingsOf(context);
     const refreshed = { lastCheckedAt: new Date().toISOString(), digest: null };
 
-    const check = async (track: Track, place: Place): Promise<Track> => {
+    const check = async (track: Track, ref: FileRef): Promise<Track> => {
         const isComplete = track.status === 'local' && (track.format !== null || track.damaged);
-        if (depth === 'quick' && isComplete && (await isListed(place))) return track;
-        const read = await rereadRecord(bench, track, place);
+        if (depth === 'quick' && isComplete && (await isListed(ref))) return track;
+        const read = await rereadRecord(context, track, ref);
         return depth === 'quick' && read === track ? track : { ...read, ...refreshed };
     };
 
     await inBatches(job, 'Checking files', tracks, async (batch, start) => {
         const checked: Track[] = [];
         for (const [index, track] of batch.entries()) {
-            await job.reach(start + index);
-            const place = catalog.placeOf(track);
-            const now = place ? await check(track, place).catch(() => track) : track;
+            await job.reportProgress(start + index);
+            const ref = catalog.fileRefOf(track);
+            const now = ref ? await check(track, ref).catch(() => track) : track;
             if (now !== track) checked.push(now);
         }
         if (checked.length === 0) return;
         // A card pulled out just now would have made its files look missing.
-        const gone = await checkFolders(bench);
+        const gone = await checkFolders(context);
         const reachable = checked.filter(({ rootId }) => !gone.has(rootId ?? ''));
         await catalog.commit(() => refreshOf(catalog, reachable));
     });
 };
 
 /** Of the tracks that the user saw as dead, deletes those that a fresh check still finds dead. */
-export const deleteDeadTracks = async (bench: Workbench, job: Job, tally: DeleteTally, ids: readonly string[]) => {
-    await checkFiles(bench, job, 'quick');
-    const unreachable = await checkFolders(bench);
+export const deleteDeadTracks = async (
+    context: LibraryContext,
+    job: Job,
+    tally: DeleteTally,
+    ids: readonly string[],
+) => {
+    await checkFiles(context, job, 'quick');
+    const unreachable = await checkFolders(context);
     const isDead = (track?: Track) => track?.status === 'dead' && !unreachable.has(track.rootId ?? '');
     const deadIds: string[] = [];
-    await job.run(forEachInSteps(ids, (id) => isDead(bench.catalog.get('tracks', id)) && deadIds.push(id)));
-    await deleteTracks(bench, job, tally, deadIds);
+    await job.run(forEachInSteps(ids, (id) => isDead(context.catalog.get('tracks', id)) && deadIds.push(id)));
+    await deleteTracks(context, job, tally, deadIds);
 };

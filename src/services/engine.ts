@@ -7,10 +7,10 @@ import { createCommands, type Commands } from './commands';
 import { Operations } from './operations';
 import { referenceSettler } from './references';
 import { Searching } from './searching';
-import type { Workbench } from './workbench';
+import type { LibraryContext } from './libraryContext';
 
 /** The whole app below its screens. The app, the report script, the benchmark and the tests all open one. */
-export interface Engine extends Workbench {
+export interface Engine extends LibraryContext {
     commands: Commands;
     operations: Pick<Operations, 'state' | 'cancel' | 'dismissInterrupted'>;
     searching: Searching;
@@ -28,19 +28,19 @@ export const openEngine = async (
 ): Promise<Engine> => {
     const catalog = await Catalog.open(store);
     const searching = new Searching(store, catalog);
-    const bench: Workbench = {
+    const context: LibraryContext = {
         catalog,
         files,
         tags,
         picks: () => searching.state.getState().search?.picks ?? NO_PICKS,
     };
-    const settle = referenceSettler(bench);
-    const operations = new Operations(store, (work) => catalog.quietly(() => work().finally(settle)));
+    const settle = referenceSettler(context);
+    const operations = new Operations(store, (work) => catalog.batched(() => work().finally(settle)));
     await operations.failInterrupted();
     await searching.restore();
     return {
-        ...bench,
-        commands: createCommands(bench, operations, searching, store.isNew),
+        ...context,
+        commands: createCommands(context, operations, searching, store.isNew),
         operations,
         searching,
         damagedCollections: store.damagedCollections,

@@ -1,11 +1,11 @@
 import type { Folder } from '../types/records';
 import { newId } from '../utils/ids';
 import { Pacer } from '../utils/steps';
-import type { Workbench } from './workbench';
+import type { LibraryContext } from './libraryContext';
 
 export type PickedFolder = Omit<Folder, 'id'>;
 
-export const adoptFolder = async ({ catalog }: Workbench, picked: PickedFolder): Promise<Folder> => {
+export const adoptFolder = async ({ catalog }: LibraryContext, picked: PickedFolder): Promise<Folder> => {
     const known = catalog.all('folders').find(({ uri }) => uri === picked.uri);
     if (known) return known;
     const folder = { id: newId(), ...picked };
@@ -14,20 +14,20 @@ export const adoptFolder = async ({ catalog }: Workbench, picked: PickedFolder):
 };
 
 /** Points a folder that couldn't be read at a new pick, if one of its files is found there. Returns whether it did. */
-export const relinkFolder = async ({ catalog, files }: Workbench, id: string, picked: PickedFolder) => {
+export const relinkFolder = async ({ catalog, files }: LibraryContext, id: string, picked: PickedFolder) => {
     const pacer = new Pacer();
     let found = catalog.get('folders', id)?.uri === picked.uri;
     for (const { rootId, filePath, sizeBytes } of catalog.all('tracks')) {
         if (found) break;
         if (rootId !== id || !filePath || sizeBytes === null) continue;
         found = (await files.sizeOf({ root: picked.uri, path: filePath }).catch(() => null)) === sizeBytes;
-        await pacer.breathe();
+        await pacer.checkpoint();
     }
     if (found) await catalog.commit(() => ({ put: { folders: [{ id, ...picked }] } }));
     return found;
 };
 
-export const forgetFolder = ({ catalog }: Workbench, id: string): Promise<void> =>
+export const forgetFolder = ({ catalog }: LibraryContext, id: string): Promise<void> =>
     catalog.commit(() => ({
         delete: { folders: [id] },
         put: {

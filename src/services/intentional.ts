@@ -1,7 +1,7 @@
 import type { IntentionalSet } from '../types/records';
 import type { DupeGroup } from '../types/search';
 import { newId } from '../utils/ids';
-import type { Workbench } from './workbench';
+import type { LibraryContext } from './libraryContext';
 
 export const markedIds = (sets: readonly IntentionalSet[], waivedSetIds: readonly string[] = []): Set<string> => {
     const waived = new Set(waivedSetIds);
@@ -9,7 +9,7 @@ export const markedIds = (sets: readonly IntentionalSet[], waivedSetIds: readonl
 };
 
 /** A set that the new one covers is replaced by it, so marking twice lists nothing twice. */
-export const putIntentionalSet = ({ catalog }: Workbench, set: IntentionalSet): Promise<void> =>
+export const putIntentionalSet = ({ catalog }: LibraryContext, set: IntentionalSet): Promise<void> =>
     catalog.commit(() => {
         const trackIds = set.trackIds.filter((id) => catalog.get('tracks', id));
         if (trackIds.length < 2) return {};
@@ -21,8 +21,8 @@ export const putIntentionalSet = ({ catalog }: Workbench, set: IntentionalSet): 
         };
     });
 
-export const markIntentional = (bench: Workbench, { members }: Pick<DupeGroup, 'members'>): Promise<void> =>
-    putIntentionalSet(bench, { id: newId(), trackIds: members.map(({ id }) => id), note: null });
+export const markIntentional = (context: LibraryContext, { members }: Pick<DupeGroup, 'members'>): Promise<void> =>
+    putIntentionalSet(context, { id: newId(), trackIds: members.map(({ id }) => id), note: null });
 
-export const unmarkIntentional = ({ catalog }: Workbench, setId: string): Promise<void> =>
+export const unmarkIntentional = ({ catalog }: LibraryContext, setId: string): Promise<void> =>
     catalog.commit(() => ({ delete: { intentionalSets: [setId] } }));

@@ -35,10 +35,10 @@ export class Job extends Pacer {
     }
 
     /** Records progress between two items, which is where a cancelled operation stops. The total can be revised too. */
-    reach(done: number, total = this.progress.total): Promise<void> {
+    reportProgress(done: number, total = this.progress.total): Promise<void> {
         if (total !== this.progress.total) this.progress = { ...this.progress, total };
         this.note(done);
-        return this.breathe();
+        return this.checkpoint();
     }
 
     async inSteps<T>(label: string, steps: Steps<T>, total = 100, unit: Unit = 'percent'): Promise<T> {

@@ -97,7 +97,7 @@ export class Operations {
     private async perform(job: Job, among: Set<Job>, work: Work): Promise<Outcome> {
         let failure: AppError | null = null;
         try {
-            await job.breathe();
+            await job.checkpoint();
             job.update({ state: 'running' });
             await work(job);
             job.update({ state: 'done' });

@@ -1,8 +1,8 @@
-import { tidy } from '../dedupe/matchText';
+import { normalizeText } from '../dedupe/matchText';
 import { MAX_PLAYLIST_NAME, type Playlist } from '../types/records';
 import { newId } from '../utils/ids';
 import type { Catalog } from './catalog';
-import type { Workbench } from './workbench';
+import type { LibraryContext } from './libraryContext';
 
 /** A track's place in a playlist. A track can be in one twice, so both its position and its id are given. */
 export interface PlaylistItem {
@@ -14,7 +14,7 @@ export interface PlaylistItem {
 
 /** What is wrong with `name` for a new playlist, or for the one with `ownId`. Null if nothing is. */
 export const playlistNameProblem = (catalog: Catalog, name: string, ownId?: string): string | null => {
-    const wanted = tidy(name);
+    const wanted = normalizeText(name);
     if (!wanted) return 'Enter a name.';
     if (Array.from(wanted).length > MAX_PLAYLIST_NAME) return `Use at most ${MAX_PLAYLIST_NAME} characters.`;
     const taken = catalog.all('playlists').some((other) => other.name === storedName(name) && other.id !== ownId);
@@ -47,17 +47,21 @@ const edit = (catalog: Catalog, id: string, fields: (playlist: Playlist) => Part
     });
 
 /** Gives the number of tracks that it holds. */
-export const createPlaylist = async ({ catalog }: Workbench, name: string, ids: readonly string[]): Promise<number> => {
+export const createPlaylist = async (
+    { catalog }: LibraryContext,
+    name: string,
+    ids: readonly string[],
+): Promise<number> => {
     const present = ids.filter((id) => catalog.get('tracks', id));
     await catalog.commit(() => ({ put: { playlists: [newPlaylist(checkedName(catalog, name), present)] } }));
     return present.length;
 };
 
-export const renamePlaylist = ({ catalog }: Workbench, id: string, name: string): Promise<void> =>
+export const renamePlaylist = ({ catalog }: LibraryContext, id: string, name: string): Promise<void> =>
     edit(catalog, id, () => ({ name: checkedName(catalog, name, id) }));
 
 export const removeFromPlaylist = (
-    { catalog }: Workbench,
+    { catalog }: LibraryContext,
     id: string,
     { position, trackId }: PlaylistItem,
 ): Promise<void> =>
@@ -69,7 +73,11 @@ export const removeFromPlaylist = (
     });
 
 /** Undoes `removeFromPlaylist`. */
-export const returnToPlaylist = ({ catalog }: Workbench, id: string, { position, trackId, keeperId }: PlaylistItem) =>
+export const returnToPlaylist = (
+    { catalog }: LibraryContext,
+    id: string,
+    { position, trackId, keeperId }: PlaylistItem,
+) =>
     edit(catalog, id, ({ trackIds, keeperIds }) =>
         catalog.get('tracks', trackId) && !keeperIds[trackId]
             ? {
@@ -79,5 +87,5 @@ export const returnToPlaylist = ({ catalog }: Workbench, id: string, { position,
             : {},
     );
 
-export const deleteUserPlaylist = ({ catalog }: Workbench, id: string): Promise<void> =>
+export const deleteUserPlaylist = ({ catalog }: LibraryContext, id: string): Promise<void> =>
     catalog.commit(() => ({ delete: { playlists: [id] } }));

@@ -6,7 +6,7 @@ import type { Track } from '../types/track';
 import { forEachInSteps, Pacer, type Steps } from '../utils/steps';
 import type { Catalog } from './catalog';
 import { markedIds } from './intentional';
-import type { Workbench } from './workbench';
+import type { LibraryContext } from './libraryContext';
 
 /** For each track that has been replaced, the id of the one that took its place, or null if none did. */
 type Successors = Map<string, string | null>;
@@ -136,18 +136,18 @@ class ReferenceUpdate {
  * Gives each removed track's places in playlists to its keeper, and takes a track off a list to delete once that is no
  * longer safe. Until it has run, a mention of a removed track reads as a keeper that is gone, which deletes nothing.
  */
-export const settleReferences = async ({ catalog, picks }: Workbench): Promise<void> => {
+export const settleReferences = async ({ catalog, picks }: LibraryContext): Promise<void> => {
     const change = await new Pacer().run(new ReferenceUpdate(catalog, new Set(picks())).change());
     await catalog.commit(() => change);
 };
 
 /** Settles after any work that changed the library. If that fails, as on a full disk, it is tried after the next. */
-export const referenceSettler = (bench: Workbench): (() => Promise<void>) => {
+export const referenceSettler = (context: LibraryContext): (() => Promise<void>) => {
     let settledAt = -1;
     return async () => {
-        if (bench.catalog.revision === settledAt) return;
-        await settleReferences(bench).then(
-            () => (settledAt = bench.catalog.revision),
+        if (context.catalog.revision === settledAt) return;
+        await settleReferences(context).then(
+            () => (settledAt = context.catalog.revision),
             () => undefined,
         );
     };

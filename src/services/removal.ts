@@ -4,7 +4,7 @@ import { newId } from '../utils/ids';
 import { inBatches } from './batches';
 import type { Catalog } from './catalog';
 import type { Job } from './job';
-import type { Workbench } from './workbench';
+import type { LibraryContext } from './libraryContext';
 
 export interface DeleteTally {
     deleted: number;
@@ -30,7 +30,7 @@ export const removalOf = (catalog: Catalog, replacements: readonly Replacement[]
 
 /** Removes records only. No file is touched. */
 export const deleteTracks = (
-    { catalog }: Workbench,
+    { catalog }: LibraryContext,
     job: Job,
     tally: DeleteTally,
     ids: readonly string[],

@@ -9,7 +9,7 @@ import type { Track } from '../types/track';
 import { newId } from '../utils/ids';
 import { createQueue } from '../utils/queue';
 import { nullUnlessCancelled, Pacer } from '../utils/steps';
-import type { Catalog, Shelves } from './catalog';
+import type { Catalog, CatalogState } from './catalog';
 import { markedIds } from './intentional';
 import type { Job } from './job';
 import { queuedIds } from './purging/cloudQueue';
@@ -22,14 +22,14 @@ export interface SearchState {
     runningCaseSensitive: boolean | null;
 }
 
-export interface Findings {
+export interface SearchResults {
     search: Search;
     /** Those that the view shows. */
     groups: readonly DupeGroup[];
     judge: Judge;
 }
 
-type Inputs = Pick<Shelves, 'tracks' | 'intentionalSets'>;
+type Inputs = Pick<CatalogState, 'tracks' | 'intentionalSets'>;
 
 export const judgeFor = (
     search: Search,
@@ -37,7 +37,7 @@ export const judgeFor = (
         playlists,
         intentionalSets,
         unreachableRootIds,
-    }: Pick<Shelves, 'playlists' | 'intentionalSets' | 'unreachableRootIds'>,
+    }: Pick<CatalogState, 'playlists' | 'intentionalSets' | 'unreachableRootIds'>,
 ): Judge =>
     createJudge(search, {
         unreachableRootIds,
@@ -63,7 +63,7 @@ export class Searching {
     async restore(): Promise<void> {
         this.saved = (await this.store.query('searches')).at(-1) ?? null;
         this.state.setState({ search: this.saved });
-        this.catalog.shown.subscribe(() => this.regroup());
+        this.catalog.state.subscribe(() => this.regroup());
         this.regroup();
     }
 
@@ -116,7 +116,7 @@ export class Searching {
     async toggleFate(group: DupeGroup, track: Track): Promise<void> {
         const { search } = this.state.getState();
         if (search)
-            await this.revise(toggleFate(search, judgeFor(search, this.catalog.shown.getState())(group), track));
+            await this.revise(toggleFate(search, judgeFor(search, this.catalog.state.getState())(group), track));
     }
 
     applyFilter(rules: readonly FilterRule[], overrideManual: boolean): Promise<void> {
@@ -124,13 +124,13 @@ export class Searching {
     }
 
     /** The groups and verdicts once they are up to date with the library; null before the first search. */
-    async findings(view: GroupView = ALL_GROUPS): Promise<Findings | null> {
+    async results(view: GroupView = ALL_GROUPS): Promise<SearchResults | null> {
         await this.regrouped();
         const { search, matches } = this.state.getState();
         if (!search || !matches) return null;
         const isPreview = scopeUnder(view.scope, search.caseSensitive) === 'leftOut';
         const groups = isPreview ? [] : shownGroups(matches, search.caseSensitive, view);
-        return { search, groups, judge: judgeFor(search, this.catalog.shown.getState()) };
+        return { search, groups, judge: judgeFor(search, this.catalog.state.getState()) };
     }
 
     /** Waits for the regrouping that is under way, and for any that replaces it meanwhile. */
@@ -145,7 +145,7 @@ export class Searching {
     }
 
     private regroup(): void {
-        const inputs = this.catalog.shown.getState();
+        const inputs = this.catalog.state.getState();
         const { search } = this.state.getState();
         const last = this.grouping;
         if (!search) return;

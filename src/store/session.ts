@@ -1,5 +1,5 @@
 import { create, useStore } from 'zustand';
-import type { Shelves } from '../services/catalog';
+import type { CatalogState } from '../services/catalog';
 import type { Engine } from '../services/engine';
 import type { OperationsState } from '../services/operations';
 import type { SearchState } from '../services/searching';
@@ -20,7 +20,7 @@ export const openedEngine = (): Engine => {
     return engine;
 };
 
-export const useShelf = <T>(select: (shelves: Shelves) => T): T => useStore(openedEngine().catalog.shown, select);
+export const useCatalog = <T>(select: (state: CatalogState) => T): T => useStore(openedEngine().catalog.state, select);
 
 export const useSearchState = <T>(select: (state: SearchState) => T): T =>
     useStore(openedEngine().searching.state, select);

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import { SHORTCUTS, type ShortcutName } from '../content/shortcutList';
-import { onAppleDevice } from '../services/device/keyFeed';
+import { onAppleDevice } from '../services/device/hardwareKeys';
 import type { KeyHandler } from '../types/device';
 import { topOverlay } from './overlays';
 

@@ -1,4 +1,4 @@
-export type NoticePermission = 'granted' | 'denied' | 'undetermined' | 'unavailable';
+export type NotificationPermission = 'granted' | 'denied' | 'undetermined' | 'unavailable';
 
 export interface KeyPress {
     /** As in the DOM's `KeyboardEvent.key`. */

@@ -6,7 +6,7 @@ export const TRASH_ROOT = 'trash';
 
 export const isOwnRoot = (root: string): boolean => root === MUSIC_ROOT || root === TRASH_ROOT;
 
-export interface Place {
+export interface FileRef {
     root: string;
     /** Relative to the root, with `/` between names. Empty for the root itself. */
     path: string;
@@ -30,30 +30,30 @@ export interface FileAccess {
     /** Whether a root can be read now. While it can't, nothing is known of the files in it. */
     canRead(root: string): Promise<boolean>;
     /** Empty when there is no such folder. Throws when there is one that can't be listed. */
-    list(folder: Place): Promise<FolderEntry[]>;
+    list(folder: FileRef): Promise<FolderEntry[]>;
     /** Null when there is no such file. Throws when the size is unknown, as it is while iCloud holds the file. */
-    sizeOf(file: Place): Promise<number | null>;
+    sizeOf(file: FileRef): Promise<number | null>;
     /** The same text for two places that are known to be one file. */
-    identify(place: Place): Promise<string>;
+    identify(ref: FileRef): Promise<string>;
     /** Opens the file for as long as `work` takes. */
-    reading<T>(file: Place, work: (source: ByteSource) => Promise<T>): Promise<T>;
+    reading<T>(file: FileRef, work: (source: ByteSource) => Promise<T>): Promise<T>;
     /**
      * Makes the folders that it needs, and fails rather than overwrite. Resolves with the place that was made, since
      * Android may give the file or a new folder another name. A failure can leave part of a file at `to`, and nowhere else.
      */
-    copy(from: Place, to: Place): Promise<Place>;
+    copy(from: FileRef, to: FileRef): Promise<FileRef>;
     /**
      * An atomic rename between the app's own two roots, which needs no room for a copy. Makes the folders that it
      * needs, and fails rather than overwrite.
      */
-    move(from: Place, to: Place): Promise<void>;
+    move(from: FileRef, to: FileRef): Promise<void>;
     /** Does nothing when there is no such file. */
-    remove(file: Place): Promise<void>;
-    /** Lends a URI that the player and the share sheet can open. */
-    lend(file: Place): Promise<Loan>;
+    remove(file: FileRef): Promise<void>;
+    /** Gives a URI that the player can open, until it is released. */
+    openUri(file: FileRef): Promise<OpenedUri>;
 }
 
-export interface Loan {
+export interface OpenedUri {
     uri: string;
     release(): void;
 }
@@ -62,7 +62,7 @@ export interface Loan {
 export interface ChosenFile {
     name: string;
     /** Gives a readable temporary copy: the same one each time, until `release`. */
-    open(): Promise<Place>;
+    open(): Promise<FileRef>;
     /** Removes the temporary copy, if there is one. Can be called twice, or without `open`, and never throws. */
     release(): Promise<void>;
 }

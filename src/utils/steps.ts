@@ -33,7 +33,7 @@ export class Pacer {
     }
 
     /** Call between items. Yields if that is due, and throws `Cancelled` if asked to stop. */
-    async breathe(): Promise<void> {
+    async checkpoint(): Promise<void> {
         if (performance.now() >= this.slice.end) await this.yieldIfDue();
         if (this.cancelled) throw new Cancelled();
     }
@@ -43,7 +43,7 @@ export class Pacer {
             const step = steps.next();
             if (step.done) return step.value;
             if (step.value !== undefined) onShare?.(step.value);
-            await this.breathe();
+            await this.checkpoint();
         }
     }
 }

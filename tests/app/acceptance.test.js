@@ -154,5 +154,5 @@ test('Acceptance 12: cancelling an import of 500 files keeps those already impor
     expect(operations.state.getState().current.state).toBe('cancelled');
     await app.relaunch();
     await app.sees('130 tracks');
-    expect(phone.notices).toEqual([]);
+    expect(phone.posted).toEqual([]);
 });

@@ -53,7 +53,7 @@ test('a group that depends on case is labelled, and its differing letters are un
     await app.importTracks(LIBRARY);
     await app.search();
     expect(screen.getAllByText('Depends on case')).toHaveLength(1);
-    const marks = screen.getAllByTestId('case-mark');
+    const marks = screen.getAllByTestId('case-highlight');
     expect(marks.map(({ props }) => props.children)).toEqual(['traße', 'TRASSE']);
     expect(marks[0]).toHaveStyle({ textDecorationLine: 'underline' });
     expect(app.rows().map((row) => row.endsWith('case differs in title'))).toEqual([true, true, false, false]);

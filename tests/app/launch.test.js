@@ -50,7 +50,7 @@ test('an operation that a kill left running is shown as failed, once', async () 
 
 test('an interrupted Delete all is named, says how to finish, and goes once that is done', async () => {
     await app.importTracks([{ status: 'dead' }]);
-    const release = app.holdAtCall(Job.prototype, 'reach', 1);
+    const release = app.holdAtCall(Job.prototype, 'reportProgress', 1);
     await app.goTo('Dead Tracks');
     const deleteAll = () => app.tap('Delete all').then(() => app.tap('Delete'));
     await deleteAll();

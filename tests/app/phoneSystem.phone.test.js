@@ -2,7 +2,11 @@ import { createAudioPlayer } from 'expo-audio';
 import fs from 'node:fs';
 import { deviceFiles } from '../../src/services/device/files';
 import { keepAwakeDuring } from '../../src/services/device/keepAwake';
-import { askNoticePermission, noticePermission, postNotice } from '../../src/services/device/notices';
+import {
+    requestNotificationPermission,
+    notificationPermission,
+    postNotification,
+} from '../../src/services/device/notifications';
 import { chooseFiles, chooseFolder } from '../../src/services/device/pickers';
 import { shareFile, shareText } from '../../src/services/device/sharing';
 import { AppError } from '../../src/types/errors';
@@ -91,11 +95,14 @@ test.each([
     ['Expo Go', true],
     ["the app's own build", false],
 ])('a notification is asked for and posted in %s', async (_, expoGo) => {
-    Object.assign(phone, { expoGo, noticePermission: 'undetermined' });
-    expect([await noticePermission(), await askNoticePermission()]).toEqual(['undetermined', 'granted']);
-    await postNotice('Done', 'All of it');
-    expect(phone.notices).toEqual([{ title: 'Done', body: 'All of it' }]);
-    expect(phone.noticeChannels).toHaveLength(isAndroid && !expoGo ? 1 : 0);
+    Object.assign(phone, { expoGo, notificationPermission: 'undetermined' });
+    expect([await notificationPermission(), await requestNotificationPermission()]).toEqual([
+        'undetermined',
+        'granted',
+    ]);
+    await postNotification('Done', 'All of it');
+    expect(phone.posted).toEqual([{ title: 'Done', body: 'All of it' }]);
+    expect(phone.notificationChannels).toHaveLength(isAndroid && !expoGo ? 1 : 0);
 });
 
 describe('the screen', () => {

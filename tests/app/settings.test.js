@@ -22,7 +22,7 @@ test.each([
     ['is not JSON', () => AsyncStorage.setItem('settings', '{')],
     ['has the wrong shape', () => AsyncStorage.setItem('settings', '{"defaultCriteria":["genre"],"toolbarOrder":7}')],
     ["can't be read", () => AsyncStorage.getItem.mockRejectedValueOnce(new Error('I/O error'))],
-])('preferences fall back to the defaults when the stored value %s', async (_, damage) => {
+])('settings fall back to the defaults when the stored value %s', async (_, damage) => {
     await app.goTo('Settings');
     await app.flip('Album');
     await damage();
@@ -31,7 +31,7 @@ test.each([
     expect(criteriaOn()).toEqual(['Title', 'Artist', 'Album', 'Duration']);
 });
 
-test('a preference that cannot be saved goes back, with a message', async () => {
+test('a setting that cannot be saved goes back, with a message', async () => {
     await app.goTo('Settings');
     AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
     await app.flip('Album');

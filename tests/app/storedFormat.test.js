@@ -7,7 +7,7 @@ import fs from 'node:fs';
 import { openDeviceSql } from '../../src/services/device/database';
 import { CURRENT_FORMAT } from '../../src/services/storage/schema';
 import { openSqliteStore } from '../../src/services/storage/sqliteStore';
-import { usePreferences } from '../../src/store/preferences';
+import { useSettings } from '../../src/store/settings';
 import { openedEngine } from '../../src/store/session';
 import { COLLECTIONS_STORED } from '../../src/types/storage';
 import { onDisk, phone } from '../support/phone/phone';
@@ -72,7 +72,7 @@ const restoresAndFindsItsFiles = async () => {
     await app.sees('The trash is empty');
     const { catalog, files } = openedEngine();
     const local = app.stored('tracks').filter(({ rootId }) => rootId);
-    expect(await Promise.all(local.map((track) => files.sizeOf(catalog.placeOf(track))))).toEqual(
+    expect(await Promise.all(local.map((track) => files.sizeOf(catalog.fileRefOf(track))))).toEqual(
         local.map(({ sizeBytes }) => sizeBytes),
     );
     expect(fs.readFileSync(onDisk('storage/Music/Copies/01 é.mp3'))).toEqual(SONG);
@@ -92,7 +92,7 @@ test.each([
         expect(phone.database.pragma('user_version', { simple: true })).toBe(CURRENT_FORMAT);
         await store.close();
         await app.launch();
-        expect(usePreferences.getState()).toEqual(jsonOf(format, 'settings'));
+        expect(useSettings.getState()).toEqual(jsonOf(format, 'settings'));
     },
 );
 

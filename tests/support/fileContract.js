@@ -12,8 +12,7 @@ export const PRINTABLE_ASCII = Array.from({ length: 95 }, (_, index) => String.f
 export const fileContract = (name, open) =>
     describe(`the FileAccess contract: ${name}`, () => {
         let files, bring, refused, file, at;
-        const contentOf = (place) =>
-            files.reading(place, async (source) => Buffer.from(await source.read(0, source.size)));
+        const contentOf = (ref) => files.reading(ref, async (source) => Buffer.from(await source.read(0, source.size)));
 
         beforeEach(async () => {
             let root;
@@ -79,7 +78,7 @@ export const fileContract = (name, open) =>
                 await expect(files.move({ ...kept, path: 'none' }, trashed)).rejects.toBeDefined();
                 await expect(files.move(outside, trashed)).rejects.toThrow("app's own");
                 await expect(files.move(kept, { root: `${outside.root}2`, path: '' })).rejects.toThrow("app's own");
-                const sizes = await Promise.all([outside, kept, trashed].map((place) => files.sizeOf(place)));
+                const sizes = await Promise.all([outside, kept, trashed].map((ref) => files.sizeOf(ref)));
                 expect(sizes).toEqual([1, BYTES.length, null]);
             });
         });
@@ -98,7 +97,7 @@ export const fileContract = (name, open) =>
             const copy = { root: TRASH_ROOT, path: 'x' };
             await files.copy(file, copy);
             await expect(files.copy(bring(Uint8Array.of(1)), file)).rejects.toBeDefined();
-            for (const place of [file, copy]) expect((await contentOf(place)).equals(BYTES)).toBe(true);
+            for (const ref of [file, copy]) expect((await contentOf(ref)).equals(BYTES)).toBe(true);
         });
 
         test('a missing file or a folder has no size, and removing twice is harmless', async () => {
@@ -111,12 +110,12 @@ export const fileContract = (name, open) =>
             expect(await files.sizeOf(at('d.mp3'))).toBeNull();
         });
 
-        test('tells files apart, lends a URI, and knows a root that cannot be read', async () => {
+        test('tells files apart, opens a URI, and knows a root that cannot be read', async () => {
             expect(await files.identify(file)).toBe(await files.identify({ ...file }));
             expect(await files.identify(file)).not.toBe(await files.identify(at(NAME)));
-            const loan = await files.lend(file);
-            expect(loan.uri).toMatch(/^(file|content|blob):/);
-            loan.release();
+            const opened = await files.openUri(file);
+            expect(opened.uri).toMatch(/^(file|content|blob):/);
+            opened.release();
             expect(await files.canRead('file:///no/such/folder')).toBe(false);
         });
     });

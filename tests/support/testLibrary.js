@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { exportXml } from '../../bench/exportXml';
-import { chosenFileAt, createNodeFiles, folderAt, placeOfPath } from '../../scripts/node/nodeFiles';
+import { chosenFileAt, createNodeFiles, folderAt, fileRefAt } from '../../scripts/node/nodeFiles';
 import { openNodeSql } from '../../scripts/node/nodeSql';
 import { ALL_GROUPS } from '../../src/dedupe/groupView';
 import { openEngine } from '../../src/services/engine';
@@ -102,7 +102,7 @@ export class TestLibrary {
     importExport(list, options) {
         const file = path.join(this.home, 'Library.xml');
         fs.writeFileSync(file, exportXml(makeTracks(list.map((fields) => ({ ...SONG_TAGS, ...fields }))), options));
-        return tallyOf(this.commands.importExport({ open: async () => placeOfPath(file) }));
+        return tallyOf(this.commands.importExport({ open: async () => fileRefAt(file) }));
     }
 
     importEntries = (...list) => this.importExport(list);
@@ -111,11 +111,11 @@ export class TestLibrary {
     async search(options, rules = rulesOf('playCount:max')) {
         await this.commands.search({ ...DEFAULT_SEARCH, ...options });
         await this.engine.searching.applyFilter(rules, false);
-        return this.engine.searching.findings();
+        return this.engine.searching.results();
     }
 
     async inGroup(name, command) {
-        const { groups } = await this.engine.searching.findings();
+        const { groups } = await this.engine.searching.results();
         const track = this.track(name);
         await command(
             groups.find(({ members }) => members.includes(track)),
@@ -129,7 +129,7 @@ export class TestLibrary {
 
     /** What each grouped track's row says, by name: `keeper`, `goes`, `queued` or the reason why it stays. */
     async fates() {
-        const { groups, judge } = await this.engine.searching.findings();
+        const { groups, judge } = await this.engine.searching.results();
         const fatesIn = (group) =>
             group.members.map((track) => {
                 const { reason, outcome } = judge(group).fateOf(track);

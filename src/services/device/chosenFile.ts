@@ -1,12 +1,12 @@
-import type { ChosenFile, Place } from '../../types/files';
+import type { ChosenFile, FileRef } from '../../types/files';
 
 /** `removeCopy` runs once, also when the copy was never made or was left unfinished. */
 export const chosenFile = (
     name: string,
-    makeCopy: () => Promise<Place>,
+    makeCopy: () => Promise<FileRef>,
     removeCopy: () => Promise<void>,
 ): ChosenFile => {
-    let opening: Promise<Place> | undefined;
+    let opening: Promise<FileRef> | undefined;
     let releasing: Promise<void> | undefined;
 
     const remove = async (): Promise<void> => {

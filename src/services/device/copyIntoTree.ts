@@ -1,5 +1,5 @@
 import { Directory, type File } from 'expo-file-system';
-import type { Place } from '../../types/files';
+import type { FileRef } from '../../types/files';
 import { Pacer } from '../../utils/steps';
 import { baseName } from '../../utils/wording';
 import { nameIn } from './androidTree';
@@ -10,20 +10,20 @@ import { readFile } from './readFile';
 const COPY_BYTES = 1024 * 1024;
 
 /** Android puts `_` for each character that its storage can't hold, but expo-file-system refuses a backslash first. */
-const nameToAskFor = ({ path }: Place): string => baseName(path).replace(/\\/g, '_');
+const nameToAskFor = ({ path }: FileRef): string => baseName(path).replace(/\\/g, '_');
 
 /** Gives the place that the folder really has. */
-const makeFolder = (place: Place): Place => {
-    if (!place.path || new Directory(uriOf(place)).exists) return place;
-    const parent = makeFolder(parentOf(place));
-    return childOf(parent, nameIn(new Directory(uriOf(parent)).createDirectory(nameToAskFor(place)).uri));
+const makeFolder = (ref: FileRef): FileRef => {
+    if (!ref.path || new Directory(uriOf(ref)).exists) return ref;
+    const parent = makeFolder(parentOf(ref));
+    return childOf(parent, nameIn(new Directory(uriOf(parent)).createDirectory(nameToAskFor(ref)).uri));
 };
 
 /**
  * In an Android tree a file can only be made through its folder, which has the last word on its name, and `File.copy`
  * would use the source's name. Gives the place that was made. A failure removes the file again.
  */
-export const copyIntoTree = async (source: File, to: Place): Promise<Place> => {
+export const copyIntoTree = async (source: File, to: FileRef): Promise<FileRef> => {
     const folder = makeFolder(parentOf(to));
     // Any other type lets Android add an extension of its own.
     const target = new Directory(uriOf(folder)).createFile(nameToAskFor(to), 'application/octet-stream');
@@ -33,7 +33,7 @@ export const copyIntoTree = async (source: File, to: Place): Promise<Place> => {
             for (let offset = 0; offset < size; offset += COPY_BYTES) {
                 // A handle could be closed by a garbage collection at any time. `write` opens the file for itself.
                 target.write(await read(offset, COPY_BYTES), { append: true });
-                await pacer.breathe();
+                await pacer.checkpoint();
             }
             if (target.size !== size) throw copyIsIncomplete();
         });

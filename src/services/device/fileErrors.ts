@@ -1,5 +1,5 @@
 import { AppError } from '../../types/errors';
-import { isOwnRoot, type Place } from '../../types/files';
+import { isOwnRoot, type FileRef } from '../../types/files';
 
 export const fileIsMissing = (): AppError => new AppError('File missing', 'The file is no longer there.');
 
@@ -12,6 +12,6 @@ export const copyIsIncomplete = (): AppError =>
     new AppError("A file can't be copied", 'The copy came out incomplete. The original is untouched. Try again.');
 
 /** Anywhere else a platform's move may be a copy and a delete, with no check between them. */
-export const requireOwnRoots = (from: Place, to: Place): void => {
+export const requireOwnRoots = (from: FileRef, to: FileRef): void => {
     if (!isOwnRoot(from.root) || !isOwnRoot(to.root)) throw new Error("Files move only between the app's own folders.");
 };

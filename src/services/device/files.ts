@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { readDirectoryAsync, StorageAccessFramework } from 'expo-file-system/legacy';
-import { isOwnRoot, type FileAccess, type FolderEntry, type Place } from '../../types/files';
+import { isOwnRoot, type FileAccess, type FolderEntry, type FileRef } from '../../types/files';
 import { documentIn, isContentUri, nameIn } from './androidTree';
 import { copyIntoTree } from './copyIntoTree';
 import { fileIsMissing, fileIsUnreadable, nameIsTaken, requireOwnRoots } from './fileErrors';
@@ -9,13 +9,13 @@ import { realNames, refuseEvicted } from './iCloud';
 import { readFile } from './readFile';
 
 /** `Directory.list` would hold the JS thread while it queries each child. */
-const namesIn = async (folder: Place): Promise<string[]> =>
+const namesIn = async (folder: FileRef): Promise<string[]> =>
     isContentUri(folder.root)
         ? (await StorageAccessFramework.readDirectoryAsync(uriOf(folder))).map(nameIn)
         : realNames(folder, await readDirectoryAsync(uriOf(folder)));
 
 /** A listing gives only names, and a folder can be named like a song, so the kind is asked for when it is first read. */
-const entryOf = (folder: Place, name: string): FolderEntry => {
+const entryOf = (folder: FileRef, name: string): FolderEntry => {
     let isFolder: boolean | undefined;
     return {
         name,
@@ -25,24 +25,24 @@ const entryOf = (folder: Place, name: string): FolderEntry => {
     };
 };
 
-const fileAt = (place: Place): File | null => {
-    const file = new File(uriOf(place));
+const fileAt = (ref: FileRef): File | null => {
+    const file = new File(uriOf(ref));
     if (file.exists) return file;
-    refuseEvicted(place);
+    refuseEvicted(ref);
     return null;
 };
 
 /** The file to copy or move, once it is known to be there and `to` is known to be free. */
-const sourceFor = (from: Place, to: Place): File => {
+const sourceFor = (from: FileRef, to: FileRef): File => {
     const source = fileAt(from);
     if (!source) throw fileIsMissing();
     if (fileAt(to)) throw nameIsTaken();
     return source;
 };
 
-const makeFoldersFor = (place: Place): File => {
-    new Directory(uriOf(parentOf(place))).create({ intermediates: true, idempotent: true });
-    return new File(uriOf(place));
+const makeFoldersFor = (ref: FileRef): File => {
+    new Directory(uriOf(parentOf(ref))).create({ intermediates: true, idempotent: true });
+    return new File(uriOf(ref));
 };
 
 export const deviceFiles: FileAccess = {
@@ -68,18 +68,18 @@ export const deviceFiles: FileAccess = {
             return [];
         }
     },
-    sizeOf: async (place) => {
-        const file = fileAt(place);
+    sizeOf: async (ref) => {
+        const file = fileAt(ref);
         if (!file) return null;
         // The native side gives null for a size that it doesn't know, or 0 for an Android document.
         const size: number | null = file.size;
         if (size === null) throw fileIsUnreadable();
         return size || readFile(file, async (source) => source.size);
     },
-    identify: async (place) =>
-        documentIn(place.root, place.path)?.id ?? decodeURIComponent(Paths.join(uriOf(place))).replace(/\/$/, ''),
-    reading: async (place, work) => {
-        const file = fileAt(place);
+    identify: async (ref) =>
+        documentIn(ref.root, ref.path)?.id ?? decodeURIComponent(Paths.join(uriOf(ref))).replace(/\/$/, ''),
+    reading: async (ref, work) => {
+        const file = fileAt(ref);
         if (!file) throw fileIsMissing();
         return readFile(file, work);
     },
@@ -93,6 +93,6 @@ export const deviceFiles: FileAccess = {
         requireOwnRoots(from, to);
         await sourceFor(from, to).move(makeFoldersFor(to));
     },
-    remove: async (place) => fileAt(place)?.delete(),
-    lend: async (place) => ({ uri: uriOf(place), release: () => undefined }),
+    remove: async (ref) => fileAt(ref)?.delete(),
+    openUri: async (ref) => ({ uri: uriOf(ref), release: () => undefined }),
 };

@@ -1,4 +1,4 @@
-import { isOwnRoot, type ChosenFile, type FileAccess, type Place } from '../../types/files';
+import { isOwnRoot, type ChosenFile, type FileAccess, type FileRef } from '../../types/files';
 import { newId } from '../../utils/ids';
 import { blobStore } from './blobStore';
 import { chosenFile } from './chosenFile';
@@ -6,11 +6,11 @@ import { requireOwnRoots } from './fileErrors';
 
 const chosen = new Map<string, Blob>();
 
-const keyOf = ({ root, path }: Place): string => (path ? `${root}/${path}` : root);
-const blobAt = async (place: Place): Promise<Blob> => chosen.get(keyOf(place)) ?? blobStore.read(keyOf(place));
+const keyOf = ({ root, path }: FileRef): string => (path ? `${root}/${path}` : root);
+const blobAt = async (ref: FileRef): Promise<Blob> => chosen.get(keyOf(ref)) ?? blobStore.read(keyOf(ref));
 
 /** Gives a file from the picker a place, which lasts until it is removed or the page closes. */
-export const placeOfBlob = (blob: Blob): Place => {
+export const fileRefOfBlob = (blob: Blob): FileRef => {
     const root = `chosen:${newId()}`;
     chosen.set(root, blob);
     return { root, path: '' };
@@ -18,11 +18,11 @@ export const placeOfBlob = (blob: Blob): Place => {
 
 /** A page can't change a chosen file, so the file serves as its own temporary copy. */
 export const chosenBlob = (name: string, blob: Blob): ChosenFile => {
-    const place = placeOfBlob(blob);
+    const ref = fileRefOfBlob(blob);
     return chosenFile(
         name,
-        async () => place,
-        () => deviceFiles.remove(place),
+        async () => ref,
+        () => deviceFiles.remove(ref),
     );
 };
 
@@ -33,10 +33,10 @@ export const deviceFiles: FileAccess = {
         const parts = (await blobStore.pathsUnder(keyOf(folder))).map((path) => path.split('/'));
         return [...new Map(parts.map(([name, ...rest]) => [name, { name, isFolder: rest.length > 0 }])).values()];
     },
-    sizeOf: async (place) => chosen.get(keyOf(place))?.size ?? blobStore.sizeOf(keyOf(place)),
-    identify: async (place) => keyOf(place),
-    reading: async (place, work) => {
-        const blob = await blobAt(place);
+    sizeOf: async (ref) => chosen.get(keyOf(ref))?.size ?? blobStore.sizeOf(keyOf(ref)),
+    identify: async (ref) => keyOf(ref),
+    reading: async (ref, work) => {
+        const blob = await blobAt(ref);
         return work({
             size: blob.size,
             read: async (offset, length) => new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
@@ -51,11 +51,11 @@ export const deviceFiles: FileAccess = {
         requireOwnRoots(from, to);
         await blobStore.move(keyOf(from), keyOf(to));
     },
-    remove: async (place) => {
-        if (!chosen.delete(keyOf(place))) await blobStore.remove(keyOf(place));
+    remove: async (ref) => {
+        if (!chosen.delete(keyOf(ref))) await blobStore.remove(keyOf(ref));
     },
-    lend: async (place) => {
-        const uri = URL.createObjectURL(await blobAt(place));
+    openUri: async (ref) => {
+        const uri = URL.createObjectURL(await blobAt(ref));
         return { uri, release: () => URL.revokeObjectURL(uri) };
     },
 };

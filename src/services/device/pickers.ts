@@ -3,7 +3,7 @@ import { Directory, Paths } from 'expo-file-system';
 import { copyAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 import { AppError } from '../../types/errors';
-import type { ChosenFile, Place } from '../../types/files';
+import type { ChosenFile, FileRef } from '../../types/files';
 import type { Folder } from '../../types/records';
 import { newId } from '../../utils/ids';
 import { messageOf } from '../../utils/wording';
@@ -24,7 +24,7 @@ const fromPickersCopy = ({ name, uri }: DocumentPickerAsset): ChosenFile => {
 
 const fromOriginal = ({ name, uri, size }: DocumentPickerAsset): ChosenFile => {
     const copy = { root: Paths.cache.uri, path: `chosen-${newId()}` };
-    const makeCopy = async (): Promise<Place> => {
+    const makeCopy = async (): Promise<FileRef> => {
         // `File.copy` makes an empty copy of a file that its provider streams, as a cloud drive may.
         await copyAsync({ from: uri, to: uriOf(copy) });
         const copied = await deviceFiles.sizeOf(copy);

@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
 import { audioTypeOf } from '../../formats/fileNames';
-import type { Place } from '../../types/files';
+import type { FileRef } from '../../types/files';
 import { deviceFiles } from './files';
 import { uriOf } from './fileUris';
 
@@ -9,7 +9,7 @@ import { uriOf } from './fileUris';
  * Android shares only the app's own files, so each goes through the cache. The last one is cleared by the next.
  * `mimeType` is for Android; iOS goes by the name's extension.
  */
-const share = async (name: string, mimeType: string, write: (file: Place) => Promise<unknown>): Promise<boolean> => {
+const share = async (name: string, mimeType: string, write: (file: FileRef) => Promise<unknown>): Promise<boolean> => {
     if (!(await Sharing.isAvailableAsync())) return false;
     const outbox = new Directory(Paths.cache, 'outbox');
     if (outbox.exists) outbox.delete();
@@ -25,5 +25,5 @@ const share = async (name: string, mimeType: string, write: (file: Place) => Pro
 export const shareText = (name: string, text: string, mimeType = 'text/plain'): Promise<boolean> =>
     share(name, mimeType, async (file) => new File(uriOf(file)).write(text));
 
-export const shareFile = (name: string, place: Place): Promise<boolean> =>
-    share(name, audioTypeOf(name) ?? '*/*', (file) => deviceFiles.copy(place, file));
+export const shareFile = (name: string, ref: FileRef): Promise<boolean> =>
+    share(name, audioTypeOf(name) ?? '*/*', (file) => deviceFiles.copy(ref, file));

@@ -1,9 +1,9 @@
-import type { Loan, Place } from '../../types/files';
+import type { OpenedUri, FileRef } from '../../types/files';
 import { deviceFiles } from './files.web';
 
 const DOWNLOAD_GRACE_MS = 60_000;
 
-const download = (name: string, { uri, release }: Loan): boolean => {
+const download = (name: string, { uri, release }: OpenedUri): boolean => {
     Object.assign(document.createElement('a'), { href: uri, download: name }).click();
     setTimeout(release, DOWNLOAD_GRACE_MS);
     return true;
@@ -14,5 +14,5 @@ export const shareText = async (name: string, text: string, mimeType = 'text/pla
     return download(name, { uri, release: () => URL.revokeObjectURL(uri) });
 };
 
-export const shareFile = async (name: string, place: Place): Promise<boolean> =>
-    download(name, await deviceFiles.lend(place));
+export const shareFile = async (name: string, ref: FileRef): Promise<boolean> =>
+    download(name, await deviceFiles.openUri(ref));

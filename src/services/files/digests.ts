@@ -6,7 +6,7 @@ import { appendTo } from '../../utils/collections';
 import { forEachInSteps, nullUnlessCancelled, type Steps } from '../../utils/steps';
 import { withBatchedWrites, FILE_BATCH_SIZE } from '../batches';
 import type { Job } from '../job';
-import type { Workbench } from '../workbench';
+import type { LibraryContext } from '../libraryContext';
 import { digestOf } from './reading';
 
 /** The files that share their size with another, and of which a search by `criteria` can't trust the tags. */
@@ -25,8 +25,8 @@ function* filesToDigest(files: readonly Track[], criteria: readonly Criterion[])
 }
 
 /** Gives a digest to each file that needs one and has none. A file that can't be read now is passed over. */
-export const digestFiles = async (bench: Workbench, job: Job, criteria: readonly Criterion[]): Promise<void> => {
-    const { catalog, files } = bench;
+export const digestFiles = async (context: LibraryContext, job: Job, criteria: readonly Criterion[]): Promise<void> => {
+    const { catalog, files } = context;
     const wanted = await job.run(filesToDigest(catalog.localTracks(), criteria));
     if (wanted.length === 0) return;
     const total = wanted.reduce((sum, { sizeBytes }) => sum + (sizeBytes ?? 0), 0);
@@ -34,10 +34,10 @@ export const digestFiles = async (bench: Workbench, job: Job, criteria: readonly
     let done = 0;
     await withBatchedWrites(catalog, FILE_BATCH_SIZE, async (put) => {
         for (const track of wanted) {
-            const place = catalog.placeOf(track);
+            const ref = catalog.fileRefOf(track);
             const digest =
-                place &&
-                (await digestOf(files, place, (bytes) => job.reach((done += bytes))).catch(nullUnlessCancelled));
+                ref &&
+                (await digestOf(files, ref, (bytes) => job.reportProgress((done += bytes))).catch(nullUnlessCancelled));
             if (digest) await put({ ...track, digest });
         }
     });

@@ -2,11 +2,11 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { isBlank } from '../../dedupe/matchText';
 import { haveSameDigest } from '../../dedupe/trackKinds';
 import { UnreadableAudio } from '../../formats/audioTags/byteWindow';
-import type { Place } from '../../types/files';
+import type { FileRef } from '../../types/files';
 import type { FileTags, Track } from '../../types/track';
 import { nullUnlessCancelled } from '../../utils/steps';
 import { refreshOf } from '../purging/recordRefresh';
-import type { Workbench } from '../workbench';
+import type { LibraryContext } from '../libraryContext';
 import { compareFiles, paced, uninterrupted, type OnBlock } from './reading';
 
 export type FileFacts = FileTags & { sizeBytes: number };
@@ -18,11 +18,11 @@ export interface ReadOptions {
 }
 
 export const readFileFacts = (
-    { files, tags }: Workbench,
-    place: Place,
+    { files, tags }: LibraryContext,
+    ref: FileRef,
     { thorough = false, onBlock = uninterrupted() }: ReadOptions = {},
 ): Promise<FileFacts> =>
-    files.reading(place, async (source) => ({
+    files.reading(ref, async (source) => ({
         ...(await tags.read(paced(source, onBlock), { thorough })),
         sizeBytes: source.size,
     }));
@@ -38,20 +38,20 @@ export const withFacts = <T extends Partial<Track>>(track: T, facts: FileFacts):
 };
 
 /**
- * The record of the file at `place` as it is now, or `track` itself if that is still right. A file that no longer reads
+ * The record of the file at `ref` as it is now, or `track` itself if that is still right. A file that no longer reads
  * as audio keeps its tags and counts as damaged. Throws if the disk won't say.
  */
 export const rereadRecord = async (
-    bench: Workbench,
+    context: LibraryContext,
     track: Track,
-    place: Place,
+    ref: FileRef,
     options: ReadOptions = {},
 ): Promise<Track> => {
-    const sizeBytes = await bench.files.sizeOf(place);
+    const sizeBytes = await context.files.sizeOf(ref);
     let read: Track = { ...track, status: 'dead' };
     if (sizeBytes !== null) {
         // Damage that a thorough reading found would escape a sample, so only another thorough one can clear it.
-        const facts = readFileFacts(bench, place, { ...options, thorough: options.thorough || track.damaged });
+        const facts = readFileFacts(context, ref, { ...options, thorough: options.thorough || track.damaged });
         read = await facts.then(
             (found) => ({ ...withFacts(track, found), status: 'local' }),
             (error: unknown) => {
@@ -66,13 +66,13 @@ export const rereadRecord = async (
 export type Proof = 'asRecorded' | 'missing' | 'damaged' | 'changed' | 'unreadable';
 
 /** Checks a track against its file, and stores whatever has changed. A cancel in `onBlock` passes through. */
-export const proveRecord = async (bench: Workbench, track: Track, options: ReadOptions): Promise<Proof> => {
-    const { catalog, files } = bench;
-    const place = catalog.placeOf(track);
-    const read = place && (await rereadRecord(bench, track, place, options).catch(nullUnlessCancelled));
+export const proveRecord = async (context: LibraryContext, track: Track, options: ReadOptions): Promise<Proof> => {
+    const { catalog, files } = context;
+    const ref = catalog.fileRefOf(track);
+    const read = ref && (await rereadRecord(context, track, ref, options).catch(nullUnlessCancelled));
     if (read === track && track.status === 'local') return 'asRecorded';
     // A card that was pulled out makes its files look missing.
-    if (!read || !(await files.canRead(place.root))) return 'unreadable';
+    if (!read || !(await files.canRead(ref.root))) return 'unreadable';
     if (read === track) return 'asRecorded';
     await catalog.commit(() => refreshOf(catalog, [read]));
     if (read.status === 'dead') return 'missing';
@@ -80,9 +80,9 @@ export const proveRecord = async (bench: Workbench, track: Track, options: ReadO
 };
 
 /** Compares in full two files that were taken for identical, and drops their digests if they are not. */
-export const proveDigests = async (bench: Workbench, a: Track, b: Track, onBlock: OnBlock): Promise<Proof> => {
-    const { catalog, files } = bench;
-    const [first, second] = [catalog.placeOf(a), catalog.placeOf(b)];
+export const proveDigests = async (context: LibraryContext, a: Track, b: Track, onBlock: OnBlock): Promise<Proof> => {
+    const { catalog, files } = context;
+    const [first, second] = [catalog.fileRefOf(a), catalog.fileRefOf(b)];
     if (!haveSameDigest(a, b) || !first || !second) return 'asRecorded';
     const likeness = await compareFiles(files, first, second, onBlock).catch(nullUnlessCancelled);
     if (likeness === null) return 'unreadable';

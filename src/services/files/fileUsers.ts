@@ -1,9 +1,9 @@
 import { caselessKey } from '../../dedupe/matchText';
-import type { Place } from '../../types/files';
+import type { FileRef } from '../../types/files';
 import type { Track } from '../../types/track';
 import { appendTo } from '../../utils/collections';
 import type { Pacer } from '../../utils/steps';
-import type { Workbench } from '../workbench';
+import type { LibraryContext } from '../libraryContext';
 
 interface FileUsers {
     /** Tracks known to use this very file. */
@@ -14,19 +14,19 @@ interface FileUsers {
 
 /** Indexes the library by file. The answers leave out tracks that have been removed since. */
 export const indexFileUsers = async (
-    { catalog, files }: Workbench,
+    { catalog, files }: LibraryContext,
     pacer: Pacer,
-): Promise<(place: Place) => Promise<FileUsers>> => {
+): Promise<(ref: FileRef) => Promise<FileUsers>> => {
     const index = new Map<string, { id: string; identity: string }[]>();
     for (const track of catalog.all('tracks')) {
-        const place = catalog.placeOf(track);
-        if (!place) continue;
-        const identity = await files.identify(place);
+        const ref = catalog.fileRefOf(track);
+        if (!ref) continue;
+        const identity = await files.identify(ref);
         appendTo(index, caselessKey(identity), { id: track.id, identity });
-        await pacer.breathe();
+        await pacer.checkpoint();
     }
-    return async (place) => {
-        const identity = await files.identify(place);
+    return async (ref) => {
+        const identity = await files.identify(ref);
         const alike = index.get(caselessKey(identity)) ?? [];
         const users = (same: boolean) =>
             catalog.tracksOf(alike.filter((user) => (user.identity === identity) === same).map(({ id }) => id));

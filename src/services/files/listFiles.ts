@@ -12,7 +12,7 @@ export const listFiles = async (
     const seen = new Set<string>();
 
     const visit = async (path: string): Promise<void> => {
-        await pacer.breathe();
+        await pacer.checkpoint();
         const identity = await files.identify({ root, path });
         if (seen.has(identity)) return;
         seen.add(identity);
@@ -20,7 +20,7 @@ export const listFiles = async (
         if (!entries) found.unreadableFolders.push(path);
         const shown = entries?.filter(({ name }) => !name.startsWith('.')) ?? [];
         for (const entry of await pacer.run(sortInSteps(shown, (a, b) => compareFileNames(a.name, b.name)))) {
-            await pacer.breathe();
+            await pacer.checkpoint();
             const child = path ? `${path}/${entry.name}` : entry.name;
             if (entry.isFolder) await visit(child);
             else found.paths.push(child);

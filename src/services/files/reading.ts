@@ -1,4 +1,4 @@
-import type { ByteSource, FileAccess, Place } from '../../types/files';
+import type { ByteSource, FileAccess, FileRef } from '../../types/files';
 import { Pacer } from '../../utils/steps';
 
 const BLOCK_BYTES = 256 * 1024;
@@ -34,8 +34,8 @@ const readWords = async (source: ByteSource, offset: number, end: number): Promi
 /** How much of `original` the file at `copy` holds. `start` is a shorter, perhaps empty, beginning of it. */
 export const compareFiles = async (
     files: FileAccess,
-    copy: Place,
-    original: Place,
+    copy: FileRef,
+    original: FileRef,
     onBlock = uninterrupted(),
 ): Promise<'missing' | 'start' | 'all' | 'other'> => {
     if ((await files.sizeOf(copy)) === null) return 'missing';
@@ -53,7 +53,7 @@ export const compareFiles = async (
 };
 
 /** The size and a 32-bit hash of all the bytes. It only finds candidates: a purge compares them in full. */
-export const digestOf = (files: FileAccess, file: Place, onBlock: OnBlock): Promise<string> =>
+export const digestOf = (files: FileAccess, file: FileRef, onBlock: OnBlock): Promise<string> =>
     files.reading(file, async (source) => {
         const { imul } = Math;
         let hash = 0;

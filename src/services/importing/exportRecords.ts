@@ -1,11 +1,11 @@
 import type { ExportEntry } from '../../formats/libraryExport/exportEntry';
 import type { LibraryExport } from '../../formats/libraryExport/readLibraryExport';
 import type { Track } from '../../types/track';
-import type { Arrival } from './intake';
+import type { TrackDraft } from './trackWriter';
 
 export type ExportHeader = Pick<LibraryExport, 'libraryId' | 'exportedAt' | 'isWhole'>;
 
-export const draftOf = (entry: ExportEntry, { libraryId, exportedAt }: ExportHeader): Arrival => ({
+export const draftOf = (entry: ExportEntry, { libraryId, exportedAt }: ExportHeader): TrackDraft => ({
     title: entry.title,
     artist: entry.artist,
     album: entry.album,
@@ -35,7 +35,7 @@ const isSameValue = (a: unknown, b: unknown): boolean =>
     a === b || (Array.isArray(a) && Array.isArray(b) && a.length === b.length && a.every((item, at) => item === b[at]));
 
 /** A known entry's record as the export has it, or `track` itself if nothing has changed. */
-export const refreshedFrom = (track: Track, draft: Arrival, { isWhole }: ExportHeader): Track => {
+export const refreshedFrom = (track: Track, draft: TrackDraft, { isWhole }: ExportHeader): Track => {
     const fields: Partial<Track> = { ...draft, dateAdded: draft.dateAdded ?? track.dateAdded };
     // A playlist's export says nothing of the other playlists.
     if (!isWhole && track.musicPlaylistIds.length > 0) {

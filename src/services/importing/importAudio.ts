@@ -16,8 +16,8 @@ import { listFiles } from '../files/listFiles';
 import { compareFiles } from '../files/reading';
 import { adoptFolder, type PickedFolder } from '../folders';
 import type { Job } from '../job';
-import type { Workbench } from '../workbench';
-import { takingIn, type Arrival, type ImportTally } from './intake';
+import type { LibraryContext } from '../libraryContext';
+import { withBatchedInsert, type TrackDraft, type ImportTally } from './trackWriter';
 
 const FILE = { source: 'file', status: 'local' } as const;
 
@@ -33,20 +33,20 @@ const causeOf = (error: unknown): string => {
 };
 
 /** A new track, or else the records to refresh for a file that is known. */
-type Admission = Arrival | Track[];
+type Admission = TrackDraft | Track[];
 
 /** A file that can't be read counts as failed and the import goes on; only a full disk stops it. */
 const importEach = <T extends { name: string }>(
-    { catalog }: Workbench,
+    { catalog }: LibraryContext,
     job: Job,
     tally: ImportTally,
     items: readonly T[],
     admit: (item: T) => Promise<Admission>,
 ): Promise<void> =>
-    takingIn(catalog, tally, FILE_BATCH_SIZE, async ({ add, refresh }) => {
+    withBatchedInsert(catalog, tally, FILE_BATCH_SIZE, async ({ add, refresh }) => {
         job.begin('Importing audio files', items.length);
         for (const [index, item] of items.entries()) {
-            await job.reach(index);
+            await job.reportProgress(index);
             const outcome = !audioTypeOf(item.name)
                 ? whyUnsupported(item.name)
                 : await admit(item).catch((error: unknown) => {
@@ -64,13 +64,13 @@ const importEach = <T extends { name: string }>(
 
 /** The files are used where they are. Without `only`, every file under the folder is imported. */
 export const importFolder = async (
-    bench: Workbench,
+    context: LibraryContext,
     job: Job,
     tally: ImportTally,
     picked: PickedFolder,
     only?: string[],
 ): Promise<void> => {
-    const { files } = bench;
+    const { files } = context;
     if (!(await files.canRead(picked.uri))) throw new AppError("That folder can't be read", 'Pick it again.');
     job.begin('Looking for files', 0);
     const listing = only ? { paths: only, unreadableFolders: [] } : await listFiles(files, picked.uri, job);
@@ -80,21 +80,21 @@ export const importFolder = async (
             cause: "This folder couldn't be listed. Check that it opens, and import again.",
         });
     }
-    const folder = await adoptFolder(bench, picked);
-    const usersOf = await indexFileUsers(bench, job);
+    const folder = await adoptFolder(context, picked);
+    const usersOf = await indexFileUsers(context, job);
     const taken = new Set<string>();
 
     const items = listing.paths.map((name) => ({ name }));
-    await importEach(bench, job, tally, items, async ({ name: path }) => {
-        const place = { root: folder.uri, path };
-        const identity = await files.identify(place);
+    await importEach(context, job, tally, items, async ({ name: path }) => {
+        const ref = { root: folder.uri, path };
+        const identity = await files.identify(ref);
         if (taken.has(identity)) return [];
         const known: Track[] = [];
-        for (const track of (await usersOf(place)).certain) {
-            known.push({ ...(await rereadRecord(bench, track, place)), digest: null });
+        for (const track of (await usersOf(ref)).certain) {
+            known.push({ ...(await rereadRecord(context, track, ref)), digest: null });
         }
         if (known.length > 0) return known;
-        const facts = await readFileFacts(bench, place);
+        const facts = await readFileFacts(context, ref);
         taken.add(identity);
         return { ...facts, ...FILE, rootId: folder.id, filePath: path };
     });
@@ -102,29 +102,29 @@ export const importFolder = async (
 
 /** Chosen files arrive as temporary copies, so each is kept in a folder of its own in the app's music folder. */
 export const importChosenFiles = async (
-    bench: Workbench,
+    context: LibraryContext,
     job: Job,
     tally: ImportTally,
     chosen: readonly ChosenFile[],
 ): Promise<void> => {
-    const { catalog, files } = bench;
+    const { catalog, files } = context;
     const keptEarlier = new Map<string, Track[]>();
     for (const track of catalog.all('tracks')) {
         if (track.rootId === MUSIC_ROOT) appendTo(keptEarlier, `${fileNameOf(track)}/${track.sizeBytes}`, track);
     }
 
     const keep = async ({ name, open }: ChosenFile): Promise<Admission> => {
-        const place = await open();
-        const facts = await readFileFacts(bench, place);
+        const ref = await open();
+        const facts = await readFileFacts(context, ref);
         const fileName = safeFileName(name);
         for (const track of keptEarlier.get(`${fileName}/${facts.sizeBytes}`) ?? []) {
-            const kept = catalog.placeOf(track);
-            if (kept && (await compareFiles(files, kept, place)) === 'all')
-                return [await rereadRecord(bench, track, kept)];
+            const kept = catalog.fileRefOf(track);
+            if (kept && (await compareFiles(files, kept, ref)) === 'all')
+                return [await rereadRecord(context, track, kept)];
         }
         const copy = { root: MUSIC_ROOT, path: `${newId()}/${fileName}` };
         try {
-            await copyWhole(files, place, copy, facts.sizeBytes);
+            await copyWhole(files, ref, copy, facts.sizeBytes);
         } catch (error) {
             await files.remove(copy);
             throw error;
@@ -132,5 +132,5 @@ export const importChosenFiles = async (
         return { ...facts, ...FILE, rootId: MUSIC_ROOT, filePath: copy.path };
     };
     const inOrder = chosen.slice().sort((a, b) => compareFileNames(a.name, b.name));
-    await importEach(bench, job, tally, inOrder, (file) => keep(file).finally(file.release));
+    await importEach(context, job, tally, inOrder, (file) => keep(file).finally(file.release));
 };

@@ -2,7 +2,7 @@ import { isLost } from '../../dedupe/trackKinds';
 import { audioTypeOf } from '../../formats/fileNames';
 import { plainLocation, type ExportEntry } from '../../formats/libraryExport/exportEntry';
 import { readLibraryExport, type LibraryExport } from '../../formats/libraryExport/readLibraryExport';
-import type { ChosenFile, Place } from '../../types/files';
+import type { ChosenFile, FileRef } from '../../types/files';
 import type { Track } from '../../types/track';
 import { forEachInSteps, type Steps } from '../../utils/steps';
 import { BATCH_SIZE, inBatches } from '../batches';
@@ -10,29 +10,34 @@ import type { Catalog } from '../catalog';
 import { readFileFacts, withFacts } from '../files/fileRecords';
 import { indexFileUsers } from '../files/fileUsers';
 import type { Job } from '../job';
-import type { Workbench } from '../workbench';
+import type { LibraryContext } from '../libraryContext';
 import { asLost, draftOf, isSupersededBy, refreshedFrom } from './exportRecords';
-import { takingIn, type Arrival, type ImportTally } from './intake';
+import { withBatchedInsert, type TrackDraft, type ImportTally } from './trackWriter';
 import { linkSamePaths, pathKey } from './samePaths';
 
 /** An export's path is trusted only when it leads to an audio file that really lies inside a picked music folder. */
-const findInFolders = async ({ catalog, files }: Workbench, location: string) => {
+const findInFolders = async ({ catalog, files }: LibraryContext, location: string) => {
     for (const { id, uri } of catalog.all('folders')) {
         const prefix = plainLocation(uri).replace(/\/?$/, '/');
         const path = location.slice(prefix.length);
         // A phone can't resolve links or `..`, so a path with a dot or an empty name in it is refused by its form.
         if (!location.startsWith(prefix) || !audioTypeOf(path) || /(^|\/)[./]|[\\\0]/.test(path)) continue;
-        const place = { root: uri, path };
-        const inside = (await files.identify(place)).startsWith(`${await files.identify({ root: uri, path: '' })}/`);
-        if (inside) return { rootId: id, place };
+        const ref = { root: uri, path };
+        const inside = (await files.identify(ref)).startsWith(`${await files.identify({ root: uri, path: '' })}/`);
+        if (inside) return { rootId: id, ref };
     }
     return null;
 };
 
 /** An entry whose path is in a picked folder is a track of that folder, and its record follows the file. */
-const asFolderTrack = async (bench: Workbench, draft: Arrival, rootId: string, place: Place): Promise<Arrival> => {
-    const inFolder = { ...draft, rootId, filePath: place.path, exactPath: null, onComputer: false };
-    const facts = await readFileFacts(bench, place).catch(() => null);
+const asFolderTrack = async (
+    context: LibraryContext,
+    draft: TrackDraft,
+    rootId: string,
+    ref: FileRef,
+): Promise<TrackDraft> => {
+    const inFolder = { ...draft, rootId, filePath: ref.path, exactPath: null, onComputer: false };
+    const facts = await readFileFacts(context, ref).catch(() => null);
     return facts ? { ...withFacts(inFolder, facts), status: 'local' } : inFolder;
 };
 
@@ -85,15 +90,15 @@ function* findSettledDeletions(catalog: Catalog, library: LibraryExport, isCompl
 }
 
 const addAndRefresh = async (
-    bench: Workbench,
+    context: LibraryContext,
     job: Job,
     tally: ImportTally,
     { entries, ...header }: LibraryExport,
     known: Map<ExportEntry, Track>,
 ): Promise<void> => {
-    const { catalog } = bench;
+    const { catalog } = context;
     job.begin('Adding tracks', entries.length);
-    const usersOf = await indexFileUsers(bench, job);
+    const usersOf = await indexFileUsers(context, job);
     const hasFolders = catalog.all('folders').length > 0;
     // Two entries with one id or one path make one track.
     const [ids, paths] = [new Set<string | null>(), new Set<string | null>()];
@@ -103,21 +108,21 @@ const addAndRefresh = async (
     };
     await job.run(forEachInSteps([...known.keys()], take));
 
-    await takingIn(catalog, tally, BATCH_SIZE, async ({ add, refresh }) => {
+    await withBatchedInsert(catalog, tally, BATCH_SIZE, async ({ add, refresh }) => {
         // Each entry is let go as it becomes a track, so the library is never in memory twice.
         entries.reverse();
         for (let index = 0, entry: ExportEntry | undefined; (entry = entries.pop()); index++) {
-            await job.reach(index);
+            await job.reportProgress(index);
             const { cloudId, location, inCloud } = entry;
             const track = known.get(entry);
-            const found = hasFolders && location && !inCloud ? await findInFolders(bench, location) : null;
+            const found = hasFolders && location && !inCloud ? await findInFolders(context, location) : null;
             const isTaken = ids.has(cloudId) || paths.has(location);
-            if (!track && (isTaken || (found && (await usersOf(found.place)).certain.length > 0))) {
+            if (!track && (isTaken || (found && (await usersOf(found.ref)).certain.length > 0))) {
                 tally.skipped++;
                 continue;
             }
             let draft = draftOf(entry, header);
-            if (found && (!track || track.rootId)) draft = await asFolderTrack(bench, draft, found.rootId, found.place);
+            if (found && (!track || track.rootId)) draft = await asFolderTrack(context, draft, found.rootId, found.ref);
             if (!track) {
                 take(entry);
                 await add(draft);
@@ -134,16 +139,16 @@ const addAndRefresh = async (
 };
 
 export const importLibraryExport = async (
-    bench: Workbench,
+    context: LibraryContext,
     job: Job,
     tally: ImportTally,
     file: Pick<ChosenFile, 'open'>,
 ): Promise<void> => {
-    const { catalog, files } = bench;
+    const { catalog, files } = context;
     job.begin('Opening the export', 0);
     const library = await files.reading(await file.open(), (source) => {
         job.begin('Reading the export', source.size, 'bytes');
-        return readLibraryExport(source, (bytesRead) => job.reach(bytesRead));
+        return readLibraryExport(source, (bytesRead) => job.reportProgress(bytesRead));
     });
     const { libraryId: id, exportedAt } = library;
     tally.outdated = exportedAt < (catalog.get('musicLibraries', id)?.exportedAt ?? 0);
@@ -165,5 +170,5 @@ export const importLibraryExport = async (
         });
         await catalog.commit(() => ({ put: { musicLibraries: [{ id, exportedAt }] } }));
     }
-    await addAndRefresh(bench, job, tally, library, known).finally(() => linkSamePaths(catalog));
+    await addAndRefresh(context, job, tally, library, known).finally(() => linkSamePaths(catalog));
 };

@@ -5,7 +5,7 @@ import type { Track } from '../../types/track';
 import { forEachInSteps, type Steps } from '../../utils/steps';
 import type { Job } from '../job';
 import { checkKeepers } from '../purging/cloudQueue';
-import type { Workbench } from '../workbench';
+import type { LibraryContext } from '../libraryContext';
 
 /** What the user has to do in one library on a computer. */
 export interface MusicList {
@@ -50,14 +50,14 @@ export function* m3uOf(tracks: readonly Track[]): Steps<string> {
 }
 
 export const musicPlaylist = async (
-    bench: Workbench,
+    context: LibraryContext,
     job: Job,
     libraryId: string,
     kind: MusicPlaylistKind,
 ): Promise<string> => {
-    const { catalog } = bench;
+    const { catalog } = context;
     await checkKeepers(
-        bench,
+        context,
         job,
         catalog.all('musicDeletions').map(({ keeperId }) => keeperId),
     );

@@ -12,8 +12,8 @@ import type { Catalog } from '../catalog';
 import type { Job } from '../job';
 import { checkKeepers } from '../purging/cloudQueue';
 import type { PreparedPurge, PurgeSummary } from '../purging/purgeSummary';
-import type { Findings } from '../searching';
-import type { Workbench } from '../workbench';
+import type { SearchResults } from '../searching';
+import type { LibraryContext } from '../libraryContext';
 
 /** The spec's tab-separated text, or the detailed CSV. */
 export type ListFormat = 'text' | 'details';
@@ -57,14 +57,14 @@ function* groupsText<T>(
 const listedTitle = (track: Track): string => (track.filePath ? shownTitle(track) : track.title);
 
 export const duplicatesList = async (
-    { catalog }: Workbench,
+    { catalog }: LibraryContext,
     job: Job,
     format: ListFormat,
-    findings: Findings | null,
+    results: SearchResults | null,
     order: TrackOrder,
 ): Promise<string> => {
-    if (!findings) return '';
-    const { groups, judge } = findings;
+    if (!results) return '';
+    const { groups, judge } = results;
     return job.inSteps(
         LABEL,
         groupsText(catalog, format, order, groups, (group) => ({ ...group, ...judge(group) })),
@@ -73,7 +73,7 @@ export const duplicatesList = async (
 
 /** The groups that lost a track to a purge. One that was to go but is still there is marked KEEP. */
 export const purgedList = (
-    { catalog }: Workbench,
+    { catalog }: LibraryContext,
     job: Job,
     format: ListFormat,
     plan: PreparedPurge,
@@ -102,10 +102,15 @@ function* queuedDetails(catalog: Catalog, { trackIds, keeperIds }: Playlist): St
 }
 
 /** Only a cloud purge playlist has a detailed list. */
-export const playlistList = async (bench: Workbench, job: Job, format: ListFormat, id: string): Promise<string> => {
-    const { catalog } = bench;
+export const playlistList = async (
+    context: LibraryContext,
+    job: Job,
+    format: ListFormat,
+    id: string,
+): Promise<string> => {
+    const { catalog } = context;
     const asked = catalog.get('playlists', id);
-    if (asked?.kind === 'cloudPurge') await checkKeepers(bench, job, Object.values(asked.keeperIds));
+    if (asked?.kind === 'cloudPurge') await checkKeepers(context, job, Object.values(asked.keeperIds));
     const playlist = catalog.get('playlists', id);
     if (!playlist) return '';
     if (format === 'details') return job.inSteps(LABEL, queuedDetails(catalog, playlist));

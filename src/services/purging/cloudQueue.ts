@@ -9,7 +9,7 @@ import type { Job } from '../job';
 import { newPlaylist, playlistNameProblem, removeFromPlaylist } from '../playlists';
 import { settleReferences } from '../references';
 import { removalOf } from '../removal';
-import type { Workbench } from '../workbench';
+import type { LibraryContext } from '../libraryContext';
 
 export interface CloudTally {
     removed: number;
@@ -41,10 +41,10 @@ export const queueCloudTracks = async (
 };
 
 /** Takes a track out of the cloud purge playlist that holds it, if one does. */
-export const unqueue = async (bench: Workbench, trackId: string): Promise<void> => {
-    for (const { id, kind, trackIds } of bench.catalog.all('playlists')) {
+export const unqueue = async (context: LibraryContext, trackId: string): Promise<void> => {
+    for (const { id, kind, trackIds } of context.catalog.all('playlists')) {
         const position = kind === 'cloudPurge' ? trackIds.indexOf(trackId) : -1;
-        if (position >= 0) await removeFromPlaylist(bench, id, { position, trackId });
+        if (position >= 0) await removeFromPlaylist(context, id, { position, trackId });
     }
 };
 
@@ -52,26 +52,31 @@ export const unqueue = async (bench: Workbench, trackId: string): Promise<void> 
  * Call before acting on a list to delete. It checks those of the keepers that are files here, and then takes off every
  * list the tracks whose keeper is gone, lost or damaged. A keeper in a folder that can't be read keeps its status.
  */
-export const checkKeepers = async (bench: Workbench, job: Job, keeperIds: Iterable<string>): Promise<void> => {
-    const { catalog } = bench;
-    const unreachable = await checkFolders(bench);
+export const checkKeepers = async (context: LibraryContext, job: Job, keeperIds: Iterable<string>): Promise<void> => {
+    const { catalog } = context;
+    const unreachable = await checkFolders(context);
     const wanted = new Set(keeperIds);
     const files = catalog.localTracks().filter(({ id, rootId }) => wanted.has(id) && !unreachable.has(rootId ?? ''));
     job.begin('Checking keepers', files.length);
     for (const [index, keeper] of files.entries()) {
-        await job.reach(index);
-        await proveRecord(bench, keeper, { thorough: true, onBlock: () => job.breathe() });
+        await job.reportProgress(index);
+        await proveRecord(context, keeper, { thorough: true, onBlock: () => job.checkpoint() });
     }
-    await settleReferences(bench);
+    await settleReferences(context);
 };
 
 /** Deletes the playlist and its tracks in one step. */
-export const deleteCloudPlaylist = async (bench: Workbench, job: Job, tally: CloudTally, id: string): Promise<void> => {
-    const { catalog } = bench;
+export const deleteCloudPlaylist = async (
+    context: LibraryContext,
+    job: Job,
+    tally: CloudTally,
+    id: string,
+): Promise<void> => {
+    const { catalog } = context;
     const asked = catalog.get('playlists', id);
     if (!asked) return;
-    await checkKeepers(bench, job, Object.values(asked.keeperIds));
-    await job.breathe();
+    await checkKeepers(context, job, Object.values(asked.keeperIds));
+    await job.checkpoint();
     const { trackIds, keeperIds } = catalog.get('playlists', id) ?? asked;
     await catalog.commit(() => {
         const removal = removalOf(

@@ -3,7 +3,7 @@ import { markedIds } from '../intentional';
 import { proveDigests, proveRecord, type Proof } from '../files/fileRecords';
 import type { Job } from '../job';
 import { unsettledEntries } from '../trash/settleTrash';
-import type { Workbench } from '../workbench';
+import type { LibraryContext } from '../libraryContext';
 import { queuedIds } from './cloudQueue';
 
 const KEEPER_PROBLEMS: Record<Exclude<Proof, 'asRecorded'>, SkipReason> = {
@@ -15,15 +15,15 @@ const KEEPER_PROBLEMS: Record<Exclude<Proof, 'asRecorded'>, SkipReason> = {
 
 /** A plan may be old by the time a group's turn comes. The check says why the group must be skipped, if it must. */
 export const groupChecker = (
-    bench: Workbench,
+    context: LibraryContext,
     job: Job,
     waivedSetIds: readonly string[],
 ): ((plan: GroupPlan) => Promise<SkipReason | null>) => {
-    const { catalog } = bench;
+    const { catalog } = context;
     const marked = markedIds(catalog.all('intentionalSets'), waivedSetIds);
     const queued = queuedIds(catalog.all('playlists'));
     const unsettled = new Set(unsettledEntries(catalog).map(({ track }) => track.id));
-    const onBlock = () => job.breathe();
+    const onBlock = () => job.checkpoint();
 
     return async ({ group: { members }, keeper, going }) => {
         // A record is replaced, never edited, so one that has changed is another object.
@@ -33,15 +33,15 @@ export const groupChecker = (
         if (members.some(({ id }) => unsettled.has(id))) return 'unfinishedMove';
 
         if (keeper.status === 'local') {
-            const proof = await proveRecord(bench, keeper, { thorough: true, onBlock });
+            const proof = await proveRecord(context, keeper, { thorough: true, onBlock });
             if (proof !== 'asRecorded') return KEEPER_PROBLEMS[proof];
         }
         // Every file is read, even after one has failed, so that the next plan knows of them all.
         let reason: SkipReason | null = null;
         for (const track of going) {
             if (track.rootId === null) continue;
-            let proof = await proveRecord(bench, track, { onBlock });
-            if (proof === 'asRecorded') proof = await proveDigests(bench, track, keeper, onBlock);
+            let proof = await proveRecord(context, track, { onBlock });
+            if (proof === 'asRecorded') proof = await proveDigests(context, track, keeper, onBlock);
             if (proof !== 'asRecorded') reason ??= proof === 'unreadable' ? proof : 'fileChanged';
         }
         return reason;

@@ -11,7 +11,7 @@ import type { Job } from '../job';
 import { removalOf } from '../removal';
 import { settleTrash } from '../trash/settleTrash';
 import { moveToTrash } from '../trash/trashMove';
-import type { Workbench } from '../workbench';
+import type { LibraryContext } from '../libraryContext';
 import { queueCloudTracks } from './cloudQueue';
 import { groupChecker } from './groupCheck';
 import type { PreparedPurge, PurgeSummary } from './purgeSummary';
@@ -31,15 +31,15 @@ export class PurgeRun {
     private readonly toQueue: Purged[] = [];
 
     constructor(
-        private readonly bench: Workbench,
+        private readonly context: LibraryContext,
         private readonly job: Job,
         private readonly summary: PurgeSummary,
         private readonly plan: PreparedPurge,
     ) {}
 
     async run(trashFiles: boolean): Promise<void> {
-        await settleTrash(this.bench);
-        const whySkipped = groupChecker(this.bench, this.job, this.plan.search.waivedSetIds);
+        await settleTrash(this.context);
+        const whySkipped = groupChecker(this.context, this.job, this.plan.search.waivedSetIds);
         const passes = async (group: GroupPlan): Promise<boolean> => {
             const reason = await whySkipped(group);
             if (reason) this.summary.skipped.push({ group, reason });
@@ -61,7 +61,7 @@ export class PurgeRun {
     private async purgeRecords(groups: GroupPlan[], passes: (group: GroupPlan) => Promise<boolean>): Promise<void> {
         this.job.begin('Checking groups', groups.length);
         for (const [index, group] of groups.entries()) {
-            await this.job.reach(index);
+            await this.job.reportProgress(index);
             if (await passes(group)) for (const track of group.going) this.defer([track, group.keeper]);
         }
     }
@@ -71,9 +71,9 @@ export class PurgeRun {
         if (groups.length === 0) return;
         const { job, summary } = this;
         let waiting = groups.reduce((count, { going }) => count + going.filter(isLocal).length, 0);
-        const dealtWith = (count: number) => job.reach(summary.trashed, summary.trashed + (waiting -= count));
+        const dealtWith = (count: number) => job.reportProgress(summary.trashed, summary.trashed + (waiting -= count));
         job.begin('Moving files to the trash', waiting);
-        const usersOf = await indexFileUsers(this.bench, job);
+        const usersOf = await indexFileUsers(this.context, job);
 
         for (const plan of groups) {
             if (!(await passes(plan))) {
@@ -99,16 +99,16 @@ export class PurgeRun {
     }
 
     private async trash([track, keeper]: Purged, usersOf: Awaited<ReturnType<typeof indexFileUsers>>, twins: Track[]) {
-        const { bench, summary } = this;
+        const { context, summary } = this;
         try {
-            const place = bench.catalog.placeOf(track);
-            const users = place ? await usersOf(place) : { certain: [], possible: [] };
+            const ref = context.catalog.fileRefOf(track);
+            const users = ref ? await usersOf(ref) : { certain: [], possible: [] };
             const shared = users.certain.some(({ id }) => id !== track.id);
             if (!shared && (await this.move([track, keeper], [...users.possible, ...twins])) === 'trashed') {
                 summary.trashed++;
                 summary.trashedBytes += track.sizeBytes ?? 0;
                 this.count(track);
-            } else if (isLocal(keeper) && !(await hasRecordedSize(bench, keeper))) {
+            } else if (isLocal(keeper) && !(await hasRecordedSize(context, keeper))) {
                 summary.failed++;
             } else {
                 await this.removeRecords([[track, keeper]]);
@@ -122,11 +122,11 @@ export class PurgeRun {
 
     private async move([track, keeper]: Purged, possibleUsers: Track[]) {
         const witnessIds = isLocal(keeper) ? [keeper.id] : [];
-        for (const user of this.bench.catalog.tracksOf(possibleUsers.map(({ id }) => id))) {
+        for (const user of this.context.catalog.tracksOf(possibleUsers.map(({ id }) => id))) {
             const isNew = user.id !== track.id && !witnessIds.includes(user.id);
-            if (isNew && (await hasRecordedSize(this.bench, user))) witnessIds.push(user.id);
+            if (isNew && (await hasRecordedSize(this.context, user))) witnessIds.push(user.id);
         }
-        return moveToTrash(this.bench, { track, purgeId: this.id, keeperId: keeper.id, witnessIds });
+        return moveToTrash(this.context, { track, purgeId: this.id, keeperId: keeper.id, witnessIds });
     }
 
     private count(track: Track): void {
@@ -135,7 +135,7 @@ export class PurgeRun {
     }
 
     private async removeRecords(batch: Purged[]): Promise<void> {
-        const { catalog } = this.bench;
+        const { catalog } = this.context;
         await catalog.commit(() =>
             removalOf(
                 catalog,
@@ -155,7 +155,7 @@ export class PurgeRun {
         if (this.toQueue.length === 0) return;
         const keeperIds = new Map(this.toQueue.map(([track, keeper]) => [track.id, keeper.id]));
         this.summary.cloudPlaylist = await queueCloudTracks(
-            this.bench.catalog,
+            this.context.catalog,
             keeperIds,
             this.plan.search.waivedSetIds,
         );

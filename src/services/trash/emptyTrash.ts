@@ -1,6 +1,6 @@
 import type { TrashEntry } from '../../types/records';
 import type { Job } from '../job';
-import type { Workbench } from '../workbench';
+import type { LibraryContext } from '../libraryContext';
 import { replacementChecker } from './replaced';
 import { settleTrash } from './settleTrash';
 import { discardEntry } from './trashMove';
@@ -20,21 +20,21 @@ export const expiryOf = (entry: TrashEntry): number => Date.parse(entry.trashedA
 
 /** Deletes the entries for good. Unless the user has agreed to lose a last copy, it holds those that are not replaced. */
 export const deleteEntries = async (
-    bench: Workbench,
+    context: LibraryContext,
     job: Job,
     tally: EmptyTally,
     ids: readonly string[],
     evenLastCopies = false,
 ): Promise<void> => {
-    await settleTrash(bench);
-    const isReplaced = replacementChecker(bench, job);
+    await settleTrash(context);
+    const isReplaced = replacementChecker(context, job);
     job.begin('Deleting files', ids.length);
     for (const id of ids) {
-        await job.reach(tally.deleted, ids.length - tally.held.length);
-        const entry = bench.catalog.get('trash', id);
+        await job.reportProgress(tally.deleted, ids.length - tally.held.length);
+        const entry = context.catalog.get('trash', id);
         if (entry?.state !== 'trashed') continue;
         if (evenLastCopies || (await isReplaced(entry))) {
-            await discardEntry(bench, entry);
+            await discardEntry(context, entry);
             tally.deleted++;
             tally.freedBytes += entry.track.sizeBytes ?? 0;
         } else {
@@ -44,11 +44,11 @@ export const deleteEntries = async (
 };
 
 /** The only deletion that the user doesn't ask for. */
-export const deleteExpiredEntries = async (bench: Workbench, job: Job): Promise<void> => {
-    const expired = bench.catalog.all('trash').filter((entry) => expiryOf(entry) < Date.now());
+export const deleteExpiredEntries = async (context: LibraryContext, job: Job): Promise<void> => {
+    const expired = context.catalog.all('trash').filter((entry) => expiryOf(entry) < Date.now());
     if (expired.length > 0)
         await deleteEntries(
-            bench,
+            context,
             job,
             emptyTrashTally(),
             expired.map(({ id }) => id),

@@ -5,11 +5,11 @@ import { appendTo, memoize } from '../../utils/collections';
 import { forEachInSteps, nullUnlessCancelled, type Pacer } from '../../utils/steps';
 import { proveRecord, rereadRecord } from '../files/fileRecords';
 import { compareFiles } from '../files/reading';
-import type { Workbench } from '../workbench';
-import { trashPlaceOf } from './trashMove';
+import type { LibraryContext } from '../libraryContext';
+import { trashRefOf } from './trashMove';
 
 /** The files of the library by song and by size, for entries that have no keeper of their own. */
-const indexFiles = async ({ catalog }: Workbench, pacer: Pacer): Promise<Map<string | number | null, Track[]>> => {
+const indexFiles = async ({ catalog }: LibraryContext, pacer: Pacer): Promise<Map<string | number | null, Track[]>> => {
     const index = new Map<string | number | null, Track[]>();
     await pacer.run(
         forEachInSteps(catalog.localTracks(), (track) => {
@@ -25,29 +25,32 @@ const indexFiles = async ({ catalog }: Workbench, pacer: Pacer): Promise<Map<str
  * identical to it or a whole copy of the same recording. A leftover copy can be replaced by any file in the library.
  * Whatever can't be read proves nothing.
  */
-export const replacementChecker = (bench: Workbench, pacer: Pacer): ((entry: TrashEntry) => Promise<boolean>) => {
-    const { catalog, files } = bench;
-    const onBlock = () => pacer.breathe();
-    const prove = memoize((keeper: Track) => proveRecord(bench, keeper, { thorough: true, onBlock }));
+export const replacementChecker = (
+    context: LibraryContext,
+    pacer: Pacer,
+): ((entry: TrashEntry) => Promise<boolean>) => {
+    const { catalog, files } = context;
+    const onBlock = () => pacer.checkpoint();
+    const prove = memoize((keeper: Track) => proveRecord(context, keeper, { thorough: true, onBlock }));
     let index: Awaited<ReturnType<typeof indexFiles>> | undefined;
 
     const candidatesFor = async ({ keeperId }: TrashEntry, track: Track): Promise<Track[]> => {
         if (keeperId) return catalog.tracksOf([keeperId]);
-        index ??= await indexFiles(bench, pacer);
+        index ??= await indexFiles(context, pacer);
         const alike = [...(index.get(songKey(track)) ?? []), ...(index.get(track.sizeBytes) ?? [])];
         return catalog.tracksOf([...new Set(alike.map(({ id }) => id))]);
     };
 
     const isReplaced = async (entry: TrashEntry): Promise<boolean> => {
-        const copy = trashPlaceOf(entry);
+        const copy = trashRefOf(entry);
         // A record from format 1 lacks the tags that tell two recordings apart.
-        const track = entry.track.format ? entry.track : await rereadRecord(bench, entry.track, copy);
+        const track = entry.track.format ? entry.track : await rereadRecord(context, entry.track, copy);
         for (const keeper of await candidatesFor(entry, track)) {
-            const place = keeper.status === 'local' && catalog.placeOf(keeper);
-            if (!place) continue;
+            const ref = keeper.status === 'local' && catalog.fileRefOf(keeper);
+            if (!ref) continue;
             const stands =
                 (!keeper.damaged && isSameRecording(track, keeper)) ||
-                (keeper.sizeBytes === track.sizeBytes && (await compareFiles(files, place, copy, onBlock)) === 'all');
+                (keeper.sizeBytes === track.sizeBytes && (await compareFiles(files, ref, copy, onBlock)) === 'all');
             if (stands && (await prove(keeper)) === 'asRecorded') return true;
         }
         return false;

@@ -2,16 +2,16 @@ import type { TrashEntry } from '../../types/records';
 import type { Track } from '../../types/track';
 import type { Catalog } from '../catalog';
 import { compareFiles } from '../files/reading';
-import type { Workbench } from '../workbench';
-import { settleMove, trashPlaceOf } from './trashMove';
+import type { LibraryContext } from '../libraryContext';
+import { settleMove, trashRefOf } from './trashMove';
 
 /** Takes a recorded restore to its end, judging only by what is on disk. */
-const settleRestore = async ({ catalog, files }: Workbench, entry: TrashEntry): Promise<void> => {
+const settleRestore = async ({ catalog, files }: LibraryContext, entry: TrashEntry): Promise<void> => {
     const track: Track = { ...entry.track, ...entry.restoreTo, status: 'local' };
-    const target = catalog.placeOf(track);
+    const target = catalog.fileRefOf(track);
     if (target && !(await files.canRead(target.root))) return;
 
-    const copy = trashPlaceOf(entry);
+    const copy = trashRefOf(entry);
     // The trash's copy is gone only once it was renamed, or the restored file was found whole.
     const copyGone = (await files.sizeOf(copy)) === null;
     const atTarget = copyGone ? 'all' : target && (await compareFiles(files, target, copy));
@@ -27,16 +27,16 @@ const settleRestore = async ({ catalog, files }: Workbench, entry: TrashEntry): 
     await catalog.commit(() => ({ put: { trash: [{ ...entry, state: 'trashed', restoreTo: null }] } }));
 };
 
-export const settleEntry = async (bench: Workbench, id: string): Promise<void> => {
-    const entry = bench.catalog.get('trash', id);
-    if (entry?.state === 'moving') await settleMove(bench, entry);
-    if (entry?.state === 'restoring') await settleRestore(bench, entry);
+export const settleEntry = async (context: LibraryContext, id: string): Promise<void> => {
+    const entry = context.catalog.get('trash', id);
+    if (entry?.state === 'moving') await settleMove(context, entry);
+    if (entry?.state === 'restoring') await settleRestore(context, entry);
 };
 
 export const unsettledEntries = (catalog: Catalog): TrashEntry[] =>
     catalog.all('trash').filter(({ state }) => state !== 'trashed');
 
 /** Finishes what a kill or a failure left half done. An entry that still can't be settled waits for the next time. */
-export const settleTrash = async (bench: Workbench): Promise<void> => {
-    for (const { id } of unsettledEntries(bench.catalog)) await settleEntry(bench, id).catch(() => undefined);
+export const settleTrash = async (context: LibraryContext): Promise<void> => {
+    for (const { id } of unsettledEntries(context.catalog)) await settleEntry(context, id).catch(() => undefined);
 };

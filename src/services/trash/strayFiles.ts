@@ -1,6 +1,6 @@
 import { shownTitle } from '../../dedupe/trackKinds';
 import { extensionOf, safeFileName } from '../../formats/fileNames';
-import { MUSIC_ROOT, TRASH_ROOT, type Place } from '../../types/files';
+import { MUSIC_ROOT, TRASH_ROOT, type FileRef } from '../../types/files';
 import type { TrashEntry } from '../../types/records';
 import type { Track } from '../../types/track';
 import { newId } from '../../utils/ids';
@@ -8,22 +8,25 @@ import { Pacer } from '../../utils/steps';
 import { FILE_BATCH_SIZE, withBatchedWrites } from '../batches';
 import { rereadRecord } from '../files/fileRecords';
 import { listFiles } from '../files/listFiles';
-import { trackMaker } from '../importing/intake';
+import { trackFactory } from '../importing/trackWriter';
 import { pathKey } from '../importing/samePaths';
 import type { Job } from '../job';
-import type { Workbench } from '../workbench';
+import type { LibraryContext } from '../libraryContext';
 import { settleTrash, unsettledEntries } from './settleTrash';
-import { discardEntry, moveToTrash, trashPlaceOf } from './trashMove';
+import { discardEntry, moveToTrash, trashRefOf } from './trashMove';
 
 /** Makes the record of a file in one of the app's own folders that has none, even if it doesn't read as audio. */
-const recordMaker = (bench: Workbench): ((place: Place) => Promise<Track>) => {
-    const makeTrack = trackMaker(bench.catalog);
+const recordMaker = (context: LibraryContext): ((ref: FileRef) => Promise<Track>) => {
+    const makeTrack = trackFactory(context.catalog);
     const unknown = { title: '', artist: '', album: '', durationMs: 0, source: 'file', status: 'local' } as const;
-    return (place) => rereadRecord(bench, makeTrack({ ...unknown, rootId: MUSIC_ROOT, filePath: place.path }), place);
+    return (ref) => rereadRecord(context, makeTrack({ ...unknown, rootId: MUSIC_ROOT, filePath: ref.path }), ref);
 };
 
 /** The paths of the copies in the app's music folder whose records are gone. */
-export const findLeftoverCopies = async ({ catalog, files }: Workbench, pacer = new Pacer()): Promise<string[]> => {
+export const findLeftoverCopies = async (
+    { catalog, files }: LibraryContext,
+    pacer = new Pacer(),
+): Promise<string[]> => {
     const { paths } = await listFiles(files, MUSIC_ROOT, pacer);
     const unsettled = unsettledEntries(catalog);
     const users = [...catalog.all('tracks'), ...unsettled.map(({ track, restoreTo }) => restoreTo ?? track)];
@@ -32,14 +35,18 @@ export const findLeftoverCopies = async ({ catalog, files }: Workbench, pacer = 
     return paths.filter((filePath) => !used.has(pathKey({ filePath })));
 };
 
-export const trashLeftoverCopies = async (bench: Workbench, job: Job, tally: { trashed: number }): Promise<void> => {
-    await settleTrash(bench);
-    const paths = await findLeftoverCopies(bench, job);
-    const [recordOf, purgeId] = [recordMaker(bench), newId()];
+export const trashLeftoverCopies = async (
+    context: LibraryContext,
+    job: Job,
+    tally: { trashed: number },
+): Promise<void> => {
+    await settleTrash(context);
+    const paths = await findLeftoverCopies(context, job);
+    const [recordOf, purgeId] = [recordMaker(context), newId()];
     job.begin('Moving copies to the trash', paths.length);
     for (const path of paths) {
-        await job.reach(tally.trashed);
-        await moveToTrash(bench, {
+        await job.reportProgress(tally.trashed);
+        await moveToTrash(context, {
             track: await recordOf({ root: MUSIC_ROOT, path }),
             purgeId,
             keeperId: null,
@@ -50,12 +57,12 @@ export const trashLeftoverCopies = async (bench: Workbench, job: Job, tally: { t
 };
 
 /** For a database that has started afresh: brings the app's copies of chosen files back into the library. */
-export const recoverKeptCopies = async (bench: Workbench, job: Job): Promise<void> => {
-    const paths = await findLeftoverCopies(bench, job);
-    const recordOf = recordMaker(bench);
-    await withBatchedWrites(bench.catalog, FILE_BATCH_SIZE, async (put) => {
+export const recoverKeptCopies = async (context: LibraryContext, job: Job): Promise<void> => {
+    const paths = await findLeftoverCopies(context, job);
+    const recordOf = recordMaker(context);
+    await withBatchedWrites(context.catalog, FILE_BATCH_SIZE, async (put) => {
         for (const path of paths) {
-            await job.breathe();
+            await job.checkpoint();
             await put(await recordOf({ root: MUSIC_ROOT, path }));
         }
     });
@@ -65,20 +72,20 @@ export const recoverKeptCopies = async (bench: Workbench, job: Job): Promise<voi
  * Gives an entry to each file in the trash that has lost its own. Its old place is unknown, so it restores into the app.
  * An entry that has lost its file, as when a deletion was cut short, is dropped.
  */
-export const recoverTrashFiles = async (bench: Workbench, job: Job): Promise<void> => {
-    const { catalog, files } = bench;
-    const [recordOf, purgeId] = [recordMaker(bench), newId()];
+export const recoverTrashFiles = async (context: LibraryContext, job: Job): Promise<void> => {
+    const { catalog, files } = context;
+    const [recordOf, purgeId] = [recordMaker(context), newId()];
     const listed = await files.list({ root: TRASH_ROOT, path: '' });
     const names = new Set(listed.map(({ name }) => name));
     for (const entry of catalog.all('trash')) {
         if (entry.state !== 'trashed' || names.has(entry.id)) continue;
-        if ((await files.sizeOf(trashPlaceOf(entry))) === null) await discardEntry(bench, entry);
+        if ((await files.sizeOf(trashRefOf(entry))) === null) await discardEntry(context, entry);
     }
     for (const file of listed) {
         const id = file.name;
         if (catalog.get('trash', id) || id.startsWith('.') || file.isFolder) continue;
-        await job.breathe();
-        const read = await recordOf(trashPlaceOf({ id }));
+        await job.checkpoint();
+        const read = await recordOf(trashRefOf({ id }));
         const track = { ...read, filePath: `${id}/${safeFileName(`${shownTitle(read)}.${extensionOf(read.format)}`)}` };
         const trashedAt = new Date().toISOString();
         const entry: TrashEntry = {

@@ -1,12 +1,12 @@
-import { splitEnding } from '../../formats/fileNames';
+import { splitExtension } from '../../formats/fileNames';
 import { AppError } from '../../types/errors';
 import { isDiskFull } from '../../utils/errors';
 import { freeName } from '../../utils/wording';
 import { adoptFolder, relinkFolder, type PickedFolder } from '../folders';
 import type { Job } from '../job';
-import type { Workbench } from '../workbench';
+import type { LibraryContext } from '../libraryContext';
 import { settleEntry } from './settleTrash';
-import { transfer, trashPlaceOf } from './trashMove';
+import { transfer, trashRefOf } from './trashMove';
 
 export interface RestoreTally {
     restored: number;
@@ -19,34 +19,38 @@ const notRestored = (cause: string) => new AppError("The file wasn't restored", 
 
 /** Brings back the record and the file, to its own folder unless given another. Never overwrites. */
 export const restoreFromTrash = async (
-    bench: Workbench,
+    context: LibraryContext,
     id: string,
     intoRootId?: string,
 ): Promise<'restored' | 'needsFolder'> => {
-    const { catalog, files } = bench;
-    await settleEntry(bench, id);
+    const { catalog, files } = context;
+    await settleEntry(context, id);
     const entry = catalog.get('trash', id);
     if (!entry) return 'restored';
     const rootId = intoRootId ?? entry.track.rootId;
-    const home = catalog.placeOf({ rootId, filePath: entry.track.filePath });
+    const home = catalog.fileRefOf({ rootId, filePath: entry.track.filePath });
     if (entry.state !== 'trashed' || !home || !(await files.canRead(home.root))) return 'needsFolder';
-    const size = await files.sizeOf(trashPlaceOf(entry));
+    const size = await files.sizeOf(trashRefOf(entry));
     if (size === null) throw notRestored('It is no longer in the trash.');
 
-    const [stem, ending] = splitEnding(home.path);
-    const path = await freeName(stem, async (name) => (await files.sizeOf({ ...home, path: name })) !== null, ending);
+    const [stem, extension] = splitExtension(home.path);
+    const path = await freeName(
+        stem,
+        async (name) => (await files.sizeOf({ ...home, path: name })) !== null,
+        extension,
+    );
     const recordIntent = (filePath: string) =>
         catalog.commit(() => ({ put: { trash: [{ ...entry, state: 'restoring', restoreTo: { rootId, filePath } }] } }));
     await recordIntent(path);
 
     let failure: unknown = null;
     try {
-        const made = await transfer(files, trashPlaceOf(entry), { ...home, path }, size);
+        const made = await transfer(files, trashRefOf(entry), { ...home, path }, size);
         if (made.path !== path) await recordIntent(made.path);
     } catch (error) {
         failure = error;
     }
-    await settleEntry(bench, id);
+    await settleEntry(context, id);
     if (!catalog.get('trash', id)) return 'restored';
     throw isDiskFull(failure)
         ? failure
@@ -54,25 +58,25 @@ export const restoreFromTrash = async (
 };
 
 /** The picked folder is taken for the entry's own if it holds that folder's files, or else as a new place for it. */
-const rootIdFor = async (bench: Workbench, id: string, picked: PickedFolder): Promise<string> => {
-    const own = bench.catalog.get('folders', bench.catalog.get('trash', id)?.track.rootId);
-    return own && (await relinkFolder(bench, own.id, picked)) ? own.id : (await adoptFolder(bench, picked)).id;
+const rootIdFor = async (context: LibraryContext, id: string, picked: PickedFolder): Promise<string> => {
+    const own = context.catalog.get('folders', context.catalog.get('trash', id)?.track.rootId);
+    return own && (await relinkFolder(context, own.id, picked)) ? own.id : (await adoptFolder(context, picked)).id;
 };
 
 /** With `picked`, restores into that folder. One entry's failure is thrown; among several, only a full disk stops it. */
 export const restoreEntries = async (
-    bench: Workbench,
+    context: LibraryContext,
     job: Job,
     tally: RestoreTally,
     ids: readonly string[],
     picked?: PickedFolder,
 ): Promise<void> => {
     job.begin('Restoring files', ids.length);
-    const intoRootId = picked && (await rootIdFor(bench, ids[0], picked));
+    const intoRootId = picked && (await rootIdFor(context, ids[0], picked));
     for (const id of ids) {
-        await job.reach(tally.restored, ids.length - tally.failed - tally.needFolder.length);
+        await job.reportProgress(tally.restored, ids.length - tally.failed - tally.needFolder.length);
         try {
-            if ((await restoreFromTrash(bench, id, intoRootId)) === 'restored') tally.restored++;
+            if ((await restoreFromTrash(context, id, intoRootId)) === 'restored') tally.restored++;
             else tally.needFolder.push(id);
         } catch (error) {
             tally.failed++;

@@ -37,9 +37,9 @@ const shareList = async (
 
 export const exportDuplicates = action(async ({ commands, searching }, format: ListFormat) => {
     const view = useGroupView.getState();
-    const findings = await searching.findings(view);
-    if (findings && (await shareList('Duplicates', format, () => commands.exportDuplicates(format, view)))) {
-        showToast(`Export covers ${coverage(findings.groups.length, findings.search.groupCount)}`);
+    const results = await searching.results(view);
+    if (results && (await shareList('Duplicates', format, () => commands.exportDuplicates(format, view)))) {
+        showToast(`Export covers ${coverage(results.groups.length, results.search.groupCount)}`);
     }
 });
 
@@ -56,7 +56,7 @@ export const exportMusicPlaylist = action(({ commands }, libraryId: string, kind
 );
 
 export const showFile = action(async ({ catalog, files }, track: Track) => {
-    const place = catalog.placeOf(track);
-    if (!place || (await files.sizeOf(place)) === null) return showToast('File missing');
-    if (!(await shareFile(safeFileName(fileNameOf(track)), place))) showToast(NO_SHARING);
+    const ref = catalog.fileRefOf(track);
+    if (!ref || (await files.sizeOf(ref)) === null) return showToast('File missing');
+    if (!(await shareFile(safeFileName(fileNameOf(track)), ref))) showToast(NO_SHARING);
 });

@@ -1,9 +1,9 @@
 import { OUTDATED_EXPORT } from '../../content/importWording';
 import type { Result } from '../../services/commands';
 import { chooseFiles, chooseFolder } from '../../services/device/pickers';
-import type { ImportTally } from '../../services/importing/intake';
+import type { ImportTally } from '../../services/importing/trackWriter';
 import type { ChosenFile } from '../../types/files';
-import { counted, withCommas } from '../../utils/wording';
+import { pluralize, formatCount } from '../../utils/wording';
 import { choose, inform } from '../dialogs';
 import { action, announce, operate } from './running';
 
@@ -12,10 +12,10 @@ const runImport = async (start: () => Promise<Result<ImportTally>>): Promise<voi
     if (!result || (result.failure && result.tally.added === 0)) return;
     const { added, skipped, failures, lost, outdated } = result.tally;
     if (outdated) return inform('This export is out of date', OUTDATED_EXPORT);
-    const counts = `${withCommas(added)} added, ${withCommas(skipped)} skipped, ${withCommas(failures.length)} failed`;
+    const counts = `${formatCount(added)} added, ${formatCount(skipped)} skipped, ${formatCount(failures.length)} failed`;
     announce(
         result,
-        lost > 0 ? `${counts}. ${counted(lost, 'track is', 'tracks are')} no longer in the export` : counts,
+        lost > 0 ? `${counts}. ${pluralize(lost, 'track is', 'tracks are')} no longer in the export` : counts,
     );
 };
 

@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 import { damagedRecordsMessage } from '../../content/operationWording';
 import { deleteDeviceDatabase, openDeviceSql } from '../../services/device/database';
 import { deviceFiles } from '../../services/device/files';
-import { readSettings } from '../../services/device/settingsFile';
+import { readSettings } from '../../services/device/settingsStorage';
 import { openEngine, type Engine } from '../../services/engine';
 import { openSqliteStore } from '../../services/storage/sqliteStore';
 import { AppError } from '../../types/errors';
@@ -13,7 +13,7 @@ import { useBrowsing } from '../browsing';
 import { inform } from '../dialogs';
 import { useGroupView } from '../groupView';
 import { useOverlays } from '../overlays';
-import { usePreferences } from '../preferences';
+import { useSettings } from '../settings';
 import { useSession } from '../session';
 import { hideToast } from '../toast';
 
@@ -39,7 +39,7 @@ export const openLibrary = (): Promise<void> =>
     inTurn(async () => {
         if (useSession.getState().engine) return;
         const [engine, settings] = await Promise.all([openOnDevice(), readSettings()]);
-        usePreferences.setState(settings);
+        useSettings.setState(settings);
         useSession.setState({ engine, failure: null });
         const { damagedCollections, commands } = engine;
         if (damagedCollections.size > 0)

@@ -3,7 +3,7 @@ import { shownTitle } from '../../dedupe/trackKinds';
 import { playlistNameProblem, type PlaylistItem } from '../../services/playlists';
 import type { Playlist } from '../../types/records';
 import type { Track } from '../../types/track';
-import { counted } from '../../utils/wording';
+import { pluralize } from '../../utils/wording';
 import { ask, askName, inform } from '../dialogs';
 import { closeIfOpen } from '../router';
 import { showToast } from '../toast';
@@ -13,7 +13,7 @@ export const addToNewPlaylist = action(async ({ catalog, commands }, ids: readon
     const problemWith = (name: string) => playlistNameProblem(catalog, name);
     const name = await askName({ title: 'New playlist', initial: '', problemWith });
     if (name === null) return;
-    showToast(`${counted(await commands.createPlaylist(name, ids), 'track')} added to the new playlist`);
+    showToast(`${pluralize(await commands.createPlaylist(name, ids), 'track')} added to the new playlist`);
     onAdded();
 });
 
@@ -37,17 +37,20 @@ export const deleteOnePlaylist = action(async ({ catalog, commands }, { id, name
     const message =
         kind === 'user'
             ? 'Its tracks stay in the library.'
-            : `This also removes its ${counted(trackIds.length, 'cloud track')} from this app. ${NEVER_CHANGED}`;
+            : `This also removes its ${pluralize(trackIds.length, 'cloud track')} from this app. ${NEVER_CHANGED}`;
     if (!(await ask({ icon: 'trash-outline', title: `Delete "${name}"?`, message, action: 'Delete' }))) return;
 
     if (kind === 'user') await commands.deleteUserPlaylist(id);
     const result = kind === 'cloudPurge' ? await operate(() => commands.deleteCloudPlaylist(id)) : null;
     if (result?.state === 'done') {
         const { removed, spared } = result.tally;
-        const title = `${counted(removed, 'cloud track')} removed`;
+        const title = `${pluralize(removed, 'cloud track')} removed`;
         if (spared === 0) showToast(title);
         else
-            inform(title, `${counted(spared, 'track stays', 'tracks stay')}: the keeper's file is missing or damaged.`);
+            inform(
+                title,
+                `${pluralize(spared, 'track stays', 'tracks stay')}: the keeper's file is missing or damaged.`,
+            );
     }
     if (!catalog.get('playlists', id)) closeIfOpen('Playlist');
 });

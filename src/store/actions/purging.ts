@@ -1,5 +1,5 @@
 import type { PreparedPurge } from '../../services/purging/purgeSummary';
-import { withCommas } from '../../utils/wording';
+import { formatCount } from '../../utils/wording';
 import { useGroupView } from '../groupView';
 import { openOverlay, topOverlay } from '../overlays';
 import { openedEngine } from '../session';
@@ -21,5 +21,5 @@ export const confirmPurge = action(async ({ commands }, plan: PreparedPurge, tra
     openOverlay({ kind: 'purgeSummary', purge: { plan, trashFiles, result } });
     const { purgedIds, removed } = result.tally;
     const queued = removed.kinds.cloud ?? 0;
-    announce(result, `${withCommas(purgedIds.size - queued)} removed, ${withCommas(queued)} queued`);
+    announce(result, `${formatCount(purgedIds.size - queued)} removed, ${formatCount(queued)} queued`);
 });

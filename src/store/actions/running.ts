@@ -1,6 +1,10 @@
 import { OPERATION_WORDING } from '../../content/operationWording';
 import { keepAwakeDuring } from '../../services/device/keepAwake';
-import { askNoticePermission, noticePermission, postNotice } from '../../services/device/notices';
+import {
+    requestNotificationPermission,
+    notificationPermission,
+    postNotification,
+} from '../../services/device/notifications';
 import type { Engine } from '../../services/engine';
 import type { Outcome } from '../../services/operations';
 import { LibraryDamaged } from '../../types/errors';
@@ -8,7 +12,7 @@ import type { Operation } from '../../types/records';
 import { toAppError } from '../../utils/errors';
 import { ask } from '../dialogs';
 import { isOverlayOpen, openOverlay } from '../overlays';
-import { usePreferences } from '../preferences';
+import { useSettings } from '../settings';
 import { openedEngine } from '../session';
 import { showToast } from '../toast';
 import { startAfresh } from './launch';
@@ -58,11 +62,11 @@ export const endingOf = ({ id, state }: Operation): string => `${OPERATION_WORDI
 /** Posts a notification for a finished operation, if that is allowed. The screen says the same, so failing is no loss. */
 const notify = (outcome: Operation, detail: string): void => {
     const post = async (): Promise<void> => {
-        const permission = await noticePermission();
-        const answer = permission === 'undetermined' ? await askNoticePermission() : permission;
-        if (answer === 'granted') await postNotice(endingOf(outcome), detail);
+        const permission = await notificationPermission();
+        const answer = permission === 'undetermined' ? await requestNotificationPermission() : permission;
+        if (answer === 'granted') await postNotification(endingOf(outcome), detail);
     };
-    if (outcome.state === 'done' && usePreferences.getState().notificationsOn) post().catch(() => undefined);
+    if (outcome.state === 'done' && useSettings.getState().notificationsOn) post().catch(() => undefined);
 };
 
 /** Says how an operation ended, in a toast and a notification. */

@@ -3,7 +3,7 @@ import { ALL_GROUPS, scopeUnder } from '../../dedupe/groupView';
 import type { IntentionalSet } from '../../types/records';
 import type { Criterion, DupeGroup, FilterRule, SearchOptions } from '../../types/search';
 import type { Track } from '../../types/track';
-import { counted } from '../../utils/wording';
+import { pluralize } from '../../utils/wording';
 import { ask } from '../dialogs';
 import { changeGroupView, useGroupView } from '../groupView';
 import { openOverlay } from '../overlays';
@@ -24,7 +24,7 @@ export const runSearch = action(async ({ commands, searching }, options: SearchO
     if (outcome?.state !== 'done' || !search) return;
     changeGroupView(ALL_GROUPS);
     goHome('Duplicates');
-    announce(outcome, `${counted(search.groupCount, 'group')}, ${caseSetting(search.caseSensitive)}`);
+    announce(outcome, `${pluralize(search.groupCount, 'group')}, ${caseSetting(search.caseSensitive)}`);
 });
 
 export const switchCase = action(({ searching }, caseSensitive: boolean) => {
@@ -46,7 +46,7 @@ export const applyFilter = action(async ({ searching }, rules: readonly FilterRu
 
 export const markGroup = action(async ({ commands }, group: DupeGroup | undefined, criteria: readonly Criterion[]) => {
     if (!group) return showToast("Tap a group's heading to choose it first.");
-    const tracks = counted(group.members.length, 'track');
+    const tracks = pluralize(group.members.length, 'track');
     const message = `${matchKeyOf(group, criteria)}\nSearches will pass over these ${tracks}.`;
     const title = 'Mark this group intentional?';
     if (!(await ask({ icon: 'shield-checkmark-outline', title, message, action: 'Mark', harmless: true }))) return;
@@ -58,5 +58,5 @@ const markAgain = action(({ commands }, set: IntentionalSet) => commands.putInte
 
 export const unmarkSet = action(async ({ commands }, set: IntentionalSet) => {
     await commands.unmarkIntentional(set.id);
-    showToast(`${counted(set.trackIds.length, 'track')} unmarked`, () => markAgain(set));
+    showToast(`${pluralize(set.trackIds.length, 'track')} unmarked`, () => markAgain(set));
 });

@@ -1,15 +1,15 @@
-import { writeSettings } from '../../services/device/settingsFile';
+import { writeSettings } from '../../services/device/settingsStorage';
 import type { Settings } from '../../types/records';
-import { usePreferences } from '../preferences';
+import { useSettings } from '../settings';
 import { action } from './running';
 
 export const changeSettings = action(async (_engine, fields: Partial<Settings>) => {
-    const before = usePreferences.getState();
-    usePreferences.setState(fields);
+    const before = useSettings.getState();
+    useSettings.setState(fields);
     try {
-        await writeSettings(usePreferences.getState());
+        await writeSettings(useSettings.getState());
     } catch (error) {
-        usePreferences.setState(before);
+        useSettings.setState(before);
         throw error;
     }
 });

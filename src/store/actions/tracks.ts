@@ -2,7 +2,7 @@ import { passedOverLines } from '../../content/operationWording';
 import { isLost } from '../../dedupe/trackKinds';
 import type { Catalog } from '../../services/catalog';
 import type { Track } from '../../types/track';
-import { counted } from '../../utils/wording';
+import { pluralize } from '../../utils/wording';
 import { useBrowsing } from '../browsing';
 import { ask } from '../dialogs';
 import { openOverlay } from '../overlays';
@@ -26,31 +26,31 @@ const confirmDelete = (what: string, message: string): Promise<boolean> =>
     ask({ icon: 'trash-outline', title: `Delete ${what}?`, message, action: 'Delete' });
 
 const withPassedOver = (catalog: Catalog, line: string): string => {
-    const { folders, unreachableRootIds } = catalog.shown.getState();
+    const { folders, unreachableRootIds } = catalog.state.getState();
     return [line, ...passedOverLines(folders.filter(({ id }) => unreachableRootIds.has(id)))].join('\n');
 };
 
 export const deleteRecords = action(async ({ commands }, ids: readonly string[]) => {
     const message = 'Only the records leave this library and its playlists. No file is deleted.';
-    if (!(await confirmDelete(counted(ids.length, 'track'), message))) return;
+    if (!(await confirmDelete(pluralize(ids.length, 'track'), message))) return;
     const result = await operate(() => commands.deleteTracks(ids));
-    if (result) showToast(`${counted(result.tally.deleted, 'track')} deleted`);
+    if (result) showToast(`${pluralize(result.tally.deleted, 'track')} deleted`);
 });
 
 /** `tracks` are all lost, or all computer entries. */
 export const deleteDead = action(async ({ catalog, commands }, tracks: readonly Track[]) => {
     const areLost = isLost(tracks[0]);
-    const what = areLost ? counted(tracks.length, 'lost track') : counted(tracks.length, 'entry', 'entries');
+    const what = areLost ? pluralize(tracks.length, 'lost track') : pluralize(tracks.length, 'entry', 'entries');
     const message = areLost
         ? 'Files are checked again first, and a track whose file is back stays. Plays and playlist places go with a record.'
         : 'Only the records leave this app. Nothing changes on your computer, and nothing is listed to delete in Music.';
     if (!(await confirmDelete(what, message))) return;
     const result = await operate(() => commands.deleteDeadTracks(tracks.map(({ id }) => id)));
-    if (result) showToast(withPassedOver(catalog, `${counted(result.tally.deleted, 'track')} deleted`));
+    if (result) showToast(withPassedOver(catalog, `${pluralize(result.tally.deleted, 'track')} deleted`));
 });
 
 export const recheckFiles = action(async ({ catalog, commands }) => {
     const result = await operate(commands.recheck);
     const { length } = catalog.all('tracks').filter(isLost);
-    if (result && !result.failure) announce(result, withPassedOver(catalog, counted(length, 'lost track')));
+    if (result && !result.failure) announce(result, withPassedOver(catalog, pluralize(length, 'lost track')));
 });

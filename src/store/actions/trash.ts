@@ -3,7 +3,7 @@ import { chooseFolder } from '../../services/device/pickers';
 import type { Engine } from '../../services/engine';
 import type { TrashEntry } from '../../types/records';
 import { appendTo } from '../../utils/collections';
-import { counted, fileSize, withCommas } from '../../utils/wording';
+import { pluralize, formatBytes, formatCount } from '../../utils/wording';
 import { ask, choose } from '../dialogs';
 import { showToast } from '../toast';
 import { action, operate } from './running';
@@ -11,7 +11,7 @@ import { action, operate } from './running';
 const idsOf = (entries: readonly TrashEntry[]): string[] => entries.map(({ id }) => id);
 
 const nameOf = (entries: readonly TrashEntry[]): string =>
-    entries.length === 1 ? `"${shownTitle(entries[0].track)}"` : counted(entries.length, 'file');
+    entries.length === 1 ? `"${shownTitle(entries[0].track)}"` : pluralize(entries.length, 'file');
 
 /** Asks for a folder in place of each one that can't be read. Gives how many of the entries that restored. */
 const restoreIntoPickedFolders = async ({ catalog, commands }: Engine, ids: readonly string[]): Promise<number> => {
@@ -39,7 +39,7 @@ export const restoreEntries = action(async (engine, entries: readonly TrashEntry
     if (result.state === 'done') restored += await restoreIntoPickedFolders(engine, result.tally.needFolder);
     const left = entries.length - restored;
     if (left === 0) showToast(`Restored ${nameOf(entries)}`);
-    else showToast(`${counted(restored, 'file')} restored, ${withCommas(left)} still in the trash`);
+    else showToast(`${pluralize(restored, 'file')} restored, ${formatCount(left)} still in the trash`);
 });
 
 /** Deletes the entries that are replaced, and then asks separately about the rest. */
@@ -62,15 +62,15 @@ export const deleteEntriesForGood = action(async ({ commands }, entries: readonl
         deleted += second?.tally.deleted ?? 0;
         freedBytes += second?.tally.freedBytes ?? 0;
     }
-    showToast(`${counted(deleted, 'file')} deleted, ${fileSize(freedBytes)} freed`);
+    showToast(`${pluralize(deleted, 'file')} deleted, ${formatBytes(freedBytes)} freed`);
 });
 
-export const tidyLeftoverCopies = action(async ({ commands }) => {
+export const confirmTrashLeftovers = action(async ({ commands }) => {
     const { length } = await commands.findLeftoverCopies();
     if (length === 0) return showToast('There are no leftover copies.');
-    const title = `Trash ${counted(length, 'leftover copy', 'leftover copies')}?`;
+    const title = `Trash ${pluralize(length, 'leftover copy', 'leftover copies')}?`;
     const message = 'These are copies of chosen files whose tracks are no longer in the library. You can restore them.';
     if (!(await ask({ icon: 'trash-outline', title, message, action: 'Trash' }))) return;
     const result = await operate(commands.trashLeftoverCopies);
-    if (result) showToast(`${counted(result.tally.trashed, 'file')} moved to the trash`);
+    if (result) showToast(`${pluralize(result.tally.trashed, 'file')} moved to the trash`);
 });

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
-import { aroundDifferences, markCaseDifferences } from '../../../src/dedupe/caseMarks';
-import { layOutMatches, placeOfRow, rowsOfGroups } from '../../../src/dedupe/dupeRows';
+import { aroundDifferences, findCaseDifferences } from '../../../src/dedupe/caseDifferences';
+import { layOutMatches, anchorIndex, rowsOfGroups } from '../../../src/dedupe/dupeRows';
 import { findMatches } from '../../../src/dedupe/findMatches';
 import { shownGroups } from '../../../src/dedupe/groupView';
 import { IMPORT_ORDER, sortTracks } from '../../../src/dedupe/trackOrder';
@@ -46,8 +46,8 @@ test.each([
         ['Same', 'Same '],
         ['Same', 'Same'],
     ],
-])('marks the letters that differ in case among %j', (spellings, expected) => {
-    const runsOf = markCaseDifferences(spellings);
+])('finds the letters that differ in case among %j', (spellings, expected) => {
+    const runsOf = findCaseDifferences(spellings);
     const drawn = (text) =>
         runsOf(text)
             .map((run) => (run.differs ? `[${run.text}]` : run.text))
@@ -76,7 +76,7 @@ test('a row keeps its place across the switch, or gives it to the next group', (
     );
     const heldAt = (key) =>
         respecting[
-            placeOfRow(
+            anchorIndex(
                 respecting,
                 ignoring.find((row) => row.key === key),
             )
@@ -94,7 +94,7 @@ test('the text box shows a group when any member matches, whatever its case and 
 test('a long text is shortened around its differences, never across one', () => {
     const long = 'Word '.repeat(80);
     const runs = aroundDifferences(
-        markCaseDifferences([`${long}(Live) ${long}`, `${long}(live) ${long}`])(`${long}(Live) ${long}`),
+        findCaseDifferences([`${long}(Live) ${long}`, `${long}(live) ${long}`])(`${long}(Live) ${long}`),
     );
     expect(runs.map(({ text }) => text)).toEqual([
         'Word Word Word Word Word… Word Word (',

@@ -42,7 +42,7 @@ const addTracks = async ({ library, pick, chance }, first, count) => {
 const review = async ({ library, pick, chance, note }) => {
     const { searching } = library.engine;
     for (let taps = pick([0, 1, 2, 4, 6]); taps > 0; taps--) {
-        const { groups, search } = await searching.findings();
+        const { groups, search } = await searching.results();
         const [tap, name] = [
             pick(['switch', 'star', 'turnRound', 'turnRound']),
             nameOf(pick(pick(groups)?.members ?? [{}])),
@@ -51,7 +51,7 @@ const review = async ({ library, pick, chance, note }) => {
         if (tap === 'switch') await searching.setCaseSensitive(!search.caseSensitive);
         else if (name) await library[tap](name);
     }
-    const group = pick((await searching.findings()).groups);
+    const group = pick((await searching.results()).groups);
     if (group && chance(15)) await library.commands.markIntentional(group);
     const order = { field: pick(['importOrder', 'playCount']), descending: chance(2) };
     return { ...ALL_GROUPS, scope: pick(SCOPES), text: chance(5) ? 'tid' : '', order };
@@ -94,7 +94,7 @@ const isWhole = ({ status, onComputer, damaged }) => !damaged && (status !== 'de
 
 const purgeAndCompare = async ({ library, chance, meet }, view, songOf) => {
     const { commands } = library;
-    const { groups, judge, search } = await library.engine.searching.findings(view);
+    const { groups, judge, search } = await library.engine.searching.results(view);
     const rows = groups.flatMap((group) => {
         const { keeper, fateOf } = judge(group);
         return group.members.map((track) => ({ group, track, keeper, fate: fateOf(track) }));

@@ -3,7 +3,7 @@ import { Parser } from 'm3u8-parser';
 import fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { placeOfPath } from '../../../scripts/node/nodeFiles';
+import { fileRefAt } from '../../../scripts/node/nodeFiles';
 import { tallyOf, TestLibrary } from '../../support/testLibrary';
 
 const entry = (cloudId, fields) => ({ cloudId, filePath: `/Music/${cloudId}.mp3`, ...fields });
@@ -69,7 +69,7 @@ describe('a newer export', () => {
             file,
             Buffer.from(newer).map((byte) => byte || 0xff),
         );
-        const tally = await tallyOf(library.commands.importExport({ open: async () => placeOfPath(file) }));
+        const tally = await tallyOf(library.commands.importExport({ open: async () => fileRefAt(file) }));
         expect([tally.failures.length, tally.lost]).toEqual([1, 0]);
     });
 

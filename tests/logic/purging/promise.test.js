@@ -143,7 +143,7 @@ const ACTIONS = {
     search: ({ library, pick, chance }) =>
         library.search({ criteria: chance(2) ? ['title'] : CRITERIA, caseSensitive: chance(5) }, pick(RULES)),
     async star({ library, pick }) {
-        const group = pick((await library.engine.searching.findings()).groups);
+        const group = pick((await library.engine.searching.results()).groups);
         if (group) await library.commands.togglePick(group, pick(group.members));
     },
     async purge({ library, chance, meet }) {

@@ -2,8 +2,8 @@ import 'fake-indexeddb/auto';
 import { clear, createStore, keys, set, values } from 'idb-keyval';
 import fs from 'node:fs';
 import path from 'node:path';
-import { chosenFileAt, createNodeFiles, folderAt, placeOfPath } from '../../../scripts/node/nodeFiles';
-import { chosenBlob, deviceFiles, placeOfBlob } from '../../../src/services/device/files.web';
+import { chosenFileAt, createNodeFiles, folderAt, fileRefAt } from '../../../scripts/node/nodeFiles';
+import { chosenBlob, deviceFiles, fileRefOfBlob } from '../../../src/services/device/files.web';
 import { MUSIC_ROOT, TRASH_ROOT } from '../../../src/types/files';
 import { chosenFileContract } from '../../support/chosenFileContract';
 import { fileContract } from '../../support/fileContract';
@@ -17,7 +17,7 @@ fileContract('Node', () => {
     const home = scratchFolder();
     const bring = (bytes) => {
         fs.writeFileSync(path.join(home, 'chosen'), bytes);
-        return placeOfPath(path.join(home, 'chosen'));
+        return fileRefAt(path.join(home, 'chosen'));
     };
     return { files: createNodeFiles(home), root: folderAt(scratchFolder()).uri, bring };
 });
@@ -25,7 +25,7 @@ fileContract('Node', () => {
 fileContract('the browser', () => ({
     files: deviceFiles,
     root: MUSIC_ROOT,
-    bring: (bytes) => placeOfBlob(new Blob([bytes])),
+    bring: (bytes) => fileRefOfBlob(new Blob([bytes])),
 }));
 
 chosenFileContract('Node', (file) => ({ chosen: chosenFileAt(file), files: createNodeFiles(scratchFolder()) }));
@@ -54,7 +54,7 @@ describe('a file that version 0.1.0 stored in the browser under its path', () =>
 
     test('is listed, read, never overwritten, and removed', async () => {
         expect(await deviceFiles.list({ ...old, path: '' })).toEqual([{ name: 'id', isFolder: true }]);
-        await expect(deviceFiles.copy(placeOfBlob(new Blob(['new'])), old)).rejects.toBeDefined();
+        await expect(deviceFiles.copy(fileRefOfBlob(new Blob(['new'])), old)).rejects.toBeDefined();
         expect([await deviceFiles.sizeOf(old), await textOf(old)]).toEqual([3, 'old']);
         await deviceFiles.remove(old);
         expect(await keys(browserStore)).toEqual([]);
@@ -66,7 +66,7 @@ describe('a file that version 0.1.0 stored in the browser under its path', () =>
         expect((await values(browserStore)).filter((value) => value instanceof Blob)).toHaveLength(1);
         expect([await deviceFiles.sizeOf(old), await deviceFiles.list({ ...old, path: '' })]).toEqual([null, []]);
         await deviceFiles.remove(old);
-        await deviceFiles.copy(placeOfBlob(new Blob(['new'])), old);
+        await deviceFiles.copy(fileRefOfBlob(new Blob(['new'])), old);
         expect([await textOf(old), await textOf(trashed)]).toEqual(['new', 'old']);
         await deviceFiles.remove(old);
         await deviceFiles.move(trashed, old);

@@ -76,7 +76,7 @@ test("an export's Location never gives access to a file outside the music folder
         library.at('notes.db'),
     ];
     await library.importEntries(...[...locations, library.at('inside.mp3')].map((filePath) => ({ filePath })));
-    const places = library.all('tracks').map((track) => library.engine.catalog.placeOf(track)?.path);
+    const places = library.all('tracks').map((track) => library.engine.catalog.fileRefOf(track)?.path);
     expect(places).toEqual(['a.mp3', ...locations.map(() => undefined), 'inside.mp3']);
     await library.search();
     expect(await library.purge()).toMatchObject({ removed: 1, trashed: 1 });

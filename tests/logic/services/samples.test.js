@@ -1,5 +1,5 @@
 import fs from 'node:fs';
-import { placeOfPath } from '../../../scripts/node/nodeFiles';
+import { fileRefAt } from '../../../scripts/node/nodeFiles';
 import { tallyOf, TestLibrary } from '../../support/testLibrary';
 
 const EXPORTS = '../shared/samples/exports';
@@ -11,7 +11,7 @@ sampleTest('the sample exports give their counts and searches', async () => {
     )) {
         const library = await TestLibrary.with([]);
         const tally = await tallyOf(
-            library.commands.importExport({ open: async () => placeOfPath(`${EXPORTS}/${name}`) }),
+            library.commands.importExport({ open: async () => fileRefAt(`${EXPORTS}/${name}`) }),
         );
         expect(tally).toMatchObject({ added, skipped, failures: [] });
         expect(library.all('tracks').filter(({ status }) => status === 'dead')).toHaveLength(dead);

@@ -8,7 +8,7 @@ import { libraries, searchOptions, SEED } from '../../support/arbitraries';
 import { idsOf } from '../../support/tracks';
 
 const seen = async ({ searching }) => {
-    const { groups, judge } = await searching.findings();
+    const { groups, judge } = await searching.results();
     return groups.map((group) => ({ ids: idsOf(group.members), keeper: judge(group).keeper.track?.id }));
 };
 
@@ -35,7 +35,7 @@ test('switches at any point equal a fresh search, and switching back or relaunch
                 );
 
                 await searching.applyFilter([{ position: 1, field: 'playCount', direction: 'max' }], false);
-                for (const group of (await searching.findings()).groups.slice(0, 2))
+                for (const group of (await searching.results()).groups.slice(0, 2))
                     await searching.togglePick(group, group.members[1]);
                 const before = await seen(engine);
                 await searching.setCaseSensitive(!caseSensitive);

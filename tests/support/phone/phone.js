@@ -32,9 +32,9 @@ export const resetPhone = () =>
         documentsAreStreamed: false,
         canShare: true,
         shared: [],
-        noticePermission: 'granted',
-        notices: [],
-        noticeChannels: [],
+        notificationPermission: 'granted',
+        posted: [],
+        notificationChannels: [],
         players: [],
         /** Whether the screen is being kept on. */
         awake: false,

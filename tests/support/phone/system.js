@@ -37,8 +37,8 @@ export const sharing = {
 
 /** Android 13 says "denied" until it has asked. */
 const permission = async () => ({
-    status: isAndroid && phone.noticePermission === 'undetermined' ? 'denied' : phone.noticePermission,
-    canAskAgain: phone.noticePermission === 'undetermined',
+    status: isAndroid && phone.notificationPermission === 'undetermined' ? 'denied' : phone.notificationPermission,
+    canAskAgain: phone.notificationPermission === 'undetermined',
 });
 
 export const notifications = {
@@ -46,15 +46,15 @@ export const notifications = {
     AndroidImportance: { DEFAULT: 5 },
     setNotificationChannelAsync: async (id) => {
         if (phone.expoGo) throw new Error('null cannot be cast to non-null type NotificationsChannelsProvider');
-        if (!phone.noticeChannels.includes(id)) phone.noticeChannels.push(id);
+        if (!phone.notificationChannels.includes(id)) phone.notificationChannels.push(id);
     },
     getPermissionsAsync: permission,
     requestPermissionsAsync: () => {
-        if (phone.noticePermission === 'undetermined') phone.noticePermission = 'granted';
+        if (phone.notificationPermission === 'undetermined') phone.notificationPermission = 'granted';
         return permission();
     },
     scheduleNotificationAsync: async ({ content }) => {
-        if (phone.noticePermission === 'granted') phone.notices.push(content);
+        if (phone.notificationPermission === 'granted') phone.posted.push(content);
     },
 };
 

@@ -23,64 +23,64 @@ export const emptyTally = (): ImportTally => ({
     outdated: false,
 });
 
-export type Arrival = Omit<Track, 'id' | 'importOrder' | 'dateAdded' | keyof typeof TRACK_DEFAULTS> & Partial<Track>;
+export type TrackDraft = Omit<Track, 'id' | 'importOrder' | 'dateAdded' | keyof typeof TRACK_DEFAULTS> & Partial<Track>;
 
 /** Gives each draft an id and the next place in the import order, which tracks in the trash still hold a part of. */
-export const trackMaker = (catalog: Catalog): ((arrival: Arrival) => Track) => {
+export const trackFactory = (catalog: Catalog): ((draft: TrackDraft) => Track) => {
     const now = new Date().toISOString();
     let importOrder = catalog
         .all('trash')
         .reduce((last, { track }) => Math.max(last, track.importOrder), catalog.all('tracks').at(-1)?.importOrder ?? 0);
     // Written out, since tracks made by spreading take twice the memory and are slower to read.
-    return (arrival) => ({
+    return (draft) => ({
         id: newId(),
-        title: arrival.title,
-        artist: arrival.artist,
-        album: arrival.album,
-        durationMs: arrival.durationMs,
-        bitRateKbps: arrival.bitRateKbps ?? null,
-        sizeBytes: arrival.sizeBytes ?? null,
-        playCount: arrival.playCount ?? 0,
-        dateAdded: arrival.dateAdded ?? now,
+        title: draft.title,
+        artist: draft.artist,
+        album: draft.album,
+        durationMs: draft.durationMs,
+        bitRateKbps: draft.bitRateKbps ?? null,
+        sizeBytes: draft.sizeBytes ?? null,
+        playCount: draft.playCount ?? 0,
+        dateAdded: draft.dateAdded ?? now,
         importOrder: ++importOrder,
-        source: arrival.source,
-        status: arrival.status,
-        rootId: arrival.rootId ?? null,
-        filePath: arrival.filePath ?? null,
-        cloudId: arrival.cloudId ?? null,
-        lastCheckedAt: arrival.status === 'local' ? now : null,
-        format: arrival.format ?? null,
-        discNumber: arrival.discNumber ?? null,
-        trackNumber: arrival.trackNumber ?? null,
-        advisory: arrival.advisory ?? null,
-        video: arrival.video ?? false,
-        titleMayBeCut: arrival.titleMayBeCut ?? false,
-        damaged: arrival.damaged ?? false,
+        source: draft.source,
+        status: draft.status,
+        rootId: draft.rootId ?? null,
+        filePath: draft.filePath ?? null,
+        cloudId: draft.cloudId ?? null,
+        lastCheckedAt: draft.status === 'local' ? now : null,
+        format: draft.format ?? null,
+        discNumber: draft.discNumber ?? null,
+        trackNumber: draft.trackNumber ?? null,
+        advisory: draft.advisory ?? null,
+        video: draft.video ?? false,
+        titleMayBeCut: draft.titleMayBeCut ?? false,
+        damaged: draft.damaged ?? false,
         digest: null,
-        onComputer: arrival.onComputer ?? false,
-        exactPath: arrival.exactPath ?? null,
+        onComputer: draft.onComputer ?? false,
+        exactPath: draft.exactPath ?? null,
         samePathIds: TRACK_DEFAULTS.samePathIds,
-        appleMusic: arrival.appleMusic ?? false,
-        libraryId: arrival.libraryId ?? null,
-        exportedAt: arrival.exportedAt ?? 0,
-        musicPlaylistIds: arrival.musicPlaylistIds ?? TRACK_DEFAULTS.musicPlaylistIds,
+        appleMusic: draft.appleMusic ?? false,
+        libraryId: draft.libraryId ?? null,
+        exportedAt: draft.exportedAt ?? 0,
+        musicPlaylistIds: draft.musicPlaylistIds ?? TRACK_DEFAULTS.musicPlaylistIds,
     });
 };
 
-export interface Intake {
-    add(arrival: Arrival): Promise<void>;
+export interface TrackWriter {
+    add(draft: TrackDraft): Promise<void>;
     /** Stores a known track's record anew. */
     refresh(track: Track): Promise<void>;
 }
 
 /** Writes what `work` adds and refreshes in batches, and counts a new track once it is written. */
-export const takingIn = (
+export const withBatchedInsert = (
     catalog: Catalog,
     tally: ImportTally,
     batchSize: number,
-    work: (intake: Intake) => Promise<void>,
+    work: (intake: TrackWriter) => Promise<void>,
 ): Promise<void> => {
-    const makeTrack = trackMaker(catalog);
+    const makeTrack = trackFactory(catalog);
     const refreshed: Track[] = [];
     const writeRefreshed = () => catalog.commit(() => refreshOf(catalog, refreshed.splice(0)));
     const refresh = async (track: Track): Promise<void> => {
@@ -89,7 +89,7 @@ export const takingIn = (
     return withBatchedWrites(
         catalog,
         batchSize,
-        (put) => work({ add: (arrival) => put(makeTrack(arrival)), refresh }).finally(writeRefreshed),
+        (put) => work({ add: (draft) => put(makeTrack(draft)), refresh }).finally(writeRefreshed),
         (written) => (tally.added += written.length),
     );
 };

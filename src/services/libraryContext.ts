@@ -1,8 +1,8 @@
 import type { FileAccess, TagReader } from '../types/files';
 import type { Catalog } from './catalog';
 
-/** What the operations work on. */
-export interface Workbench {
+/** What every service works on. */
+export interface LibraryContext {
     catalog: Catalog;
     files: FileAccess;
     tags: TagReader;

@@ -23,7 +23,7 @@ const BLACK = {
     sheet: '#121212',
     hairline: '#262626',
     text: '#ffffff',
-    quietText: '#a3a3a3',
+    secondaryText: '#a3a3a3',
     onPrimary: '#000000',
     tint: 'rgba(255, 255, 255, 0.12)',
     errorText: '#f87171',
@@ -36,7 +36,7 @@ const LIGHT: typeof BLACK = {
     sheet: '#ffffff',
     hairline: '#e5e7eb',
     text: '#000000',
-    quietText: '#4b5563',
+    secondaryText: '#4b5563',
     onPrimary: '#ffffff',
     tint: 'rgba(0, 0, 0, 0.08)',
     errorText: '#b91c1c',
@@ -66,7 +66,7 @@ const fonts: MD3Theme['fonts'] = {
     labelSmall: face(FONTS.semibold, 11, 14),
 };
 
-const lookFrom = (base: MD3Theme, palette: typeof BLACK) => ({
+const themeFrom = (base: MD3Theme, palette: typeof BLACK) => ({
     ...base,
     fonts,
     colors: {
@@ -78,22 +78,22 @@ const lookFrom = (base: MD3Theme, palette: typeof BLACK) => ({
         surface: palette.card,
         onSurface: palette.text,
         surfaceVariant: palette.hairline,
-        onSurfaceVariant: palette.quietText,
-        outline: palette.quietText,
+        onSurfaceVariant: palette.secondaryText,
+        outline: palette.secondaryText,
         inverseSurface: palette.text,
         inverseOnSurface: palette.background,
         inversePrimary: palette.background,
         backdrop: 'rgba(0, 0, 0, 0.7)',
         error: palette.errorText,
-        mark: '#fde047',
-        onMark: '#000000',
+        highlight: '#fde047',
+        onHighlight: '#000000',
         destructive: '#ef4444',
         // White on this red is under the 4.5 contrast that text needs.
         onDestructive: '#000000',
     },
 });
 
-export const blackLook = lookFrom(MD3DarkTheme, BLACK);
-export const lightLook = lookFrom(MD3LightTheme, LIGHT);
+export const blackTheme = themeFrom(MD3DarkTheme, BLACK);
+export const lightTheme = themeFrom(MD3LightTheme, LIGHT);
 
-export const useLook = () => useTheme<typeof blackLook>();
+export const useAppTheme = () => useTheme<typeof blackTheme>();

@@ -1,8 +1,8 @@
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { noteTap } from '../store/lastTap';
-import { TAP_SIZE, useLook } from '../theme/look';
+import { TAP_SIZE, useAppTheme } from '../theme/theme';
 
-interface TapProps extends Omit<PressableProps, 'style' | 'onPress'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
     onPress: () => unknown;
     /** Quick taps in a row are meant, as on a stepper. Otherwise the second half of a double tap does nothing. */
     repeatable?: boolean;
@@ -10,8 +10,8 @@ interface TapProps extends Omit<PressableProps, 'style' | 'onPress'> {
 }
 
 /** A plain tappable area of thumb size that shows when it is pressed. Lighter than Paper's, for long lists. */
-export const Tap = ({ onPress, repeatable, style, ...props }: TapProps) => {
-    const { colors } = useLook();
+export const Touchable = ({ onPress, repeatable, style, ...props }: TouchableProps) => {
+    const { colors } = useAppTheme();
     return (
         <Pressable
             role="button"

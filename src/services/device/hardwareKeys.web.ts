@@ -3,7 +3,7 @@ import type { KeyHandler } from '../../types/device';
 
 export const onAppleDevice = /Mac|iPhone|iPad/.test(navigator.userAgent);
 
-export const useKeyFeed = (onKey: KeyHandler): void => {
+export const useHardwareKeys = (onKey: KeyHandler): void => {
     useEffect(() => {
         // A control reached with Tab keeps Space for itself.
         let tabbed = false;

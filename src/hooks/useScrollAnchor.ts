@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useLayoutEffect, useRef, type RefObject } from 'react';
-import { placeOfRow, type DupeRow } from '../dedupe/dupeRows';
+import { anchorIndex, type DupeRow } from '../dedupe/dupeRows';
 
 const SETTLING_FRAMES = 15;
 
@@ -8,7 +8,7 @@ const SETTLING_FRAMES = 15;
  * Keeps the top row where it is when the groups re-form. FlashList can do that only while the row stays in the list,
  * and the case switch takes whole groups away. A new `viewKey` starts at the top. Returns the list's `onScroll`.
  */
-export const useHeldPlace = (
+export const useScrollAnchor = (
     list: RefObject<FlashListRef<DupeRow> | null>,
     rows: readonly DupeRow[],
     viewKey: string,
@@ -26,7 +26,7 @@ export const useHeldPlace = (
         const view = list.current;
         if (!view || !anchor.current || rows.length === 0) return;
         const { row, offset } = anchor.current;
-        const index = placeOfRow(rows, row);
+        const index = anchorIndex(rows, row);
         const viewOffset = rows[index].key === row.key ? offset : 0;
         void view.scrollToIndex({ index, viewOffset });
 

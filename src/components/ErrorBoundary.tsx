@@ -1,23 +1,23 @@
 import { Component, type PropsWithChildren } from 'react';
 import { messageOf } from '../utils/wording';
-import { FailureNote } from './FailureNote';
+import { ErrorState } from './ErrorState';
 
-interface CrashGuardState {
+interface ErrorBoundaryState {
     failure: string | null;
 }
 
 /** Shows a render error. The way back mounts the screens afresh, which starts at Library. */
-export class CrashGuard extends Component<PropsWithChildren, CrashGuardState> {
-    state: CrashGuardState = { failure: null };
+export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundaryState> {
+    state: ErrorBoundaryState = { failure: null };
 
-    static getDerivedStateFromError(error: unknown): CrashGuardState {
+    static getDerivedStateFromError(error: unknown): ErrorBoundaryState {
         return { failure: messageOf(error) };
     }
 
     render() {
         if (this.state.failure === null) return this.props.children;
         return (
-            <FailureNote
+            <ErrorState
                 title="This screen couldn't be shown"
                 detail={`Your library is safe. (${this.state.failure})`}
                 actions={[['Back to Library', () => this.setState({ failure: null })]]}

@@ -1,24 +1,24 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { GUTTER, useLook } from '../theme/look';
+import { GUTTER, useAppTheme } from '../theme/theme';
 import type { IconName } from '../types/icons';
 import { Caption } from './Caption';
-import { Glyph } from './Glyph';
+import { Icon } from './Icon';
 
-interface EmptyNoteProps {
+interface EmptyStateProps {
     icon: IconName;
     title: string;
     detail?: string;
     children?: ReactNode;
 }
 
-export const EmptyNote = ({ icon, title, detail, children }: EmptyNoteProps) => {
-    const { colors } = useLook();
+export const EmptyState = ({ icon, title, detail, children }: EmptyStateProps) => {
+    const { colors } = useAppTheme();
     return (
         <ScrollView contentContainerStyle={styles.note}>
             <View style={styles.faint}>
-                <Glyph name={icon} size={72} color={colors.quietText} />
+                <Icon name={icon} size={72} color={colors.secondaryText} />
             </View>
             <Text variant="titleMedium" style={styles.centred}>
                 {title}

@@ -1,18 +1,18 @@
 import Slider from '@react-native-community/slider';
 import { useState } from 'react';
-import { TAP_SIZE, useLook } from '../theme/look';
-import { clockTime } from '../utils/wording';
+import { TAP_SIZE, useAppTheme } from '../theme/theme';
+import { formatClockTime } from '../utils/wording';
 import { Caption } from './Caption';
 
-interface ScrubberProps {
+interface SeekBarProps {
     seconds: number;
     duration: number;
     onSeek: (seconds: number) => Promise<void>;
 }
 
 /** The seek bar and the elapsed time. While the thumb is held, both follow the finger and not the player. */
-export const Scrubber = ({ seconds, duration, onSeek }: ScrubberProps) => {
-    const { colors } = useLook();
+export const SeekBar = ({ seconds, duration, onSeek }: SeekBarProps) => {
+    const { colors } = useAppTheme();
     const [drag, setDrag] = useState<{ from: number; to: number } | null>(null);
     return (
         <>
@@ -25,12 +25,12 @@ export const Scrubber = ({ seconds, duration, onSeek }: ScrubberProps) => {
                 onValueChange={(to) => setDrag((held) => held && { ...held, to })}
                 onSlidingComplete={(to) => void onSeek(to).then(() => setDrag(null))}
                 minimumTrackTintColor={colors.primary}
-                maximumTrackTintColor={colors.quietText}
+                maximumTrackTintColor={colors.secondaryText}
                 thumbTintColor={colors.primary}
                 style={{ height: TAP_SIZE }}
             />
             <Caption>
-                {clockTime((drag?.to ?? seconds) * 1000)} / {clockTime(duration * 1000)}
+                {formatClockTime((drag?.to ?? seconds) * 1000)} / {formatClockTime(duration * 1000)}
             </Caption>
         </>
     );

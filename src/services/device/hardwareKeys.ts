@@ -12,7 +12,7 @@ const keyEvents = requireOptionalNativeModule('ExpoKeyEvent') ? (require('expo-k
 const useKeyEvents = keyEvents?.useKeyEventListener ?? (() => undefined);
 
 /** Listens from mount to unmount. A text field takes the keys away, so mount it again after one. */
-export const useKeyFeed = (onKey: KeyHandler): void => {
+export const useHardwareKeys = (onKey: KeyHandler): void => {
     const listener = useCallback(
         ({ key, metaKey, ctrlKey, shiftKey, altKey }: KeyEvents.KeyEvent) => {
             const name = key === 'Space' ? ' ' : key.replace(/^Key/, '');

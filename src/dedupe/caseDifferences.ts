@@ -1,6 +1,6 @@
 import type { DupeGroup, TextField } from '../types/search';
 import { memoize, memoizeWeakly } from '../utils/collections';
-import { foldCase, tidy } from './matchText';
+import { foldCase, normalizeText } from './matchText';
 
 export interface TextRun {
     text: string;
@@ -23,12 +23,12 @@ const lettersOf = (text: string): Letter[] => {
     });
 };
 
-/** Splits each spelling of one text into runs, marking the letters that some other spelling writes differently. */
-export const markCaseDifferences = (spellings: Iterable<string>): ((text: string) => TextRun[]) => {
+/** Splits each spelling of one text into runs, flagging the letters that some other spelling writes differently. */
+export const findCaseDifferences = (spellings: Iterable<string>): ((text: string) => TextRun[]) => {
     const firstSeen: string[] = [];
     const differsAt: boolean[] = [];
     for (const spelling of new Set(spellings)) {
-        for (const { text, start, end } of lettersOf(tidy(spelling))) {
+        for (const { text, start, end } of lettersOf(normalizeText(spelling))) {
             for (let at = start; at < end; at++) {
                 if ((firstSeen[at] ??= text) !== text) differsAt[at] = true;
             }
@@ -36,7 +36,7 @@ export const markCaseDifferences = (spellings: Iterable<string>): ((text: string
     }
     return (spelling) => {
         const runs: TextRun[] = [];
-        for (const { text, start, end } of lettersOf(tidy(spelling))) {
+        for (const { text, start, end } of lettersOf(normalizeText(spelling))) {
             const differs = differsAt.slice(start, end).includes(true);
             const last = runs.at(-1);
             if (last?.differs === differs) last.text += text;
@@ -66,9 +66,10 @@ export const aroundDifferences = (runs: readonly TextRun[]): TextRun[] => {
     });
 };
 
-const markersOf = memoizeWeakly(({ members }: DupeGroup) =>
-    memoize((field: TextField) => markCaseDifferences(members.map((track) => track[field]))),
+const differencesOf = memoizeWeakly(({ members }: DupeGroup) =>
+    memoize((field: TextField) => findCaseDifferences(members.map((track) => track[field]))),
 );
 
 /** The runs of one member's `text` in a chosen `field`. A group is examined once, however many rows ask. */
-export const caseRuns = (group: DupeGroup, field: TextField, text: string): TextRun[] => markersOf(group)(field)(text);
+export const caseRuns = (group: DupeGroup, field: TextField, text: string): TextRun[] =>
+    differencesOf(group)(field)(text);

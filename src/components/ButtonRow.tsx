@@ -2,7 +2,7 @@ import { Children, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 /** Buttons of equal width, side by side. */
-export const PillRow = ({ children }: PropsWithChildren) => (
+export const ButtonRow = ({ children }: PropsWithChildren) => (
     <View style={styles.row}>
         {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
     </View>

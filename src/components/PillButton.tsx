@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 import { noteTap } from '../store/lastTap';
-import { TAP_SIZE, useLook } from '../theme/look';
+import { TAP_SIZE, useAppTheme } from '../theme/theme';
 import type { IconName } from '../types/icons';
-import { Glyph } from './Glyph';
+import { Icon } from './Icon';
 
-interface PillProps {
+interface PillButtonProps {
     label: string;
     onPress: () => unknown;
     tone?: 'main' | 'plain' | 'destructive';
@@ -14,8 +14,8 @@ interface PillProps {
 }
 
 /** A button. Paper's own cuts its label to one line, which large text doesn't survive. */
-export const Pill = ({ label, onPress, tone = 'plain', icon, disabled }: PillProps) => {
-    const { colors } = useLook();
+export const PillButton = ({ label, onPress, tone = 'plain', icon, disabled }: PillButtonProps) => {
+    const { colors } = useAppTheme();
     const [backgroundColor, color] = {
         main: [colors.primary, colors.onPrimary],
         plain: [colors.tint, colors.text],
@@ -35,7 +35,7 @@ export const Pill = ({ label, onPress, tone = 'plain', icon, disabled }: PillPro
             style={[styles.pill, { backgroundColor }, disabled && styles.disabled]}
         >
             <View style={styles.content}>
-                {icon && <Glyph name={icon} size={18} color={color} />}
+                {icon && <Icon name={icon} size={18} color={color} />}
                 <Text variant="labelLarge" style={[styles.label, { color }]}>
                     {label}
                 </Text>

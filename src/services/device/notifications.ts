@@ -1,10 +1,10 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import type { NoticePermission } from '../../types/device';
+import type { NotificationPermission } from '../../types/device';
 
 const CHANNEL = 'completion';
 
-// While the app is in front its toast says the same, so the notice only goes to the list.
+// While the app is in front its toast says the same, so the notification only goes to the list.
 Notifications.setNotificationHandler({
     handleNotification: async () => ({
         shouldShowBanner: false,
@@ -24,19 +24,19 @@ const makeChannel = async (): Promise<boolean> => {
     );
 };
 
-export const noticePermission = async (): Promise<NoticePermission> => {
+export const notificationPermission = async (): Promise<NotificationPermission> => {
     const { status, canAskAgain } = await Notifications.getPermissionsAsync();
     // Android 13 reports "denied" before it has ever asked.
     return status !== 'granted' && canAskAgain ? 'undetermined' : status;
 };
 
-export const askNoticePermission = async (): Promise<NoticePermission> => {
+export const requestNotificationPermission = async (): Promise<NotificationPermission> => {
     // Android shows its prompt only once a channel exists.
     await makeChannel();
     return (await Notifications.requestPermissionsAsync()).status;
 };
 
-export const postNotice = async (title: string, body: string): Promise<void> => {
+export const postNotification = async (title: string, body: string): Promise<void> => {
     const trigger = (await makeChannel()) ? { channelId: CHANNEL } : null;
     await Notifications.scheduleNotificationAsync({ content: { title, body }, trigger });
 };

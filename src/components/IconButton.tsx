@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
-import { TAP_SIZE } from '../theme/look';
+import { TAP_SIZE } from '../theme/theme';
 import type { IconName } from '../types/icons';
-import { Glyph } from './Glyph';
-import { Tap } from './Tap';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
 
-interface IconActionProps {
+interface IconButtonProps {
     icon: IconName;
     label: string;
     onPress: () => unknown;
@@ -12,10 +12,10 @@ interface IconActionProps {
     repeatable?: boolean;
 }
 
-export const IconAction = ({ icon, label, ...props }: IconActionProps) => (
-    <Tap aria-label={label} style={styles.button} {...props}>
-        <Glyph name={icon} size={22} />
-    </Tap>
+export const IconButton = ({ icon, label, ...props }: IconButtonProps) => (
+    <Touchable aria-label={label} style={styles.button} {...props}>
+        <Icon name={icon} size={22} />
+    </Touchable>
 );
 
 const styles = StyleSheet.create({
