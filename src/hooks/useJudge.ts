@@ -5,12 +5,17 @@ import { useCatalog } from '../store/session';
 import type { Search } from '../types/search';
 
 /** The verdicts on a search's groups, as the confirm, the exports and the purge would reach them now. */
-export const useJudge = (search: Search): Judge => {
+export const useJudge = ({ picks, rules, criteria, keptIds, overrides, waivedSetIds }: Search): Judge => {
     const playlists = useCatalog((state) => state.playlists);
     const intentionalSets = useCatalog((state) => state.intentionalSets);
     const unreachableRootIds = useCatalog((state) => state.unreachableRootIds);
+    // The case setting is not among these, so verdicts last through the switch.
     return useMemo(
-        () => judgeFor(search, { playlists, intentionalSets, unreachableRootIds }),
-        [search, playlists, intentionalSets, unreachableRootIds],
+        () =>
+            judgeFor(
+                { picks, rules, criteria, keptIds, overrides, waivedSetIds },
+                { playlists, intentionalSets, unreachableRootIds },
+            ),
+        [picks, rules, criteria, keptIds, overrides, waivedSetIds, playlists, intentionalSets, unreachableRootIds],
     );
 };

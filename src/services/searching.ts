@@ -32,7 +32,7 @@ export interface SearchResults {
 type Inputs = Pick<CatalogState, 'tracks' | 'intentionalSets'>;
 
 export const judgeFor = (
-    search: Search,
+    search: Pick<Search, 'picks' | 'rules' | 'criteria' | 'keptIds' | 'overrides' | 'waivedSetIds'>,
     {
         playlists,
         intentionalSets,
