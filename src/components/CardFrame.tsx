@@ -40,7 +40,7 @@ export const CardFrame = ({ title, icon, destructive, sticky, onDismiss, buttons
 };
 
 const styles = StyleSheet.create({
-    card: { width: '90%', maxWidth: 380, borderRadius: 32, borderWidth: 1, padding: GUTTER },
+    card: { borderRadius: 32, borderWidth: 1, padding: GUTTER },
     content: { gap: 12 },
     heading: { alignItems: 'center', gap: 12, marginTop: 4 },
     title: { textAlign: 'center', alignSelf: 'stretch' },

@@ -47,7 +47,7 @@ export const OptionRow = ({ title, detail, icon, onPress, children }: OptionRowP
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center' },
     withControls: { paddingRight: 8 },
-    item: { flex: 1, minHeight: 52, justifyContent: 'center', paddingLeft: 16, paddingRight: 8 },
+    item: { flex: 1, minHeight: 52, justifyContent: 'center', paddingLeft: 16, paddingRight: 12 },
     container: { alignItems: 'center', gap: 12, marginVertical: 0 },
     texts: { flex: 1, paddingLeft: 0 },
 });

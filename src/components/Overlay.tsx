@@ -4,6 +4,9 @@ import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, useAppTheme } from '../theme/theme';
 
+const MAX_SHEET_WIDTH = 560;
+const MAX_CARD_WIDTH = 380;
+
 interface OverlayProps {
     title: string;
     /** A sheet stands on the bottom edge. Anything else is centred. */
@@ -19,7 +22,10 @@ interface OverlayProps {
 export const Overlay = ({ title, sheet, sticky, onDismiss, surfaceStyle, children }: OverlayProps) => {
     const { colors } = useAppTheme();
     const { top, bottom } = useSafeAreaInsets();
-    const maxHeight = useWindowDimensions().height - top - (sheet ? GUTTER : bottom + 2 * GUTTER);
+    const window = useWindowDimensions();
+    // On iOS Paper's surface is two views, of which only the inner would take a `maxWidth`.
+    const width = sheet ? Math.min(window.width, MAX_SHEET_WIDTH) : Math.min(0.9 * window.width, MAX_CARD_WIDTH);
+    const maxHeight = window.height - top - (sheet ? GUTTER : bottom + 2 * GUTTER);
     return (
         <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
             <View style={styles.fill}>
@@ -31,7 +37,7 @@ export const Overlay = ({ title, sheet, sticky, onDismiss, surfaceStyle, childre
                     onDismiss={onDismiss}
                     style={[styles.wrapper, sheet && styles.atBottom]}
                     contentContainerStyle={[
-                        { maxHeight, backgroundColor: colors.sheet, borderColor: colors.hairline },
+                        { width, maxHeight, backgroundColor: colors.sheet, borderColor: colors.hairline },
                         surfaceStyle,
                     ]}
                 >

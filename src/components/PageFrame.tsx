@@ -1,7 +1,7 @@
 import { DrawerActions, useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Appbar, Text } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useShortcuts } from '../hooks/useShortcuts';
@@ -9,6 +9,8 @@ import { openGetDuplicates } from '../store/actions/searching';
 import { GUTTER, useAppTheme } from '../theme/theme';
 import { Caption } from './Caption';
 import { IconButton } from './IconButton';
+
+const MAX_TEXT_SCALE = 1.4;
 
 const titleVariant = ({ length }: string, stacked?: boolean) => {
     if (length > 24) return 'titleMedium';
@@ -32,11 +34,14 @@ interface PageFrameProps {
 export const PageFrame = ({ title, subtitle, stacked, scrolls, onGet, actions, footer, children }: PageFrameProps) => {
     const { colors } = useAppTheme();
     const navigation = useNavigation();
+    // Paper's app bar has a fixed height, so it is given room for large text and for a title of two lines.
+    const textScale = Math.max(1, Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE));
+    const height = (title.length > 12 ? 80 : 64) * textScale;
     useShortcuts({ get: onGet ?? openGetDuplicates });
     return (
         <LinearGradient colors={[colors.background, colors.backgroundEnd]} style={styles.fill}>
             <SafeAreaView style={styles.fill}>
-                <Appbar style={styles.header}>
+                <Appbar style={[styles.header, { height }]}>
                     {stacked ? (
                         <IconButton icon="arrow-back" label="Back" onPress={navigation.goBack} />
                     ) : (
@@ -51,11 +56,11 @@ export const PageFrame = ({ title, subtitle, stacked, scrolls, onGet, actions, f
                             variant={titleVariant(title, stacked)}
                             role="heading"
                             numberOfLines={2}
-                            maxFontSizeMultiplier={1.4}
+                            maxFontSizeMultiplier={MAX_TEXT_SCALE}
                         >
                             {title}
                         </Text>
-                        {!!subtitle && <Caption>{subtitle}</Caption>}
+                        {!!subtitle && <Caption maxFontSizeMultiplier={MAX_TEXT_SCALE}>{subtitle}</Caption>}
                     </View>
                     {actions}
                 </Appbar>
@@ -72,7 +77,7 @@ export const PageFrame = ({ title, subtitle, stacked, scrolls, onGet, actions, f
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },
-    header: { height: 'auto', minHeight: 64, paddingHorizontal: 9, paddingVertical: 4, backgroundColor: 'transparent' },
+    header: { paddingHorizontal: 9, backgroundColor: 'transparent' },
     titles: { flex: 1, marginLeft: 4 },
     column: { padding: GUTTER, paddingTop: 4, gap: 18 },
     footer: { paddingHorizontal: GUTTER, paddingVertical: 12 },

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, Easing, Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GUTTER, MAX_CARD_WIDTH, useAppTheme } from '../theme/theme';
+import { GUTTER, useAppTheme } from '../theme/theme';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 
@@ -43,8 +43,6 @@ export const SheetFrame = ({ title, onClose, children }: SheetFrameProps) => {
 
 const styles = StyleSheet.create({
     sheet: {
-        width: '100%',
-        maxWidth: MAX_CARD_WIDTH,
         borderTopLeftRadius: 36,
         borderTopRightRadius: 36,
         borderWidth: 1,

@@ -107,10 +107,12 @@ export const reachLines = ({ kinds: { computer = 0, cloud = 0 }, appCopies }: Re
         [appCopies, () => "For chosen files, only the app's copies are affected. Your originals stay where they are."],
     ]);
 
-export const trashChoiceDetail = ({ bytes }: Removed, trash: boolean): string =>
-    trash
+export const trashChoiceDetail = ({ kinds, bytes }: Removed, trash: boolean): string => {
+    if (!kinds.local) return 'No file on this device goes';
+    return trash
         ? `${formatBytes(bytes)} comes back when you empty the trash, or after 30 days`
         : `Off: no file is touched, so ${formatBytes(bytes)} stays in use`;
+};
 
 /** For the files whose records went with the trash switch off. */
 export const spaceLines = ({ kinds: { local = 0 }, bytes, appCopies }: Removed): string[] =>

@@ -65,16 +65,15 @@ export const PurgeConfirmCard = ({ onClose }: PurgeConfirmCardProps) => {
                 <>
                     <FactRows facts={planFacts(plan.going)} />
                     <NoteLines warning lines={planWarnings(plan, plan.search)} />
-                    {!!plan.going.kinds.local && (
-                        <RowGroup>
-                            <SwitchRow
-                                title="Also move local files to trash"
-                                detail={trashChoiceDetail(plan.going, trashFiles)}
-                                value={trashFiles}
-                                onChange={setTrashFiles}
-                            />
-                        </RowGroup>
-                    )}
+
+                    <RowGroup>
+                        <SwitchRow
+                            title="Also move local files to trash"
+                            detail={trashChoiceDetail(plan.going, trashFiles)}
+                            value={trashFiles}
+                            onChange={setTrashFiles}
+                        />
+                    </RowGroup>
                     <NoteLines
                         lines={[...caseLines(plan, plan.search), ...holdLines(plan), ...reachLines(plan.going)]}
                     />

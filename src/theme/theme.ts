@@ -14,7 +14,6 @@ export const FONTS = {
 export const GUTTER = 20;
 export const TAP_SIZE = 44;
 export const CARD_RADIUS = 20;
-export const MAX_CARD_WIDTH = 560;
 
 const BLACK = {
     background: '#000000',
