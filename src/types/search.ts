@@ -3,7 +3,7 @@ import type { Track, TrackOrder } from './track';
 export const TEXT_FIELDS = ['title', 'artist', 'album'] as const;
 export const CRITERIA = [...TEXT_FIELDS, 'duration'] as const;
 /** Fields that a rule can rank by in either direction. */
-export const MEASURES = ['playCount', 'dateAdded', 'bitRateKbps', 'durationMs', 'sizeBytes'] as const;
+const MEASURES = ['playCount', 'dateAdded', 'bitRateKbps', 'durationMs', 'sizeBytes'] as const;
 export const RULE_FIELDS = [...MEASURES, 'ownership', 'capitalisation'] as const;
 export const MAX_TOLERANCE_SEC = 10;
 export const MAX_RULES = 3;

@@ -18,7 +18,7 @@ export interface RestoreTally {
 const notRestored = (cause: string) => new AppError("The file wasn't restored", cause);
 
 /** Brings back the record and the file, to its own folder unless given another. Never overwrites. */
-export const restoreFromTrash = async (
+const restoreFromTrash = async (
     context: LibraryContext,
     id: string,
     intoRootId?: string,

@@ -32,7 +32,7 @@ export const action =
         work(openedEngine(), ...args).catch(showFailure);
     };
 
-export const cancelOperation = (): void => openedEngine().operations.cancel();
+const cancelOperation = (): void => openedEngine().operations.cancel();
 
 export const dismissInterrupted = (): void => openedEngine().operations.dismissInterrupted();
 
