@@ -8,7 +8,7 @@ module.exports = {
         'src/dedupe/{verdicts,doubts,keepers}.ts',
         'src/services/{purging,trash}/*.ts',
         'src/services/files/{fileChecks,fileRecords,fileUsers}.ts',
-        'src/services/{references,removal,deadCheck}.ts',
+        'src/services/{recordRefresh,references,removal,deadCheck}.ts',
         'src/services/importing/{importExport,exportRecords}.ts',
     ],
     // Texts are wording or names that the type check holds.

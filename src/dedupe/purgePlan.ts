@@ -4,10 +4,8 @@ import type { Track } from '../types/track';
 import { countIn, type Tally } from '../utils/collections';
 import { STEP_SIZE, type Steps } from '../utils/steps';
 import { lookDifferent } from './doubts';
-import { isLossless } from './trackKinds';
+import { isLossless, isLost, kindOf, type TrackKind } from './trackKinds';
 import type { GroupHold, Judge, StayReason, Verdict } from './verdicts';
-
-export type TrackKind = 'local' | 'cloud' | 'computer' | 'lost';
 
 /** Why a purge skipped a group when its turn came. */
 export type SkipReason =
@@ -45,11 +43,6 @@ export interface PurgePlan {
     differing: number;
 }
 
-export const kindOf = ({ status, onComputer }: Track): TrackKind => {
-    if (status !== 'dead') return status;
-    return onComputer ? 'computer' : 'lost';
-};
-
 export const noneRemoved = (): Removed => ({ kinds: {}, bytes: 0, appCopies: 0 });
 
 export const countRemoved = (removed: Removed, track: Track): void => {
@@ -62,7 +55,7 @@ export const countRemoved = (removed: Removed, track: Track): void => {
 const isFile = ({ status, onComputer }: Track): boolean => status === 'local' || onComputer;
 
 const isBetterCopy = (track: Track, keeper: Track): boolean =>
-    kindOf(track) !== 'lost' &&
+    !isLost(track) &&
     !track.damaged &&
     ((track.bitRateKbps ?? 0) > (keeper.bitRateKbps ?? Infinity) ||
         (isLossless(track) && keeper.format !== null && !isLossless(keeper)));

@@ -2,6 +2,13 @@ import type { Track } from '../types/track';
 import { baseName } from '../utils/wording';
 import { isBlank } from './matchText';
 
+export type TrackKind = 'local' | 'cloud' | 'computer' | 'lost';
+
+export const kindOf = ({ status, onComputer }: Track): TrackKind => {
+    if (status !== 'dead') return status;
+    return onComputer ? 'computer' : 'lost';
+};
+
 /** Dead, and not presumed to be on a computer either. */
 export const isLost = (track: Track): boolean => track.status === 'dead' && !track.onComputer;
 

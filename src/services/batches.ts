@@ -1,5 +1,4 @@
 import type { Track } from '../types/track';
-import type { Catalog } from './catalog';
 import type { Job } from './job';
 
 /** How many records go in one transaction. */
@@ -22,25 +21,21 @@ export const inBatches = async <T>(
     }
 };
 
-/** Gives `work` a way to put tracks, and writes them in batches. The last batch is written even if it stops early. */
+/** Gives `work` a way to put tracks, and hands them to `write` in batches. The last is written even if it stops early. */
 export const withBatchedWrites = async (
-    catalog: Catalog,
     batchSize: number,
+    write: (tracks: Track[]) => Promise<void>,
     work: (put: (track: Track) => Promise<void>) => Promise<void>,
-    onWritten?: (tracks: Track[]) => void,
 ): Promise<void> => {
     const waiting: Track[] = [];
-    const write = async (): Promise<void> => {
-        const tracks = waiting.splice(0);
-        if (tracks.length === 0) return;
-        await catalog.commit(() => ({ put: { tracks } }));
-        onWritten?.(tracks);
+    const flush = async (): Promise<void> => {
+        if (waiting.length > 0) await write(waiting.splice(0));
     };
     try {
         await work(async (track) => {
-            if (waiting.push(track) >= batchSize) await write();
+            if (waiting.push(track) >= batchSize) await flush();
         });
     } finally {
-        await write();
+        await flush();
     }
 };

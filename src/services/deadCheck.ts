@@ -7,7 +7,7 @@ import { inBatches } from './batches';
 import { checkFolders } from './files/fileChecks';
 import { rereadRecord } from './files/fileRecords';
 import type { Job } from './job';
-import { refreshOf } from './purging/recordRefresh';
+import { refreshOf } from './recordRefresh';
 import { settleTrash } from './trash/settleTrash';
 import { deleteTracks, type DeleteTally } from './removal';
 import type { LibraryContext } from './libraryContext';

@@ -1,6 +1,6 @@
 import type { IntentionalSet } from '../types/records';
 import type { DupeGroup } from '../types/search';
-import { newId } from '../utils/ids';
+import { idOf, newId } from '../utils/ids';
 import type { LibraryContext } from './libraryContext';
 
 export const markedIds = (sets: readonly IntentionalSet[], waivedSetIds: readonly string[] = []): Set<string> => {
@@ -16,13 +16,13 @@ export const putIntentionalSet = ({ catalog }: LibraryContext, set: IntentionalS
         const members = new Set(trackIds);
         const covered = catalog.all('intentionalSets').filter((other) => other.trackIds.every((id) => members.has(id)));
         return {
-            delete: { intentionalSets: covered.map(({ id }) => id) },
+            delete: { intentionalSets: covered.map(idOf) },
             put: { intentionalSets: [{ ...set, trackIds }] },
         };
     });
 
 export const markIntentional = (context: LibraryContext, { members }: Pick<DupeGroup, 'members'>): Promise<void> =>
-    putIntentionalSet(context, { id: newId(), trackIds: members.map(({ id }) => id), note: null });
+    putIntentionalSet(context, { id: newId(), trackIds: members.map(idOf), note: null });
 
 export const unmarkIntentional = ({ catalog }: LibraryContext, setId: string): Promise<void> =>
     catalog.commit(() => ({ delete: { intentionalSets: [setId] } }));

@@ -3,6 +3,7 @@ import { isSafeToList } from '../dedupe/verdicts';
 import type { IntentionalSet, MusicDeletion, Playlist, TrashEntry } from '../types/records';
 import type { Change } from '../types/storage';
 import type { Track } from '../types/track';
+import { idOf } from '../utils/ids';
 import { forEachInSteps, Pacer, type Steps } from '../utils/steps';
 import type { Catalog } from './catalog';
 import { markedIds } from './intentional';
@@ -57,8 +58,8 @@ class ReferenceUpdate {
         const deletions = yield* this.musicDeletions();
         return {
             delete: {
-                removals: catalog.all('removals').map(({ id }) => id),
-                intentionalSets: sets.filter(({ trackIds }) => trackIds.length < 2).map(({ id }) => id),
+                removals: catalog.all('removals').map(idOf),
+                intentionalSets: sets.filter(({ trackIds }) => trackIds.length < 2).map(idOf),
                 musicDeletions: deletions.leaving,
             },
             put: {

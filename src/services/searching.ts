@@ -6,7 +6,7 @@ import { createJudge, toggleFate, type Judge } from '../dedupe/verdicts';
 import type { DupeGroup, FilterRule, GroupView, Matches, Search, SearchOptions } from '../types/search';
 import type { LibraryStore } from '../types/storage';
 import type { Track } from '../types/track';
-import { newId } from '../utils/ids';
+import { idOf, newId } from '../utils/ids';
 import { createQueue } from '../utils/queue';
 import { nullUnlessCancelled, Pacer } from '../utils/steps';
 import type { Catalog, CatalogState } from './catalog';
@@ -95,7 +95,7 @@ export class Searching {
             keptIds: [],
             overrides: {},
             rules: [],
-            waivedSetIds: options.skipIntentional ? [] : inputs.intentionalSets.map(({ id }) => id),
+            waivedSetIds: options.skipIntentional ? [] : inputs.intentionalSets.map(idOf),
         };
         if (this.grouping) this.grouping.pacer.cancelled = true;
         this.grouping = { inputs, pacer: new Pacer(), finished: Promise.resolve() };

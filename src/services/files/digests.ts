@@ -32,7 +32,8 @@ export const digestFiles = async (context: LibraryContext, job: Job, criteria: r
     const total = wanted.reduce((sum, { sizeBytes }) => sum + (sizeBytes ?? 0), 0);
     job.begin('Comparing files of equal size', total, 'bytes');
     let done = 0;
-    await withBatchedWrites(catalog, FILE_BATCH_SIZE, async (put) => {
+    const write = (tracks: Track[]) => catalog.commit(() => ({ put: { tracks } }));
+    await withBatchedWrites(FILE_BATCH_SIZE, write, async (put) => {
         for (const track of wanted) {
             const ref = catalog.fileRefOf(track);
             const digest =

@@ -5,7 +5,7 @@ import { UnreadableAudio } from '../../formats/audioTags/byteWindow';
 import type { FileRef } from '../../types/files';
 import type { FileTags, Track } from '../../types/track';
 import { nullUnlessCancelled } from '../../utils/steps';
-import { refreshOf } from '../purging/recordRefresh';
+import { refreshOf } from '../recordRefresh';
 import type { LibraryContext } from '../libraryContext';
 import { compareFiles, paced, uninterrupted, type OnBlock } from './reading';
 

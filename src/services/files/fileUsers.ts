@@ -2,6 +2,7 @@ import { caselessKey } from '../../dedupe/matchText';
 import type { FileRef } from '../../types/files';
 import type { Track } from '../../types/track';
 import { appendTo } from '../../utils/collections';
+import { idOf } from '../../utils/ids';
 import type { Pacer } from '../../utils/steps';
 import type { LibraryContext } from '../libraryContext';
 
@@ -29,7 +30,7 @@ export const indexFileUsers = async (
         const identity = await files.identify(ref);
         const alike = index.get(caselessKey(identity)) ?? [];
         const users = (same: boolean) =>
-            catalog.tracksOf(alike.filter((user) => (user.identity === identity) === same).map(({ id }) => id));
+            catalog.tracksOf(alike.filter((user) => (user.identity === identity) === same).map(idOf));
         return { certain: users(true), possible: users(false) };
     };
 };

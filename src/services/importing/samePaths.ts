@@ -2,6 +2,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { caselessKey } from '../../dedupe/matchText';
 import type { Track } from '../../types/track';
 import { appendTo } from '../../utils/collections';
+import { idOf } from '../../utils/ids';
 import { forEachInSteps, Pacer, type Steps } from '../../utils/steps';
 import type { Catalog } from '../catalog';
 
@@ -24,7 +25,7 @@ function* withSamePathIds(tracks: readonly Track[]): Steps<Track[]> {
     for (const [first, rest] of others) {
         const sharers = [first, ...rest];
         for (const track of sharers) {
-            const samePathIds = sharers.filter((other) => other !== track).map(({ id }) => id);
+            const samePathIds = sharers.filter((other) => other !== track).map(idOf);
             if (!shallow(samePathIds, track.samePathIds)) changed.push({ ...track, samePathIds });
         }
         yield;

@@ -1,9 +1,9 @@
 import type { ImportFailure } from '../../types/errors';
 import { TRACK_DEFAULTS, type Track } from '../../types/track';
-import { newId } from '../../utils/ids';
+import { idOf, newId } from '../../utils/ids';
 import { BATCH_SIZE, withBatchedWrites } from '../batches';
 import type { Catalog } from '../catalog';
-import { refreshOf } from '../purging/recordRefresh';
+import { refreshOf } from '../recordRefresh';
 
 export interface ImportTally {
     added: number;
@@ -78,25 +78,24 @@ export const withBatchedInsert = (
     catalog: Catalog,
     tally: ImportTally,
     batchSize: number,
-    work: (intake: TrackWriter) => Promise<void>,
+    work: (writer: TrackWriter) => Promise<void>,
 ): Promise<void> => {
     const makeTrack = trackFactory(catalog);
-    const refreshed: Track[] = [];
-    const writeRefreshed = () => catalog.commit(() => refreshOf(catalog, refreshed.splice(0)));
-    const refresh = async (track: Track): Promise<void> => {
-        if (refreshed.push(track) >= batchSize) await writeRefreshed();
+    const writeAdded = async (tracks: Track[]): Promise<void> => {
+        await catalog.commit(() => ({ put: { tracks } }));
+        tally.added += tracks.length;
     };
-    return withBatchedWrites(
-        catalog,
-        batchSize,
-        (put) => work({ add: (draft) => put(makeTrack(draft)), refresh }).finally(writeRefreshed),
-        (written) => (tally.added += written.length),
+    const writeRefreshed = (tracks: Track[]) => catalog.commit(() => refreshOf(catalog, tracks));
+    return withBatchedWrites(batchSize, writeAdded, (put) =>
+        withBatchedWrites(batchSize, writeRefreshed, (refresh) =>
+            work({ add: (draft) => put(makeTrack(draft)), refresh }),
+        ),
     );
 };
 
 /** Replaces the stored failures, so that the user can look them up after the import. */
 export const storeFailures = async (catalog: Catalog, failures: readonly ImportFailure[]): Promise<void> => {
-    await catalog.commit(() => ({ delete: { importFailures: catalog.all('importFailures').map(({ id }) => id) } }));
+    await catalog.commit(() => ({ delete: { importFailures: catalog.all('importFailures').map(idOf) } }));
     for (let start = 0; start < failures.length; start += BATCH_SIZE) {
         const batch = failures
             .slice(start, start + BATCH_SIZE)

@@ -2,7 +2,7 @@ import { countRemoved, type GroupPlan } from '../../dedupe/purgePlan';
 import type { Track } from '../../types/track';
 import { appendTo } from '../../utils/collections';
 import { isDiskFull } from '../../utils/errors';
-import { newId } from '../../utils/ids';
+import { idOf, newId } from '../../utils/ids';
 import { sortInSteps } from '../../utils/steps';
 import { inBatches } from '../batches';
 import { hasRecordedSize } from '../files/fileChecks';
@@ -122,7 +122,7 @@ export class PurgeRun {
 
     private async move([track, keeper]: Purged, possibleUsers: Track[]) {
         const witnessIds = isLocal(keeper) ? [keeper.id] : [];
-        for (const user of this.context.catalog.tracksOf(possibleUsers.map(({ id }) => id))) {
+        for (const user of this.context.catalog.tracksOf(possibleUsers.map(idOf))) {
             const isNew = user.id !== track.id && !witnessIds.includes(user.id);
             if (isNew && (await hasRecordedSize(this.context, user))) witnessIds.push(user.id);
         }

@@ -1,4 +1,5 @@
 import type { TrashEntry } from '../../types/records';
+import { idOf } from '../../utils/ids';
 import type { Job } from '../job';
 import type { LibraryContext } from '../libraryContext';
 import { replacementChecker } from './replaced';
@@ -46,11 +47,5 @@ export const deleteEntries = async (
 /** The only deletion that the user doesn't ask for. */
 export const deleteExpiredEntries = async (context: LibraryContext, job: Job): Promise<void> => {
     const expired = context.catalog.all('trash').filter((entry) => expiryOf(entry) < Date.now());
-    if (expired.length > 0)
-        await deleteEntries(
-            context,
-            job,
-            emptyTrashTally(),
-            expired.map(({ id }) => id),
-        );
+    if (expired.length > 0) await deleteEntries(context, job, emptyTrashTally(), expired.map(idOf));
 };

@@ -2,6 +2,7 @@ import { isSameRecording, songKey } from '../../dedupe/doubts';
 import type { TrashEntry } from '../../types/records';
 import type { Track } from '../../types/track';
 import { appendTo, memoize } from '../../utils/collections';
+import { idOf } from '../../utils/ids';
 import { forEachInSteps, nullUnlessCancelled, type Pacer } from '../../utils/steps';
 import { proveRecord, rereadRecord } from '../files/fileRecords';
 import { compareFiles } from '../files/reading';
@@ -38,7 +39,7 @@ export const replacementChecker = (
         if (keeperId) return catalog.tracksOf([keeperId]);
         index ??= await indexFiles(context, pacer);
         const alike = [...(index.get(songKey(track)) ?? []), ...(index.get(track.sizeBytes) ?? [])];
-        return catalog.tracksOf([...new Set(alike.map(({ id }) => id))]);
+        return catalog.tracksOf([...new Set(alike.map(idOf))]);
     };
 
     const isReplaced = async (entry: TrashEntry): Promise<boolean> => {

@@ -60,7 +60,8 @@ export const trashLeftoverCopies = async (
 export const recoverKeptCopies = async (context: LibraryContext, job: Job): Promise<void> => {
     const paths = await findLeftoverCopies(context, job);
     const recordOf = recordMaker(context);
-    await withBatchedWrites(context.catalog, FILE_BATCH_SIZE, async (put) => {
+    const write = (tracks: Track[]) => context.catalog.commit(() => ({ put: { tracks } }));
+    await withBatchedWrites(FILE_BATCH_SIZE, write, async (put) => {
         for (const path of paths) {
             await job.checkpoint();
             await put(await recordOf({ root: MUSIC_ROOT, path }));

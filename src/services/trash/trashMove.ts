@@ -4,7 +4,7 @@ import { newId } from '../../utils/ids';
 import { copyWhole, hasRecordedSize } from '../files/fileChecks';
 import { rereadRecord } from '../files/fileRecords';
 import { compareFiles } from '../files/reading';
-import { refreshOf } from '../purging/recordRefresh';
+import { refreshOf } from '../recordRefresh';
 import { removalOf } from '../removal';
 import type { LibraryContext } from '../libraryContext';
 

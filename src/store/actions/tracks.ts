@@ -2,6 +2,7 @@ import { passedOverLines } from '../../content/operationWording';
 import { isLost } from '../../dedupe/trackKinds';
 import type { Catalog } from '../../services/catalog';
 import type { Track } from '../../types/track';
+import { idOf } from '../../utils/ids';
 import { pluralize } from '../../utils/wording';
 import { useBrowsing } from '../browsing';
 import { ask } from '../dialogs';
@@ -45,7 +46,7 @@ export const deleteDead = action(async ({ catalog, commands }, tracks: readonly 
         ? 'Files are checked again first, and a track whose file is back stays. Plays and playlist places go with a record.'
         : 'Only the records leave this app. Nothing changes on your computer, and nothing is listed to delete in Music.';
     if (!(await confirmDelete(what, message))) return;
-    const result = await operate(() => commands.deleteDeadTracks(tracks.map(({ id }) => id)));
+    const result = await operate(() => commands.deleteDeadTracks(tracks.map(idOf)));
     if (result) showToast(withPassedOver(catalog, `${pluralize(result.tally.deleted, 'track')} deleted`));
 });
 

@@ -3,12 +3,11 @@ import { chooseFolder } from '../../services/device/pickers';
 import type { Engine } from '../../services/engine';
 import type { TrashEntry } from '../../types/records';
 import { appendTo } from '../../utils/collections';
+import { idOf } from '../../utils/ids';
 import { pluralize, formatBytes, formatCount } from '../../utils/wording';
 import { ask, choose } from '../dialogs';
 import { showToast } from '../toast';
 import { action, operate } from './running';
-
-const idsOf = (entries: readonly TrashEntry[]): string[] => entries.map(({ id }) => id);
 
 const nameOf = (entries: readonly TrashEntry[]): string =>
     entries.length === 1 ? `"${shownTitle(entries[0].track)}"` : pluralize(entries.length, 'file');
@@ -33,7 +32,7 @@ const restoreIntoPickedFolders = async ({ catalog, commands }: Engine, ids: read
 };
 
 export const restoreEntries = action(async (engine, entries: readonly TrashEntry[]) => {
-    const result = await operate(() => engine.commands.restore(idsOf(entries)));
+    const result = await operate(() => engine.commands.restore(entries.map(idOf)));
     if (!result) return;
     let { restored } = result.tally;
     if (result.state === 'done') restored += await restoreIntoPickedFolders(engine, result.tally.needFolder);
@@ -47,7 +46,7 @@ export const deleteEntriesForGood = action(async ({ commands }, entries: readonl
     const icon = 'trash-outline';
     const message = "This can't be undone. You are asked again about any file that may be the last copy of its song.";
     if (!(await ask({ icon, title: `Delete ${nameOf(entries)} for good?`, message, action: 'Delete' }))) return;
-    const result = await operate(() => commands.deleteTrashEntries(idsOf(entries)));
+    const result = await operate(() => commands.deleteTrashEntries(entries.map(idOf)));
     if (!result) return;
     let { deleted, freedBytes } = result.tally;
 
@@ -58,7 +57,7 @@ export const deleteEntriesForGood = action(async ({ commands }, entries: readonl
         message: 'No whole copy of the same recording was found on this device.',
     };
     if (held.length > 0 && (await ask({ icon, ...warning, action: 'Delete anyway', refusal: 'Keep' }))) {
-        const second = await operate(() => commands.deleteTrashEntries(idsOf(held), true));
+        const second = await operate(() => commands.deleteTrashEntries(held.map(idOf), true));
         deleted += second?.tally.deleted ?? 0;
         freedBytes += second?.tally.freedBytes ?? 0;
     }

@@ -1,8 +1,9 @@
 import { shallow } from 'zustand/vanilla/shallow';
-import { isSafeToList } from '../../dedupe/verdicts';
-import type { Change } from '../../types/storage';
-import type { Track } from '../../types/track';
-import type { Catalog } from '../catalog';
+import { isSafeToList } from '../dedupe/verdicts';
+import type { Change } from '../types/storage';
+import type { Track } from '../types/track';
+import { idOf } from '../utils/ids';
+import type { Catalog } from './catalog';
 
 /** What a purge goes by when it gives one track up for another. Damage and loss are left to `settleReferences`. */
 const EVIDENCE = [
@@ -47,5 +48,5 @@ export const refreshOf = (catalog: Catalog, tracks: readonly Track[]): Change =>
         return { ...playlist, trackIds, keeperIds };
     });
     const leaving = catalog.all('musicDeletions').filter(({ id, keeperId, track }) => mustLeave(id, keeperId, track));
-    return { put: { tracks, playlists }, delete: { musicDeletions: leaving.map(({ id }) => id) } };
+    return { put: { tracks, playlists }, delete: { musicDeletions: leaving.map(idOf) } };
 };
