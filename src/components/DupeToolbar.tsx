@@ -4,7 +4,7 @@ import { TOOLBAR_ITEMS } from '../content/toolbarWording';
 import { useSettings } from '../store/settings';
 import { goHome } from '../store/router';
 import { useAppTheme } from '../theme/theme';
-import type { ToolbarAction } from '../types/records';
+import type { ToolbarAction } from '../types/settings';
 import { Icon } from './Icon';
 import { OptionRow } from './OptionRow';
 import { Touchable } from './Touchable';

@@ -1,5 +1,5 @@
 import type { IconName } from '../types/icons';
-import type { ToolbarAction } from '../types/records';
+import type { ToolbarAction } from '../types/settings';
 
 export const TOOLBAR_ITEMS: Record<ToolbarAction, { label: string; icon: IconName }> = {
     get: { label: 'Get', icon: 'search-outline' },

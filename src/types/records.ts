@@ -1,5 +1,5 @@
 import type { ImportFailure } from './errors';
-import type { Criterion, FilterRule, Search } from './search';
+import type { Search } from './search';
 import type { Track } from './track';
 
 export const MAX_PLAYLIST_NAME = 100;
@@ -113,14 +113,3 @@ export interface Records {
 }
 
 export type Collection = keyof Records;
-
-export const TOOLBAR_ACTIONS = ['get', 'filter', 'purge', 'export', 'markIntentional'] as const;
-export type ToolbarAction = (typeof TOOLBAR_ACTIONS)[number];
-
-export interface Settings {
-    defaultCriteria: readonly Criterion[];
-    toolbarOrder: readonly ToolbarAction[];
-    toolbarHidden: readonly ToolbarAction[];
-    notificationsOn: boolean;
-    filterRules: readonly FilterRule[];
-}

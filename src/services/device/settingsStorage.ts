@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { TOOLBAR_ACTIONS, type Settings } from '../../types/records';
+import { TOOLBAR_ACTIONS, type Settings } from '../../types/settings';
 import { CRITERIA, DEFAULT_RULES, DEFAULT_SEARCH, MAX_RULES, RULE_CHOICES, type FilterRule } from '../../types/search';
 
 const SETTINGS_KEY = 'settings';

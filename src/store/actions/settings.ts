@@ -1,5 +1,5 @@
 import { writeSettings } from '../../services/device/settingsStorage';
-import type { Settings } from '../../types/records';
+import type { Settings } from '../../types/settings';
 import { useSettings } from '../settings';
 import { action } from './running';
 
