@@ -12,6 +12,12 @@ export interface FileRef {
     path: string;
 }
 
+/** From `start` up to, but not including, `end`. */
+export interface ByteRange {
+    start: number;
+    end: number;
+}
+
 export interface ByteSource {
     size: number;
     /** Gives fewer bytes than asked for only at the end of the file. */
@@ -73,4 +79,10 @@ export interface TagReader {
      * it to read the file through.
      */
     read(source: ByteSource, options?: { thorough?: boolean }): Promise<FileTags>;
+    /**
+     * Where the audio's own bytes lie. Read in the order given, which is not always the file's, they are the same for
+     * two copies that differ only in tags, cover art or padding. Bytes that have replaced audio count as audio, so a
+     * corrupt copy has as many as its twin. Throws as `read` does.
+     */
+    audioRanges(source: ByteSource): Promise<ByteRange[]>;
 }

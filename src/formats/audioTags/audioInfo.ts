@@ -30,4 +30,6 @@ export interface AudioInfo extends Measurement {
     silentFrameBytes?: number;
     /** For a format whose `ranges` can include other data, and whose exact ranges are costly to read. */
     exactRanges?: () => Promise<ByteRange[]>;
+    /** The bytes that no retagging changes, where those are not just `ranges`. */
+    ownBytes?: () => Promise<ByteRange[]>;
 }

@@ -1,6 +1,8 @@
 import { AppError } from '../../types/errors';
 import type { ByteSource } from '../../types/files';
 
+export type { ByteRange } from '../../types/files';
+
 const BLOCK_BYTES = 4096;
 /** No single read is larger, whatever length a file declares. */
 export const MAX_READ = 64 * 1024;
@@ -9,12 +11,6 @@ export class UnreadableAudio extends AppError {
     constructor(message = 'The file is cut short or damaged.') {
         super("This file can't be read", message);
     }
-}
-
-/** From `start` up to, but not including, `end`. */
-export interface ByteRange {
-    start: number;
-    end: number;
 }
 
 /** Bytes with checked reads of numbers: reading past the end throws `UnreadableAudio`. */

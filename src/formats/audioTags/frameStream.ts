@@ -1,8 +1,8 @@
 import type { AudioInfo } from './audioInfo';
-import { MAX_READ, UnreadableAudio, type ByteWindow } from './byteWindow';
+import { MAX_READ, UnreadableAudio, type ByteRange, type ByteWindow } from './byteWindow';
 import { readEndTags } from './endTags';
 import { countFrames } from './frameCount';
-import { MAX_FRAME_BYTES } from './frameHeader';
+import { MAX_FRAME_BYTES, parseFrame } from './frameHeader';
 import { findFrame } from './frameSync';
 import { measureMpeg } from './mpeg';
 import { ZERO_RUN_BYTES, zeroTailStart } from './zeroRuns';
@@ -16,6 +16,16 @@ export interface StreamStart {
     /** Where the zeros after them end. */
     dataStart: number;
 }
+
+/** A program that retags a file may write its Xing frames anew. */
+const withoutXingFrames = async (file: ByteWindow, parts: ByteRange[]): Promise<ByteRange[]> => {
+    const ranges: ByteRange[] = [];
+    for (const { start, end } of parts) {
+        const frame = parseFrame((await file.at(start, MAX_FRAME_BYTES)).data, 0);
+        ranges.push({ start: start + (frame?.xing ? frame.length : 0), end });
+    }
+    return ranges;
+};
 
 /** Reads a bare run of MP3 or AAC frames, perhaps after some junk. */
 export const readFrameStream = async (file: ByteWindow, { tagsEnd, dataStart }: StreamStart): Promise<AudioInfo> => {
@@ -34,7 +44,8 @@ export const readFrameStream = async (file: ByteWindow, { tagsEnd, dataStart }: 
     }
 
     const quick = end - first.at > MAX_READ ? await measureMpeg(file, { first, dataEnd, end }) : null;
-    const audio = { format: first.format, tags, ...(quick ?? (await countFrames(file, first, end))) };
+    const measured = quick ?? (await countFrames(file, first, end));
+    const audio = { format: first.format, tags, ...measured, ownBytes: () => withoutXingFrames(file, measured.ranges) };
     // Padding ends where a frame starts. Zeros that end within a frame have replaced the first frames.
     const endsInFrame = first.at > dataStart && first.at - dataStart < MAX_FRAME_BYTES;
     if (first.xing || !endsInFrame || dataStart - tagsEnd < ZERO_RUN_BYTES) return audio;

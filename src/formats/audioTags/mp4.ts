@@ -68,7 +68,7 @@ const measurePlain = async (file: ByteWindow, boxes: Box[], track: Mp4Track, cod
         truncated = isInDoubt && missingShare(await chunks(), dataEnd) * track.seconds > MAX_MISSING_SECONDS;
     }
     const exactRanges = async () => joinChunks(await chunks(), file.size);
-    return { seconds: track.seconds, bitsPerSecond, truncated, ranges, exactRanges };
+    return { seconds: track.seconds, bitsPerSecond, truncated, ranges, exactRanges, ownBytes: chunks };
 };
 
 export const readMp4 = async (file: ByteWindow, start: number): Promise<AudioInfo> => {
@@ -95,7 +95,14 @@ export const readMp4 = async (file: ByteWindow, start: number): Promise<AudioInf
         const audio = await measureFragmented(file, { boxes, movie, track, video });
         // The declared rate is written before the audio is encoded, so it is only the encoder's aim.
         const bitsPerSecond = (audio.truncated && codec.declaredRate) || audio.bitsPerSecond || codec.declaredRate;
-        return { ...common, ...audio, bitsPerSecond, silentFrameBytes: codec.silentFrameBytesAt(bitsPerSecond) };
+        const ownBytes = async () => boxesOfType(boxes, 'mdat').map(({ body, end }) => ({ start: body, end }));
+        return {
+            ...common,
+            ...audio,
+            bitsPerSecond,
+            ownBytes,
+            silentFrameBytes: codec.silentFrameBytesAt(bitsPerSecond),
+        };
     }
     const seconds = track.seconds || (await readTiming(file, boxOfType(movie, 'mvhd'))).seconds;
     const audio = await measurePlain(file, boxes, { ...track, seconds }, codec, tracks.length === 1);

@@ -1,8 +1,8 @@
 import type { AudioFormat } from '../../types/track';
 import { MAX_ITEMS, MAX_MISSING_SECONDS, type AudioInfo, type Measurement } from './audioInfo';
-import { UnreadableAudio, type Bytes, type ByteWindow } from './byteWindow';
+import { UnreadableAudio, type ByteRange, type Bytes, type ByteWindow } from './byteWindow';
 import { parseStreamInfo } from './flacFrames';
-import { bodyReader, findLastPage, pageAfter, pageAt, type Page } from './oggPages';
+import { bodyReader, findLastPage, packetRanges, pageAfter, pageAt, readPages, type Page } from './oggPages';
 import { readVorbisComments } from './vorbisComment';
 import { hasZeroRun, zeroTailStart } from './zeroRuns';
 
@@ -110,6 +110,16 @@ const findLinkEnd = async (file: ByteWindow, link: Link, end: number): Promise<n
     return page?.start ?? end;
 };
 
+const readOwnBytes = async (file: ByteWindow, links: [Link, number][]): Promise<ByteRange[]> => {
+    const ranges: ByteRange[][] = [];
+    for (const [{ serial, headerPages, audioStart }, end] of links) {
+        const pages = (await readPages(file, { start: audioStart, end })).filter((page) => page.serial === serial);
+        const before = headerPages.filter((page) => page.end <= audioStart).pop() ?? pages[0];
+        if (before) ranges.push(packetRanges(before, pages, end));
+    }
+    return ranges.flat();
+};
+
 export const readOgg = async (file: ByteWindow, start: number): Promise<AudioInfo> => {
     const first = await readLink(file, start);
     if (!first) throw new UnreadableAudio('The Ogg file holds no Vorbis, Opus or FLAC audio.');
@@ -119,10 +129,12 @@ export const readOgg = async (file: ByteWindow, start: number): Promise<AudioInf
     const dataEnd = await zeroTailStart(file, { start, end: file.size });
     const lastPage = await findLastPage(file, { start, end: dataEnd }, () => true);
     const parts: Measurement[] = [];
+    const links: [Link, number][] = [];
     for (let link: Link | null = first; link && parts.length < MAX_ITEMS;) {
         const isLast = !lastPage || link.serials.has(lastPage.serial);
         const end: number = isLast ? file.size : await findLinkEnd(file, link, file.size);
         parts.push(await measureLink(file, link, end));
+        links.push([link, end]);
         link = await readLink(file, end);
     }
     const seconds = parts.reduce((sum, part) => sum + part.seconds, 0);
@@ -136,5 +148,6 @@ export const readOgg = async (file: ByteWindow, start: number): Promise<AudioInf
             : parts[0].bitsPerSecond,
         truncated: parts.some((part) => part.truncated),
         ranges: parts.flatMap((part) => part.ranges),
+        ownBytes: () => readOwnBytes(file, links),
     };
 };

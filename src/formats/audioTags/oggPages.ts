@@ -6,9 +6,13 @@ const LONGEST_HEADER = HEADER + 255;
 const FIRST_SEARCH_BYTES = 8 * 1024;
 const MAX_SEARCH_BYTES = 4 * 1024 * 1024;
 const LETTER_O = 0x4f;
+/** `OggS`, as a little-endian number. */
+const SIGNATURE = 0x5367674f;
 
 export interface Page extends ByteRange {
     serial: number;
+    /** Counts the pages of its stream. */
+    sequence: number;
     startsStream: boolean;
     endsStream: boolean;
     /** The samples up to the end of this page. 0 on header pages, and -1 on a page where no packet ends. */
@@ -16,24 +20,71 @@ export interface Page extends ByteRange {
     body: number;
 }
 
-/** Reads the header alone. Null where there is no page. Pages tend to have as long a header as the one before. */
-export const pageAt = async (file: ByteWindow, start: number, before?: Page): Promise<Page | null> => {
-    const header = await file.at(start, HEADER, before ? before.body - before.start : HEADER);
-    if (header.length < HEADER || !header.has(0, 'OggS\0')) return null;
-    const body = start + HEADER + header.u8(26);
-    const sizes = (await file.at(start + HEADER, header.u8(26), 0)).data;
+const u32 = (data: Uint8Array, at: number): number =>
+    (data[at] | (data[at + 1] << 8) | (data[at + 2] << 16) | (data[at + 3] << 24)) >>> 0;
+
+/** The page whose header is at `at` in `data`, and at `start` in the file. Null where there is none. */
+const parsePage = (data: Uint8Array, at: number, start: number): Page | null => {
+    if (at + HEADER > data.length || u32(data, at) !== SIGNATURE || data[at + 4] !== 0) return null;
+    const headerLength = HEADER + data[at + 26];
+    let end = start + headerLength;
+    for (let size = Math.min(at + headerLength, data.length) - 1; size >= at + HEADER; size--) end += data[size];
     return {
-        serial: header.u32(14, true),
-        startsStream: (header.u8(5) & 2) !== 0,
-        endsStream: (header.u8(5) & 4) !== 0,
-        granule: header.u8(13) & 0x80 ? -1 : header.u64(6, true),
+        serial: u32(data, at + 14),
+        sequence: u32(data, at + 18),
+        startsStream: (data[at + 5] & 2) !== 0,
+        endsStream: (data[at + 5] & 4) !== 0,
+        granule: data[at + 13] & 0x80 ? -1 : u32(data, at + 10) * 2 ** 32 + u32(data, at + 6),
         start,
-        body,
-        end: sizes.reduce((sum, size) => sum + size, body),
+        body: start + headerLength,
+        end,
     };
 };
 
+/** Reads the header alone. Null where there is no page. Pages tend to have as long a header as the one before. */
+export const pageAt = async (file: ByteWindow, start: number, before?: Page): Promise<Page | null> => {
+    const { data } = await file.at(start, HEADER, before ? before.body - before.start : HEADER);
+    return parsePage(data, 0, start) && parsePage((await file.at(start, HEADER + data[26], 0)).data, 0, start);
+};
+
 export const pageAfter = (file: ByteWindow, page: Page): Promise<Page | null> => pageAt(file, page.end, page);
+
+/** Reads a range through, and gives every page that starts in it, whatever lies between them. */
+export const readPages = async (file: ByteWindow, { start, end }: ByteRange): Promise<Page[]> => {
+    const pages: Page[] = [];
+    for (let at = start; at < end;) {
+        const data = (await file.from(at, 2 * LONGEST_HEADER)).subarray(0, end - at);
+        if (data.length === 0) break;
+        const limit = data.length < 2 * LONGEST_HEADER ? data.length : data.length - LONGEST_HEADER;
+        let offset = 0;
+        while (offset < limit) {
+            const page = parsePage(data, offset, at + offset);
+            if (page) pages.push(page);
+            offset = page ? page.end - at : data.indexOf(LETTER_O, offset + 1);
+            if (offset < 0) offset = data.length;
+        }
+        at += offset;
+    }
+    return pages;
+};
+
+/**
+ * The packets in the pages of one stream, and then their sizes: all that stays the same when pages are numbered or
+ * split anew. What has replaced lost pages counts too, less the headers that their numbers imply. `before` is the page
+ * ahead of the first, and `end` is where the stream should end.
+ */
+export const packetRanges = (before: Page, pages: Page[], end: number): ByteRange[] => {
+    const ranges: ByteRange[] = [];
+    let last = before;
+    for (const page of pages) {
+        const lost = page.sequence - last.sequence - 1;
+        if (lost > 0) ranges.push({ start: last.end + lost * HEADER, end: page.start });
+        ranges.push({ start: page.body, end: page.end });
+        last = page;
+    }
+    if (!last.endsStream) ranges.push({ start: last.end + HEADER, end });
+    return ranges.concat(pages.map(({ start, body }) => ({ start: start + HEADER, end: body })));
+};
 
 /** The last page that starts in a range and that `matches`. */
 export const findLastPage = async (file: ByteWindow, range: ByteRange, matches: (page: Page) => boolean) => {

@@ -65,4 +65,11 @@ export const tagReader: TagReader = {
             damaged: await isDamaged(file, audio, thorough),
         };
     },
+
+    async audioRanges(source) {
+        const audio = await readAudio(new ByteWindow(source));
+        return ((await audio.ownBytes?.()) ?? audio.ranges)
+            .map(({ start, end }) => ({ start, end: Math.min(end, source.size) }))
+            .filter(({ start, end }) => start < end);
+    },
 };
