@@ -112,11 +112,16 @@ const Results = ({ search, matches }: ResultsProps) => {
 export const DuplicatesPage = () => {
     const search = useSearchState((state) => state.search);
     const matches = useSearchState((state) => state.matches);
+    const failure = useSearchState((state) => state.failure);
     // The key starts each search at the top, with none of the last one's rows.
     if (search && matches) return <Results key={search.id} search={search} matches={matches} />;
     return (
         <PageFrame title="Duplicates">
-            <EmptyState icon="copy-outline" title={search ? 'Restoring your search' : 'No search yet'}>
+            <EmptyState
+                icon="copy-outline"
+                title={failure?.title ?? (search ? 'Restoring your search' : 'No search yet')}
+                detail={failure?.message}
+            >
                 <PillButton tone="main" icon="search-outline" label="Get duplicates" onPress={openGetDuplicates} />
             </EmptyState>
         </PageFrame>

@@ -3,12 +3,14 @@ import { findMatches, underSetting } from '../dedupe/findMatches';
 import { ALL_GROUPS, scopeUnder, shownGroups } from '../dedupe/groupView';
 import { togglePick } from '../dedupe/keepers';
 import { createJudge, toggleFate, type Judge } from '../dedupe/verdicts';
+import type { AppError } from '../types/errors';
 import type { DupeGroup, FilterRule, GroupView, Matches, Search, SearchOptions } from '../types/search';
 import type { LibraryStore } from '../types/storage';
 import type { Track } from '../types/track';
+import { toAppError } from '../utils/errors';
 import { idOf, newId } from '../utils/ids';
 import { createQueue } from '../utils/queue';
-import { nullUnlessCancelled, Pacer } from '../utils/steps';
+import { Pacer } from '../utils/steps';
 import type { Catalog, CatalogState } from './catalog';
 import { markedIds } from './intentional';
 import type { Job } from './job';
@@ -16,8 +18,10 @@ import { queuedIds } from './purging/cloudQueue';
 
 export interface SearchState {
     search: Search | null;
-    /** Null only until a stored search has been regrouped at launch. */
+    /** Null until a stored search has been regrouped at launch, and after a failure. */
     matches: Matches | null;
+    /** Why the last regrouping failed. */
+    failure: AppError | null;
     /** The case setting of a search that is still running. */
     runningCaseSensitive: boolean | null;
 }
@@ -50,7 +54,12 @@ export const judgeFor = (
  * case settings at once, so no switch can race with a search or leave a result for an earlier setting behind.
  */
 export class Searching {
-    readonly state = createStore<SearchState>(() => ({ search: null, matches: null, runningCaseSensitive: null }));
+    readonly state = createStore<SearchState>(() => ({
+        search: null,
+        matches: null,
+        failure: null,
+        runningCaseSensitive: null,
+    }));
     private readonly saves = createQueue();
     private saved: Search | null = null;
     private grouping: { inputs: Inputs; pacer: Pacer; finished: Promise<unknown> } | null = null;
@@ -99,7 +108,7 @@ export class Searching {
         };
         if (this.grouping) this.grouping.pacer.cancelled = true;
         this.grouping = { inputs, pacer: new Pacer(), finished: Promise.resolve() };
-        this.state.setState({ search, matches, runningCaseSensitive: null });
+        this.state.setState({ search, matches, failure: null, runningCaseSensitive: null });
         await this.revise({});
     }
 
@@ -126,7 +135,8 @@ export class Searching {
     /** The groups and verdicts once they are up to date with the library; null before the first search. */
     async results(view: GroupView = ALL_GROUPS): Promise<SearchResults | null> {
         await this.regrouped();
-        const { search, matches } = this.state.getState();
+        const { search, matches, failure } = this.state.getState();
+        if (failure) throw failure;
         if (!search || !matches) return null;
         const isPreview = scopeUnder(view.scope, search.caseSensitive) === 'leftOut';
         const groups = isPreview ? [] : shownGroups(matches, search.caseSensitive, view);
@@ -156,11 +166,15 @@ export class Searching {
         const work = async () => {
             const matches = await pacer.run(this.match(inputs, search));
             if (pacer.cancelled) return;
-            this.state.setState({ matches });
+            this.state.setState({ matches, failure: null });
             // If this write fails, no choice of the user's is lost: the next launch works the same out again.
             await this.revise(this.choicesOfPresentTracks()).catch(() => undefined);
         };
-        this.grouping = { inputs, pacer, finished: work().catch(nullUnlessCancelled) };
+        const finished = work().catch((error: unknown) => {
+            // One that was cancelled has a successor. After a failure the old groups may hold tracks that are gone.
+            if (!pacer.cancelled) this.state.setState({ matches: null, failure: toAppError(error) });
+        });
+        this.grouping = { inputs, pacer, finished };
     }
 
     private choicesOfPresentTracks(): Partial<Search> {
