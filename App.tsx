@@ -11,6 +11,7 @@ import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { DoubleTapGuard } from './src/components/DoubleTapGuard';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { ErrorState } from './src/components/ErrorState';
 import { KeyListener } from './src/components/KeyListener';
@@ -51,26 +52,27 @@ export const App = () => {
             <SafeAreaProvider>
                 <PaperProvider theme={theme}>
                     <StatusBar style={theme.dark ? 'light' : 'dark'} />
-                    {ready && failure && (
-                        <ErrorState
-                            title={failure.title}
-                            detail={failure.message}
-                            actions={
-                                failure instanceof LibraryDamaged
-                                    ? [['Start afresh', startAfresh], TRY_AGAIN]
-                                    : [TRY_AGAIN]
-                            }
-                        />
-                    )}
-                    {ready && engine && (
-                        <ErrorBoundary>
-                            <OverlayHost>
-                                <RootStack />
-                            </OverlayHost>
-
-                            <KeyListener />
-                        </ErrorBoundary>
-                    )}
+                    <DoubleTapGuard>
+                        {ready && failure && (
+                            <ErrorState
+                                title={failure.title}
+                                detail={failure.message}
+                                actions={
+                                    failure instanceof LibraryDamaged
+                                        ? [['Start afresh', startAfresh], TRY_AGAIN]
+                                        : [TRY_AGAIN]
+                                }
+                            />
+                        )}
+                        {ready && engine && (
+                            <ErrorBoundary>
+                                <OverlayHost>
+                                    <RootStack />
+                                </OverlayHost>
+                                <KeyListener />
+                            </ErrorBoundary>
+                        )}
+                    </DoubleTapGuard>
                 </PaperProvider>
             </SafeAreaProvider>
         </GestureHandlerRootView>

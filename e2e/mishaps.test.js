@@ -3,12 +3,12 @@ import { mp3File } from '../tests/support/audioBytes';
 import { importTracks, journey, pickMadeUp, searchAndFilter } from './journey';
 
 /** Two taps on one spot, 150 ms apart, whatever lies there by then. */
-const doubleTap = async (app, control) => {
-    await control.hover();
+const doubleTap = async (app, control, position) => {
     await app.settled();
-    await control.hover();
+    await control.hover({ position });
     await app.page.mouse.down();
     await app.page.mouse.up();
+    await app.page.waitForTimeout(150);
     await app.page.mouse.down({ clickCount: 2 });
     await app.page.mouse.up({ clickCount: 2 });
     await app.settled();
@@ -32,6 +32,61 @@ journey('the second half of a double tap does nothing, and Remove can be undone'
     assert.equal(await app.control(/^Remove /).count(), 2);
     await app.tap('Undo');
     await app.control('Remove Tide').waitFor();
+});
+
+journey(
+    'a double tap in the drawer or outside a card changes nothing on the page that it uncovers',
+    {},
+    async (app) => {
+        await importTracks(app, [{}, {}]);
+        await searchAndFilter(app);
+        for (const [page, switches] of [
+            ['Settings', [true, true, true, true]],
+            ['Duplicates', [false]],
+        ]) {
+            await app.tap('Open menu');
+            await doubleTap(app, app.control(page), { x: 250, y: 20 });
+            assert.deepEqual(
+                await app.page.getByRole('switch').evaluateAll((all) => all.map((one) => one.checked)),
+                switches,
+            );
+        }
+        for (const name of ['Purge', 'Confirm', 'Done']) await app.tap(name);
+        await app.goTo('Playlists');
+        await app.tap(/^Cloud purge/);
+        const { x, y } = await app.control('Remove Tide').boundingBox();
+        await app.tap('Delete playlist');
+        await doubleTap(app, app.control('Dismiss'), { x: x + 22, y: y + 22 });
+        assert.equal(await app.control('Remove Tide').count(), 1);
+    },
+);
+
+/** What the sheet or card and its scrim did, frame by frame, from a tap until all was still. */
+const motionAfter = async (app, name) => {
+    await app.page.evaluate(`window.seen = { slides: new Set(), fades: new Set(), dims: new Set() };
+        window.watching ??= new MutationObserver(() => {
+            const dialog = document.querySelector('[role=dialog]');
+            if (!dialog) return;
+            seen.slides.add(dialog.style.transform);
+            seen.fades.add(dialog.style.opacity);
+            seen.dims.add(document.querySelector('[data-testid=scrim]').style.opacity);
+        });
+        watching.observe(document.body, { subtree: true, childList: true, attributes: true })`);
+    await app.tap(name);
+    await app.settled();
+    await app.settled();
+    return app.page.evaluate('Object.keys(seen).filter((motion) => seen[motion].size > 1).join()');
+};
+
+journey('a sheet slides in and out, and a card fades, as a sheet does with reduced motion', {}, async (app) => {
+    await importTracks(app, [{ status: 'dead' }]);
+    await app.settled();
+    for (const name of ['Sort', 'Close']) assert.equal(await motionAfter(app, name), 'slides,dims');
+    await app.goTo('Dead Tracks');
+    for (const name of ['Delete all', 'Cancel']) assert.equal(await motionAfter(app, name), 'fades,dims');
+    await app.page.emulateMedia({ reducedMotion: 'reduce' });
+    await app.page.reload();
+    for (const name of ['Sort', 'Close']) assert.equal(await motionAfter(app, name), 'fades,dims');
 });
 
 journey('a held seek thumb stays under the finger while the track plays', {}, async (app) => {

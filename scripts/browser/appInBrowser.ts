@@ -71,8 +71,11 @@ export class AppInBrowser {
             .click();
     }
 
-    sees(text: string | RegExp, timeout?: number): Promise<void> {
-        return this.page.getByText(text).filter({ visible: true }).first().waitFor({ timeout });
+    /** A sheet or card that is on its way out doesn't count, and has gone by the time this returns. */
+    async sees(text: string | RegExp, timeout?: number): Promise<void> {
+        const staying = this.page.locator(':not([inert] *)');
+        await this.page.getByText(text).and(staying).filter({ visible: true }).first().waitFor({ timeout });
+        await this.page.waitForFunction(`!document.querySelector('[data-testid=overlay][inert]')`);
     }
 
     /** Waits until nothing has moved or changed for 20 frames. */

@@ -26,7 +26,7 @@ export const CardFrame = ({ title, icon, destructive, sticky, onDismiss, buttons
             <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
                 <View style={styles.heading}>
                     {icon && <IconTile icon={icon} size={56} color={destructive ? colors.destructive : undefined} />}
-                    <Text variant="titleLarge" role="heading" style={styles.title}>
+                    <Text variant="titleLarge" role="heading" aria-live="polite" style={styles.title}>
                         {title}
                     </Text>
                 </View>

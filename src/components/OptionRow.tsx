@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { List } from 'react-native-paper';
-import { noteTap } from '../store/lastTap';
 import { useAppTheme } from '../theme/theme';
 import type { IconName } from '../types/icons';
 import { IconTile } from './IconTile';
@@ -20,10 +19,6 @@ export interface OptionRowProps {
 
 export const OptionRow = ({ title, detail, icon, onPress, children }: OptionRowProps) => {
     const { fonts } = useAppTheme();
-    const press = (event: GestureResponderEvent): void => {
-        noteTap(event);
-        onPress?.();
-    };
     return (
         <View style={[styles.row, !!children && styles.withControls]}>
             <List.Item
@@ -34,7 +29,9 @@ export const OptionRow = ({ title, detail, icon, onPress, children }: OptionRowP
                 descriptionStyle={fonts.bodySmall}
                 descriptionNumberOfLines={0}
                 left={icon && (() => <IconTile icon={icon} size={36} />)}
-                {...(onPress ? { role: 'button', onPress: press } : { accessible: false, pointerEvents: 'none' })}
+                {...(onPress
+                    ? { role: 'button', onPress: () => onPress() }
+                    : { accessible: false, pointerEvents: 'none' })}
                 style={styles.item}
                 containerStyle={styles.container}
                 contentStyle={styles.texts}

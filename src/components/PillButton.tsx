@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
-import { noteTap } from '../store/lastTap';
 import { TAP_SIZE, useAppTheme } from '../theme/theme';
 import type { IconName } from '../types/icons';
 import { Icon } from './Icon';
@@ -28,10 +27,7 @@ export const PillButton = ({ label, onPress, tone = 'plain', icon, disabled }: P
             aria-label={label}
             disabled={disabled}
             rippleColor="rgba(128, 128, 128, 0.35)"
-            onPress={(event) => {
-                noteTap(event);
-                onPress();
-            }}
+            onPress={() => onPress()}
             style={[styles.pill, { backgroundColor }, disabled && styles.disabled]}
         >
             <View style={styles.content}>

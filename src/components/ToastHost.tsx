@@ -2,7 +2,6 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { noteTap } from '../store/lastTap';
 import { useOverlays } from '../store/overlays';
 import { hideToast, useToast } from '../store/toast';
 import { TAP_SIZE } from '../theme/theme';
@@ -32,16 +31,7 @@ export const ToastHost = () => {
             duration={Infinity}
             elevation={0}
             onDismiss={hideToast}
-            action={
-                undo && {
-                    label: 'Undo',
-                    contentStyle: styles.undo,
-                    onPress: (event) => {
-                        noteTap(event);
-                        undo();
-                    },
-                }
-            }
+            action={undo && { label: 'Undo', contentStyle: styles.undo, onPress: () => undo() }}
             pointerEvents={undo ? 'box-none' : 'none'}
             wrapperStyle={atTop ? { top, bottom: 'auto' } : styles.wrapper}
             style={styles.toast}

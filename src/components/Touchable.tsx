@@ -1,5 +1,5 @@
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import { noteTap } from '../store/lastTap';
+import { UNWATCHED } from '../hooks/useTaps';
 import { TAP_SIZE, useAppTheme } from '../theme/theme';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -15,10 +15,8 @@ export const Touchable = ({ onPress, repeatable, style, ...props }: TouchablePro
     return (
         <Pressable
             role="button"
-            onPress={(event) => {
-                if (!repeatable) noteTap(event);
-                onPress();
-            }}
+            onPress={() => onPress()}
+            {...(repeatable && UNWATCHED)}
             style={({ pressed }) => [
                 { minHeight: TAP_SIZE, minWidth: TAP_SIZE },
                 style,

@@ -1,10 +1,11 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChoiceSheet } from '../components/ChoiceSheet';
-import { DoubleTapShield } from '../components/DoubleTapShield';
 import { NameCard } from '../components/NameCard';
+import { OverlayLayer } from '../components/OverlayLayer';
 import { QuestionCard } from '../components/QuestionCard';
 import { ToastHost } from '../components/ToastHost';
+import { useBackButton } from '../hooks/useBackButton';
 import { FilterSheet } from '../screens/FilterSheet';
 import { MusicListsSheet } from '../screens/MusicListsSheet';
 import { PlayerSheet } from '../screens/PlayerSheet';
@@ -46,19 +47,28 @@ const render = (overlay: OpenOverlay) => {
 
 /** Lays the open sheets and cards over the pages, and the toast over those. A screen reader gets only the top one. */
 export const OverlayHost = ({ children }: PropsWithChildren) => {
-    const { stack } = useOverlays();
+    const { stack, closing } = useOverlays();
+    const top = stack.at(-1);
+    useBackButton(top?.dismiss ?? null);
     return (
         <View style={styles.host}>
-            <View style={styles.pages} aria-hidden={stack.length > 0}>
+            {/* A plain view is flattened away until it is hidden, which would detach the native navigator each time. */}
+            <View testID="pages" collapsable={false} style={styles.pages} aria-hidden={!!top}>
                 {children}
             </View>
-            {stack.map((overlay) => (
-                <View key={overlay.id} style={StyleSheet.absoluteFill} aria-hidden={overlay !== stack.at(-1)}>
-                    {render(overlay)}
-                </View>
-            ))}
+            {[...stack, ...closing]
+                .sort((a, b) => a.id - b.id)
+                .map((overlay) => (
+                    <OverlayLayer
+                        key={overlay.id}
+                        id={overlay.id}
+                        onTop={overlay === top}
+                        closing={closing.includes(overlay)}
+                    >
+                        {render(overlay)}
+                    </OverlayLayer>
+                ))}
             <ToastHost />
-            <DoubleTapShield />
         </View>
     );
 };

@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 import type { Result } from '../services/commands';
 import type { PreparedPurge, PurgeSummary } from '../services/purging/purgeSummary';
@@ -51,15 +52,37 @@ export type OpenOverlay = OverlayContent & {
     dismiss(): void;
 };
 
-/** Every sheet and card, lowest first. None is a native modal, so toasts and the share sheet always lie above them. */
-export const useOverlays = create<{ stack: readonly OpenOverlay[] }>(() => ({ stack: [] }));
+interface Overlays {
+    /** The open ones, lowest first. */
+    stack: readonly OpenOverlay[];
+    /** Those that are closed, but still on their way off the screen. */
+    closing: readonly OpenOverlay[];
+}
+
+/** Every sheet and card. None is a native modal, so toasts and the share sheet always lie above them. */
+export const useOverlays = create<Overlays>(() => ({ stack: [], closing: [] }));
+
+const closeOverlay = (id: number): void =>
+    useOverlays.setState(({ stack, closing }) => ({
+        stack: stack.filter((overlay) => overlay.id !== id),
+        closing: [...closing, ...stack.filter((overlay) => overlay.id === id)],
+    }));
+
+/** For a closed one that has left the screen. */
+export const forgetOverlay = (id: number): void =>
+    useOverlays.setState(({ closing }) => ({ closing: closing.filter((overlay) => overlay.id !== id) }));
+
+/** Drops them all at once. A question among them is never answered, so what asked it goes no further. */
+export const clearOverlays = (): void => useOverlays.setState(useOverlays.getInitialState());
 
 let opened = 0;
 
 /** Returns the function that closes it. `onDismiss` is given that too, and may decide not to call it. */
 export const openOverlay = (content: OverlayContent, onDismiss = (close: () => void) => close()): (() => void) => {
     const id = ++opened;
-    const close = () => useOverlays.setState(({ stack }) => ({ stack: stack.filter((overlay) => overlay.id !== id) }));
+    const close = () => closeOverlay(id);
+    // `KeyboardAvoidingView` makes no room for a keyboard that was open before it.
+    Keyboard.dismiss();
     useOverlays.setState(({ stack }) => ({
         stack: [...stack, { ...content, id, close, dismiss: () => onDismiss(close) }],
     }));

@@ -11,3 +11,9 @@ export interface KeyPress {
 
 /** Returns whether the key was used. */
 export type KeyHandler = (press: KeyPress) => boolean;
+
+/** A place in the window, from its top left corner in any language. */
+export interface Point {
+    x: number;
+    y: number;
+}

@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import fs from 'node:fs';
 import { mp3File } from '../support/audioBytes';
 import { onDisk, phone, writeOnDisk } from '../support/phone/phone';
@@ -143,7 +143,9 @@ describe('the player', () => {
         await app.tap('Play');
         expect(player.status.playing).toBe(true);
         await app.tap('Close');
-        expect([player.status.playing, player.removed, player.released]).toEqual([false, true, true]);
+        await waitFor(() =>
+            expect([player.status.playing, player.removed, player.released]).toEqual([false, true, true]),
+        );
     });
 
     test.each([

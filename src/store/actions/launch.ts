@@ -12,7 +12,7 @@ import { messageOf } from '../../utils/wording';
 import { useBrowsing } from '../browsing';
 import { inform } from '../dialogs';
 import { useGroupView } from '../groupView';
-import { useOverlays } from '../overlays';
+import { clearOverlays } from '../overlays';
 import { useSettings } from '../settings';
 import { useSession } from '../session';
 import { hideToast } from '../toast';
@@ -52,7 +52,7 @@ export const closeLibrary = (): Promise<void> =>
     inTurn(async () => {
         await useSession.getState().engine?.close();
         useSession.setState(useSession.getInitialState());
-        useOverlays.setState(useOverlays.getInitialState());
+        clearOverlays();
         useBrowsing.setState(useBrowsing.getInitialState());
         useGroupView.setState(useGroupView.getInitialState());
         hideToast();
