@@ -1,4 +1,6 @@
 // Builds tags and containers from their specifications, for the forms that the fixtures don't have.
+import { createHash } from 'node:crypto';
+
 export const join = (...parts) => Buffer.concat(parts.map((part) => Buffer.from(part, 'latin1')));
 export const zeros = (length) => Buffer.alloc(length);
 export const be32 = (value) => [24, 16, 8, 0].map((shift) => (value >>> shift) & 0xff);
@@ -33,7 +35,7 @@ export const apeTag = (items) => {
 };
 
 /** Pages of one Ogg stream that hold one packet. Checksums are left at zero. */
-export const oggPages = (packet, { first = false, last = false, granule = 0, serial = 7 } = {}) => {
+export const oggPages = (packet, { first = false, last = false, granule = 0, serial = 7, sequence = 0 } = {}) => {
     const pages = [];
     for (let at = 0; at <= packet.length; at += 255 * 255) {
         const body = packet.subarray(at, at + 255 * 255);
@@ -41,7 +43,19 @@ export const oggPages = (packet, { first = false, last = false, granule = 0, ser
         const endsPacket = body.length < 255 * 255;
         const flags = (first ? 2 : 0) | (last && endsPacket ? 4 : 0);
         const position = endsPacket ? join(le32(granule), zeros(4)) : Buffer.alloc(8, 0xff);
-        pages.push(join('OggS', [0, flags], position, le32(serial), zeros(8), [sizes.length], sizes, body));
+        pages.push(
+            join(
+                'OggS',
+                [0, flags],
+                position,
+                le32(serial),
+                le32(sequence + pages.length),
+                zeros(4),
+                [sizes.length],
+                sizes,
+                body,
+            ),
+        );
     }
     return join(...pages);
 };
@@ -51,6 +65,10 @@ export const vorbisComments = (...comments) =>
 
 /** Stands in for encoded audio: no zeros, and nothing that looks like a header. Each `seed` gives other bytes. */
 export const filler = (length, seed = 0) => Buffer.alloc(length, `audio ${seed};`);
+
+/** Evenly spread bytes, as compressed audio and most junk are. Each `seed` gives other bytes. */
+export const noise = (length, seed = 0) =>
+    createHash('shake128', { outputLength: length }).update(String(seed)).digest();
 
 const MPEG_KBPS = [32, 40, 48, 56, 64, 80, 96, 112, 128, 160, 192, 224, 256, 320];
 
@@ -101,26 +119,34 @@ const crc = (bytes, bits, polynomial) =>
 export const flacBlock = (type, body) => join([type], be32(body.length).slice(1), body);
 
 /** FLAC at 48 kHz in frames of 100 ms. Only the last frame has a right checksum after its audio. */
-export const flacFile = ({ seconds, frameBytes = 1600, blocks = [], declaresLength = true }) => {
+export const flacFile = ({ seconds, frameBytes = 1600, blocks = [], declaresLength = true, content = filler }) => {
     const samples = declaresLength ? seconds * 48_000 : 0;
     const info = join([0x12, 0xc0, 0x12, 0xc0], zeros(6), [0x0b, 0xb8, 0x02, 0xf0], be32(samples), zeros(16));
     const frames = Array.from({ length: seconds * 10 }, (_, number) => {
         const header = join([0xff, 0xf8, 0x7a, 0x18], Buffer.from(String.fromCodePoint(number)), [0x12, 0xbf]);
-        return join(header, [crc(header, 8, 0x107)], filler(frameBytes - header.length - 1));
+        return join(header, [crc(header, 8, 0x107)], content(frameBytes - header.length - 1));
     });
     frames.at(-1).writeUInt16BE(crc(frames.at(-1).subarray(0, -2), 16, 0x18005), frameBytes - 2);
     return join('fLaC', flacBlock(0, info), ...blocks, flacBlock(0x81, zeros(10)), Buffer.concat(frames));
 };
 
 /** Opus in Ogg, with a page for each second. */
-export const opusFile = ({ seconds, pageBytes = 16_000, comments = [], serial }) =>
-    Buffer.concat([
+export const opusFile = ({ seconds, pageBytes = 16_000, comments = [], serial, content = filler }) => {
+    const tags = join('OpusTags', vorbisComments(...comments));
+    const headerPages = 2 + Math.floor(tags.length / (255 * 255));
+    return Buffer.concat([
         oggPages(join('OpusHead', [1, 2], zeros(9)), { first: true, serial }),
-        oggPages(join('OpusTags', vorbisComments(...comments)), { serial }),
+        oggPages(tags, { serial, sequence: 1 }),
         ...Array.from({ length: seconds }, (_, index) =>
-            oggPages(filler(pageBytes), { granule: (index + 1) * 48_000, last: index === seconds - 1, serial }),
+            oggPages(content(pageBytes), {
+                granule: (index + 1) * 48_000,
+                last: index === seconds - 1,
+                serial,
+                sequence: headerPages + index,
+            }),
         ),
     ]);
+};
 
 export const riffChunk = (id, body, size = body.length) => join(id, le32(size), body, zeros(body.length % 2));
 
@@ -139,11 +165,15 @@ export const box = (type, ...parts) => {
 /** An item's value: text in UTF-8, or bytes. */
 export const mp4Data = (value) => box('data', be32(typeof value === 'string' ? 1 : 0), zeros(4), Buffer.from(value));
 
+/** Describes AAC of one profile, where 2 is AAC-LC. It declares no bit rate. */
+export const aacEntry = (profile = 2, type = 'mp4a') =>
+    box(type, zeros(28), box('esds', zeros(4), [3, 22, 0, 0, 0, 4, 17, 0x40], zeros(12), [5, 2, profile << 3, 0]));
+
 /** An m4a file whose moov box comes first, with samples of 100 ms. `unused` lies in the mdat box after the audio. */
 export const m4aFile = ({ seconds, sampleBytes = 1600, items = [], padding = '', unused = '', entry, audio }) => {
     const count = seconds * 10;
     const tables = (offset) => [
-        box('stsd', zeros(4), be32(1), entry ?? box('mp4a', zeros(28))),
+        box('stsd', zeros(4), be32(1), entry ?? aacEntry()),
         box('stsc', zeros(4), be32(1), be32(1), be32(count), be32(1)),
         box('stsz', zeros(8), be32(count), Buffer.alloc(4 * count, join(be32(sampleBytes)))),
         box('stco', zeros(4), be32(1), be32(offset)),
@@ -154,5 +184,7 @@ export const m4aFile = ({ seconds, sampleBytes = 1600, items = [], padding = '',
         const tags = box('udta', box('meta', zeros(4), box('ilst', ...items)));
         return join(box('ftyp', 'M4A ', zeros(4)), box('moov', box('trak', media), tags), padding);
     };
-    return join(head(head(0).length + 8), box('mdat', audio ?? filler(count * sampleBytes), unused));
+    // Each sample starts with the code of a pair of channels.
+    const samples = audio ?? Buffer.alloc(count * sampleBytes, join([0x21], filler(sampleBytes - 1)));
+    return join(head(head(0).length + 8), box('mdat', samples, unused));
 };

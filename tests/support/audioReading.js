@@ -14,4 +14,11 @@ export const inspect = async (file, options) => {
     return { tags: await tagReader.read({ size: file.length, read }, options).catch((error) => error), cost };
 };
 
+/** A file's own audio bytes, in one piece. */
+export const audioOf = async (file) => {
+    const read = async (offset, length) => file.subarray(offset, offset + length);
+    const ranges = await tagReader.audioRanges({ size: file.length, read });
+    return Buffer.concat(ranges.map(({ start, end }) => file.subarray(start, end)));
+};
+
 export const tagsOf = async (...parts) => (await inspect(join(...parts))).tags;

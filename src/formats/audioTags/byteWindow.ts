@@ -1,15 +1,16 @@
 import { AppError } from '../../types/errors';
-import type { ByteSource } from '../../types/files';
+import type { ByteRange, ByteSource } from '../../types/files';
 
-export type { ByteRange } from '../../types/files';
+export type { ByteRange };
 
 const BLOCK_BYTES = 4096;
 /** No single read is larger, whatever length a file declares. */
 export const MAX_READ = 64 * 1024;
 
+/** Its message gives the cause, and what to do. */
 export class UnreadableAudio extends AppError {
-    constructor(message = 'The file is cut short or damaged.') {
-        super("This file can't be read", message);
+    constructor(cause = 'The file is cut short or damaged.', remedy = 'Get a new copy of it.') {
+        super("This file can't be read", `${cause} ${remedy}`);
     }
 }
 
@@ -87,5 +88,27 @@ export class ByteWindow {
     async from(offset: number, atLeast: number): Promise<Uint8Array> {
         const { length } = await this.at(offset, atLeast, MAX_READ);
         return length > 0 ? this.block.subarray(offset - this.blockStart) : new Uint8Array(0);
+    }
+
+    /**
+     * Reads a range through, and calls `visit` at each `marker` byte, with its place in `data` and in the file. `data`
+     * holds `headerBytes` from there, unless the range ends first. `visit` says how many bytes to move on.
+     */
+    async scan(
+        { start, end }: ByteRange,
+        marker: number,
+        headerBytes: number,
+        visit: (data: Uint8Array, at: number, position: number) => number,
+    ): Promise<void> {
+        for (let position = start; position < end;) {
+            const data = (await this.from(position, 2 * headerBytes)).subarray(0, end - position);
+            if (data.length === 0) return;
+            const limit = data.length < 2 * headerBytes ? data.length : data.length - headerBytes;
+            let next = 0;
+            for (let at = data.indexOf(marker); at >= 0 && at < limit; at = data.indexOf(marker, next)) {
+                next = at + visit(data, at, position + at);
+            }
+            position += Math.max(next, limit);
+        }
     }
 }

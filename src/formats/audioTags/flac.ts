@@ -1,10 +1,10 @@
 import { MAX_ITEMS, MAX_MISSING_SECONDS, type AudioInfo, type Measurement } from './audioInfo';
+import { hasRun, fillStart } from './byteRuns';
 import { UnreadableAudio, type ByteRange, type ByteWindow } from './byteWindow';
 import { readEndTags } from './endTags';
-import { findLastFrame, isWholeFrame, parseStreamInfo, type StreamInfo } from './flacFrames';
+import { countMissingSamples, findLastFrame, isWholeFrame, parseStreamInfo, type StreamInfo } from './flacFrames';
 import type { Tag } from './tagFields';
 import { readVorbisComments } from './vorbisComment';
-import { hasZeroRun, zeroTailStart } from './zeroRuns';
 
 const [STREAM_INFO, COMMENTS] = [0, 4];
 
@@ -27,25 +27,25 @@ const readMetadata = async (file: ByteWindow, start: number) => {
 };
 
 const measure = async (file: ByteWindow, { start, end }: ByteRange, info: StreamInfo): Promise<Measurement> => {
-    const dataEnd = await zeroTailStart(file, { start, end });
+    const dataEnd = await fillStart(file, { start, end });
     const last = await findLastFrame(file, { start, end: dataEnd }, info);
     const held = last ? (last.firstSample + last.samples) / info.sampleRate : 0;
     const declared = info.samples / info.sampleRate;
     const heldRate = last?.firstSample ? ((last.at - start) * info.sampleRate) / last.firstSample : 0;
 
-    const hasZeroTail = await hasZeroRun(file, [{ start: last?.at ?? start, end }]);
-    // Zeros after the last declared frame are padding.
+    const isFilled = await hasRun(file, [{ start: last?.at ?? start, end }]);
+    // Fill after the last declared frame is padding.
     const isPadded =
-        hasZeroTail &&
+        isFilled &&
         last !== null &&
         declared > 0 &&
         held >= declared &&
         (await isWholeFrame(file, { start: last.at, end: dataEnd }));
     const audioEnd = isPadded ? dataEnd : end;
     const truncated = !last || declared - held > MAX_MISSING_SECONDS;
-    const seconds = declared || (hasZeroTail && heldRate ? (end - start) / heldRate : held);
+    const seconds = declared || (isFilled && heldRate ? (end - start) / heldRate : held);
     // A file that is cut off has lost the size that would give its rate.
-    const bytesPerSecond = truncated && !hasZeroTail ? heldRate : (audioEnd - start) / seconds;
+    const bytesPerSecond = truncated && !isFilled ? heldRate : (audioEnd - start) / seconds;
     return { seconds, bitsPerSecond: bytesPerSecond * 8, truncated, ranges: [{ start, end: audioEnd }] };
 };
 
@@ -55,5 +55,7 @@ export const readFlac = async (file: ByteWindow, start: number): Promise<AudioIn
     if (!info?.sampleRate) throw new UnreadableAudio();
     const trailer = await readEndTags(file);
     const audio = await measure(file, { start: Math.min(audioStart, trailer.start), end: trailer.start }, info);
-    return { ...audio, format: 'flac', tags: [tag, ...trailer.tags] };
+    const total = Math.round(audio.seconds * info.sampleRate);
+    const gapSeconds = async () => (await countMissingSamples(file, audio.ranges[0], info, total)) / info.sampleRate;
+    return { ...audio, gapSeconds, format: 'flac', tags: [tag, ...trailer.tags] };
 };

@@ -9,6 +9,7 @@ const MAX_SEARCH_BYTES = 4 * 1024 * 1024;
 
 export interface StreamInfo {
     blockSize: number;
+    hasOneBlockSize: boolean;
     sampleRate: number;
     channels: number;
     bitsPerSample: number;
@@ -24,6 +25,7 @@ export interface FlacFrame {
 
 export const parseStreamInfo = (bytes: Bytes, at: number): StreamInfo => ({
     blockSize: bytes.u16(at + 2),
+    hasOneBlockSize: bytes.u16(at) === bytes.u16(at + 2),
     sampleRate: bytes.u24(at + 10) >> 4,
     channels: ((bytes.u8(at + 12) >> 1) & 7) + 1,
     bitsPerSample: ((bytes.u16(at + 12) >> 4) & 0x1f) + 1,
@@ -82,6 +84,30 @@ export const findLastFrame = async (file: ByteWindow, range: ByteRange, info: St
         end = start;
     }
     return null;
+};
+
+/**
+ * Reads a range through, and counts the samples up to `total` that no frame is numbered for. A frame doesn't give its
+ * length, so each is searched for. Bytes that only look like a header repeat a number or pass the last, and add nothing.
+ */
+export const countMissingSamples = async (file: ByteWindow, range: ByteRange, info: StreamInfo, total: number) => {
+    const samplesFrom = new Map<number, number>();
+    // Encoders differ on what the numbers count when blocks vary in size.
+    const limit = info.hasOneBlockSize ? total : Infinity;
+    let missing = total;
+    await file.scan(range, 0xff, LONGEST_HEADER, (data, at, position) => {
+        const frame = parseHeader(data, at, info);
+        if (!frame || frame.firstSample >= limit) return 1;
+        // A piece that was split from a longer file keeps that file's numbers.
+        if (position === range.start) missing -= frame.firstSample;
+        const gain = frame.samples - (samplesFrom.get(frame.firstSample) ?? 0);
+        if (gain > 0) {
+            missing -= gain;
+            samplesFrom.set(frame.firstSample, frame.samples);
+        }
+        return 1;
+    });
+    return missing;
 };
 
 /** Whether the range is one whole frame. Zeros after a frame, or at the end of its checksum, make no difference. */

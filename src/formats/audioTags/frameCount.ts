@@ -1,9 +1,9 @@
 import { MAX_MISSING_SECONDS, type Measurement } from './audioInfo';
+import { hasRun } from './byteRuns';
 import type { ByteWindow } from './byteWindow';
 import { leadingTagLength } from './endTags';
 import { isSameStream, MAX_FRAME_BYTES, parseFrame, type Frame, type XingHeader } from './frameHeader';
 import { findFrame, type FoundFrame } from './frameSync';
-import { hasZeroRun } from './zeroRuns';
 
 /** Encoders differ by a frame or two on what a Xing header counts. */
 const COUNT_TOLERANCE_SECONDS = 0.15;
@@ -16,8 +16,12 @@ interface Part {
     declared: XingHeader | null;
     seconds: number;
     bytes: number;
-    /** Bytes that should be frames but are zeros. */
-    zeroed: number;
+    /** Bytes that should be frames but are not. */
+    lost: number;
+    /** Somewhere a frame is followed by neither a frame nor a tag. */
+    isBroken: boolean;
+    /** What it has lost holds a long run of one byte. */
+    isFilled: boolean;
 }
 
 const partAt = (start: number, declared: XingHeader | null): Part => ({
@@ -26,7 +30,9 @@ const partAt = (start: number, declared: XingHeader | null): Part => ({
     declared: declared?.seconds ? declared : null,
     seconds: 0,
     bytes: 0,
-    zeroed: 0,
+    lost: 0,
+    isBroken: false,
+    isFilled: false,
 });
 
 const missingSeconds = ({ declared, seconds }: Part): number => (declared ? declared.seconds - seconds : 0);
@@ -48,9 +54,12 @@ const findParts = async (file: ByteWindow, first: FoundFrame, end: number): Prom
             // A Xing header counts even when the rest of its frame is cut off.
             if (!frame.xing && (offset + frame.length > data.length || !isSameStream(frame, previous))) break;
             if (frame.xing || !part) parts.push((part = partAt(at + offset, frame.xing)));
-            if (!frame.xing) part.seconds += frame.samples / frame.sampleRate;
-            // As other readers do, an average rate counts the header's own frame, and a constant rate doesn't.
-            if (!frame.xing?.isConstant) part.bytes += frame.length;
+            if (frame.format !== first.format) part.lost += frame.length;
+            else {
+                if (!frame.xing) part.seconds += frame.samples / frame.sampleRate;
+                // As other readers do, an average rate counts the header's own frame, and a constant rate doesn't.
+                if (!frame.xing?.isConstant) part.bytes += frame.length;
+            }
             searchFrom = at + offset + 1;
             offset += frame.length;
             part.end = Math.min(at + offset, end);
@@ -69,9 +78,13 @@ const findParts = async (file: ByteWindow, first: FoundFrame, end: number): Prom
         const { frame, tagAt } = await findFrame(file, { start: searchFrom, end });
         const next = tagAt >= 0 ? tagAt : (frame?.at ?? end);
         if (part && isComplete(part)) part = null;
-        // Zeros before another file's tag or header are padding, unless this part lacks frames that it declares.
+        // What lies before another file's tag or header is padding, unless this part lacks frames that it declares.
         if (part && (part.declared || (tagAt < 0 && !frame?.xing))) {
-            if (await hasZeroRun(file, [{ start: at - previous.length, end: next }])) part.zeroed += next - at;
+            const isFilled = await hasRun(file, [{ start: at - previous.length, end: next }]);
+            // Nothing shows that junk after the last frame has replaced any.
+            if (isFilled || frame) part.lost += Math.max(0, next - at);
+            part.isFilled ||= isFilled;
+            part.isBroken = true;
             part.end = next;
         }
         previous = frame ?? previous;
@@ -81,25 +94,42 @@ const findParts = async (file: ByteWindow, first: FoundFrame, end: number): Prom
     return parts;
 };
 
+const byteRate = ({ bytes, seconds }: Part, first: Frame): number => (seconds > 0 ? bytes / seconds : first.kbps * 125);
+
+/** A header's count tells how much audio is gone. Without one, the size of the gaps does. */
+const lostSeconds = (part: Part, first: Frame): number => {
+    if (!part.declared) return part.lost && part.lost / byteRate(part, first);
+    return isComplete(part) ? 0 : missingSeconds(part);
+};
+
+const totalLost = (parts: Part[], first: Frame): number =>
+    parts.reduce((sum, part) => sum + lostSeconds(part, first), 0);
+
+/** The audio lost in gaps between frames. A header that miscounts an unbroken run of frames makes no gap. */
+export const frameGapSeconds = async (file: ByteWindow, first: FoundFrame, end: number): Promise<number> => {
+    const broken = (await findParts(file, first, end)).filter(({ isBroken }) => isBroken);
+    return totalLost(broken, first);
+};
+
 /** Measures audio by reading every frame's header, which is the only way when no header or constant rate tells. */
 export const countFrames = async (file: ByteWindow, first: FoundFrame, end: number): Promise<Measurement> => {
     const parts = await findParts(file, first, end);
-    let [seconds, bytes, missing] = [0, 0, 0];
+    const truncated = totalLost(parts, first) > MAX_MISSING_SECONDS || parts.some(({ isFilled }) => isFilled);
+    let [seconds, bytes] = [0, 0];
     for (const part of parts) {
-        const bytesPerSecond = part.seconds > 0 ? part.bytes / part.seconds : first.kbps * 125;
         if (part.declared && !isComplete(part)) {
             seconds += part.declared.seconds;
-            bytes += part.declared.bytes || part.declared.seconds * bytesPerSecond;
-            missing += missingSeconds(part);
+            bytes += part.declared.bytes || part.declared.seconds * byteRate(part, first);
         } else {
-            seconds += part.seconds + (part.zeroed && part.zeroed / bytesPerSecond);
-            bytes += part.bytes + part.zeroed;
+            const lost = truncated ? lostSeconds(part, first) : 0;
+            seconds += part.seconds + lost;
+            bytes += part.bytes + (lost && part.lost);
         }
     }
     return {
         seconds,
         bitsPerSecond: (bytes * 8) / seconds,
-        truncated: missing > MAX_MISSING_SECONDS || parts.some(({ zeroed }) => zeroed > 0),
+        truncated,
         ranges: parts.map(({ start, end }) => ({ start, end })),
     };
 };

@@ -92,5 +92,12 @@ export const parseFrame = (data: Uint8Array, at: number): Frame | null => {
     return (data[at + 1] & 0xf6) === 0xf0 ? parseAdts(data, at) : parseMpeg(data, at);
 };
 
+/** Whether the MP3 frame that `data` starts with keeps part of its audio in earlier frames, as a first frame can't. */
+export const needsEarlierFrames = (data: Uint8Array): boolean => {
+    const sideInfo = data[1] & 1 ? 4 : 6;
+    const isMpeg1 = (data[1] & 0x18) === 0x18;
+    return data[sideInfo] > 0 || (isMpeg1 && data[sideInfo + 1] >= 0x80);
+};
+
 /** Whether two frames can be of one recording. */
 export const isSameStream = (a: Frame, b: Frame): boolean => a.sampleRate === b.sampleRate && a.format === b.format;

@@ -1,11 +1,11 @@
-import type { AudioInfo } from './audioInfo';
+import { MAX_MISSING_SECONDS, type AudioInfo } from './audioInfo';
+import { fillStart, hasRun, RUN_BYTES } from './byteRuns';
 import { MAX_READ, UnreadableAudio, type ByteRange, type ByteWindow } from './byteWindow';
 import { readEndTags } from './endTags';
-import { countFrames } from './frameCount';
-import { MAX_FRAME_BYTES, parseFrame } from './frameHeader';
+import { countFrames, frameGapSeconds } from './frameCount';
+import { MAX_FRAME_BYTES, needsEarlierFrames, parseFrame } from './frameHeader';
 import { findFrame } from './frameSync';
 import { measureMpeg } from './mpeg';
-import { ZERO_RUN_BYTES, zeroTailStart } from './zeroRuns';
 
 /** A file with no frame in this many bytes is not audio. */
 const MAX_JUNK_BYTES = 1024 * 1024;
@@ -13,7 +13,7 @@ const MAX_JUNK_BYTES = 1024 * 1024;
 export interface StreamStart {
     /** Where the ID3v2 tags at the start end, or 0 if there are none. Past the file's end if it is cut within them. */
     tagsEnd: number;
-    /** Where the zeros after them end. */
+    /** Where the fill after them ends. */
     dataStart: number;
 }
 
@@ -30,7 +30,7 @@ const withoutXingFrames = async (file: ByteWindow, parts: ByteRange[]): Promise<
 /** Reads a bare run of MP3 or AAC frames, perhaps after some junk. */
 export const readFrameStream = async (file: ByteWindow, { tagsEnd, dataStart }: StreamStart): Promise<AudioInfo> => {
     const { tags, start: end } = await readEndTags(file);
-    const dataEnd = await zeroTailStart(file, { start: Math.min(dataStart, end), end });
+    const dataEnd = await fillStart(file, { start: Math.min(dataStart, end), end });
     const { frame: first } = await findFrame(file, {
         start: dataStart,
         end: Math.min(end, dataStart + MAX_JUNK_BYTES),
@@ -38,16 +38,31 @@ export const readFrameStream = async (file: ByteWindow, { tagsEnd, dataStart }: 
 
     if (!first) {
         // The tag shows that this was an audio file, and an ID3v2 tag most likely an MP3.
-        const isEmptied = (dataStart >= end && tagsEnd !== end) || end - dataEnd >= ZERO_RUN_BYTES;
+        const isEmptied = (dataStart >= end && tagsEnd !== end) || end - dataEnd >= RUN_BYTES;
         if (tagsEnd === 0 || !isEmptied) throw new UnreadableAudio('No audio was found in the file.');
         return { format: 'mp3', tags, seconds: 0, bitsPerSecond: 0, truncated: true, ranges: [] };
     }
 
     const quick = end - first.at > MAX_READ ? await measureMpeg(file, { first, dataEnd, end }) : null;
     const measured = quick ?? (await countFrames(file, first, end));
-    const audio = { format: first.format, tags, ...measured, ownBytes: () => withoutXingFrames(file, measured.ranges) };
-    // Padding ends where a frame starts. Zeros that end within a frame have replaced the first frames.
+    const audio = {
+        format: first.format,
+        tags,
+        ...measured,
+        ownBytes: () => withoutXingFrames(file, measured.ranges),
+        // Counting the frames has found any gaps already.
+        gapSeconds: quick ? () => frameGapSeconds(file, first, end) : undefined,
+    };
+    if (first.xing) return audio;
+
+    // Padding ends where a frame starts. Fill that ends within a frame has replaced the first frames, and so has any
+    // junk before a frame that can't be a file's first.
     const endsInFrame = first.at > dataStart && first.at - dataStart < MAX_FRAME_BYTES;
-    if (first.xing || !endsInFrame || dataStart - tagsEnd < ZERO_RUN_BYTES) return audio;
-    return { ...audio, seconds: audio.seconds + ((first.at - tagsEnd) * 8) / audio.bitsPerSecond, truncated: true };
+    const leadSeconds = ((first.at - tagsEnd) * 8) / audio.bitsPerSecond;
+    const hasLostStart =
+        (endsInFrame && (await hasRun(file, [{ start: tagsEnd, end: first.at }]))) ||
+        (first.format === 'mp3' &&
+            leadSeconds > MAX_MISSING_SECONDS &&
+            needsEarlierFrames((await file.at(first.at, first.length)).data));
+    return hasLostStart ? { ...audio, seconds: audio.seconds + leadSeconds, truncated: true } : audio;
 };

@@ -31,6 +31,8 @@ const isProved = (data: Uint8Array, at: number, first: Frame, isLastBlock: boole
 
 const firstFrameIn = (data: Uint8Array, isLastBlock: boolean): FoundFrame | null => {
     for (let at = data.indexOf(0xff); at >= 0; at = data.indexOf(0xff, at + 1)) {
+        // No header has 0xFF as its third byte, and a long run is slow to try byte by byte.
+        while (data[at + 2] === 0xff) at++;
         const frame = parseFrame(data, at);
         if (frame && isProved(data, at, frame, isLastBlock)) return { ...frame, at };
     }

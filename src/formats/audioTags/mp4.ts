@@ -1,10 +1,11 @@
-import { MAX_MISSING_SECONDS, type AudioInfo } from './audioInfo';
+import { MAX_MISSING_SECONDS, UNWRITTEN_BYTES, type AudioInfo } from './audioInfo';
+import { fillStart } from './byteRuns';
 import { UnreadableAudio, type ByteRange, type ByteWindow } from './byteWindow';
 import { boxesOfType, boxOfType, childrenOf, readBoxes, type Box } from './mp4Boxes';
-import { measureFragmented } from './mp4Fragments';
+import { measureFragmented, readFragmentChunks } from './mp4Fragments';
+import { junkShare } from './mp4Samples';
 import { readMp4Tags } from './mp4Tags';
 import { readChunks, readCodec, readTiming, readTrack, type Chunk, type Mp4Track } from './mp4Tracks';
-import { zeroTailStart } from './zeroRuns';
 
 /** A fragmented file has two boxes at the top for each fragment, far apart. */
 const TOP_LEVEL = { limit: 1_000_000, readAhead: 0 };
@@ -46,6 +47,9 @@ const missingShare = (chunks: Chunk[], dataEnd: number): number => {
 
 type Codec = Awaited<ReturnType<typeof readCodec>>;
 
+const gapReader = (file: ByteWindow, codec: Codec, seconds: number, chunks: () => Promise<Chunk[]>) =>
+    codec.hasElements ? async () => seconds * (await junkShare(file, await chunks())) : undefined;
+
 /** Measures a file whose moov box lists all its samples. */
 const measurePlain = async (file: ByteWindow, boxes: Box[], track: Mp4Track, codec: Codec, isAlone: boolean) => {
     let table: Promise<Chunk[]> | undefined;
@@ -63,12 +67,20 @@ const measurePlain = async (file: ByteWindow, boxes: Box[], track: Mp4Track, cod
 
     let truncated = !last;
     if (last) {
-        const dataEnd = codec.uncompressed ? last.end : await zeroTailStart(file, { start: last.body, end: last.end });
+        const dataEnd = codec.uncompressed ? last.end : await fillStart(file, { start: last.body, end: last.end });
         const isInDoubt = last.declaredEnd - dataEnd > MAX_FRAME_END_ZEROS;
         truncated = isInDoubt && missingShare(await chunks(), dataEnd) * track.seconds > MAX_MISSING_SECONDS;
     }
     const exactRanges = async () => joinChunks(await chunks(), file.size);
-    return { seconds: track.seconds, bitsPerSecond, truncated, ranges, exactRanges, ownBytes: chunks };
+    return {
+        seconds: track.seconds,
+        bitsPerSecond,
+        truncated,
+        ranges,
+        exactRanges,
+        ownBytes: track.sampleCount > 0 ? chunks : undefined,
+        gapSeconds: gapReader(file, codec, track.seconds, chunks),
+    };
 };
 
 export const readMp4 = async (file: ByteWindow, start: number): Promise<AudioInfo> => {
@@ -87,12 +99,16 @@ export const readMp4 = async (file: ByteWindow, start: number): Promise<AudioInf
     const common = {
         format: codec.format,
         uncompressed: codec.uncompressed,
+        // Video at a constant rate is padded with 0xFF.
+        blankBytes: video ? [0] : codec.uncompressed ? UNWRITTEN_BYTES : undefined,
         tags: [tag],
         video: video || isMusicVideo,
     };
 
     if (isFragmented) {
-        const audio = await measureFragmented(file, { boxes, movie, track, video });
+        const source = { boxes, movie, track, video };
+        const audio = await measureFragmented(file, source);
+        const chunks = async () => (await readChunks(file, track)).concat(await readFragmentChunks(file, source));
         // The declared rate is written before the audio is encoded, so it is only the encoder's aim.
         const bitsPerSecond = (audio.truncated && codec.declaredRate) || audio.bitsPerSecond || codec.declaredRate;
         const ownBytes = async () => boxesOfType(boxes, 'mdat').map(({ body, end }) => ({ start: body, end }));
@@ -101,6 +117,7 @@ export const readMp4 = async (file: ByteWindow, start: number): Promise<AudioInf
             ...audio,
             bitsPerSecond,
             ownBytes,
+            gapSeconds: gapReader(file, codec, audio.seconds, chunks),
             silentFrameBytes: codec.silentFrameBytesAt(bitsPerSecond),
         };
     }

@@ -1,8 +1,8 @@
 import { MAX_MISSING_SECONDS, type Measurement } from './audioInfo';
+import { RUN_BYTES } from './byteRuns';
 import type { ByteWindow } from './byteWindow';
 import { parseFrame, type XingHeader } from './frameHeader';
 import { findFrame, SYNC_BYTES, type FoundFrame } from './frameSync';
-import { ZERO_RUN_BYTES } from './zeroRuns';
 
 const RATE_PROBES = 8;
 const HIGHEST_BYTES_PER_SECOND = 448 * 125;
@@ -11,7 +11,7 @@ const SIZE_TOLERANCE_SECONDS = 0.25;
 
 export interface MpegStream {
     first: FoundFrame;
-    /** Where any zeros at the end begin. */
+    /** Where any fill at the end begins. */
     dataEnd: number;
     end: number;
 }
@@ -65,7 +65,7 @@ const measureByRate = async (file: ByteWindow, { first, dataEnd, end }: MpegStre
     }
     if (lengths.length === 0) return null;
 
-    const audioEnd = end - dataEnd >= ZERO_RUN_BYTES ? end : dataEnd;
+    const audioEnd = end - dataEnd >= RUN_BYTES ? end : dataEnd;
     const seconds = (Math.ceil((audioEnd - start - 2) / lengths[0]) * model.samples) / model.sampleRate;
     if (first.xing?.seconds && Math.abs(first.xing.seconds - seconds) > SIZE_TOLERANCE_SECONDS) return null;
     return { seconds, bitsPerSecond: model.kbps * 1000, truncated: false, ranges: [{ start, end: audioEnd }] };

@@ -1,10 +1,21 @@
 import type { AudioFormat } from '../../types/track';
 import { MAX_ITEMS, MAX_MISSING_SECONDS, type AudioInfo, type Measurement } from './audioInfo';
-import { UnreadableAudio, type ByteRange, type Bytes, type ByteWindow } from './byteWindow';
+import { hasRun, fillStart } from './byteRuns';
+import type { Bytes, ByteWindow } from './byteWindow';
+import { readEndTags } from './endTags';
 import { parseStreamInfo } from './flacFrames';
-import { bodyReader, findLastPage, packetRanges, pageAfter, pageAt, readPages, type Page } from './oggPages';
+import {
+    bodyReader,
+    countLostSamples,
+    findLastPage,
+    packetRanges,
+    pageAfter,
+    pageAt,
+    readPages,
+    type Page,
+} from './oggPages';
+import { unsupportedFormat } from './otherFormats';
 import { readVorbisComments } from './vorbisComment';
-import { hasZeroRun, zeroTailStart } from './zeroRuns';
 
 const MAX_HEADER_PAGES = 16_384;
 const OPUS_RATE = 48_000;
@@ -30,6 +41,8 @@ interface Link {
     serial: number;
     codec: Codec;
     headerPages: Page[];
+    /** The last page of that stream before its audio. */
+    lastHeader: Page;
     audioStart: number;
     firstGranule: number;
 }
@@ -49,13 +62,13 @@ const parseCodec = (id: Bytes): Codec | null => {
 /** Reads the header pages from `start`. Null if they name no audio that this can read. */
 const readLink = async (file: ByteWindow, start: number): Promise<Link | null> => {
     const serials = new Set<number>();
-    let audio: { serial: number; codec: Codec } | null = null;
+    let audio: Pick<Link, 'serial' | 'codec' | 'lastHeader'> | null = null;
     let [video, audioStart] = [false, start];
     let page = await pageAt(file, start);
     for (; page?.startsStream && serials.size < MAX_ITEMS; page = await pageAfter(file, page)) {
         const id = await file.at(page.body, 64, 0);
         const codec = parseCodec(id);
-        if (codec) audio ??= { serial: page.serial, codec };
+        if (codec) audio ??= { serial: page.serial, codec, lastHeader: page };
         video ||= id.has(0, '\x80theora');
         serials.add(page.serial);
         audioStart = page.end;
@@ -68,7 +81,7 @@ const readLink = async (file: ByteWindow, start: number): Promise<Link | null> =
         // A short file can have its headers and its first audio on one page.
         headerPages.push(page);
         if (page.granule > 0) break;
-        if (page.granule === 0) audioStart = page.end;
+        if (page.granule === 0) [audioStart, audio.lastHeader] = [page.end, page];
     }
     const firstGranule = page && page.granule > MAX_PAGE_SAMPLES ? page.granule : (audio.codec.preSkip ?? 0);
     return { ...audio, serials, video, headerPages, audioStart, firstGranule };
@@ -81,20 +94,23 @@ const measureLink = async (file: ByteWindow, link: Link, end: number): Promise<M
     const lastAudioPage = (before: number) =>
         findLastPage(file, { start, end: before }, ({ serial, granule }) => serial === link.serial && granule > 0);
 
-    const dataEnd = await zeroTailStart(file, { start, end });
+    const dataEnd = await fillStart(file, { start, end });
     const last = await lastAudioPage(dataEnd);
-    const lastWhole = last && last.end > end ? await lastAudioPage(last.start) : last;
+    const isUnfinished = !last?.endsStream;
+    // Junk in place of the last pages begins within the page before them.
+    const lastWhole =
+        last && (last.end > end || (isUnfinished && last.end < end)) ? await lastAudioPage(last.start) : last;
     const held = secondsAt(lastWhole);
     const heldRate = lastWhole ? (lastWhole.end - start) / held : (codec.nominalRate ?? 0) / 8;
 
-    // Ogg gives no total length. A page that is cut off declares its own end, and a zero tail implies one by its size.
-    const isUnfinished = !last?.endsStream;
-    const isZeroed = isUnfinished && (await hasZeroRun(file, [{ start: last?.body ?? start, end }]));
-    const endsInZeros = isUnfinished && end > Math.max(dataEnd, last?.end ?? 0);
-    const implied = (isZeroed || endsInZeros) && heldRate > 0 ? (end - start) / heldRate : 0;
+    // Ogg gives no total length. A page that is cut off declares its own end, and whatever
+    // stands in place of the last pages implies one by its size.
+    const isFilled = isUnfinished && (await hasRun(file, [{ start: last?.body ?? start, end }]));
+    const hasLostEnd = isFilled || (isUnfinished && end > (last?.end ?? start));
+    const implied = hasLostEnd && heldRate > 0 ? (end - start) / heldRate : 0;
     const declared = Math.max((codec.declaredSamples ?? 0) / codec.sampleRate, secondsAt(last));
     const expected = codec.declaredSamples ? declared : Math.max(declared, implied);
-    const truncated = !last || isZeroed || expected - held > MAX_MISSING_SECONDS;
+    const truncated = !last || isFilled || expected - held > MAX_MISSING_SECONDS;
     return {
         seconds: truncated ? expected : held,
         bitsPerSecond: codec.nominalRate || (link.video ? 0 : heldRate * 8),
@@ -105,34 +121,45 @@ const measureLink = async (file: ByteWindow, link: Link, end: number): Promise<M
 
 /** Where the next link starts, or `end`. Only the headers of all the pages can tell. */
 const findLinkEnd = async (file: ByteWindow, link: Link, end: number): Promise<number> => {
-    let page = await pageAt(file, link.audioStart);
-    while (page && !page.startsStream) page = await pageAfter(file, page);
-    return page?.start ?? end;
+    const nextLinkFrom = async (start: number) => {
+        let page = await pageAt(file, start);
+        while (page && !page.startsStream) page = await pageAfter(file, page);
+        return page?.start;
+    };
+    const next = await nextLinkFrom(link.audioStart);
+    if (next !== undefined) return next;
+    // A gap has broken the chain of pages.
+    const last = (await readPages(file, { start: link.audioStart, end }, link.serial)).pop();
+    return (last && (await nextLinkFrom(last.end))) ?? end;
 };
 
-const readOwnBytes = async (file: ByteWindow, links: [Link, number][]): Promise<ByteRange[]> => {
-    const ranges: ByteRange[][] = [];
-    for (const [{ serial, headerPages, audioStart }, end] of links) {
-        const pages = (await readPages(file, { start: audioStart, end })).filter((page) => page.serial === serial);
-        const before = headerPages.filter((page) => page.end <= audioStart).pop() ?? pages[0];
-        if (before) ranges.push(packetRanges(before, pages, end));
+/** Reads each link through, and gives what `work` makes of its audio pages and of the header page before them. */
+const mapLinkPages = async <T>(
+    file: ByteWindow,
+    links: [Link, end: number][],
+    work: (before: Page, pages: Page[], end: number) => T,
+): Promise<T[]> => {
+    const results: T[] = [];
+    for (const [{ serial, lastHeader, audioStart }, end] of links) {
+        results.push(work(lastHeader, await readPages(file, { start: audioStart, end }, serial), end));
     }
-    return ranges.flat();
+    return results;
 };
 
 export const readOgg = async (file: ByteWindow, start: number): Promise<AudioInfo> => {
     const first = await readLink(file, start);
-    if (!first) throw new UnreadableAudio('The Ogg file holds no Vorbis, Opus or FLAC audio.');
+    if (!first) throw unsupportedFormat('Ogg without Vorbis, Opus or FLAC audio');
     const read = bodyReader(file, first.headerPages);
     const tag = await readVorbisComments((offset, length) => read(first.codec.commentsAt + offset, length));
 
-    const dataEnd = await zeroTailStart(file, { start, end: file.size });
+    const { start: tagsStart } = await readEndTags(file);
+    const dataEnd = await fillStart(file, { start, end: tagsStart });
     const lastPage = await findLastPage(file, { start, end: dataEnd }, () => true);
     const parts: Measurement[] = [];
     const links: [Link, number][] = [];
     for (let link: Link | null = first; link && parts.length < MAX_ITEMS;) {
         const isLast = !lastPage || link.serials.has(lastPage.serial);
-        const end: number = isLast ? file.size : await findLinkEnd(file, link, file.size);
+        const end: number = isLast ? tagsStart : await findLinkEnd(file, link, tagsStart);
         parts.push(await measureLink(file, link, end));
         links.push([link, end]);
         link = await readLink(file, end);
@@ -148,6 +175,10 @@ export const readOgg = async (file: ByteWindow, start: number): Promise<AudioInf
             : parts[0].bitsPerSecond,
         truncated: parts.some((part) => part.truncated),
         ranges: parts.flatMap((part) => part.ranges),
-        ownBytes: () => readOwnBytes(file, links),
+        ownBytes: async () => (await mapLinkPages(file, links, packetRanges)).flat(),
+        gapSeconds: async () => {
+            const lost = await mapLinkPages(file, links, countLostSamples);
+            return links.reduce((sum, [{ codec }], index) => sum + lost[index] / codec.sampleRate, 0);
+        },
     };
 };

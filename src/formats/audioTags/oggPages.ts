@@ -49,23 +49,33 @@ export const pageAt = async (file: ByteWindow, start: number, before?: Page): Pr
 
 export const pageAfter = (file: ByteWindow, page: Page): Promise<Page | null> => pageAt(file, page.end, page);
 
-/** Reads a range through, and gives every page that starts in it, whatever lies between them. */
-export const readPages = async (file: ByteWindow, { start, end }: ByteRange): Promise<Page[]> => {
+/** Reads a range through, and gives the pages of one stream, whatever lies between them. */
+export const readPages = async (file: ByteWindow, range: ByteRange, serial: number): Promise<Page[]> => {
     const pages: Page[] = [];
-    for (let at = start; at < end;) {
-        const data = (await file.from(at, 2 * LONGEST_HEADER)).subarray(0, end - at);
-        if (data.length === 0) break;
-        const limit = data.length < 2 * LONGEST_HEADER ? data.length : data.length - LONGEST_HEADER;
-        let offset = 0;
-        while (offset < limit) {
-            const page = parsePage(data, offset, at + offset);
-            if (page) pages.push(page);
-            offset = page ? page.end - at : data.indexOf(LETTER_O, offset + 1);
-            if (offset < 0) offset = data.length;
-        }
-        at += offset;
-    }
+    await file.scan(range, LETTER_O, LONGEST_HEADER, (data, at, position) => {
+        const page = parsePage(data, at, position);
+        if (page?.serial === serial) pages.push(page);
+        return page ? page.end - position : 1;
+    });
     return pages;
+};
+
+/** The samples lost where the page numbers of one stream skip. `before` is the page ahead of the first. */
+export const countLostSamples = (before: Page, pages: Page[]): number => {
+    let [last, granule, lost, share] = [before, 0, 0, 0];
+    for (const page of pages) {
+        const skipped = page.sequence - last.sequence - 1;
+        // Junk in place of pages begins within the page before them, which is then lost too.
+        if (skipped > 0 && page.start > last.end) share = 1;
+        // The recording of a broadcast starts at any number.
+        else if (skipped > 0 && last.granule !== 0) share = skipped / (skipped + 1);
+        last = page;
+        if (page.granule < 0) continue;
+        lost += share * Math.max(0, page.granule - granule);
+        granule = page.granule;
+        share = 0;
+    }
+    return lost;
 };
 
 /**
@@ -78,7 +88,7 @@ export const packetRanges = (before: Page, pages: Page[], end: number): ByteRang
     let last = before;
     for (const page of pages) {
         const lost = page.sequence - last.sequence - 1;
-        if (lost > 0) ranges.push({ start: last.end + lost * HEADER, end: page.start });
+        if (lost >= 0) ranges.push({ start: last.end + lost * HEADER, end: page.start });
         ranges.push({ start: page.body, end: page.end });
         last = page;
     }

@@ -1,5 +1,6 @@
 import type { TagReader } from '../../types/files';
 import type { AudioInfo } from './audioInfo';
+import { fillEnd, fillStart } from './byteRuns';
 import { ByteWindow, type Bytes } from './byteWindow';
 import { isDamaged } from './damage';
 import { readFlac } from './flac';
@@ -7,25 +8,25 @@ import { readFrameStream } from './frameStream';
 import { readId3v2 } from './id3v2';
 import { readMp4 } from './mp4';
 import { readOgg } from './ogg';
+import { refuseOtherFormats, SIGNATURE_BYTES } from './otherFormats';
 import { mergeTags, type Tag } from './tagFields';
 import { readWav } from './wav';
-import { skipZeros, zeroTailStart } from './zeroRuns';
 
-const MAGIC_BYTES = 12;
 const MAX_PADDED_TAGS = 16;
 
 const containerReader = (magic: Bytes) => {
+    refuseOtherFormats(magic);
     if (magic.has(0, 'fLaC')) return readFlac;
     if (magic.has(0, 'OggS')) return readOgg;
     if (['RIFF', 'RF64', 'BW64'].includes(magic.code(0, 4)) && magic.has(8, 'WAVE')) return readWav;
     return magic.has(4, 'ftyp') || magic.has(4, 'moov') ? readMp4 : null;
 };
 
-/** A file that is zeros from `start` to its end is not read through. */
+/** A file that is fill from `start` to its end is not read through. */
 const skipPadding = async (file: ByteWindow, start: number): Promise<number> => {
-    if ((await file.at(start, 1)).data[0] !== 0) return start;
+    if (start >= file.size) return start;
     const rest = { start, end: file.size };
-    return (await zeroTailStart(file, rest)) === start ? file.size : skipZeros(file, rest);
+    return (await fillStart(file, rest)) === start ? file.size : fillEnd(file, rest);
 };
 
 /** Any format can come after ID3v2 tags, and each of those can have padding that its size leaves out. */
@@ -36,7 +37,7 @@ const readAudio = async (file: ByteWindow): Promise<AudioInfo> => {
         const { tags, end } = await readId3v2(file, at);
         id3.push(...tags);
         if (end > at) tagsEnd = end;
-        const read = containerReader(await file.at(end, MAGIC_BYTES));
+        const read = containerReader(await file.at(end, SIGNATURE_BYTES));
         if (read) {
             const audio = await read(file, end);
             // A container's first tag is its own kind, which outranks a stray ID3v2 tag.

@@ -1,4 +1,4 @@
-import { MAX_ITEMS, MAX_MISSING_SECONDS, type AudioInfo } from './audioInfo';
+import { MAX_ITEMS, MAX_MISSING_SECONDS, UNWRITTEN_BYTES, type AudioInfo } from './audioInfo';
 import { UnreadableAudio, type ByteWindow } from './byteWindow';
 import { readId3v2 } from './id3v2';
 import { addValues, type Tag, type TagField } from './tagFields';
@@ -11,7 +11,10 @@ const INFO_FIELDS: Partial<Record<string, TagField>> = {
     ITRK: 'track',
     IPRT: 'track',
 };
-const PCM_CODECS = [1, 3, 0xfffe];
+const PCM_CODECS = [1, 3];
+/** Stands for the codec that is named later in the header. */
+const EXTENSIBLE = 0xfffe;
+const EXTENDED_CODEC_AT = 24;
 const MAX_LISTS = 16;
 const UNKNOWN_SIZE = 0xffffffff;
 
@@ -71,7 +74,8 @@ export const readWav = async (file: ByteWindow, start: number): Promise<AudioInf
     if (!format || !data?.declaredSize) throw new UnreadableAudio('The WAV file has no audio.');
 
     const header = await file.at(format.body, format.size);
-    const isPcm = PCM_CODECS.includes(header.u16(0, true));
+    const isExtended = header.u16(0, true) === EXTENSIBLE && header.length >= EXTENDED_CODEC_AT + 2;
+    const isPcm = PCM_CODECS.includes(header.u16(isExtended ? EXTENDED_CODEC_AT : 0, true));
     const samples = !isPcm && fact ? (await file.at(fact.body, 4)).u32(0, true) : 0;
     const seconds =
         samples > 0 && !isPlaceholder(samples)
@@ -85,5 +89,7 @@ export const readWav = async (file: ByteWindow, start: number): Promise<AudioInf
         truncated: seconds * (1 - data.size / data.declaredSize) > MAX_MISSING_SECONDS,
         ranges: [{ start: data.body, end: data.body + data.size }],
         uncompressed: true,
+        // In µ-law, 0xFF is silence.
+        blankBytes: isPcm ? UNWRITTEN_BYTES : [0],
     };
 };

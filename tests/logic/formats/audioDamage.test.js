@@ -4,9 +4,11 @@ import { SEED } from '../../support/arbitraries';
 import * as make from '../../support/audioBytes';
 import { inspect, tagsOf } from '../../support/audioReading';
 
-const { box, filler, join, zeros } = make;
+const { box, filler, join, noise, zeros } = make;
 const RUN = 16 * 1024;
 const TAG = make.id3v2(3, { TIT2: join('\0A') });
+/** An mp3 frame whose audio begins in the frame before. */
+const BORROWING_FRAME = make.mp3Frames(1).fill(9, 4, 5);
 
 /** Each makes a file of about 16,000 bytes a second. */
 const BUILDERS = {
@@ -22,7 +24,8 @@ const BUILDERS = {
 const DECLARING = ['mp3', 'flac', 'm4a', 'wav'];
 const COMPRESSED = Object.keys(BUILDERS).filter((kind) => kind !== 'wav');
 
-const zeroed = (file, start, end) => Buffer.from(file).fill(0, Math.floor(start), end);
+const filled = (file, fill, start, end) => Buffer.from(file).fill(fill, Math.floor(start), end);
+const zeroed = (file, start, end) => filled(file, 0, start, end);
 const damagedBothWays = async (file) => [
     (await inspect(file)).tags.damaged,
     (await inspect(file, { thorough: true })).tags.damaged,
@@ -32,11 +35,12 @@ describe.each(DECLARING)('%s', (kind) => {
     const file = BUILDERS[kind](60);
 
     test.each([0.01, 0.15, 0.5, 0.8])(
-        'cut or zero-filled after %d of it reads as its twin, but damaged',
+        'cut, or filled with zeros or 0xFF, after %d of it reads as its twin, but damaged',
         async (share) => {
             const expected = { ...(await tagsOf(file)), damaged: true };
             expect(await tagsOf(file.subarray(0, file.length * share))).toEqual(expected);
             expect(await tagsOf(zeroed(file, file.length * share))).toEqual(expected);
+            expect(await tagsOf(filled(file, 0xff, file.length * share))).toEqual(expected);
         },
     );
 
@@ -51,23 +55,26 @@ describe.each(DECLARING)('%s', (kind) => {
 });
 
 describe.each(COMPRESSED)('%s', (kind) => {
-    test('with a zero tail has the length that it declares or that its size implies', async () => {
-        const file = BUILDERS[kind](120);
-        for (const start of [file.length * 0.15, file.length - RUN]) {
-            const { damaged, durationMs } = await tagsOf(zeroed(file, start));
-            expect([damaged, Math.round(durationMs / 1000)]).toEqual([true, 120]);
-        }
-    });
+    test.each([0, 0x55, 0xff])(
+        'with a tail of byte %d has the length that it declares or that its size implies',
+        async (byte) => {
+            const file = BUILDERS[kind](120);
+            for (const start of [file.length * 0.15, file.length - RUN]) {
+                const { damaged, durationMs } = await tagsOf(filled(file, byte, start));
+                expect([damaged, Math.round(durationMs / 1000)]).toEqual([true, 120]);
+            }
+        },
+    );
 
     test.each([
         ['a small file', 24, false],
         ['a large file that is read through', 120, true],
-    ])('16 KB of zeros are found anywhere in %s, and change nothing else', async (_, seconds, thorough) => {
+    ])('16 KB of one byte are found anywhere in %s, and change nothing else', async (_, seconds, thorough) => {
         const file = BUILDERS[kind](seconds);
         const place = fc.integer({ min: file.indexOf('audio') + 2000, max: file.length - RUN });
         await fc.assert(
-            fc.asyncProperty(place, async (at) => {
-                const holed = zeroed(file, at, at + RUN);
+            fc.asyncProperty(place, fc.oneof(fc.constantFrom(0, 0xff), fc.nat(255)), async (at, byte) => {
+                const holed = filled(file, byte, at, at + RUN);
                 const { tags, cost } = await inspect(holed, { thorough });
                 expect(tags).toEqual({ ...(await inspect(holed, { thorough: !thorough })).tags, damaged: true });
                 expect(Math.abs(tags.durationMs - seconds * 1000)).toBeLessThan(200);
@@ -78,6 +85,74 @@ describe.each(COMPRESSED)('%s', (kind) => {
     });
 });
 
+describe.each(COMPRESSED)('%s that is read through', (kind) => {
+    const file = BUILDERS[kind](120);
+    const otherSong = kind.startsWith('mp3') ? 'audio/adts.aac' : 'audio-long/song.mp3';
+    const isDamaged = async (bytes) => (await inspect(bytes, { thorough: true })).tags.damaged;
+
+    test.each([
+        ['noise', noise(64_000)],
+        ['text', '<p>Not found.</p>'],
+        ['audio of another format', fs.readFileSync(`tests/fixtures/${otherSong}`).subarray(1000)],
+    ])('is damaged by 4 s of %s anywhere within it, and keeps its length', async (_, junk) => {
+        await fc.assert(
+            fc.asyncProperty(fc.integer({ min: 10_000, max: file.length - 90_000 }), async (at) => {
+                const { tags } = await inspect(filled(file, junk, at, at + 64_000), { thorough: true });
+                expect([tags.damaged, Math.round(tags.durationMs / 1000)]).toEqual([true, 120]);
+            }),
+            { seed: SEED, numRuns: 8 },
+        );
+    });
+
+    test('is not damaged by one short gap, but by several that add up', async () => {
+        const withGaps = (count) => {
+            const holed = Buffer.from(file);
+            for (let gap = 1; gap <= count; gap++) holed.set(noise(6000, gap), gap * 100_000);
+            return holed;
+        };
+        expect([await isDamaged(withGaps(1)), await isDamaged(withGaps(15))]).toEqual([false, true]);
+    });
+});
+
+test.each(['mp3', 'flac', 'm4a', 'ogg'])('junk in place of the first or last 3 s of %s is found', async (kind) => {
+    const file = BUILDERS[kind](60);
+    for (const at of [file.indexOf('audio'), file.length - 48_000]) {
+        const { tags } = await inspect(filled(file, noise(48_000), at, at + 48_000), { thorough: true });
+        expect([tags.damaged, Math.round(tags.durationMs / 1000)]).toEqual([true, 60]);
+    }
+});
+
+test.each([
+    ['flac', '\xff\xf8\x7a', 20],
+    ['ogg', 'OggS', 2],
+])(
+    '%s is damaged when 2 s are taken out or stand twice, though all its frames are sound',
+    async (kind, marker, count) => {
+        const frames = BUILDERS[kind](12).toString('latin1').split(marker);
+        const [before, after] = [frames.slice(0, 4 * count), frames.slice(5 * count)];
+        for (const between of [[], before.slice(-count)]) {
+            expect(await damagedBothWays(join([...before, ...between, ...after].join(marker)))).toEqual([false, true]);
+        }
+    },
+);
+
+test.each(['audio-long/song.mp3', 'audio-long/song.m4a', 'audio-long/song.flac', 'reported/fragmented.m4a'])(
+    'the encoded file %s is whole, and damaged with text in a third of it',
+    async (name) => {
+        const file = fs.readFileSync(`tests/fixtures/${name}`);
+        const holed = filled(file, 'Text', file.length * 0.4, Math.floor(file.length * 0.73));
+        expect([await damagedBothWays(file), (await damagedBothWays(holed))[1]]).toEqual([[false, false], true]);
+    },
+);
+
+test('junk in the samples of a fragmented m4a is found though its boxes are sound', async () => {
+    const file = fs.readFileSync('tests/fixtures/reported/fragmented.m4a');
+    for (let at = file.indexOf('mdat'); at >= 0; at = file.indexOf('mdat', at + 1)) {
+        file.fill('Text', at + 4, at - 4 + file.readUInt32BE(at - 4));
+    }
+    expect(await damagedBothWays(file)).toEqual([false, true]);
+});
+
 test('one zero fewer than 16 KB is not damage', async () => {
     const file = BUILDERS.m4a(24);
     expect(await damagedBothWays(zeroed(file, 100_000, 100_000 + RUN - 1))).toEqual([false, false]);
@@ -85,6 +160,9 @@ test('one zero fewer than 16 KB is not damage', async () => {
 
 test.each([
     ['whose first frames are zeros', join(TAG, zeroed(make.mp3Frames(1000), 0, 50_000)), 24_000],
+    ['whose first frames are 0xFF', join(TAG, filled(make.mp3Frames(1000), 0xff, 0, 50_000)), 24_000],
+    ['whose first frames are junk', join(TAG, noise(38_400), Buffer.alloc(900 * 384, BORROWING_FRAME)), 24_000],
+    ['that is 0xFF after its tag', join(TAG, Buffer.alloc(5_000_000, 0xff)), 0],
     ['that is zeros after its tag', join(TAG, zeros(5_000_000)), 0],
     ['that is cut within its cover art', make.id3v2(3, { TIT2: join('\0A'), APIC: filler(9000) }).subarray(0, 5000), 0],
 ])('an mp3 %s is damaged, and keeps its tags', async (_, file, durationMs) => {
@@ -106,8 +184,8 @@ test('a fragmented m4a has the length that its index declares when cut, or that 
     const { durationMs } = await tagsOf(indexed);
     expect(await tagsOf(indexed.subarray(0, indexed.length / 2))).toMatchObject({ damaged: true, durationMs });
 
-    const filled = await tagsOf(zeroed(fs.readFileSync('tests/fixtures/reported/fragmented.m4a'), 5000));
-    expect([filled.damaged, Math.round(filled.durationMs / 1000)]).toEqual([true, 8]);
+    const tags = await tagsOf(zeroed(fs.readFileSync('tests/fixtures/reported/fragmented.m4a'), 5000));
+    expect([tags.damaged, Math.round(tags.durationMs / 1000)]).toEqual([true, 8]);
 });
 
 test.each([
@@ -119,6 +197,18 @@ test.each([
 ])('whether a wav of %d s that ends in %d s of zeros is damaged', async (seconds, silent, damaged) => {
     const audio = join(filler(Math.round((seconds - silent) * 16_000)), zeros(silent * 16_000));
     expect(await tagsOf(make.wavFile({ audio }))).toMatchObject({ damaged });
+});
+
+test.each([0, 0xff])('10 s of byte %d anywhere in a wav are damage, and one sample fewer is not', async (byte) => {
+    const file = BUILDERS.wav(400);
+    const isDamaged = async (at, length) =>
+        (await inspect(filled(file, byte, at, at + length), { thorough: true })).tags.damaged;
+    await fc.assert(
+        fc.asyncProperty(fc.integer({ min: 44, max: file.length - 160_000 }), async (at) => {
+            expect([await isDamaged(at, 160_000), await isDamaged(at, 159_998)]).toEqual([true, false]);
+        }),
+        { seed: SEED, numRuns: 10 },
+    );
 });
 
 describe('a whole file is not damaged by', () => {
@@ -144,8 +234,24 @@ describe('a whole file is not damaged by', () => {
             'uncompressed silence in ALAC',
             make.m4aFile({ seconds: 2, sampleBytes: RUN + 4, entry: alac, audio: silentAlac }),
         ],
-        ['silence within a wav', make.wavFile({ audio: join(filler(100), zeros(500_000), filler(100)) })],
-        ['one click in the silent end of a wav', make.wavFile({ audio: join(zeros(450_000), [1, 1], zeros(3000)) })],
+        ['pauses of 9 s in a wav', make.wavFile({ audio: Buffer.alloc(500_000, join(zeros(144_000), [1, 1])) })],
+        ['the silence of an 8-bit wav', make.wavFile({ audio: Buffer.alloc(500_000, 0x80) })],
+        ['the silence of a µ-law wav', make.wavFile({ audio: Buffer.alloc(500_000, 0xff) }).fill(7, 20, 21)],
+        [
+            'the samples of another AAC profile',
+            make.m4aFile({ seconds: 9, entry: make.aacEntry(31), audio: noise(144_000) }),
+        ],
+        ['0xFF after its audio', join(song, Buffer.alloc(100_000, 0xff))],
+        ['cover art that runs past its tag', join(TAG, noise(100_000), make.mp3Frames(500))],
+        [
+            'a tag after an Ogg stream with no last page',
+            join(
+                make.opusFile({ seconds: 0 }),
+                make.oggPages(filler(9000), { granule: 240_000 }),
+                make.apeTag({ Art: noise(50_000) }),
+            ),
+        ],
+        ...COMPRESSED.map((kind) => [`junk after ${kind}`, join(BUILDERS[kind](12), noise(100_000))]),
     ])('%s', async (_, file) => {
         expect(await damagedBothWays(file)).toEqual([false, false]);
     });

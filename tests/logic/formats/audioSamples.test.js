@@ -5,6 +5,7 @@ import { filesUnder } from '../../support/songs';
 
 const REPORTED = 'tests/fixtures/reported';
 const SAMPLES = '../shared/samples/audio';
+const MUST_STAY = '../shared/samples/must-stay';
 const CUT_SAMPLES = [
     'mm-bug-utf16bom-encoding.mp3',
     'mm-id3-multi-02.mp3',
@@ -12,6 +13,7 @@ const CUT_SAMPLES = [
     'tinytag-test.m4a',
 ];
 const sampleTest = fs.existsSync(SAMPLES) ? test : test.skip;
+const mustStayTest = fs.existsSync(MUST_STAY) ? test : test.skip;
 
 const expectedIn = (folder) => Object.entries(JSON.parse(fs.readFileSync(`${folder}/expected.json`)));
 
@@ -56,4 +58,13 @@ sampleTest('the sample audio files give their tags, and only the cut ones are da
         const wanted = { ...expected, ...artists, damaged: CUT_SAMPLES.includes(name) };
         expect([name, wrongFields(await read(`${SAMPLES}/${name}`), wanted)]).toEqual([name, []]);
     }
+});
+
+mustStayTest('of the files that must stay none is damaged, and only the encrypted one is refused', async () => {
+    const faults = [];
+    for (const name of filesUnder(MUST_STAY).filter((name) => !/\.(xml|json)$/.test(name))) {
+        const tags = await read(`${MUST_STAY}/${name}`);
+        if (tags.damaged !== false) faults.push([name, tags.message]);
+    }
+    expect(faults).toEqual([['encrypted-m4a/download.m4a', expect.stringContaining('encrypted')]]);
 });
