@@ -2,7 +2,7 @@ import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 import { OUTDATED_EXPORT } from '../src/content/importWording';
-import { holdLines, planWarnings } from '../src/content/purgeWording';
+import { stayLines, planWarnings } from '../src/content/purgeWording';
 import { leftOutLines } from '../src/content/searchWording';
 import { ALL_GROUPS } from '../src/dedupe/groupView';
 import { audioTypeOf } from '../src/formats/fileNames';
@@ -30,7 +30,7 @@ const importPath = async (engine: Engine, given: string): Promise<void> => {
     if (failure) throw new Error(`${given}: ${describe(failure)}`);
     console.error(`${given}: ${tally.added} added, ${tally.skipped} skipped, ${tally.failures.length} failed`);
     for (const { name, cause } of tally.failures) console.error(`  ${JSON.stringify(name)}: ${cause}`);
-    if (tally.outdated) console.error(`  ${OUTDATED_EXPORT}`);
+    if (tally.newerExport) console.error(`  ${OUTDATED_EXPORT[tally.newerExport]}`);
 };
 
 const report = async ({ paths, search, rules, output }: ReportOptions): Promise<string> => {
@@ -46,18 +46,21 @@ const report = async ({ paths, search, rules, output }: ReportOptions): Promise<
 
     const { failure } = await commands.search(search);
     await searching.applyFilter(rules, false);
+    // Writing a list checks its keepers, which can change the plan.
+    const list = await commands.exportDuplicates(output === 'playlist' ? 'text' : output, ALL_GROUPS);
+    if (list.failure) throw list.failure;
     const [plan, { matches }] = [await commands.planPurge(), searching.state.getState()];
     if (!plan || !matches) throw failure;
     const notes =
-        rules.length > 0 ? [...planWarnings(plan, search), ...holdLines(plan)] : ['Without --keep, nothing would go.'];
+        rules.length > 0 ? [...planWarnings(plan, search), ...stayLines(plan)] : ['Without --keep, nothing would go.'];
     console.error([pluralize(plan.shownCount, 'group'), ...leftOutLines(matches.leftOut), ...notes].join('\n'));
 
     if (output === 'playlist') {
-        const going = plan.groups.flatMap((group) => group.going).filter(({ onComputer }) => onComputer);
+        const going = plan.groups
+            .flatMap((group) => group.going.map(({ track }) => track))
+            .filter(({ onComputer }) => onComputer);
         return new Pacer().run(m3uOf(going.sort((a, b) => a.importOrder - b.importOrder)));
     }
-    const list = await commands.exportDuplicates(output, ALL_GROUPS);
-    if (list.failure) throw list.failure;
     return list.tally.text;
 };
 

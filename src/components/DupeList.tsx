@@ -5,7 +5,7 @@ import type { DupeRow, DupeRows } from '../dedupe/dupeRows';
 import { useCursor } from '../hooks/useCursor';
 import { useScrollAnchor } from '../hooks/useScrollAnchor';
 import { useJudge } from '../hooks/useJudge';
-import { markedIds } from '../services/intentional';
+import { markedIds } from '../dedupe/marks';
 import { openTrackInfo } from '../store/actions/tracks';
 import { useCatalog } from '../store/session';
 import type { DupeGroup, Search } from '../types/search';

@@ -52,6 +52,7 @@ export const DupeMemberRow = memo(function DupeMemberRow(props: DupeMemberRowPro
     const { group, track } = row;
     const { colors } = useAppTheme();
     const folders = useCatalog((state) => state.folders);
+    const libraries = useCatalog((state) => state.musicLibraries);
 
     const texts = textsOf(row, criteria);
     const title = texts.find(({ field }) => field === 'title');
@@ -60,11 +61,12 @@ export const DupeMemberRow = memo(function DupeMemberRow(props: DupeMemberRowPro
     const location = shortLocationOf(track, group.members.slice(0, MAX_COMPARED), folders);
     const facts = copyFactsOf(track);
 
+    const keeper = verdict?.keeper.track ?? null;
     const fate = verdict?.fateOf(track);
     const isKeeper = fate?.outcome === 'keeper';
-    const isPlainGo = fate?.outcome === 'goes' && !fate.despite;
+    const isPlainGo = fate?.outcome === 'goes' && fate.despite.length === 0 && fate.keeper === keeper;
     const isUndecided = fate?.outcome === 'stays' && fate.reason === 'noKeeper';
-    const reason = fate && !isUndecided ? fateReason(fate) : '';
+    const reason = fate && !isUndecided ? fateReason(fate, { track, keeper, libraries }) : '';
     const control = fate && fateControl(fate);
     const spoken = [
         accessibilityLabelOf(track, facts),

@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 import { bylineOf, copyFactsOf, dayOf, locationOf } from '../content/trackWording';
+import { HOLD_WORDING } from '../content/trashWording';
 import { shownTitle } from '../dedupe/trackKinds';
-import { expiryOf } from '../services/trash/emptyTrash';
+import { expiryOf } from '../dedupe/trashedCopies';
 import { deleteEntriesForGood, restoreEntries } from '../store/actions/trash';
 import { useCatalog } from '../store/session';
 import type { TrashEntry } from '../types/records';
@@ -10,7 +11,7 @@ import { OPTION_LIST, OptionRow } from './OptionRow';
 
 const standingOf = (entry: TrashEntry): string => {
     if (entry.state !== 'trashed') return 'Interrupted. Restore puts it right.';
-    return expiryOf(entry) < Date.now() ? 'Held: it may be the last copy' : `Kept until ${dayOf(expiryOf(entry))}`;
+    return entry.heldFor ? `Held: ${HOLD_WORDING[entry.heldFor]}` : `Kept at least until ${dayOf(expiryOf(entry))}`;
 };
 
 interface TrashRowProps {

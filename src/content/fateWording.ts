@@ -1,18 +1,29 @@
-import type { Fate, StayReason } from '../dedupe/verdicts';
+import type { Fate, StayReason } from '../dedupe/fates';
+import { playlistsLacking } from '../dedupe/risks';
+import { fileNameOf } from '../dedupe/trackKinds';
+import type { MusicLibrary } from '../types/records';
+import type { Track } from '../types/track';
+import { namedList } from '../utils/wording';
+import { dayOf, OWNERSHIP_LABELS, playlistNamesOf } from './trackWording';
 
 /** Each reads after "Stays: " and after "3 tracks stay: ". */
 export const STAY_REASONS: Record<StayReason | 'queued', string> = {
     otherPlace: 'the keeper is not a file in the same place',
     keeperOnlyInApp: "the keeper is only the app's copy",
     keeperDamaged: 'the keeper is damaged',
-    keeperRented: 'the keeper needs an Apple Music subscription',
+    keeperNotOwned: 'the keeper is protected, rented or not in the library',
     inMusicPlaylist: 'in a playlist in Music that lacks the keeper',
+    rated: 'rated or loved in Music, and the keeper is not',
+    otherVolume: 'an entry on another drive may be the same file',
+    awaitsImport: 'import the export again, so that it can be checked',
     otherTrack: 'another disc or track number',
     video: 'a song and its video',
-    otherVersion: 'explicit and clean versions',
-    unnamed: 'unnamed CDs share this title',
-    titleCut: 'the title may be cut short',
-    samePath: 'another entry may use the same file',
+    otherAdvisory: 'explicit and clean versions',
+    otherVersion: 'another version or subtitle',
+    unnamed: 'other recordings can have this title',
+    textCut: 'the title or album may be cut short',
+    speech: 'spoken takes and episodes can share a name',
+    samePath: 'another entry uses the same file',
     keptToo: 'your choice',
     keeperLost: 'the keeper is lost',
     unreachable: "the folder can't be read",
@@ -20,15 +31,40 @@ export const STAY_REASONS: Record<StayReason | 'queued', string> = {
     marked: 'marked intentional',
     noKeeper: 'no keeper yet',
     notPurged: 'the purge did not remove it',
+    unlisted: 'no longer on a list to delete',
     queued: 'already in a cloud purge playlist',
 };
 
+/** A member of a group, with what is needed to name its playlists. */
+export interface Member {
+    track: Track;
+    /** The group's. */
+    keeper: Track | null;
+    libraries: readonly MusicLibrary[];
+}
+
+const reasonFor = (reason: StayReason, { track, keeper, libraries }: Member): string => {
+    if (reason === 'keeperNotOwned' && keeper) return `the keeper is ${OWNERSHIP_LABELS[keeper.ownership]}`;
+    const names =
+        reason === 'inMusicPlaylist' && keeper
+            ? playlistNamesOf(track, playlistsLacking(track, keeper), libraries)
+            : [];
+    return names.length > 0 ? `in ${namedList(names, 3)} in Music, and the keeper is not` : STAY_REASONS[reason];
+};
+
+const nameOfCopy = (track: Track, other: Track): string => {
+    if (!track.filePath) return `the cloud copy added ${dayOf(track.dateAdded)}`;
+    return fileNameOf(track) === fileNameOf(other) ? track.filePath : fileNameOf(track);
+};
+
 /** What happens to a member and why, for its row and for the detailed list. */
-export const fateReason = (fate: Fate): string => {
+export const fateReason = (fate: Fate, member: Member): string => {
     if (fate.outcome === 'keeper') return 'Keeper';
     if (fate.outcome === 'queued') return 'Queued in a cloud purge playlist';
-    if (fate.outcome === 'stays') return `Stays: ${STAY_REASONS[fate.reason]}`;
-    return fate.despite ? `Goes by your choice, despite: ${STAY_REASONS[fate.despite]}` : 'Goes';
+    if (fate.outcome === 'stays') return `Stays: ${reasonFor(fate.reason, member)}`;
+    const goes = fate.keeper === member.keeper ? 'Goes' : `Goes for ${nameOfCopy(fate.keeper, member.track)}`;
+    if (fate.despite.length === 0) return goes;
+    return `${goes} by your choice, despite: ${fate.despite.map((risk) => reasonFor(risk, member)).join('; ')}`;
 };
 
 /** The label of the control that turns a fate round. Null if nothing can. */

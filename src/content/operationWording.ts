@@ -24,12 +24,13 @@ const DAMAGED_RECORDS: Record<Collection, string> = {
     tracks: 'a track, which an import brings back',
     playlists: 'a playlist',
     intentionalSets: 'an intentional set',
-    folders: 'a picked folder, which an import brings back',
+    folders: 'a picked folder, whose tracks are lost until it is imported again',
     trash: 'a trash entry, whose file is still in the trash',
     removals: 'some places in playlists',
     musicDeletions: 'an entry of the list to delete in Music',
-    musicLibraries: 'the date of the last export',
+    musicLibraries: 'the date and playlist names of the last export',
     importFailures: 'a note of a failed import',
+    unfinishedWork: 'a note of unfinished work',
 };
 
 export const damagedRecordsMessage = (collections: Iterable<Collection>): string =>

@@ -1,10 +1,10 @@
+import type { GroupBlock } from '../dedupe/fates';
 import type { PurgePlan, Removed, SkipReason } from '../dedupe/purgePlan';
 import { shownTitle } from '../dedupe/trackKinds';
-import type { GroupHold } from '../dedupe/verdicts';
 import type { SearchOptions } from '../types/search';
 import type { Track } from '../types/track';
 import { appendTo, type Tally } from '../utils/collections';
-import { pluralize, formatBytes, formatCount } from '../utils/wording';
+import { pluralize, formatBytes, formatCount, namedList } from '../utils/wording';
 import { STAY_REASONS } from './fateWording';
 
 export const NEVER_CHANGED = 'The library on your computer or in the cloud is never changed.';
@@ -15,7 +15,7 @@ export const COMPUTER_EXPLAINED =
 
 export const LOST_EXPLAINED = 'A lost track has no file: it is gone from its folder, or from a newer export.';
 
-const HOLDS: Record<GroupHold, string> = {
+const BLOCKS: Record<GroupBlock, string> = {
     noKeeper: 'no keeper. Use Filter, or tap a star',
     marked: 'marked intentional since the search',
     keeperUnreachable: STAY_REASONS.keeperUnreachable,
@@ -23,7 +23,7 @@ const HOLDS: Record<GroupHold, string> = {
 
 const SKIPS: Record<SkipReason, string> = {
     libraryChanged: 'a track changed or left the library',
-    marked: HOLDS.marked,
+    marked: BLOCKS.marked,
     unfinishedMove: 'an earlier move to the trash is not finished',
     keeperMissing: "the keeper's file is missing",
     keeperDamaged: "the keeper's file proved to be damaged",
@@ -40,8 +40,8 @@ const entriesOf = <K extends string>(tally: Tally<K>) => Object.entries(tally) a
 const countedLines = (lines: [count: number | undefined, line: (count: number) => string][]): string[] =>
     lines.flatMap(([count, line]) => (count ? line(count) : []));
 
-export const holdLines = ({ held, staying }: PurgePlan): string[] => [
-    ...entriesOf(held).map(([hold, count]) => `${pluralize(count, 'group')} skipped: ${HOLDS[hold]}.`),
+export const stayLines = ({ blocked, staying }: PurgePlan): string[] => [
+    ...entriesOf(blocked).map(([block, count]) => `${pluralize(count, 'group')} skipped: ${BLOCKS[block]}.`),
     ...entriesOf(staying).map(
         ([reason, count]) => `${pluralize(count, 'track stays', 'tracks stay')}: ${STAY_REASONS[reason]}.`,
     ),
@@ -50,11 +50,10 @@ export const holdLines = ({ held, staying }: PurgePlan): string[] => [
 export const skipLines = (skipped: readonly { group: { keeper: Track }; reason: SkipReason }[]): string[] => {
     const titles = new Map<SkipReason, string[]>();
     for (const { group, reason } of skipped) appendTo(titles, reason, shownTitle(group.keeper));
-    return [...titles].map(([reason, all]) => {
-        const named = all.slice(0, MAX_NAMED).map((title) => `"${title}"`);
-        const rest = all.length > MAX_NAMED ? ` and ${formatCount(all.length - MAX_NAMED)} more` : '';
-        return `${pluralize(all.length, 'group')} skipped: ${SKIPS[reason]} (${named.join(', ')}${rest}).`;
-    });
+    return [...titles].map(
+        ([reason, all]) =>
+            `${pluralize(all.length, 'group')} skipped: ${SKIPS[reason]} (${namedList(all, MAX_NAMED)}).`,
+    );
 };
 
 export const planWarnings = (plan: PurgePlan, { criteria }: SearchOptions): string[] =>
@@ -64,10 +63,14 @@ export const planWarnings = (plan: PurgePlan, { criteria }: SearchOptions): stri
             () => 'Title was not among the criteria, so a group may hold different songs.',
         ],
         [
-            plan.differing,
-            (n) =>
-                `${pluralize(n, 'track that goes differs', 'tracks that go differ')} from the keeper in title, in artist or by over 10 seconds.`,
+            plan.fromOtherAlbum,
+            (n) => `${pluralize(n, 'copy that goes is', 'copies that go are')} from another album than the keeper.`,
         ],
+        [
+            plan.unsure,
+            (n) => `${pluralize(n, 'copy that goes is', 'copies that go are')} not sure to be the keeper's recording.`,
+        ],
+        [plan.intentional, (n) => `${pluralize(n, 'copy that goes is', 'copies that go are')} marked intentional.`],
         [plan.cloudOnlySongs, (n) => `${pluralize(n, 'song')} would be left with only a cloud copy.`],
         [
             plan.poorerKeepers,

@@ -28,6 +28,7 @@ const RULE_LABELS: Record<RuleChoice['field'], { max: string; min?: string }> = 
     durationMs: { max: 'Longest duration', min: 'Shortest duration' },
     sizeBytes: { max: 'Largest file', min: 'Smallest file' },
     ownership: { max: 'Own file first' },
+    use: { max: 'Most used' },
     capitalisation: { max: 'Best capitalisation' },
 };
 

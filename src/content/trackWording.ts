@@ -2,8 +2,8 @@ import { format } from 'date-fns/format';
 import { fileNameOf, shownTitle } from '../dedupe/trackKinds';
 import { computerPathOf } from '../formats/m3u';
 import { MUSIC_ROOT } from '../types/files';
-import type { Folder, TrashEntry } from '../types/records';
-import type { AudioFormat, SortField, Track } from '../types/track';
+import type { Folder, MusicLibrary, TrashEntry } from '../types/records';
+import type { AudioFormat, Ownership, SortField, Track } from '../types/track';
 import { formatClockTime, pluralize, formatBytes } from '../utils/wording';
 
 export const SORT_LABELS: Record<SortField, string> = {
@@ -19,6 +19,23 @@ export const SORT_LABELS: Record<SortField, string> = {
 };
 
 const FORMAT_LABELS: Partial<Record<AudioFormat, string>> = { vorbis: 'Vorbis', opus: 'Opus', other: '' };
+
+export const OWNERSHIP_LABELS: Record<Ownership, string> = {
+    owned: '',
+    protected: 'protected',
+    appleMusic: 'from Apple Music',
+    notInLibrary: 'only a playlist item or a stream',
+};
+
+/** Leaves out the playlists whose names no import has stored yet. */
+export const playlistNamesOf = (
+    track: Track,
+    playlistIds: readonly string[],
+    libraries: readonly MusicLibrary[],
+): string[] => {
+    const names = libraries.find(({ id }) => id === track.libraryId)?.playlistNames ?? {};
+    return playlistIds.flatMap((id) => (Object.hasOwn(names, id) && names[id]) || []);
+};
 
 export const dayOf = (instant: string | number): string => format(instant, 'd MMM yyyy');
 
@@ -55,7 +72,7 @@ export const copyFactsOf = (track: Track): string => {
         discNumber !== 1 && discNumber && `disc ${discNumber}`,
         track.advisory,
         track.video && 'video',
-        track.appleMusic && 'Apple Music',
+        OWNERSHIP_LABELS[track.ownership],
         track.source === 'export' && pluralize(track.playCount, 'play'),
         track.source === 'export' && !track.filePath && dayOf(track.dateAdded),
     ]);

@@ -1,73 +1,87 @@
+import { splitExtension } from '../formats/fileNames';
+import { RECORDING_TAGS, type NamedTag, type RecordingValue } from '../types/recordingTags';
+import type { Doubt } from '../types/search';
 import type { Track } from '../types/track';
+import { memoize, memoizeWeakly } from '../utils/collections';
 import { caselessKey, isBlank, sameText } from './matchText';
 import { isUnnamedTrack } from './standIns';
+import { fileNameOf } from './trackKinds';
 
-/** Why two tracks with matching tags may still be different recordings. Identical bytes settle any of them. */
-export type Doubt = 'otherTrack' | 'video' | 'otherVersion' | 'unnamed' | 'titleCut';
+const isUnnamed = memoizeWeakly<Track, boolean>(isUnnamedTrack);
 
-/** How far apart the lengths of two copies of one recording can be. */
-const MAX_LENGTH_GAP_MS = 10_000;
+const areEqual = (a: RecordingValue, b: RecordingValue): boolean =>
+    a === b || (typeof a === 'string' && typeof b === 'string' && sameText(a, b));
 
-const NUMBERS = ['discNumber', 'trackNumber'] as const;
+const conflict = (a: RecordingValue, b: RecordingValue): boolean => !!a && !!b && !areEqual(a, b);
 
-const conflict = <T>(a: T | null, b: T | null): boolean => a !== null && b !== null && a !== b;
+const valueOf = (track: Track, { name, assumed }: NamedTag): RecordingValue => track[name] ?? assumed ?? null;
 
-const onSameAlbum = (a: Track, b: Track): boolean => !isBlank(a.album) && sameText(a.album, b.album);
+const onSameAlbum = (a: Track, b: Track): boolean => sameText(a.album, b.album) && !isBlank(a.album);
 
-export const doubtBetween = (a: Track, b: Track): Doubt | null => {
-    const numbersDiffer = conflict(a.discNumber, b.discNumber) || conflict(a.trackNumber, b.trackNumber);
-    if (numbersDiffer && onSameAlbum(a, b)) return 'otherTrack';
-    if (a.video !== b.video) return 'video';
-    if (conflict(a.advisory, b.advisory)) return 'otherVersion';
-    if (isUnnamedTrack(a) || ((a.title !== b.title || a.album !== b.album) && isUnnamedTrack(b))) return 'unnamed';
-    return a.titleMayBeCut || b.titleMayBeCut ? 'titleCut' : null;
+const COPY_NUMBER = / (?:\d{1,2}|\(\d{1,2}\))$/;
+
+/** Two entries of an export that are one download: "Episode.mp3" and "Episode 2.mp3", of one size and length. */
+const areOneDownload = (a: Track, b: Track): boolean => {
+    if (a.source !== 'export' || b.source !== 'export' || !a.filePath || !b.filePath) return false;
+    if (!a.sizeBytes || a.sizeBytes !== b.sizeBytes || a.durationMs !== b.durationMs) return false;
+    const [[stemA, typeA], [stemB, typeB]] = [a, b].map((track) => splitExtension(caselessKey(fileNameOf(track))));
+    const isCopy =
+        stemA === stemB || stemA.replace(COPY_NUMBER, '') === stemB || stemB.replace(COPY_NUMBER, '') === stemA;
+    return isCopy && typeA === typeB;
 };
 
-const disagree = (tracks: readonly Track[], field: 'discNumber' | 'trackNumber' | 'advisory'): boolean => {
-    const first = tracks.find((track) => track[field] !== null);
-    return !!first && tracks.some((track) => conflict(track[field], first[field]));
-};
-
-/** The albums, by key, on which `tracks` have more than one disc or track number. */
-const albumsWithSeveral = (tracks: readonly Track[], field: (typeof NUMBERS)[number]): Set<string> => {
-    const numbers = new Map<string, number>();
-    const albums = new Set<string>();
-    for (const track of tracks) {
-        const [album, number] = [caselessKey(track.album), track[field]];
-        if (!album || number === null) continue;
-        if (conflict(numbers.get(album) ?? null, number)) albums.add(album);
-        numbers.set(album, number);
+const raisesDoubt = (tag: NamedTag, a: Track, b: Track): boolean => {
+    switch (tag.when) {
+        case 'isSet':
+            return tag.doubt !== 'speech' || !areOneDownload(a, b);
+        case 'differs':
+            return !areEqual(a[tag.name], b[tag.name]);
+        default:
+            return conflict(valueOf(a, tag), valueOf(b, tag)) && (tag.when === 'conflicts' || onSameAlbum(a, b));
     }
-    return albums;
+};
+
+export const doubtsBetween = (a: Track, b: Track): Doubt[] => {
+    const doubts: Doubt[] = [];
+    for (let index = 0; index < RECORDING_TAGS.length; index++) {
+        const tag = RECORDING_TAGS[index];
+        const value = a[tag.name];
+        if (value === b[tag.name] && !(value && tag.when === 'isSet')) continue;
+        if (!doubts.includes(tag.doubt) && raisesDoubt(tag, a, b)) doubts.push(tag.doubt);
+    }
+    if (isUnnamed(b) || ((a.title !== b.title || a.album !== b.album) && isUnnamed(a))) doubts.push('unnamed');
+    return doubts;
+};
+
+const DISPUTABLE = RECORDING_TAGS.filter(({ when }) => when === 'conflicts' || when === 'differsOnAlbum');
+
+/** Tells whether another of `members` contradicts a track's value: for a number, another on its own album. */
+const contradictionsAmong = (members: readonly Track[], tag: NamedTag): ((track: Track) => boolean) => {
+    const albumKey = memoize(caselessKey);
+    const scopeOf = (track: Track): string => (tag.when === 'conflicts' ? 'any album' : albumKey(track.album));
+    const values = new Map<string, RecordingValue>();
+    const disputed = new Set<string>();
+    for (const track of members) {
+        const value = valueOf(track, tag);
+        const scope = value ? scopeOf(track) : '';
+        if (!scope) continue;
+        if (conflict(values.get(scope) ?? null, value)) disputed.add(scope);
+        values.set(scope, value);
+    }
+    return (track) => disputed.has(scopeOf(track));
 };
 
 /**
  * The doubts that arise among a group's other members. If they are two recordings, and the keeper's tags can't say
  * which of the two it is, then neither may go.
  */
-export const doubtsAmong = (members: readonly Track[], keeper: Track): ((track: Track) => Doubt | null) => {
-    const versionUnknown = keeper.advisory === null && disagree(members, 'advisory');
-    const disputes = NUMBERS.filter((field) => disagree(members, field)).map((field) => {
-        let albums: Set<string> | undefined;
-        const isOnDisputedAlbum = (track: Track) =>
-            !onSameAlbum(track, keeper) && (albums ??= albumsWithSeveral(members, field)).has(caselessKey(track.album));
-        return (track: Track) => track[field] !== null && (keeper[field] === null || isOnDisputedAlbum(track));
-    });
-    return (track) => {
-        if (disputes.some((isDisputed) => isDisputed(track))) return 'otherTrack';
-        return versionUnknown && track.advisory !== null ? 'otherVersion' : null;
+export const doubtsAmong = (members: readonly Track[]): ((track: Track, keeper: Track) => Doubt[]) => {
+    const contradictions = memoize((tag: NamedTag) => contradictionsAmong(members, tag));
+    const isDisputed = (tag: NamedTag, track: Track, keeper: Track): boolean => {
+        const keeperCannotSay =
+            (!!track[tag.name] && !keeper[tag.name]) ||
+            (tag.when === 'differsOnAlbum' && !sameText(track.album, keeper.album) && !!valueOf(track, tag));
+        return keeperCannotSay && contradictions(tag)(track);
     };
+    return (track, keeper) => DISPUTABLE.filter((tag) => isDisputed(tag, track, keeper)).map(({ doubt }) => doubt);
 };
-
-/** Whether the two differ in title, in artist or by over 10 seconds, as a loose search allows. */
-export const lookDifferent = (a: Track, b: Track): boolean =>
-    !sameText(a.title, b.title) ||
-    !sameText(a.artist, b.artist) ||
-    Math.abs(a.durationMs - b.durationMs) > MAX_LENGTH_GAP_MS;
-
-/** Equal for tracks with the same title and artist. */
-export const songKey = (track: Track): string => `${caselessKey(track.title)}\n${caselessKey(track.artist)}`;
-
-/** Whether tags alone show that the two are one recording, firmly enough to delete one for good. */
-export const isSameRecording = (a: Track, b: Track): boolean =>
-    !isBlank(a.title) && a.durationMs > 0 && b.durationMs > 0 && !lookDifferent(a, b) && !doubtBetween(a, b);

@@ -3,19 +3,27 @@ import type { DupeGroup } from '../types/search';
 import type { Track } from '../types/track';
 import { countIn, type Tally } from '../utils/collections';
 import { STEP_SIZE, type Steps } from '../utils/steps';
-import { lookDifferent } from './doubts';
+import type { GroupBlock, StayReason } from './fates';
+import { sameText } from './matchText';
+import { isSureMatch } from './sureMatch';
 import { isLossless, isLost, kindOf, type TrackKind } from './trackKinds';
-import type { GroupHold, Judge, StayReason, Verdict } from './verdicts';
+import type { Judge, Verdict } from './verdicts';
 
 /** Why a purge skipped a group when its turn came. */
 export type SkipReason =
     'libraryChanged' | 'marked' | 'unfinishedMove' | 'keeperMissing' | 'keeperDamaged' | 'fileChanged' | 'unreadable';
 
+/** A copy that goes, and the track that takes its place. */
+export interface Purged {
+    track: Track;
+    keeper: Track;
+}
+
 export interface GroupPlan {
     group: DupeGroup;
     verdict: Verdict;
     keeper: Track;
-    going: Track[];
+    going: Purged[];
 }
 
 /** Counts of the tracks that go. */
@@ -31,7 +39,7 @@ export interface PurgePlan {
     /** The groups in which something goes. */
     groups: GroupPlan[];
     going: Removed;
-    held: Tally<GroupHold>;
+    blocked: Tally<GroupBlock>;
     staying: Tally<StayReason | 'queued'>;
     /** Of `groups`, those that depend on the case setting. */
     caseGroups: number;
@@ -39,8 +47,12 @@ export interface PurgePlan {
     cloudOnlySongs: number;
     /** Keepers with a lower bit rate than a copy that goes, or that are lossy where it is lossless. */
     poorerKeepers: number;
-    /** Tracks that go although they differ from their keeper in title, in artist or by over 10 seconds. */
-    differing: number;
+    /** Copies that go for a keeper from another album. */
+    fromOtherAlbum: number;
+    /** The other copies that go without being sure matches for their keepers. */
+    unsure: number;
+    /** Copies that go although they are marked intentional, since the search did not skip those. */
+    intentional: number;
 }
 
 export const noneRemoved = (): Removed => ({ kinds: {}, bytes: 0, appCopies: 0 });
@@ -54,34 +66,47 @@ export const countRemoved = (removed: Removed, track: Track): void => {
 
 const isFile = ({ status, onComputer }: Track): boolean => status === 'local' || onComputer;
 
-const isBetterCopy = (track: Track, keeper: Track): boolean =>
+const isBetterCopy = ({ track, keeper }: Purged): boolean =>
     !isLost(track) &&
-    !track.damaged &&
+    (!track.damaged || track.mayBeSilence) &&
     ((track.bitRateKbps ?? 0) > (keeper.bitRateKbps ?? Infinity) ||
         (isLossless(track) && keeper.format !== null && !isLossless(keeper)));
 
 /** Adds up the verdicts on `groups`, for the confirm to show and the purge to carry out. */
-export function* planPurge(groups: readonly DupeGroup[], judge: Judge): Steps<PurgePlan> {
-    const warnings = { caseGroups: 0, cloudOnlySongs: 0, poorerKeepers: 0, differing: 0 };
-    const plan: PurgePlan = { groups: [], going: noneRemoved(), held: {}, staying: {}, ...warnings };
+export function* planPurge(
+    groups: readonly DupeGroup[],
+    judge: Judge,
+    intentionalIds: ReadonlySet<string>,
+): Steps<PurgePlan> {
+    const warnings = {
+        caseGroups: 0,
+        cloudOnlySongs: 0,
+        poorerKeepers: 0,
+        fromOtherAlbum: 0,
+        unsure: 0,
+        intentional: 0,
+    };
+    const plan: PurgePlan = { groups: [], going: noneRemoved(), blocked: {}, staying: {}, ...warnings };
     let seen = 0;
     for (const group of groups) {
         if (++seen % (STEP_SIZE / 4) === 0) yield;
         const verdict = judge(group);
         const { track: keeper } = verdict.keeper;
-        if (verdict.hold || !keeper) {
-            countIn(plan.held, verdict.hold ?? 'noKeeper');
+        if (verdict.block || !keeper) {
+            countIn(plan.blocked, verdict.block ?? 'noKeeper');
             continue;
         }
-        const going: Track[] = [];
+        const going: Purged[] = [];
         let fileRemains = false;
         for (const track of group.members) {
             if (++seen % (STEP_SIZE / 4) === 0) yield;
             const fate = verdict.fateOf(track);
             if (fate.outcome === 'goes') {
-                going.push(track);
+                going.push({ track, keeper: fate.keeper });
                 countRemoved(plan.going, track);
-                if (lookDifferent(track, keeper)) plan.differing++;
+                if (intentionalIds.has(track.id)) plan.intentional++;
+                if (isLost(track) || isSureMatch(track, fate.keeper)) continue;
+                plan[sameText(track.album, fate.keeper.album) ? 'unsure' : 'fromOtherAlbum']++;
             } else {
                 fileRemains ||= isFile(track);
                 if (fate.outcome !== 'keeper') countIn(plan.staying, fate.outcome === 'stays' ? fate.reason : 'queued');
@@ -90,8 +115,8 @@ export function* planPurge(groups: readonly DupeGroup[], judge: Judge): Steps<Pu
         if (going.length === 0) continue;
         plan.groups.push({ group, verdict, keeper, going });
         if (group.dependsOnCase) plan.caseGroups++;
-        if (!fileRemains && going.some(isFile)) plan.cloudOnlySongs++;
-        if (going.some((track) => isBetterCopy(track, keeper))) plan.poorerKeepers++;
+        if (!fileRemains && going.some(({ track }) => isFile(track))) plan.cloudOnlySongs++;
+        if (going.some(isBetterCopy)) plan.poorerKeepers++;
     }
     return plan;
 }

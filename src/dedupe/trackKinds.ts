@@ -1,4 +1,4 @@
-import type { Track } from '../types/track';
+import { OWNERSHIPS, type Track } from '../types/track';
 import { baseName } from '../utils/wording';
 import { isBlank } from './matchText';
 
@@ -14,6 +14,8 @@ export const isLost = (track: Track): boolean => track.status === 'dead' && !tra
 
 /** Whether other copies of its song can be given up in its favour. */
 export const isWhole = (track: Track): boolean => !isLost(track) && !track.damaged;
+
+export const ownershipRank = ({ ownership }: Track): number => OWNERSHIPS.indexOf(ownership);
 
 export const isLossless = ({ format }: Track): boolean =>
     format === 'alac' || format === 'flac' || format === 'wav' || format === 'aiff';

@@ -1,20 +1,27 @@
 import type { TrashEntry } from '../types/records';
 import type { Track } from '../types/track';
 import { appendTo } from '../utils/collections';
-import { isSameRecording, songKey } from './doubts';
+import { mismatchBetween, songKey } from './sureMatch';
 
-/** Tells whether the trash holds an undamaged copy of a track's recording. It indexes the trash when first asked. */
+const KEEP_MS = 30 * 24 * 60 * 60 * 1000;
+
+export const expiryOf = (entry: TrashEntry): number => Date.parse(entry.trashedAt) + KEEP_MS;
+
+/**
+ * Tells whether the trash holds an undamaged copy of a track: one that was purged for it, or a sure match. It indexes
+ * the trash when first asked.
+ */
 export const trashedCopyFinder = (trash: readonly TrashEntry[]): ((track: Track) => boolean) => {
-    let bySong: Map<string, TrashEntry[]> | undefined;
+    const keeperIds = new Set<string | null>();
+    let bySong: Map<string, Track[]> | undefined;
     return (track) => {
         if (!bySong) {
             bySong = new Map();
-            for (const entry of trash) if (!entry.track.damaged) appendTo(bySong, songKey(entry.track), entry);
+            for (const entry of trash.filter((one) => !one.track.damaged)) {
+                keeperIds.add(entry.keeperId);
+                appendTo(bySong, songKey(entry.track), entry.track);
+            }
         }
-        // Files without tags are only ever purged for an identical keeper.
-        const isCopy = (entry: TrashEntry) =>
-            isSameRecording(entry.track, track) ||
-            (entry.keeperId === track.id && entry.track.sizeBytes === track.sizeBytes);
-        return bySong.get(songKey(track))?.some(isCopy) ?? false;
+        return keeperIds.has(track.id) || !!bySong.get(songKey(track))?.some((copy) => !mismatchBetween(track, copy));
     };
 };

@@ -55,3 +55,9 @@ export const compareFileNames = (a: string, b: string): number => {
     if (stemA !== stemB) return stemA < stemB ? -1 : 1;
     return a < b ? -1 : Number(a > b);
 };
+
+const BIN_FOLDER =
+    /(?:^|\/)(?:\$RECYCLE\.BIN|RECYCLER|#recycle|@Recycle|#snapshot|@eaDir|LOST\.DIR|\.Trash(?:es|-\d+)?)\//i;
+
+/** Whether a path leads through a bin or a system folder, whose files can vanish at any time. */
+export const isInBin = (path: string | null): boolean => BIN_FOLDER.test(path ?? '');

@@ -1,21 +1,32 @@
 import { useMemo } from 'react';
-import type { Judge } from '../dedupe/verdicts';
-import { judgeFor } from '../services/searching';
+import { createJudge, type Judge } from '../dedupe/verdicts';
 import { useCatalog } from '../store/session';
 import type { Search } from '../types/search';
 
 /** The verdicts on a search's groups, as the confirm, the exports and the purge would reach them now. */
-export const useJudge = ({ picks, rules, criteria, keptIds, overrides, waivedSetIds }: Search): Judge => {
+export const useJudge = ({ picks, rules, criteria, keptIds, waivers, waivedSetIds }: Search): Judge => {
+    const tracks = useCatalog((state) => state.tracks);
     const playlists = useCatalog((state) => state.playlists);
     const intentionalSets = useCatalog((state) => state.intentionalSets);
     const unreachableRootIds = useCatalog((state) => state.unreachableRootIds);
     // The case setting is not among these, so verdicts last through the switch.
     return useMemo(
         () =>
-            judgeFor(
-                { picks, rules, criteria, keptIds, overrides, waivedSetIds },
-                { playlists, intentionalSets, unreachableRootIds },
+            createJudge(
+                { picks, rules, criteria, keptIds, waivers, waivedSetIds },
+                { tracks, playlists, intentionalSets, unreachableRootIds },
             ),
-        [picks, rules, criteria, keptIds, overrides, waivedSetIds, playlists, intentionalSets, unreachableRootIds],
+        [
+            picks,
+            rules,
+            criteria,
+            keptIds,
+            waivers,
+            waivedSetIds,
+            tracks,
+            playlists,
+            intentionalSets,
+            unreachableRootIds,
+        ],
     );
 };

@@ -7,7 +7,7 @@ import { NoteLines } from '../components/NoteLines';
 import { PillButton } from '../components/PillButton';
 import { RowGroup } from '../components/RowGroup';
 import { SwitchRow } from '../components/SwitchRow';
-import { caseLines, holdLines, planFacts, planWarnings, reachLines, trashChoiceDetail } from '../content/purgeWording';
+import { caseLines, stayLines, planFacts, planWarnings, reachLines, trashChoiceDetail } from '../content/purgeWording';
 import { caseSetting, coverage } from '../content/searchWording';
 import type { PreparedPurge } from '../services/purging/purgeSummary';
 import { confirmPurge, planShownPurge } from '../store/actions/purging';
@@ -75,9 +75,9 @@ export const PurgeConfirmCard = ({ onClose }: PurgeConfirmCardProps) => {
                         />
                     </RowGroup>
                     <NoteLines
-                        lines={[...caseLines(plan, plan.search), ...holdLines(plan), ...reachLines(plan.going)]}
+                        lines={[...caseLines(plan, plan.search), ...stayLines(plan), ...reachLines(plan.going)]}
                     />
-                    {!!plan.held.noKeeper && plan.search.rules.length === 0 && (
+                    {!!plan.blocked.noKeeper && plan.search.rules.length === 0 && (
                         <PillButton
                             tone="main"
                             icon="funnel-outline"

@@ -4,7 +4,7 @@ import { NoteLines } from '../components/NoteLines';
 import { OptionRow } from '../components/OptionRow';
 import { PillButton } from '../components/PillButton';
 import { RowGroup } from '../components/RowGroup';
-import { holdLines, reachLines, skipLines, spaceLines } from '../content/purgeWording';
+import { stayLines, reachLines, skipLines, spaceLines } from '../content/purgeWording';
 import { useMusicLists } from '../hooks/useMusicLists';
 import { exportPurged } from '../store/actions/exporting';
 import { openMusicLists } from '../store/actions/purging';
@@ -93,7 +93,7 @@ export const PurgeSummaryCard = ({ purge, onClose }: PurgeSummaryCardProps) => {
                     />
                 </RowGroup>
             )}
-            <NoteLines lines={holdLines(plan)} />
+            <NoteLines lines={stayLines(plan)} />
         </CardFrame>
     );
 };

@@ -3,13 +3,23 @@ import { IconButton } from '../components/IconButton';
 import { PageFrame } from '../components/PageFrame';
 import { PillButton } from '../components/PillButton';
 import { ButtonRow } from '../components/ButtonRow';
-import { dayOf, formatOf, lengthOf, locationOf, momentOf, statusOf } from '../content/trackWording';
+import {
+    dayOf,
+    formatOf,
+    lengthOf,
+    locationOf,
+    momentOf,
+    OWNERSHIP_LABELS,
+    playlistNamesOf,
+    statusOf,
+} from '../content/trackWording';
 import { useShortcuts } from '../hooks/useShortcuts';
 import { useTrack } from '../hooks/useTracks';
 import { showFile } from '../store/actions/exporting';
 import { audition, showInLibrary } from '../store/actions/tracks';
 import { useBrowsing } from '../store/browsing';
 import { useCatalog } from '../store/session';
+import type { MusicLibrary } from '../types/records';
 import type { PageProps } from '../types/routes';
 import type { Track } from '../types/track';
 import { pluralize, formatBytes, formatCount } from '../utils/wording';
@@ -19,13 +29,24 @@ const NOT_SET = '–';
 const statusLine = (track: Track): string =>
     track.onComputer || track.damaged ? `${track.status}, ${statusOf(track)}` : track.status;
 
-const notesOn = ({ advisory, video, appleMusic, titleMayBeCut, musicPlaylistIds: { length } }: Track): string =>
+const playlistsOf = (track: Track, libraries: readonly MusicLibrary[]): string => {
+    const { musicPlaylistIds: ids } = track;
+    return (
+        playlistNamesOf(track, ids, libraries).join(', ') ||
+        (ids.length > 0 ? pluralize(ids.length, 'playlist') : NOT_SET)
+    );
+};
+
+const notesOn = (track: Track): string =>
     [
-        advisory,
-        video && 'video',
-        appleMusic && 'Apple Music',
-        titleMayBeCut && 'title may be cut short',
-        length && `in ${pluralize(length, 'playlist')} in Music`,
+        track.version,
+        track.subtitle,
+        track.advisory,
+        track.video && 'video',
+        track.speech && 'speech',
+        OWNERSHIP_LABELS[track.ownership],
+        track.rated && 'rated or loved',
+        track.textMayBeCut && 'title or album may be cut short',
     ]
         .filter(Boolean)
         .join(', ');
@@ -34,6 +55,7 @@ export const TrackInfoPage = ({ route, navigation }: PageProps<'TrackInfo'>) => 
     const { position } = route.params;
     const tracks = useBrowsing((state) => state.tracks);
     const folders = useCatalog((state) => state.folders);
+    const libraries = useCatalog((state) => state.musicLibraries);
     // The list is as it was when this page opened; a check may have changed the track since.
     const track = useTrack(tracks[position].id) ?? tracks[position];
     const stepper = (by: number) =>
@@ -90,6 +112,7 @@ export const TrackInfoPage = ({ route, navigation }: PageProps<'TrackInfo'>) => 
                             : `${formatBytes(track.sizeBytes)} (${formatCount(track.sizeBytes)} bytes)`,
                     ],
                     ['Notes', notesOn(track) || NOT_SET],
+                    ['Playlists in Music', playlistsOf(track, libraries)],
                     ['Source', track.source === 'file' ? 'Audio file' : 'Library export'],
                     ['Import order', formatCount(track.importOrder)],
                     ['Last checked', track.lastCheckedAt ? momentOf(track.lastCheckedAt) : NOT_SET],

@@ -110,11 +110,13 @@ export class Catalog {
         }
     }
 
-    private allLists(): Lists {
+    /** Ahead of `state` while an operation runs. */
+    allLists(): Lists {
         return Object.fromEntries(HELD.map((collection) => [collection, this.all(collection)])) as unknown as Lists;
     }
 
-    private publish(): void {
+    /** Brings `state` up to date now, even within `batched`. */
+    publish(): void {
         this.state.setState(this.allLists());
     }
 }

@@ -1,3 +1,4 @@
+import { markedIds, queuedIds } from '../dedupe/marks';
 import { planPurge } from '../dedupe/purgePlan';
 import { AppError } from '../types/errors';
 import type { OperationName } from '../types/records';
@@ -10,7 +11,8 @@ import { checkFolders } from './files/fileChecks';
 import { forgetFolder, relinkFolder, type PickedFolder } from './folders';
 import { importChosenFiles, importFolder } from './importing/importAudio';
 import { importLibraryExport } from './importing/importExport';
-import { emptyTally, storeFailures, type ImportTally } from './importing/trackWriter';
+import { clearFailures, storeFailures } from './importing/importFailures';
+import { emptyTally, type ImportTally } from './importing/trackWriter';
 import { markIntentional, putIntentionalSet, unmarkIntentional } from './intentional';
 import type { Job } from './job';
 import { checkLibrary } from './launchChecks';
@@ -18,13 +20,13 @@ import { duplicatesList, playlistList, purgedList, type ListFormat } from './lis
 import { musicPlaylist } from './lists/musicLists';
 import type { Operations, Outcome } from './operations';
 import { createPlaylist, deleteUserPlaylist, removeFromPlaylist, renamePlaylist, returnToPlaylist } from './playlists';
-import { deleteCloudPlaylist, queuedIds, unqueue } from './purging/cloudQueue';
+import { deleteCloudPlaylist, unqueue } from './purging/cloudQueue';
 import { PurgeRun } from './purging/purgeRun';
 import { emptySummary, type PreparedPurge } from './purging/purgeSummary';
 import { deleteTracks } from './removal';
 import type { Searching } from './searching';
 import { deleteEntries, emptyTrashTally } from './trash/emptyTrash';
-import { findLeftoverCopies, recoverKeptCopies, trashLeftoverCopies } from './trash/strayFiles';
+import { measureLeftoverCopies, recoverKeptCopies, trashLeftoverCopies } from './trash/strayFiles';
 import { restoreEntries } from './trash/trashRestore';
 import type { LibraryContext } from './libraryContext';
 
@@ -38,8 +40,8 @@ type Service<T, Args extends unknown[]> = (context: LibraryContext, job: Job, ta
 export type Commands = ReturnType<typeof createCommands>;
 
 /**
- * Everything that can be asked of the library, and the only place where its lock is taken. A service is handed no way
- * to take it, so services can call each other without a deadlock.
+ * Everything that needs the library's lock, and the only place where it is taken. A service is handed no way to take it,
+ * so services can call each other without a deadlock. Choices that change only the search go straight to `Searching`.
  */
 export const createCommands = (
     context: LibraryContext,
@@ -75,7 +77,7 @@ export const createCommands = (
                 await service(context, job, tally, ...args);
             } finally {
                 // The counts are shown either way, and a full disk must not hide why the import stopped.
-                await storeFailures(catalog, tally.failures).catch(() => undefined);
+                await storeFailures(catalog, tally).catch(() => undefined);
             }
             await digestForSearch(job);
         });
@@ -107,7 +109,7 @@ export const createCommands = (
     return {
         runLaunchChecks: () =>
             operations.runInBackground('deadCheck', async (job) => {
-                if (isNew) await recoverKeptCopies(context, job);
+                if (isNew || catalog.get('unfinishedWork', 'recoverKeptCopies')) await recoverKeptCopies(context, job);
                 isNew = false;
                 await checkLibrary(context, job);
                 await digestForSearch(job);
@@ -129,7 +131,7 @@ export const createCommands = (
         importFolder: importer(importFolder),
         importChosenFiles: importer(importChosenFiles),
         importExport: importer(importLibraryExport),
-        clearImportFailures: change(() => storeFailures(catalog, [])),
+        clearImportFailures: change(clearFailures),
 
         search: (options: SearchOptions) =>
             searching.whileRunning(options.caseSensitive, () =>
@@ -156,7 +158,8 @@ export const createCommands = (
             const results = await searching.results(view);
             if (!results) return null;
             const { search, groups, judge } = results;
-            return { ...(await new Pacer().run(planPurge(groups, judge))), search, shownCount: groups.length };
+            const plan = await new Pacer().run(planPurge(groups, judge, markedIds(catalog.all('intentionalSets'))));
+            return { ...plan, search, shownCount: groups.length };
         },
         purge: operation('purge', emptySummary, async (_, job, summary, plan: PreparedPurge, trashFiles: boolean) => {
             const { search } = searching.state.getState();
@@ -181,12 +184,16 @@ export const createCommands = (
             restoreEntries,
         ),
         deleteTrashEntries: operation('emptyTrash', emptyTrashTally, deleteEntries),
-        findLeftoverCopies: change(() => findLeftoverCopies(context)),
+        measureLeftoverCopies: operation('trashLeftovers', () => ({ count: 0, bytes: 0 }), measureLeftoverCopies),
         trashLeftoverCopies: operation('trashLeftovers', () => ({ trashed: 0 }), trashLeftoverCopies),
 
         exportDuplicates: exporter(async (_, job, format: ListFormat, view: GroupView) => {
             await checkFolders(context);
-            return duplicatesList(context, job, format, await searching.results(view), view.order);
+            const currentResults = () => {
+                catalog.publish();
+                return searching.results(view);
+            };
+            return duplicatesList(context, job, format, currentResults, view.order);
         }),
         exportPurged: exporter(purgedList),
         exportPlaylist: exporter(playlistList),

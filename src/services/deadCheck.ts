@@ -1,14 +1,15 @@
 import type { FileRef } from '../types/files';
-import type { Track } from '../types/track';
+import { isFromOlderFormat, type Track } from '../types/track';
 import { memoize } from '../utils/collections';
 import { forEachInSteps } from '../utils/steps';
 import { baseName } from '../utils/wording';
 import { inBatches } from './batches';
 import { checkFolders } from './files/fileChecks';
 import { rereadRecord } from './files/fileRecords';
+import { withoutFolder } from './folders';
 import type { Job } from './job';
 import { refreshOf } from './recordRefresh';
-import { settleTrash } from './trash/settleTrash';
+import { recoverTrash } from './trash/recoverTrash';
 import { deleteTracks, type DeleteTally } from './removal';
 import type { LibraryContext } from './libraryContext';
 
@@ -28,19 +29,19 @@ const listingsOf = ({ files }: LibraryContext): ((file: FileRef) => Promise<bool
 
 /**
  * Marks tracks dead or local by whether their files exist. Unreachable is not gone: a track keeps its status when its
- * folder can't be read. A `quick` check reads only a file that is back, or whose record is from format 1, and nearly
+ * folder can't be read. A `quick` check reads only a file that is back, or whose record is from an older format, and nearly
  * always writes nothing. A `full` one refreshes every record from its file.
  */
 export const checkFiles = async (context: LibraryContext, job: Job, depth: 'quick' | 'full'): Promise<void> => {
     const { catalog } = context;
-    await settleTrash(context);
+    await recoverTrash(context);
     const unreachable = await checkFolders(context);
     const tracks = catalog.all('tracks').filter(({ rootId }) => rootId && !unreachable.has(rootId));
     const isListed = listingsOf(context);
     const refreshed = { lastCheckedAt: new Date().toISOString(), digest: null };
 
     const check = async (track: Track, ref: FileRef): Promise<Track> => {
-        const isComplete = track.status === 'local' && (track.format !== null || track.damaged);
+        const isComplete = track.status === 'local' && !isFromOlderFormat(track);
         if (depth === 'quick' && isComplete && (await isListed(ref))) return track;
         const read = await rereadRecord(context, track, ref);
         return depth === 'quick' && read === track ? track : { ...read, ...refreshed };
@@ -51,7 +52,8 @@ export const checkFiles = async (context: LibraryContext, job: Job, depth: 'quic
         for (const [index, track] of batch.entries()) {
             await job.reportProgress(start + index);
             const ref = catalog.fileRefOf(track);
-            const now = ref ? await check(track, ref).catch(() => track) : track;
+            // It has none if its folder's record was damaged.
+            const now = ref ? await check(track, ref).catch(() => track) : withoutFolder(track);
             if (now !== track) checked.push(now);
         }
         if (checked.length === 0) return;

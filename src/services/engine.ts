@@ -5,7 +5,7 @@ import type { LibraryStore } from '../types/storage';
 import { Catalog } from './catalog';
 import { createCommands, type Commands } from './commands';
 import { Operations } from './operations';
-import { referenceSettler } from './references';
+import { referenceUpdater } from './references';
 import { Searching } from './searching';
 import type { LibraryContext } from './libraryContext';
 
@@ -19,8 +19,6 @@ export interface Engine extends LibraryContext {
     close(): Promise<void>;
 }
 
-const NO_PICKS: readonly string[] = [];
-
 export const openEngine = async (
     store: LibraryStore,
     files: FileAccess,
@@ -32,10 +30,13 @@ export const openEngine = async (
         catalog,
         files,
         tags,
-        picks: () => searching.state.getState().search?.picks ?? NO_PICKS,
+        sparedIds: () => {
+            const { search } = searching.state.getState();
+            return search ? search.picks.concat(search.keptIds) : [];
+        },
     };
-    const settle = referenceSettler(context);
-    const operations = new Operations(store, (work) => catalog.batched(() => work().finally(settle)));
+    const updateReferences = referenceUpdater(context);
+    const operations = new Operations(store, (work) => catalog.batched(() => work().finally(updateReferences)));
     await operations.failInterrupted();
     await searching.restore();
     return {

@@ -1,4 +1,5 @@
 import type { Folder } from '../types/records';
+import type { Track } from '../types/track';
 import { newId } from '../utils/ids';
 import { Pacer } from '../utils/steps';
 import type { LibraryContext } from './libraryContext';
@@ -27,6 +28,8 @@ export const relinkFolder = async ({ catalog, files }: LibraryContext, id: strin
     return found;
 };
 
+export const withoutFolder = (track: Track): Track => ({ ...track, status: 'dead', rootId: null });
+
 export const forgetFolder = ({ catalog }: LibraryContext, id: string): Promise<void> =>
     catalog.commit(() => ({
         delete: { folders: [id] },
@@ -34,6 +37,6 @@ export const forgetFolder = ({ catalog }: LibraryContext, id: string): Promise<v
             tracks: catalog
                 .all('tracks')
                 .filter(({ rootId }) => rootId === id)
-                .map((track) => ({ ...track, status: 'dead', rootId: null })),
+                .map(withoutFolder),
         },
     }));

@@ -3,11 +3,6 @@ import type { DupeGroup } from '../types/search';
 import { idOf, newId } from '../utils/ids';
 import type { LibraryContext } from './libraryContext';
 
-export const markedIds = (sets: readonly IntentionalSet[], waivedSetIds: readonly string[] = []): Set<string> => {
-    const waived = new Set(waivedSetIds);
-    return new Set(sets.flatMap((set) => (waived.has(set.id) ? [] : set.trackIds)));
-};
-
 /** A set that the new one covers is replaced by it, so marking twice lists nothing twice. */
 export const putIntentionalSet = ({ catalog }: LibraryContext, set: IntentionalSet): Promise<void> =>
     catalog.commit(() => {

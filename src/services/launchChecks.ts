@@ -1,5 +1,6 @@
+import { isFromOlderFormat } from '../types/track';
 import { checkFiles } from './deadCheck';
-import { linkSamePaths } from './importing/samePaths';
+import { countSharedFiles } from './importing/sharedFiles';
 import type { Job } from './job';
 import { deleteExpiredEntries } from './trash/emptyTrash';
 import { recoverTrashFiles } from './trash/strayFiles';
@@ -10,8 +11,8 @@ export const checkLibrary = async (context: LibraryContext, job: Job): Promise<v
     await checkFiles(context, job, 'quick');
     await recoverTrashFiles(context, job);
     await deleteExpiredEntries(context, job);
-    // An import links the entries that it reads, which leaves those of format 1.
-    if (context.catalog.all('tracks').some(({ onComputer, libraryId }) => onComputer && libraryId === null)) {
-        await linkSamePaths(context.catalog);
+    // An import does this for the entries that it reads, which leaves those that an older release read.
+    if (context.catalog.all('tracks').some((track) => track.onComputer && isFromOlderFormat(track))) {
+        await countSharedFiles(context.catalog);
     }
 };

@@ -6,6 +6,6 @@ export interface LibraryContext {
     catalog: Catalog;
     files: FileAccess;
     tags: TagReader;
-    /** The ids of the tracks that are starred by hand. */
-    picks(): readonly string[];
+    /** The ids of the tracks that the user has starred or chosen to keep too. */
+    sparedIds(): readonly string[];
 }

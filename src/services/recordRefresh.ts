@@ -1,26 +1,23 @@
 import { shallow } from 'zustand/vanilla/shallow';
-import { isSafeToList } from '../dedupe/verdicts';
+import { MATCHED_FIELDS, staysListed } from '../dedupe/pendingLists';
+import { RECORDING_TAGS } from '../types/recordingTags';
 import type { Change } from '../types/storage';
 import type { Track } from '../types/track';
 import { idOf } from '../utils/ids';
 import type { Catalog } from './catalog';
 
-/** What a purge goes by when it gives one track up for another. Damage and loss are left to `settleReferences`. */
-const EVIDENCE = [
-    'title',
-    'artist',
-    'album',
-    'durationMs',
-    'discNumber',
-    'trackNumber',
-    'advisory',
-    'video',
-    'titleMayBeCut',
+/** What a purge goes by when it gives one track up for another. Damage and loss are left to `updateReferences`. */
+const EVIDENCE: (keyof Track)[] = [
+    ...MATCHED_FIELDS,
+    ...RECORDING_TAGS.map(({ name }) => name),
     'onComputer',
-    'appleMusic',
     'libraryId',
+    'ownership',
+    'rated',
     'musicPlaylistIds',
-] as const;
+    'sizeBytes',
+    'filePath',
+];
 
 /**
  * The way to store records that were read anew. If a track on a list to delete, or its keeper, has changed so that the
@@ -34,11 +31,14 @@ export const refreshOf = (catalog: Catalog, tracks: readonly Track[]): Change =>
     }
     if (changed.size === 0) return { put: { tracks } };
 
-    const current = (id: string) => changed.get(id) ?? catalog.get('tracks', id);
     const mustLeave = (id: string, keeperId: string, removed?: Track): boolean => {
         if (!changed.has(id) && !changed.has(keeperId)) return false;
-        const [track, keeper] = [removed ?? current(id), current(keeperId)];
-        return !track || !keeper || !isSafeToList(track, keeper);
+        const [track, keeper] = [removed ?? catalog.get('tracks', id), catalog.get('tracks', keeperId)];
+        if (!track || !keeper) return true;
+        return !staysListed(
+            { track, keeper },
+            { track: changed.get(id) ?? track, keeper: changed.get(keeperId) ?? keeper },
+        );
     };
     const playlists = catalog.all('playlists').flatMap((playlist) => {
         if (playlist.kind !== 'cloudPurge') return [];

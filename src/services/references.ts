@@ -1,15 +1,15 @@
+import { markedIds } from '../dedupe/marks';
+import { canFollow } from '../dedupe/pendingLists';
 import { isWhole } from '../dedupe/trackKinds';
-import { isSafeToList } from '../dedupe/verdicts';
 import type { IntentionalSet, MusicDeletion, Playlist, TrashEntry } from '../types/records';
 import type { Change } from '../types/storage';
 import type { Track } from '../types/track';
 import { idOf } from '../utils/ids';
 import { forEachInSteps, Pacer, type Steps } from '../utils/steps';
 import type { Catalog } from './catalog';
-import { markedIds } from './intentional';
 import type { LibraryContext } from './libraryContext';
 
-/** For each track that has been replaced, the id of the one that took its place, or null if none did. */
+/** For each track that has been purged or deleted, the id of the one that took its place, or null if none did. */
 type Successors = Map<string, string | null>;
 
 /** The last in a line of successors. Null if the line ends in a deletion, or runs in a circle. */
@@ -24,12 +24,12 @@ const follow = (successors: Successors, start: string): string | null => {
 /** Works out the change that brings every mention of a track up to date. */
 class ReferenceUpdate {
     private readonly removed: Successors = new Map();
-    /** A keeper is also replaced by being queued in a cloud purge playlist, though its record is still here. */
+    /** A keeper also has a successor once it is queued in a cloud purge playlist, though its record is still here. */
     private readonly keeperSuccessors: Successors = new Map();
 
     constructor(
         private readonly catalog: Catalog,
-        private readonly pickedIds: ReadonlySet<string>,
+        private readonly sparedIds: ReadonlySet<string>,
     ) {}
 
     *change(): Steps<Change> {
@@ -71,17 +71,17 @@ class ReferenceUpdate {
         };
     }
 
-    /** Whether a track is starred by hand or marked intentional. Format 1 made such a track its own keeper. */
+    /** Whether a track is starred, kept too or marked intentional. Format 1 made such a track its own keeper. */
     private releasedFrom({ keeperIds, waivedSetIds }: Playlist): (id: string) => boolean {
         const marked = markedIds(this.catalog.all('intentionalSets'), waivedSetIds);
-        return (id) => this.pickedIds.has(id) || marked.has(id) || (keeperIds[id] ?? id) === id;
+        return (id) => this.sparedIds.has(id) || marked.has(id) || (keeperIds[id] ?? id) === id;
     }
 
     /** The keeper that a track on a list to delete has now. Null if the track must leave the list. */
     private keeperFor(track: Track | undefined, keeperId: string): string | null {
         const keeper = this.catalog.get('tracks', follow(this.keeperSuccessors, keeperId));
         if (!track || !keeper || !isWhole(keeper)) return null;
-        return keeper.id === keeperId || isSafeToList(track, keeper) ? keeper.id : null;
+        return keeper.id === keeperId || canFollow({ track, keeper }) ? keeper.id : null;
     }
 
     private *userPlaylist(playlist: Playlist): Steps<Playlist | null> {
@@ -137,18 +137,18 @@ class ReferenceUpdate {
  * Gives each removed track's places in playlists to its keeper, and takes a track off a list to delete once that is no
  * longer safe. Until it has run, a mention of a removed track reads as a keeper that is gone, which deletes nothing.
  */
-export const settleReferences = async ({ catalog, picks }: LibraryContext): Promise<void> => {
-    const change = await new Pacer().run(new ReferenceUpdate(catalog, new Set(picks())).change());
+export const updateReferences = async ({ catalog, sparedIds }: LibraryContext): Promise<void> => {
+    const change = await new Pacer().run(new ReferenceUpdate(catalog, new Set(sparedIds())).change());
     await catalog.commit(() => change);
 };
 
-/** Settles after any work that changed the library. If that fails, as on a full disk, it is tried after the next. */
-export const referenceSettler = (context: LibraryContext): (() => Promise<void>) => {
-    let settledAt = -1;
+/** Updates after any work that changed the library. If that fails, as on a full disk, it is tried after the next. */
+export const referenceUpdater = (context: LibraryContext): (() => Promise<void>) => {
+    let updatedAt = -1;
     return async () => {
-        if (context.catalog.revision === settledAt) return;
-        await settleReferences(context).then(
-            () => (settledAt = context.catalog.revision),
+        if (context.catalog.revision === updatedAt) return;
+        await updateReferences(context).then(
+            () => (updatedAt = context.catalog.revision),
             () => undefined,
         );
     };

@@ -10,14 +10,14 @@ export interface DeleteTally {
     deleted: number;
 }
 
-/** A computer entry that goes in favour of a keeper, unless its record is from format 1 and so was never fully read. */
+/** A computer entry that goes in favour of a keeper. */
 const musicDeletionOf = (catalog: Catalog, [id, keeperId]: Replacement): MusicDeletion | [] => {
     const track = catalog.get('tracks', id);
-    return keeperId && track?.onComputer && track.libraryId !== null ? { id, track, keeperId } : [];
+    return keeperId && track?.onComputer ? { id, track, keeperId } : [];
 };
 
 /**
- * The one way a track leaves the library. The same transaction records who takes its place, and `settleReferences`
+ * The one way a track leaves the library. The same transaction records who takes its place, and `updateReferences`
  * later rewrites every mention of it, once for a whole operation.
  */
 export const removalOf = (catalog: Catalog, replacements: readonly Replacement[]): Required<Change> => ({

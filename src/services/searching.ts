@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { findMatches, underSetting } from '../dedupe/findMatches';
 import { ALL_GROUPS, scopeUnder, shownGroups } from '../dedupe/groupView';
 import { togglePick } from '../dedupe/keepers';
+import { markedIds } from '../dedupe/marks';
 import { createJudge, toggleFate, type Judge } from '../dedupe/verdicts';
 import type { AppError } from '../types/errors';
 import type { DupeGroup, FilterRule, GroupView, Matches, Search, SearchOptions } from '../types/search';
@@ -12,9 +13,7 @@ import { idOf, newId } from '../utils/ids';
 import { createQueue } from '../utils/queue';
 import { Pacer } from '../utils/steps';
 import type { Catalog, CatalogState } from './catalog';
-import { markedIds } from './intentional';
 import type { Job } from './job';
-import { queuedIds } from './purging/cloudQueue';
 
 export interface SearchState {
     search: Search | null;
@@ -34,20 +33,6 @@ export interface SearchResults {
 }
 
 type Inputs = Pick<CatalogState, 'tracks' | 'intentionalSets'>;
-
-export const judgeFor = (
-    search: Pick<Search, 'picks' | 'rules' | 'criteria' | 'keptIds' | 'overrides' | 'waivedSetIds'>,
-    {
-        playlists,
-        intentionalSets,
-        unreachableRootIds,
-    }: Pick<CatalogState, 'playlists' | 'intentionalSets' | 'unreachableRootIds'>,
-): Judge =>
-    createJudge(search, {
-        unreachableRootIds,
-        queuedIds: queuedIds(playlists),
-        markedIds: markedIds(intentionalSets, search.waivedSetIds),
-    });
 
 /**
  * The current search. Its groups and keepers are always derived from the stored Search and the library, for both
@@ -101,8 +86,8 @@ export class Searching {
             ranAt: new Date().toISOString(),
             groupCount: 0,
             picks: before?.picks ?? [],
-            keptIds: [],
-            overrides: {},
+            keptIds: before?.keptIds ?? [],
+            waivers: {},
             rules: [],
             waivedSetIds: options.skipIntentional ? [] : inputs.intentionalSets.map(idOf),
         };
@@ -125,7 +110,7 @@ export class Searching {
     async toggleFate(group: DupeGroup, track: Track): Promise<void> {
         const { search } = this.state.getState();
         if (search)
-            await this.revise(toggleFate(search, judgeFor(search, this.catalog.state.getState())(group), track));
+            await this.revise(toggleFate(search, createJudge(search, this.catalog.state.getState())(group), track));
     }
 
     applyFilter(rules: readonly FilterRule[], overrideManual: boolean): Promise<void> {
@@ -140,7 +125,7 @@ export class Searching {
         if (!search || !matches) return null;
         const isPreview = scopeUnder(view.scope, search.caseSensitive) === 'leftOut';
         const groups = isPreview ? [] : shownGroups(matches, search.caseSensitive, view);
-        return { search, groups, judge: judgeFor(search, this.catalog.state.getState()) };
+        return { search, groups, judge: createJudge(search, this.catalog.state.getState()) };
     }
 
     /** Waits for the regrouping that is under way, and for any that replaces it meanwhile. */
@@ -178,12 +163,14 @@ export class Searching {
     }
 
     private choicesOfPresentTracks(): Partial<Search> {
-        const { picks = [], keptIds = [], overrides = {} } = this.state.getState().search ?? {};
-        const isPresent = (id: string) => !!this.catalog.get('tracks', id);
+        const { picks = [], keptIds = [], waivers = {} } = this.state.getState().search ?? {};
+        const isPresent = (id?: string) => !!this.catalog.get('tracks', id);
         return {
             picks: picks.every(isPresent) ? picks : picks.filter(isPresent),
             keptIds: keptIds.filter(isPresent),
-            overrides: Object.fromEntries(Object.entries(overrides).filter((ids) => ids.every(isPresent))),
+            waivers: Object.fromEntries(
+                Object.entries(waivers).filter(([id, waiver]) => isPresent(id) && isPresent(waiver?.keeperId)),
+            ),
         };
     }
 

@@ -26,6 +26,8 @@ export class LibraryDamaged extends AppError {
 
 /** A file or an export entry that an import could not take. */
 export interface ImportFailure {
+    /** The same whenever that file or entry is imported again. */
+    id: string;
     name: string;
     /** A sentence for the user. */
     cause: string;

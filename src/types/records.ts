@@ -1,5 +1,5 @@
 import type { ImportFailure } from './errors';
-import type { Search } from './search';
+import { MISMATCHES, type Search } from './search';
 import type { Track } from './track';
 
 export const MAX_PLAYLIST_NAME = 100;
@@ -56,6 +56,10 @@ export interface Folder {
     uri: string;
 }
 
+/** Why a trashed file is held: it is never deleted without a question. */
+export const HOLD_REASONS = [...MISMATCHES, 'otherAudio', 'keeperUnreadable', 'unreadable', 'noCopy'] as const;
+export type HoldReason = (typeof HOLD_REASONS)[number];
+
 export interface TrashEntry {
     /** Also the name of the file in the trash folder. */
     id: string;
@@ -72,6 +76,8 @@ export interface TrashEntry {
     witnessIds: readonly string[];
     /** Where the file is going, while it is being restored. */
     restoreTo: Pick<Track, 'rootId' | 'filePath'> | null;
+    /** What stopped the last attempt to delete it. */
+    heldFor: HoldReason | null;
 }
 
 /** A computer entry that a purge removed here, and that the user has yet to delete in Music. It has its track's id. */
@@ -86,6 +92,10 @@ export interface MusicLibrary {
     id: string;
     /** The Date of its newest whole export that was imported, as in `Track.exportedAt`. */
     exportedAt: number;
+    /** The import of that export did not run to its end. */
+    unfinished: boolean;
+    /** The names of the owner's own playlists, by their ids in `Track.musicPlaylistIds`. */
+    playlistNames: Readonly<Partial<Record<string, string>>>;
 }
 
 /** A removed track's id, with that of the keeper that takes its place, if any does. */
@@ -95,6 +105,11 @@ export type Replacement = readonly [trackId: string, keeperId: string | null];
 export interface Removal {
     id: string;
     replacements: readonly Replacement[];
+}
+
+/** A note that lasts until its work has run to the end, so that a cancel or a kill doesn't lose it. */
+export interface UnfinishedWork {
+    id: 'recoverKeptCopies' | 'purgeToTrash';
 }
 
 export interface Records {
@@ -108,8 +123,8 @@ export interface Records {
     removals: Removal;
     musicDeletions: MusicDeletion;
     musicLibraries: MusicLibrary;
-    /** Those of the last import. */
-    importFailures: ImportFailure & { id: string };
+    importFailures: ImportFailure;
+    unfinishedWork: UnfinishedWork;
 }
 
 export type Collection = keyof Records;

@@ -4,7 +4,7 @@ export const TEXT_FIELDS = ['title', 'artist', 'album'] as const;
 export const CRITERIA = [...TEXT_FIELDS, 'duration'] as const;
 /** Fields that a rule can rank by in either direction. */
 const MEASURES = ['playCount', 'dateAdded', 'bitRateKbps', 'durationMs', 'sizeBytes'] as const;
-export const RULE_FIELDS = [...MEASURES, 'ownership', 'capitalisation'] as const;
+export const RULE_FIELDS = [...MEASURES, 'ownership', 'use', 'capitalisation'] as const;
 export const MAX_TOLERANCE_SEC = 10;
 export const MAX_RULES = 3;
 
@@ -42,14 +42,52 @@ export const RULE_CHOICES: readonly RuleChoice[] = [
         })),
     ),
     { field: 'ownership', direction: 'max' },
+    { field: 'use', direction: 'max' },
     { field: 'capitalisation', direction: 'max' },
 ];
 
 export const DEFAULT_RULES: readonly FilterRule[] = [
     { position: 1, field: 'ownership', direction: 'max' },
     { position: 2, field: 'bitRateKbps', direction: 'max' },
-    { position: 3, field: 'playCount', direction: 'max' },
+    { position: 3, field: 'use', direction: 'max' },
 ];
+
+/** Why two tracks with matching tags may still be different recordings. Identical bytes remove any doubt. */
+export const DOUBTS = ['otherTrack', 'otherAdvisory', 'otherVersion', 'video', 'textCut', 'speech', 'unnamed'] as const;
+export type Doubt = (typeof DOUBTS)[number];
+
+/** What could be lost with a copy even if its keeper is the same recording. */
+const LOSSES = [
+    'otherPlace',
+    'keeperOnlyInApp',
+    'keeperDamaged',
+    'keeperNotOwned',
+    'inMusicPlaylist',
+    'rated',
+    'otherVolume',
+    'awaitsImport',
+] as const;
+
+/** Why a copy stays unless the user chooses "Remove anyway". */
+export const RISKS = [...LOSSES, ...DOUBTS] as const;
+export type Risk = (typeof RISKS)[number];
+
+/** Why the records of a copy and its keeper don't make them a sure match. */
+export const MISMATCHES = [
+    'keeperDamaged',
+    'otherSong',
+    'otherAlbum',
+    'otherLength',
+    'mayBeSilence',
+    ...DOUBTS,
+] as const;
+export type Mismatch = (typeof MISMATCHES)[number];
+
+/** The risks that the user accepted for one copy, and the keeper beside which they were shown. */
+export interface Waiver {
+    keeperId: string;
+    risks: readonly Risk[];
+}
 
 export interface Search extends SearchOptions {
     id: string;
@@ -57,10 +95,10 @@ export interface Search extends SearchOptions {
     groupCount: number;
     /** Ids of the tracks starred by hand. */
     picks: readonly string[];
-    /** Ids of the non-keepers for which the user chose "Keep too". */
+    /** Ids of the non-keepers for which the user chose "Keep too". Like the picks, they pass to the next search. */
     keptIds: readonly string[];
-    /** For each track for which the user chose "Remove anyway", the keeper that it was chosen beside. */
-    overrides: Readonly<Record<string, string>>;
+    /** By the id of each track for which the user chose "Remove anyway". */
+    waivers: Readonly<Partial<Record<string, Waiver>>>;
     /** Empty until Filter is applied. */
     rules: readonly FilterRule[];
     /** The intentional sets that the user chose not to skip. A set made later still protects its tracks. */

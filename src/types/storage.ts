@@ -12,6 +12,7 @@ export const COLLECTIONS_STORED = [
     'musicDeletions',
     'musicLibraries',
     'importFailures',
+    'unfinishedWork',
 ] as const satisfies Collection[];
 
 /** Writes that happen together or not at all. Deletes go first. */

@@ -1,28 +1,34 @@
-export type TrackStatus = 'local' | 'cloud' | 'dead';
+import { withRecordingTags, type RecordingTags } from './recordingTags';
+
+export const STATUSES = ['local', 'cloud', 'dead'] as const;
+export type TrackStatus = (typeof STATUSES)[number];
+
+/** How firmly the user holds a track, least first. `notInLibrary` is a Playlist Only item or a URL. */
+export const OWNERSHIPS = ['notInLibrary', 'appleMusic', 'protected', 'owned'] as const;
+export type Ownership = (typeof OWNERSHIPS)[number];
+
+/** The stored format whose readers fill in every field of a track. */
+const TRACK_FORMAT = 3;
 
 export type AudioFormat = 'mp3' | 'aac' | 'vorbis' | 'opus' | 'alac' | 'flac' | 'wav' | 'aiff' | 'other';
 
 /** What an audio file, or an export's entry, says of a recording. */
-export interface Tags {
+export interface Tags extends RecordingTags {
     title: string;
     artist: string;
     album: string;
     /** 0 when unknown. */
     durationMs: number;
     bitRateKbps: number | null;
-    /** Null for an entry that doesn't say, and for a file whose tags have not been read since format 1. */
+    /** Null when unknown. */
     format: AudioFormat | null;
-    discNumber: number | null;
-    trackNumber: number | null;
-    advisory: 'explicit' | 'clean' | null;
-    video: boolean;
 }
 
 export interface FileTags extends Tags {
-    /** The title comes from ID3v1 and fills its 30 bytes. */
-    titleMayBeCut: boolean;
     /** The file holds less audio than it declares. */
     damaged: boolean;
+    /** A wav that is called damaged only for its zeros. */
+    mayBeSilence: boolean;
 }
 
 export interface Track extends FileTags {
@@ -45,17 +51,27 @@ export interface Track extends FileTags {
     onComputer: boolean;
     /** `filePath` as the computer spells it, where that is not in NFC. */
     exactPath: string | null;
-    /** The other computer entries whose path differs only in case, and so may name the same file. */
-    samePathIds: readonly string[];
-    /** Held through an Apple Music subscription, downloaded or not. */
-    appleMusic: boolean;
-    /** The export's Library Persistent ID, or empty if it has none. Null for a file, and for an entry of format 1. */
+    /** How many other computer entries have a path that differs only in case, and so name the same file. */
+    samePathCount: number;
+    /** How many others have its size and the end of its path, if any of them is on another volume. */
+    aliasCount: number;
+    /** The ids of the libraries in which an entry that has no record here needs the same file. */
+    pathUsedBy: readonly string[];
+    ownership: Ownership;
+    /** Loved, a favourite or rated by hand, in Music. */
+    rated: boolean;
+    /** The export's Library Persistent ID, or empty if it has none. Null for a file. */
     libraryId: string | null;
     /** The Date of the export that the record was last read from, in seconds since 1970. 0 if there is none. */
     exportedAt: number;
     /** The owner's own playlists in Music that hold the entry. */
     musicPlaylistIds: readonly string[];
+    /** The stored format of the release that last read the file or the entry. Ask `isFromOlderFormat`. */
+    readByFormat: number;
 }
+
+/** Such a record holds defaults for what that format's readers passed over, until its file or its export is read again. */
+export const isFromOlderFormat = (track: Track): boolean => track.readByFormat < TRACK_FORMAT;
 
 export type SortField =
     'title' | 'artist' | 'album' | 'durationMs' | 'bitRateKbps' | 'playCount' | 'dateAdded' | 'status' | 'importOrder';
@@ -69,12 +85,9 @@ export interface TrackOrder {
 export const TRACK_DEFAULTS = {
     bitRateKbps: null,
     format: null,
-    discNumber: null,
-    trackNumber: null,
-    advisory: null,
-    video: false,
-    titleMayBeCut: false,
+    ...withRecordingTags({}, () => null),
     damaged: false,
+    mayBeSilence: false,
     sizeBytes: null,
     playCount: 0,
     rootId: null,
@@ -84,9 +97,13 @@ export const TRACK_DEFAULTS = {
     digest: null,
     onComputer: false,
     exactPath: null,
-    samePathIds: [],
-    appleMusic: false,
+    samePathCount: 0,
+    aliasCount: 0,
+    pathUsedBy: [],
+    ownership: 'owned',
+    rated: false,
     libraryId: null,
     exportedAt: 0,
     musicPlaylistIds: [],
+    readByFormat: TRACK_FORMAT,
 } as const satisfies Partial<Track>;

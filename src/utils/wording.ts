@@ -29,3 +29,9 @@ export const formatBytes = (bytes: number): string => {
     if (bytes < 1e6) return `${Math.ceil(bytes / 1e3)} KB`;
     return bytes < 1e9 ? `${(bytes / 1e6).toFixed(1)} MB` : `${(bytes / 1e9).toFixed(2)} GB`;
 };
+
+/** Quotes the first few names, and counts the rest. */
+export const namedList = (names: readonly string[], most: number): string => {
+    const named = names.slice(0, most).map((name) => `"${name}"`);
+    return named.join(', ') + (names.length > most ? ` and ${formatCount(names.length - most)} more` : '');
+};

@@ -32,3 +32,9 @@ export const isDamaged = async (file: ByteWindow, audio: AudioInfo, thorough: bo
     if (audio.truncated || (await hasBlankStretch(file, audio, thorough))) return true;
     return thorough && ((await audio.gapSeconds?.()) ?? 0) > MAX_MISSING_SECONDS;
 };
+
+/** For a damaged file: whether it holds plain samples, and nothing is wrong with it but its zeros. */
+export const mayBeSilence = async (file: ByteWindow, audio: AudioInfo, thorough: boolean): Promise<boolean> => {
+    const blankBytes = audio.blankBytes?.filter((byte) => byte !== 0);
+    return !!audio.uncompressed && !(await isDamaged(file, { ...audio, blankBytes }, thorough));
+};

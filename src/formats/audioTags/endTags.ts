@@ -1,3 +1,4 @@
+import { TEXT_FIELDS } from '../../types/search';
 import { MAX_ITEMS } from './audioInfo';
 import type { Bytes, ByteWindow } from './byteWindow';
 import { ID3_HEADER, id3v2Length, readId3v2 } from './id3v2';
@@ -9,6 +10,7 @@ const ID3V1_TEXT_BYTES = 30;
 const ID3V1_TEXT_AT = { title: 3, artist: 33, album: 63 };
 /** Version 1.1 ends the comment with a zero and then the track number. */
 const ID3V1_TRACK_AT = 126;
+const ID3V1_GENRE_AT = 127;
 const APE_FOOTER = 32;
 const LYRICS_FOOTER = 15;
 const SPACE = 0x20;
@@ -24,18 +26,21 @@ export const leadingTagLength = (head: Bytes): number => {
 const parseId3v1 = ({ data }: Bytes): Tag => {
     const tag: Tag = {};
     const bytesAt = (at: number) => beforeNul(data.subarray(at, at + ID3V1_TEXT_BYTES));
-    for (const field of ['title', 'artist', 'album'] as const) {
+    for (const field of TEXT_FIELDS) {
         addValues(tag, field, latin1(bytesAt(ID3V1_TEXT_AT[field])).trimEnd());
     }
     if (data[ID3V1_TRACK_AT - 1] === 0) addValues(tag, 'track', String(data[ID3V1_TRACK_AT]));
+    addValues(tag, 'genre', String(data[ID3V1_GENRE_AT]));
 
-    // Some writers pad with spaces. Where the other fields show that this one doesn't, a title was cut after a space.
-    const padsWithSpaces = [ID3V1_TEXT_AT.artist, ID3V1_TEXT_AT.album].some(
-        (at) => bytesAt(at)[ID3V1_TEXT_BYTES - 1] === SPACE,
-    );
-    const title = bytesAt(ID3V1_TEXT_AT.title);
-    const ending = title.subarray(ID3V1_TEXT_BYTES - (padsWithSpaces ? 1 : 2));
-    tag.titleMayBeCut = title.length === ID3V1_TEXT_BYTES && ending.some((byte) => byte !== SPACE);
+    // Some writers pad with spaces. Where the other fields show that this one doesn't, a text was cut after a space.
+    tag.filled = TEXT_FIELDS.filter((field) => {
+        const padsWithSpaces = TEXT_FIELDS.some(
+            (other) => other !== field && latin1(bytesAt(ID3V1_TEXT_AT[other])).endsWith('  '),
+        );
+        const text = bytesAt(ID3V1_TEXT_AT[field]);
+        const ending = text.subarray(ID3V1_TEXT_BYTES - (padsWithSpaces ? 1 : 2));
+        return text.length === ID3V1_TEXT_BYTES && ending.some((byte) => byte !== SPACE);
+    });
     return tag;
 };
 

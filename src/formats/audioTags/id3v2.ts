@@ -1,25 +1,13 @@
 import { MAX_ITEMS } from './audioInfo';
 import type { Bytes, ByteWindow } from './byteWindow';
-import { addValues, isAdvisoryKey, type Tag, type TagField } from './tagFields';
+import { addValues, isWanted, userFieldNamed, type Tag } from './tagFields';
 import { latin1, utf16, utf8 } from './tagText';
 import { decodedWindow, undoUnsync } from './unsync';
 
-const FIELDS: Partial<Record<string, TagField>> = {
-    TT2: 'title',
-    TP1: 'artist',
-    TAL: 'album',
-    TPA: 'disc',
-    TRK: 'track',
-    TIT2: 'title',
-    TPE1: 'artist',
-    TALB: 'album',
-    TPOS: 'disc',
-    TRCK: 'track',
-};
 /** Frames whose text is a description and then a value, and where that text starts. Comments name a language first. */
 const DESCRIBED_TEXT_AT: Partial<Record<string, number>> = { TXX: 1, TXXX: 1, COM: 4, COMM: 4 };
-/** Enough for the advisory's description and value. */
-const DESCRIBED_BYTES = 128;
+/** Enough for any description that is wanted, and its value. */
+const DESCRIBED_BYTES = 512;
 export const ID3_HEADER = 10;
 const MAX_TAGS = 16;
 const FRAME_ID = /^[A-Z0-9]{3}[A-Z0-9 \0]?$/;
@@ -94,13 +82,13 @@ const readFrames = async (file: ByteWindow, start: number, end: number, tagHeade
         if (at > end) break;
 
         const id = header.code(0, idLength).replace(/[ \0]$/, '');
-        const [field, describedAt] = [FIELDS[id], DESCRIBED_TEXT_AT[id]];
-        if (!field && !describedAt) continue;
-        const bytes = await file.at(body, field ? size : Math.min(size, DESCRIBED_BYTES));
+        const describedAt = DESCRIBED_TEXT_AT[id];
+        if (!isWanted(id) && !describedAt) continue;
+        const bytes = await file.at(body, describedAt ? Math.min(size, DESCRIBED_BYTES) : size);
         const data = frameBody(bytes, version, version === 2 ? 0 : header.u8(9), (tagFlags & 0x80) !== 0);
         const values = data ? frameValues(data, describedAt ?? 1) : [];
+        const field = describedAt ? userFieldNamed(values.shift() ?? '') : id;
         if (field) for (const value of values) addValues(tag, field, value);
-        else if (values.length > 1 && isAdvisoryKey(values[0])) addValues(tag, 'advisory', values[1]);
     }
     return tag;
 };

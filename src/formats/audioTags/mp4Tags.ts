@@ -1,16 +1,8 @@
 import type { Bytes, ByteWindow } from './byteWindow';
 import { boxesOfType, boxOfType, childrenOf, findBox, readFields, type Box } from './mp4Boxes';
-import { addValues, isAdvisoryKey, LONGEST_KEY, type Tag, type TagField } from './tagFields';
+import { addValues, isWanted, LONGEST_KEY, userFieldNamed, type Tag } from './tagFields';
 import { beforeNul, utf16, utf8 } from './tagText';
 
-const FIELDS: Partial<Record<string, TagField>> = {
-    '©nam': 'title',
-    '©ART': 'artist',
-    '©alb': 'album',
-    disk: 'disc',
-    trkn: 'track',
-    rtng: 'advisory',
-};
 const [FREEFORM, MEDIA_KIND] = ['----', 'stik'];
 const MUSIC_VIDEO = '6';
 const [UTF8_DATA, UTF16_DATA] = [1, 2];
@@ -27,6 +19,11 @@ const valueText = (itemType: string, data: Bytes): string => {
     return String(number.reduce((sum, byte) => sum * 256 + byte, 0));
 };
 
+const freeformField = async (file: ByteWindow, parts: Box[]) => {
+    const name = await readFields(file, boxOfType(parts, 'name'), 4 + LONGEST_KEY + 1);
+    return userFieldNamed(utf8(beforeNul(name.data.subarray(4))));
+};
+
 /** Reads the iTunes tag list. `movie` is the children of the moov box. */
 export const readMp4Tags = async (file: ByteWindow, movie: Box[]): Promise<{ tag: Tag; isMusicVideo: boolean }> => {
     const tag: Tag = {};
@@ -35,18 +32,14 @@ export const readMp4Tags = async (file: ByteWindow, movie: Box[]): Promise<{ tag
     // MP4's meta box starts with a version and flags; QuickTime's doesn't.
     const skip = (await readFields(file, meta, 8)).has(4, 'hdlr') ? 0 : 4;
     for (const item of await childrenOf(file, boxOfType(await childrenOf(file, meta, skip), 'ilst'))) {
-        let field = FIELDS[item.type];
-        if (!field && item.type !== FREEFORM && item.type !== MEDIA_KIND) continue;
+        if (!isWanted(item.type) && item.type !== FREEFORM) continue;
         const parts = await childrenOf(file, item);
-        if (item.type === FREEFORM) {
-            const name = await readFields(file, boxOfType(parts, 'name'), 4 + LONGEST_KEY + 1);
-            if (!isAdvisoryKey(utf8(beforeNul(name.data.subarray(4))))) continue;
-            field = 'advisory';
-        }
+        const field = item.type === FREEFORM ? await freeformField(file, parts) : item.type;
+        if (!field) continue;
         for (const { body, end } of boxesOfType(parts, 'data')) {
             const text = valueText(item.type, await file.at(body, end - body, 256));
-            if (field) addValues(tag, field, text);
-            else isMusicVideo = text === MUSIC_VIDEO;
+            addValues(tag, field, text);
+            if (field === MEDIA_KIND) isMusicVideo = text === MUSIC_VIDEO;
         }
     }
     return { tag, isMusicVideo };

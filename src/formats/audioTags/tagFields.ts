@@ -1,56 +1,59 @@
-import type { FileTags } from '../../types/track';
+import { RECORDING_TAGS, withRecordingTags, type RecordingTag } from '../../types/recordingTags';
+import type { TextField } from '../../types/search';
 
-export type TagField = 'title' | 'artist' | 'album' | 'disc' | 'track' | 'advisory';
+/** An ID3v2 frame's id, an MP4 item's type, or the name of any other item in lower case. */
+export type TagField = string;
 
-/** The values that one tag, such as a file's ID3v2 tag or its APE tag, has for each field. */
-export type Tag = Partial<Record<TagField, Set<string>>> & { titleMayBeCut?: boolean };
+/** One of a file's tags, such as its ID3v2 tag or its APE tag. */
+export interface Tag {
+    values?: Map<TagField, Set<string>>;
+    /** The fields that fill all the room that this kind of tag has for them. */
+    filled?: TextField[];
+}
 
-const FIELD_KEYS = new Map<string, TagField>([
-    ['title', 'title'],
-    ['artist', 'artist'],
-    ['album', 'album'],
-    ['disc', 'disc'],
-    ['discnumber', 'disc'],
-    ['track', 'track'],
-    ['tracknumber', 'track'],
-    ['itunesadvisory', 'advisory'],
-]);
-export const LONGEST_KEY = Math.max(...[...FIELD_KEYS.keys()].map((key) => key.length));
+const TEXT_KEYS: Record<TextField, TagField[]> = {
+    title: ['title', 'TIT2', 'TT2', '©nam'],
+    artist: ['artist', 'TPE1', 'TP1', '©ART'],
+    album: ['album', 'TALB', 'TAL', '©alb'],
+};
+const RECORDING_KEYS = new Set(RECORDING_TAGS.flatMap(({ inFile }) => Object.keys(inFile)));
+const KEYS = new Set([...Object.values(TEXT_KEYS).flat(), ...RECORDING_KEYS]);
 
-const ADVISORIES: Partial<Record<number, FileTags['advisory']>> = { 1: 'explicit', 2: 'clean', 4: 'explicit' };
+export const LONGEST_KEY = Math.max(...[...KEYS].map((key) => key.length));
+
+export const isWanted = (field: TagField): boolean => KEYS.has(field);
 
 /** For Vorbis comments and APE, whose keys are words in any case. */
-export const fieldNamed = (key: string): TagField | undefined => FIELD_KEYS.get(key.toLowerCase());
+export const fieldNamed = (key: string): TagField | undefined => [key.toLowerCase()].find(isWanted);
 
-/** For the user-defined items of ID3v2 and MP4, where the advisory is the only field that is read. */
-export const isAdvisoryKey = (key: string): boolean => fieldNamed(key) === 'advisory';
+/** For the user-defined items of ID3v2 and MP4, which never give the title, artist or album. */
+export const userFieldNamed = (key: string): TagField | undefined =>
+    [key.toLowerCase()].find((field) => RECORDING_KEYS.has(field));
 
 /** Adds the values in `text`, which NUL separates, but for blank and repeated ones. */
 export const addValues = (tag: Tag, field: TagField, text: string): void => {
+    const values = (tag.values ??= new Map<TagField, Set<string>>());
     for (const part of text.split('\0')) {
-        if (part.trim()) (tag[field] ??= new Set()).add(part.replace(/^\uFEFF/, ''));
+        if (part.trim()) values.set(field, (values.get(field) ?? new Set<string>()).add(part.replace(/^\uFEFF/, '')));
     }
 };
 
-/** Reads "3", "03", "3/12" and "3 of 12". */
-const parseNumber = (text: string): number => Number(/^\s*(\d{1,9})\s*(?:$|\/|of\b)/.exec(text)?.[1] ?? 0);
+const joined = ({ values }: Tag, field: TagField): string => [...(values?.get(field) ?? [])].join('; ');
+
+const textIn = (tag: Tag, field: TextField): string =>
+    TEXT_KEYS[field].map((key) => joined(tag, key)).find(Boolean) ?? '';
 
 /** Takes each field from the first of `tags` that has a usable value for it. */
 export const mergeTags = (tags: Tag[]) => {
-    const bestFor = (field: TagField) => tags.find((tag) => tag[field]);
-    const text = (field: TagField) => [...(bestFor(field)?.[field] ?? [])].join('; ');
-    const number = (field: TagField) =>
+    const bestFor = (field: TextField): Tag => tags.find((tag) => textIn(tag, field)) ?? {};
+    const text = (field: TextField) => textIn(bestFor(field), field);
+    const isFilled = (field: TextField) => bestFor(field).filled?.includes(field) ?? false;
+    const valueOf = ({ inFile }: RecordingTag) =>
         tags
-            .flatMap((tag) => [...(tag[field] ?? [])])
-            .map(parseNumber)
-            .find((value) => value > 0) ?? null;
+            .flatMap((tag) => Object.keys(inFile).map((key) => tag.values?.has(key) && inFile[key](joined(tag, key))))
+            .find(Boolean);
     return {
-        title: text('title'),
-        artist: text('artist'),
-        album: text('album'),
-        discNumber: number('disc'),
-        trackNumber: number('track'),
-        advisory: ADVISORIES[number('advisory') ?? 0] ?? null,
-        titleMayBeCut: bestFor('title')?.titleMayBeCut ?? false,
+        ...withRecordingTags({ title: text('title'), artist: text('artist'), album: text('album') }, valueOf),
+        textMayBeCut: isFilled('title') || isFilled('album'),
     };
 };

@@ -2,7 +2,7 @@ import type { TagReader } from '../../types/files';
 import type { AudioInfo } from './audioInfo';
 import { fillEnd, fillStart } from './byteRuns';
 import { ByteWindow, type Bytes } from './byteWindow';
-import { isDamaged } from './damage';
+import { isDamaged, mayBeSilence } from './damage';
 import { readFlac } from './flac';
 import { readFrameStream } from './frameStream';
 import { readId3v2 } from './id3v2';
@@ -57,13 +57,15 @@ export const tagReader: TagReader = {
     async read(source, { thorough = false } = {}) {
         const file = new ByteWindow(source);
         const audio = await readAudio(file);
+        const damaged = await isDamaged(file, audio, thorough);
         return {
             ...mergeTags(audio.tags),
             format: audio.format,
             video: audio.video ?? false,
             durationMs: wholeOrZero(audio.seconds * 1000),
             bitRateKbps: wholeOrZero(audio.bitsPerSecond / 1000) || null,
-            damaged: await isDamaged(file, audio, thorough),
+            damaged,
+            mayBeSilence: damaged && (await mayBeSilence(file, audio, thorough)),
         };
     },
 

@@ -10,6 +10,7 @@ const INFO_FIELDS: Partial<Record<string, TagField>> = {
     IPRD: 'album',
     ITRK: 'track',
     IPRT: 'track',
+    IGNR: 'genre',
 };
 const PCM_CODECS = [1, 3];
 /** Stands for the codec that is named later in the header. */

@@ -1,16 +1,20 @@
 import type { ImportFailure } from '../../types/errors';
-import { TRACK_DEFAULTS, type Tags, type Track } from '../../types/track';
+import { RECORDING_TAGS, withRecordingTags, type RecordingValue } from '../../types/recordingTags';
+import { TRACK_DEFAULTS, type Ownership, type Tags, type Track } from '../../types/track';
+import { baseName } from '../../utils/wording';
 import { entryFormat } from './entryFormat';
 import { timestamp, trimmed, wholeNumber, type PlistValues } from './plistValues';
 
 export interface ExportEntry
-    extends Tags, Pick<Track, 'sizeBytes' | 'playCount' | 'cloudId' | 'appleMusic' | 'musicPlaylistIds' | 'exactPath'> {
+    extends
+        Tags,
+        Pick<Track, 'sizeBytes' | 'playCount' | 'cloudId' | 'ownership' | 'rated' | 'musicPlaylistIds' | 'exactPath'> {
     dateAdded: string | null;
     inCloud: boolean;
     location: string | null;
 }
 
-export type ExportFailure = ImportFailure & { cloudId: string | null };
+export type ExportFailure = Omit<ImportFailure, 'id'> & { cloudId: string | null };
 
 /** An entry with none of these is empty. */
 const MAIN_KEYS = [
@@ -26,21 +30,20 @@ const MAIN_KEYS = [
     'Track Type',
     'Location',
 ];
-const VIDEO_KEYS = ['Has Video', 'Music Video', 'Movie', 'TV Show'];
-/** Some videos carry none of those keys. */
-const VIDEO_KIND = /v[ií]d[eé]o|ビデオ/i;
-const VIDEO_PATH = /\.m4v$/i;
+const RECORDING_KEYS = RECORDING_TAGS.map(({ inExport }) => Object.keys(inExport));
+const LOVE_KEYS = ['Loved', 'Favorited'];
 
 export const ENTRY_KEYS: ReadonlySet<string> = new Set([
     ...MAIN_KEYS,
-    ...VIDEO_KEYS,
+    ...RECORDING_KEYS.flat(),
+    ...LOVE_KEYS,
     'Track ID',
     'Kind',
-    'Disc Number',
-    'Track Number',
-    'Explicit',
-    'Clean',
     'Apple Music',
+    'Protected',
+    'Playlist Only',
+    'Rating',
+    'Rating Computed',
 ]);
 
 /** Leaves `/path` of a local file's URL, `/C:/path` on Windows, and `//server/path` of a network file's. */
@@ -58,6 +61,35 @@ const exactLocation = (url: string): string => {
 /** A location as it is compared and shown: percent-decoded, in NFC, and without a file's scheme. */
 export const plainLocation = (url: string): string => exactLocation(url).normalize('NFC');
 
+/** Kind is in the computer's language. */
+const PROTECTED_KIND = /[Pp]rot(?:ected|égé|egido|etto)|eschützt|保護/;
+
+const ownershipOf = (values: PlistValues, type: string, kind: string, path: string): Ownership => {
+    if (values.get('Playlist Only') === 'true' || type === 'url') return 'notInLibrary';
+    if (values.get('Apple Music') === 'true' || /Apple[\s-]Music/.test(kind)) return 'appleMusic';
+    const isProtected = values.get('Protected') === 'true' || path.slice(-4).toLowerCase() === '.m4p';
+    return isProtected || PROTECTED_KIND.test(kind) ? 'protected' : 'owned';
+};
+
+const recordingValueOf = (values: PlistValues, index: number): RecordingValue => {
+    const keys = RECORDING_KEYS[index];
+    for (let at = 0; at < keys.length; at++) {
+        const text = values.get(keys[at]);
+        const value = text && RECORDING_TAGS[index].inExport[keys[at]](text);
+        if (value) return value;
+    }
+    return null;
+};
+
+/** What the user would know a failed entry by, from the fields that could be read. */
+const nameOf = (values: PlistValues, listedAs: string): string => {
+    const [title, artist, album, location, id] = ['Name', 'Artist', 'Album', 'Location', 'Persistent ID'].map((key) =>
+        trimmed(values.get(key)),
+    );
+    const known = [title || baseName(plainLocation(location)), artist, !title && album].filter(Boolean);
+    return known.join(' • ') || `Entry ${id || trimmed(values.get('Track ID')) || listedAs}`.trim();
+};
+
 /**
  * Reads the track that the export lists under `listedAs`. One that is empty, or has an unreadable text, number or date,
  * is a failure: a guess could choose the wrong keeper.
@@ -73,18 +105,16 @@ export const toEntry = (values: PlistValues, listedAs: string): ExportEntry | Ex
     const bitRateKbps = read('Bit Rate');
     const sizeBytes = read('Size');
     const playCount = read('Play Count');
-    const discNumber = read('Disc Number');
-    const trackNumber = read('Track Number');
+    const rating = read('Rating');
     const added = read('Date Added', timestamp, 'a date');
     values.forEach((value, key) => {
         if (value === null) cause = `Its ${key} is not UTF-8 text.`;
     });
 
-    const title = values.get('Name') ?? '';
     const cloudId = trimmed(values.get('Persistent ID')) || null;
     if (cause) {
-        const name = title.trim() || cloudId || trimmed(values.get('Track ID')) || listedAs || 'Unnamed entry';
-        return { name, cause, cloudId };
+        const advice = 'Correct the track in Music or add it there again, and export the library again.';
+        return { name: nameOf(values, listedAs), cause: `${cause} ${advice}`, cloudId };
     }
 
     const isSet = (key: string): boolean => values.get(key) === 'true';
@@ -92,25 +122,23 @@ export const toEntry = (values: PlistValues, listedAs: string): ExportEntry | Ex
     const path = exactLocation(trimmed(values.get('Location')));
     const kind = values.get('Kind') ?? '';
     const location = path.normalize('NFC');
-    return {
-        title,
+    const entry = {
+        title: values.get('Name') ?? '',
         artist: values.get('Artist') ?? '',
         album: values.get('Album') ?? '',
         durationMs: durationMs ?? 0,
         bitRateKbps,
         format: entryFormat(kind, path),
-        discNumber: discNumber || null,
-        trackNumber: trackNumber || null,
-        advisory: isSet('Explicit') ? 'explicit' : isSet('Clean') ? 'clean' : null,
-        video: VIDEO_KEYS.some(isSet) || VIDEO_KIND.test(kind) || VIDEO_PATH.test(path),
         sizeBytes,
         playCount: playCount ?? 0,
         dateAdded: added === null ? null : new Date(added).toISOString(),
         cloudId,
         inCloud: type === 'remote' || type === 'url',
-        appleMusic: isSet('Apple Music'),
+        ownership: ownershipOf(values, type, kind, path),
+        rated: LOVE_KEYS.some(isSet) || (!!rating && !isSet('Rating Computed')),
         location: location || null,
         exactPath: path === location ? null : path,
         musicPlaylistIds: TRACK_DEFAULTS.musicPlaylistIds,
     };
+    return withRecordingTags(entry, (_, index) => recordingValueOf(values, index));
 };

@@ -1,3 +1,4 @@
+import { isOurPlaylistName } from '../m3u';
 import { NO_KEYS, type PlistValue, type PlistVisitor } from './plistScanner';
 import { deepCopy, trimmed, wholeNumber, type PlistValues } from './plistValues';
 import { LIMITS, tooManyTracks } from './refusals';
@@ -25,11 +26,13 @@ const ITEM_KEYS = new Set(['Track ID']);
 
 export interface OwnPlaylist {
     id: string;
+    name: string;
     /** Each at most once. */
     trackIds: number[];
 }
 
 const isOwn = (values: PlistValues): boolean =>
+    !isOurPlaylistName(trimmed(values.get('Name'))) &&
     AUTOMATIC_KEYS.every((key) => !values.has(key) || values.get(key) === 'false');
 
 const itemsVisitor = (trackIds: Set<number>): PlistVisitor => {
@@ -61,7 +64,8 @@ export class PlaylistSection implements PlistVisitor {
             close: () => {
                 this.hasMaster ||= values.get('Master') === 'true';
                 if (trackIds.size > 0 && isOwn(values)) {
-                    this.own.push({ id: this.idOf(values), trackIds: Array.from(trackIds) });
+                    const name = deepCopy(trimmed(values.get('Name')));
+                    this.own.push({ id: this.idOf(values), name, trackIds: Array.from(trackIds) });
                 }
             },
         };

@@ -13,7 +13,10 @@ export const wholeNumber = (value?: PlistValue): number | null => {
     return Number.isSafeInteger(number) && number >= 0 ? number : NaN;
 };
 
-const ISO_DATE = /^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?)(Z|[+-]\d\d:\d\d)?)?$/;
+// Each field is bounded here, since Hermes rolls month 13 or hour 25 over where other engines refuse it.
+const DAY = /\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])/.source;
+const CLOCK = /(?:[01]\d|2[0-3]):[0-5]\d/.source;
+const ISO_DATE = new RegExp(`^(${DAY})(?:[T ](${CLOCK}(?::[0-5]\\d(?:\\.\\d+)?)?)(Z|[+-]${CLOCK})?)?$`);
 
 /** Milliseconds since 1970; null when absent, NaN when unreadable. Property lists keep time in UTC, zone or no zone. */
 export const timestamp = (value?: PlistValue): number | null => {

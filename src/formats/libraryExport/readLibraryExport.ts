@@ -13,6 +13,8 @@ export interface LibraryExport {
     exportedAt: number;
     /** It has a Master playlist, so it holds the whole library and not one playlist. */
     isWhole: boolean;
+    /** Of the owner's own playlists, by id. */
+    playlistNames: Record<string, string>;
     entries: ExportEntry[];
     failures: ExportFailure[];
 }
@@ -79,6 +81,7 @@ export const readLibraryExport = async (
         libraryId: deepCopy(trimmed(values.get('Library Persistent ID'))),
         exportedAt: Math.max(0, Math.floor((timestamp(values.get('Date')) || 0) / 1000)),
         isWhole: playlists.hasMaster,
+        playlistNames: Object.fromEntries(playlists.own.map(({ id, name }) => [id, name])),
         entries: tracks.entries,
         failures: tracks.failures,
     };

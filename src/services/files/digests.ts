@@ -1,5 +1,5 @@
 import { textFieldsOf, whyLeftOut } from '../../dedupe/candidates';
-import { doubtBetween } from '../../dedupe/doubts';
+import { doubtsBetween } from '../../dedupe/doubts';
 import type { Criterion } from '../../types/search';
 import type { Track } from '../../types/track';
 import { appendTo } from '../../utils/collections';
@@ -15,7 +15,7 @@ function* filesToDigest(files: readonly Track[], criteria: readonly Criterion[])
     yield* forEachInSteps(files, (track) => appendTo(bySize, track.sizeBytes, track));
     const [fields, timed] = [textFieldsOf(criteria), criteria.includes('duration')];
     const isDoubtful = (track: Track) =>
-        track.damaged || whyLeftOut(track, fields, timed) || doubtBetween(track, track);
+        track.damaged || whyLeftOut(track, fields, timed) || doubtsBetween(track, track).length > 0;
     const wanted: Track[] = [];
     yield* forEachInSteps([...bySize.values()], (sameSize) => {
         const doubtful = sameSize.length > 1 ? sameSize.filter(isDoubtful) : [];

@@ -2,8 +2,10 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { isBlank } from '../../dedupe/matchText';
 import { haveSameDigest } from '../../dedupe/trackKinds';
 import { UnreadableAudio } from '../../formats/audioTags/byteWindow';
+import { isInBin } from '../../formats/fileNames';
 import type { FileRef } from '../../types/files';
-import type { FileTags, Track } from '../../types/track';
+import { withRecordingTags } from '../../types/recordingTags';
+import { TRACK_DEFAULTS, type FileTags, type Track } from '../../types/track';
 import { nullUnlessCancelled } from '../../utils/steps';
 import { refreshOf } from '../recordRefresh';
 import type { LibraryContext } from '../libraryContext';
@@ -28,18 +30,16 @@ export const readFileFacts = (
     }));
 
 /** Music keeps tags that a file can't hold, so an export's entry keeps its own text where the file has none. */
-export const withFacts = <T extends Partial<Track>>(track: T, facts: FileFacts): T & FileFacts => {
+export const withFacts = <T extends FileTags & Pick<Track, 'source'>>(track: T, facts: FileFacts): T & FileFacts => {
     if (track.source === 'file') return { ...track, ...facts };
     const read = { ...facts };
-    for (const field of ['title', 'artist', 'album'] as const)
-        if (isBlank(facts[field])) read[field] = track[field] ?? '';
-    for (const field of ['discNumber', 'trackNumber'] as const) read[field] ??= track[field] ?? null;
-    return { ...track, ...read, advisory: facts.advisory ?? track.advisory ?? null };
+    for (const field of ['title', 'artist', 'album'] as const) if (isBlank(facts[field])) read[field] = track[field];
+    return { ...track, ...withRecordingTags(read, ({ name }) => facts[name] || track[name]) };
 };
 
 /**
  * The record of the file at `ref` as it is now, or `track` itself if that is still right. A file that no longer reads
- * as audio keeps its tags and counts as damaged. Throws if the disk won't say.
+ * as audio keeps its tags and counts as damaged, and one in a bin counts as gone. Throws if the disk won't say.
  */
 export const rereadRecord = async (
     context: LibraryContext,
@@ -47,7 +47,7 @@ export const rereadRecord = async (
     ref: FileRef,
     options: ReadOptions = {},
 ): Promise<Track> => {
-    const sizeBytes = await context.files.sizeOf(ref);
+    const sizeBytes = isInBin(ref.path) ? null : await context.files.sizeOf(ref);
     let read: Track = { ...track, status: 'dead' };
     if (sizeBytes !== null) {
         // Damage that a thorough reading found would escape a sample, so only another thorough one can clear it.
@@ -55,18 +55,21 @@ export const rereadRecord = async (
         read = await facts.then(
             (found) => ({ ...withFacts(track, found), status: 'local' }),
             (error: unknown) => {
-                if (error instanceof UnreadableAudio) return { ...track, sizeBytes, damaged: true, status: 'local' };
+                if (error instanceof UnreadableAudio)
+                    return { ...track, sizeBytes, damaged: true, mayBeSilence: false, status: 'local' };
                 throw error;
             },
         );
+        // An export's entry also needs its export to be read again.
+        if (track.source === 'file') read.readByFormat = TRACK_DEFAULTS.readByFormat;
     }
     return shallow(read, track) ? track : { ...read, digest: null };
 };
 
-export type Proof = 'asRecorded' | 'missing' | 'damaged' | 'changed' | 'unreadable';
+export type FileState = 'asRecorded' | 'missing' | 'damaged' | 'changed' | 'unreadable';
 
 /** Checks a track against its file, and stores whatever has changed. A cancel in `onBlock` passes through. */
-export const proveRecord = async (context: LibraryContext, track: Track, options: ReadOptions): Promise<Proof> => {
+export const verifyRecord = async (context: LibraryContext, track: Track, options: ReadOptions): Promise<FileState> => {
     const { catalog, files } = context;
     const ref = catalog.fileRefOf(track);
     const read = ref && (await rereadRecord(context, track, ref, options).catch(nullUnlessCancelled));
@@ -80,7 +83,12 @@ export const proveRecord = async (context: LibraryContext, track: Track, options
 };
 
 /** Compares in full two files that were taken for identical, and drops their digests if they are not. */
-export const proveDigests = async (context: LibraryContext, a: Track, b: Track, onBlock: OnBlock): Promise<Proof> => {
+export const verifyDigests = async (
+    context: LibraryContext,
+    a: Track,
+    b: Track,
+    onBlock: OnBlock,
+): Promise<FileState> => {
     const { catalog, files } = context;
     const [first, second] = [catalog.fileRefOf(a), catalog.fileRefOf(b)];
     if (!haveSameDigest(a, b) || !first || !second) return 'asRecorded';

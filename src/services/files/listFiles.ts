@@ -1,8 +1,8 @@
-import { compareFileNames } from '../../formats/fileNames';
+import { compareFileNames, isInBin } from '../../formats/fileNames';
 import type { FileAccess } from '../../types/files';
 import { sortInSteps, type Pacer } from '../../utils/steps';
 
-/** The files under a root, in name order, leaving out hidden ones. A folder that two paths lead to is read once. */
+/** The files under a root, in name order, leaving out hidden ones and bins. A folder that two paths lead to is read once. */
 export const listFiles = async (
     files: FileAccess,
     root: string,
@@ -18,7 +18,7 @@ export const listFiles = async (
         seen.add(identity);
         const entries = await files.list({ root, path }).catch(() => null);
         if (!entries) found.unreadableFolders.push(path);
-        const shown = entries?.filter(({ name }) => !name.startsWith('.')) ?? [];
+        const shown = entries?.filter(({ name }) => !name.startsWith('.') && !isInBin(`${name}/`)) ?? [];
         for (const entry of await pacer.run(sortInSteps(shown, (a, b) => compareFileNames(a.name, b.name)))) {
             await pacer.checkpoint();
             const child = path ? `${path}/${entry.name}` : entry.name;

@@ -1,4 +1,4 @@
-import type { ByteSource, FileAccess, FileRef } from '../../types/files';
+import type { ByteSource, FileAccess, FileRef, TagReader } from '../../types/files';
 import { Pacer } from '../../utils/steps';
 
 const BLOCK_BYTES = 256 * 1024;
@@ -31,6 +31,16 @@ const readWords = async (source: ByteSource, offset: number, end: number): Promi
     return words;
 };
 
+const beginsWith = async (source: ByteSource, start: ByteSource): Promise<boolean> => {
+    if (start.size > source.size) return false;
+    for (let offset = 0; offset < start.size; offset += BLOCK_BYTES) {
+        const a = await readWords(start, offset, start.size);
+        const b = await readWords(source, offset, start.size);
+        for (let index = a.length - 1; index >= 0; index--) if (a[index] !== b[index]) return false;
+    }
+    return true;
+};
+
 /** How much of `original` the file at `copy` holds. `start` is a shorter, perhaps empty, beginning of it. */
 export const compareFiles = async (
     files: FileAccess,
@@ -41,16 +51,53 @@ export const compareFiles = async (
     if ((await files.sizeOf(copy)) === null) return 'missing';
     return files.reading(copy, (mine) =>
         files.reading(original, async (theirs) => {
-            if (mine.size > theirs.size) return 'other';
-            for (let offset = 0; offset < mine.size; offset += BLOCK_BYTES) {
-                const a = await readWords(paced(mine, onBlock), offset, mine.size);
-                const b = await readWords(theirs, offset, mine.size);
-                for (let index = a.length - 1; index >= 0; index--) if (a[index] !== b[index]) return 'other';
-            }
+            if (!(await beginsWith(theirs, paced(mine, onBlock)))) return 'other';
             return mine.size === theirs.size ? 'all' : 'start';
         }),
     );
 };
+
+/** A file's audio alone, to be read from start to end. Its ranges can be many and short, so the file is read in blocks. */
+const audioOf = async (tags: TagReader, file: ByteSource): Promise<ByteSource> => {
+    const ranges = await tags.audioRanges(file);
+    const size = ranges.reduce((sum, { start, end }) => sum + end - start, 0);
+    let [index, at] = [0, ranges[0]?.start ?? 0];
+    let block: { start: number; bytes: Uint8Array } = { start: 0, bytes: new Uint8Array() };
+    const read = async (offset: number, length: number): Promise<Uint8Array> => {
+        const audio = new Uint8Array(Math.min(length, size - offset));
+        for (let filled = 0; filled < audio.length;) {
+            while (at >= ranges[index].end) at = ranges[++index].start;
+            if (at < block.start || at >= block.start + block.bytes.length)
+                block = { start: at, bytes: await file.read(at, BLOCK_BYTES) };
+            const end = Math.min(ranges[index].end, at + audio.length - filled);
+            const part = block.bytes.subarray(at - block.start, end - block.start);
+            if (part.length === 0) return audio.subarray(0, filled);
+            audio.set(part, filled);
+            filled += part.length;
+            at += part.length;
+        }
+        return audio;
+    };
+    return { size, read };
+};
+
+/** Whether two files hold the same number of audio bytes, tags aside, but not the same bytes. */
+export const audioDiffers = (
+    { files, tags }: { files: FileAccess; tags: TagReader },
+    a: FileRef,
+    b: FileRef,
+    onBlock: OnBlock,
+): Promise<boolean> =>
+    files.reading(a, (first) =>
+        files.reading(b, async (second) => {
+            const [mine, theirs] = [
+                await audioOf(tags, paced(first, onBlock)),
+                await audioOf(tags, paced(second, onBlock)),
+            ];
+            // In files of one size, less audio means junk at one end.
+            return mine.size === theirs.size ? !(await beginsWith(theirs, mine)) : first.size === second.size;
+        }),
+    );
 
 /** The size and a 32-bit hash of all the bytes. It only finds candidates: a purge compares them in full. */
 export const digestOf = (files: FileAccess, file: FileRef, onBlock: OnBlock): Promise<string> =>

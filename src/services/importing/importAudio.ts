@@ -1,8 +1,9 @@
+import { MATCHED_FIELDS } from '../../dedupe/pendingLists';
 import { fileNameOf } from '../../dedupe/trackKinds';
 import { UnreadableAudio } from '../../formats/audioTags/byteWindow';
 import { audioTypeOf, compareFileNames, safeFileName } from '../../formats/fileNames';
 import { AppError } from '../../types/errors';
-import { MUSIC_ROOT, type ChosenFile } from '../../types/files';
+import { MUSIC_ROOT, type ChosenFile, type FileRef } from '../../types/files';
 import type { Track } from '../../types/track';
 import { appendTo } from '../../utils/collections';
 import { isDiskFull } from '../../utils/errors';
@@ -17,9 +18,8 @@ import { compareFiles } from '../files/reading';
 import { adoptFolder, type PickedFolder } from '../folders';
 import type { Job } from '../job';
 import type { LibraryContext } from '../libraryContext';
-import { withBatchedInsert, type TrackDraft, type ImportTally } from './trackWriter';
-
-const FILE = { source: 'file', status: 'local' } as const;
+import { chosenFileId, noteTaken } from './importFailures';
+import { fileDraft, withBatchedInsert, type TrackDraft, type ImportTally } from './trackWriter';
 
 const whyUnsupported = (name: string): string =>
     /\.xml$/i.test(name)
@@ -27,8 +27,7 @@ const whyUnsupported = (name: string): string =>
         : 'Only mp3, m4a, aac, flac, wav and ogg files are read. If it is music, convert it to one of these.';
 
 const causeOf = (error: unknown): string => {
-    if (error instanceof UnreadableAudio) return `${error.message} Get a new copy of it.`;
-    if (error instanceof AppError) return error.message;
+    if (error instanceof UnreadableAudio || error instanceof AppError) return error.message;
     return `It couldn't be read (${messageOf(error)}). Check that it opens, and import it again.`;
 };
 
@@ -36,14 +35,15 @@ const causeOf = (error: unknown): string => {
 type Admission = TrackDraft | Track[];
 
 /** A file that can't be read counts as failed and the import goes on; only a full disk stops it. */
-const importEach = <T extends { name: string }>(
+const importEach = <T extends { id: string; name: string }>(
     { catalog }: LibraryContext,
     job: Job,
     tally: ImportTally,
+    batchSize: number,
     items: readonly T[],
     admit: (item: T) => Promise<Admission>,
 ): Promise<void> =>
-    withBatchedInsert(catalog, tally, FILE_BATCH_SIZE, async ({ add, refresh }) => {
+    withBatchedInsert(catalog, tally, batchSize, async ({ add, refresh }) => {
         job.begin('Importing audio files', items.length);
         for (const [index, item] of items.entries()) {
             await job.reportProgress(index);
@@ -53,8 +53,12 @@ const importEach = <T extends { name: string }>(
                       if (isDiskFull(error)) throw error;
                       return causeOf(error);
                   });
-            if (typeof outcome === 'string') tally.failures.push({ name: item.name, cause: outcome });
-            else if (!Array.isArray(outcome)) await add(outcome);
+            if (typeof outcome === 'string') {
+                tally.failures.push({ id: item.id, name: item.name, cause: outcome });
+                continue;
+            }
+            noteTaken(catalog, tally, item.id);
+            if (!Array.isArray(outcome)) await add(outcome);
             else {
                 tally.skipped++;
                 for (const track of outcome) await refresh(track);
@@ -70,22 +74,26 @@ export const importFolder = async (
     picked: PickedFolder,
     only?: string[],
 ): Promise<void> => {
-    const { files } = context;
+    const { catalog, files } = context;
     if (!(await files.canRead(picked.uri))) throw new AppError("That folder can't be read", 'Pick it again.');
     job.begin('Looking for files', 0);
     const listing = only ? { paths: only, unreadableFolders: [] } : await listFiles(files, picked.uri, job);
+    const folder = await adoptFolder(context, picked);
+    // A subfolder that still can't be listed is added again.
+    for (const { id } of catalog.all('importFailures'))
+        if (id.startsWith(folder.id) && id.endsWith('/')) tally.mended.push(id);
     for (const path of listing.unreadableFolders) {
         tally.failures.push({
+            id: `${folder.id}/${path}/`,
             name: `${path}/`,
             cause: "This folder couldn't be listed. Check that it opens, and import again.",
         });
     }
-    const folder = await adoptFolder(context, picked);
     const usersOf = await indexFileUsers(context, job);
     const taken = new Set<string>();
 
-    const items = listing.paths.map((name) => ({ name }));
-    await importEach(context, job, tally, items, async ({ name: path }) => {
+    const items = listing.paths.map((name) => ({ id: `${folder.id}/${name}`, name }));
+    await importEach(context, job, tally, FILE_BATCH_SIZE, items, async ({ name: path }) => {
         const ref = { root: folder.uri, path };
         const identity = await files.identify(ref);
         if (taken.has(identity)) return [];
@@ -96,7 +104,7 @@ export const importFolder = async (
         if (known.length > 0) return known;
         const facts = await readFileFacts(context, ref);
         taken.add(identity);
-        return { ...facts, ...FILE, rootId: folder.id, filePath: path };
+        return fileDraft(facts, folder.id, path);
     });
 };
 
@@ -113,24 +121,37 @@ export const importChosenFiles = async (
         if (track.rootId === MUSIC_ROOT) appendTo(keptEarlier, `${fileNameOf(track)}/${track.sizeBytes}`, track);
     }
 
+    /** The last copy that was made, and the count of added tracks at which it has its record. */
+    let last = null as { copy: FileRef; recordedAt: number } | null;
+
     const keep = async ({ name, open }: ChosenFile): Promise<Admission> => {
         const ref = await open();
         const facts = await readFileFacts(context, ref);
+        const copyTo = (copy: FileRef) =>
+            copyWhole(files, ref, copy, facts.sizeBytes).catch(async (error: unknown) => {
+                await files.remove(copy);
+                throw error;
+            });
         const fileName = safeFileName(name);
         for (const track of keptEarlier.get(`${fileName}/${facts.sizeBytes}`) ?? []) {
             const kept = catalog.fileRefOf(track);
-            if (kept && (await compareFiles(files, kept, ref)) === 'all')
-                return [await rereadRecord(context, track, kept)];
+            if (!kept) continue;
+            const held = await compareFiles(files, kept, ref);
+            const isBack = held === 'missing' && MATCHED_FIELDS.every((field) => track[field] === facts[field]);
+            if (isBack) await copyTo(kept);
+            if (isBack || held === 'all') return [await rereadRecord(context, track, kept)];
         }
-        const copy = { root: MUSIC_ROOT, path: `${newId()}/${fileName}` };
-        try {
-            await copyWhole(files, ref, copy, facts.sizeBytes);
-        } catch (error) {
-            await files.remove(copy);
-            throw error;
-        }
-        return { ...facts, ...FILE, rootId: MUSIC_ROOT, filePath: copy.path };
+        const copy = await copyTo({ root: MUSIC_ROOT, path: `${newId()}/${fileName}` });
+        last = { copy, recordedAt: tally.added + 1 };
+        return fileDraft(facts, MUSIC_ROOT, copy.path);
     };
-    const inOrder = chosen.slice().sort((a, b) => compareFileNames(a.name, b.name));
-    await importEach(context, job, tally, inOrder, (file) => keep(file).finally(file.release));
+
+    const items = chosen.map((file) => ({ id: chosenFileId(file.name), name: file.name, file }));
+    items.sort((a, b) => compareFileNames(a.name, b.name));
+    try {
+        // Each record is written before the next copy can fill the disk.
+        await importEach(context, job, tally, 1, items, ({ file }) => keep(file).finally(file.release));
+    } finally {
+        if (last && tally.added < last.recordedAt) await files.remove(last.copy);
+    }
 };

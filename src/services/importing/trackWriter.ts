@@ -1,29 +1,49 @@
 import type { ImportFailure } from '../../types/errors';
+import { withRecordingTags } from '../../types/recordingTags';
 import { TRACK_DEFAULTS, type Track } from '../../types/track';
-import { idOf, newId } from '../../utils/ids';
-import { BATCH_SIZE, withBatchedWrites } from '../batches';
+import { newId } from '../../utils/ids';
+import { withBatchedWrites } from '../batches';
 import type { Catalog } from '../catalog';
+import type { FileFacts } from '../files/fileRecords';
 import { refreshOf } from '../recordRefresh';
 
 export interface ImportTally {
     added: number;
     skipped: number;
     failures: ImportFailure[];
+    /** The ids of earlier failures whose files or entries have now been taken. */
+    mended: string[];
     /** Tracks that a newer export no longer holds. */
     lost: number;
-    /** The export is older than one already imported, so nothing was done. */
-    outdated: boolean;
+    /** Copies that were on the list to delete in Music, and that the export still holds. */
+    returned: number;
+    /** The export is older than another, whose import is as this says, so nothing was done. */
+    newerExport: 'imported' | 'unfinished' | null;
 }
 
 export const emptyTally = (): ImportTally => ({
     added: 0,
     skipped: 0,
     failures: [],
+    mended: [],
     lost: 0,
-    outdated: false,
+    returned: 0,
+    newerExport: null,
 });
 
-export type TrackDraft = Omit<Track, 'id' | 'importOrder' | 'dateAdded' | keyof typeof TRACK_DEFAULTS> & Partial<Track>;
+/** What a file or an export's entry must supply. It has every field but the app's own, so none can be forgotten. */
+export type TrackDraft = Omit<
+    Track,
+    'id' | 'importOrder' | 'dateAdded' | 'lastCheckedAt' | 'digest' | 'samePathCount' | 'aliasCount'
+> & { dateAdded: string | null };
+
+export const fileDraft = (facts: Partial<FileFacts>, rootId: string, filePath: string): TrackDraft => ({
+    ...TRACK_DEFAULTS,
+    ...{ title: '', artist: '', album: '', durationMs: 0, dateAdded: null, source: 'file', status: 'local' },
+    ...facts,
+    rootId,
+    filePath,
+});
 
 /** Gives each draft an id and the next place in the import order, which tracks in the trash still hold a part of. */
 export const trackFactory = (catalog: Catalog): ((draft: TrackDraft) => Track) => {
@@ -32,39 +52,43 @@ export const trackFactory = (catalog: Catalog): ((draft: TrackDraft) => Track) =
         .all('trash')
         .reduce((last, { track }) => Math.max(last, track.importOrder), catalog.all('tracks').at(-1)?.importOrder ?? 0);
     // Written out, since tracks made by spreading take twice the memory and are slower to read.
-    return (draft) => ({
-        id: newId(),
-        title: draft.title,
-        artist: draft.artist,
-        album: draft.album,
-        durationMs: draft.durationMs,
-        bitRateKbps: draft.bitRateKbps ?? null,
-        sizeBytes: draft.sizeBytes ?? null,
-        playCount: draft.playCount ?? 0,
-        dateAdded: draft.dateAdded ?? now,
-        importOrder: ++importOrder,
-        source: draft.source,
-        status: draft.status,
-        rootId: draft.rootId ?? null,
-        filePath: draft.filePath ?? null,
-        cloudId: draft.cloudId ?? null,
-        lastCheckedAt: draft.status === 'local' ? now : null,
-        format: draft.format ?? null,
-        discNumber: draft.discNumber ?? null,
-        trackNumber: draft.trackNumber ?? null,
-        advisory: draft.advisory ?? null,
-        video: draft.video ?? false,
-        titleMayBeCut: draft.titleMayBeCut ?? false,
-        damaged: draft.damaged ?? false,
-        digest: null,
-        onComputer: draft.onComputer ?? false,
-        exactPath: draft.exactPath ?? null,
-        samePathIds: TRACK_DEFAULTS.samePathIds,
-        appleMusic: draft.appleMusic ?? false,
-        libraryId: draft.libraryId ?? null,
-        exportedAt: draft.exportedAt ?? 0,
-        musicPlaylistIds: draft.musicPlaylistIds ?? TRACK_DEFAULTS.musicPlaylistIds,
-    });
+    return (draft) =>
+        withRecordingTags(
+            {
+                id: newId(),
+                title: draft.title,
+                artist: draft.artist,
+                album: draft.album,
+                durationMs: draft.durationMs,
+                bitRateKbps: draft.bitRateKbps,
+                sizeBytes: draft.sizeBytes,
+                playCount: draft.playCount,
+                dateAdded: draft.dateAdded ?? now,
+                importOrder: ++importOrder,
+                source: draft.source,
+                status: draft.status,
+                rootId: draft.rootId,
+                filePath: draft.filePath,
+                cloudId: draft.cloudId,
+                lastCheckedAt: draft.status === 'local' ? now : null,
+                format: draft.format,
+                damaged: draft.damaged,
+                mayBeSilence: draft.mayBeSilence,
+                digest: null,
+                onComputer: draft.onComputer,
+                exactPath: draft.exactPath,
+                samePathCount: 0,
+                aliasCount: 0,
+                pathUsedBy: draft.pathUsedBy,
+                ownership: draft.ownership,
+                rated: draft.rated,
+                libraryId: draft.libraryId,
+                exportedAt: draft.exportedAt,
+                musicPlaylistIds: draft.musicPlaylistIds,
+                readByFormat: draft.readByFormat,
+            },
+            ({ name }) => draft[name],
+        );
 };
 
 export interface TrackWriter {
@@ -91,15 +115,4 @@ export const withBatchedInsert = (
             work({ add: (draft) => put(makeTrack(draft)), refresh }),
         ),
     );
-};
-
-/** Replaces the stored failures, so that the user can look them up after the import. */
-export const storeFailures = async (catalog: Catalog, failures: readonly ImportFailure[]): Promise<void> => {
-    await catalog.commit(() => ({ delete: { importFailures: catalog.all('importFailures').map(idOf) } }));
-    for (let start = 0; start < failures.length; start += BATCH_SIZE) {
-        const batch = failures
-            .slice(start, start + BATCH_SIZE)
-            .map(({ name, cause }) => ({ id: newId(), name, cause }));
-        await catalog.commit(() => ({ put: { importFailures: batch } }));
-    }
 };

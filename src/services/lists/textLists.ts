@@ -1,8 +1,9 @@
 import { fateReason } from '../../content/fateWording';
 import { locationOf } from '../../content/trackWording';
-import { shownTitle } from '../../dedupe/trackKinds';
+import { isDup, stays, type Fate } from '../../dedupe/fates';
+import { pendingKeeperIds } from '../../dedupe/pendingLists';
+import { isWhole, shownTitle } from '../../dedupe/trackKinds';
 import { IMPORT_ORDER, sortTracks } from '../../dedupe/trackOrder';
-import { isDup, type Fate } from '../../dedupe/verdicts';
 import { DETAILS_HEADER, detailsLine, groupLine, joinLines, trackLine } from '../../formats/textExport';
 import type { Playlist } from '../../types/records';
 import type { Track, TrackOrder } from '../../types/track';
@@ -20,6 +21,7 @@ export type ListFormat = 'text' | 'details';
 
 interface ListedGroup {
     members: readonly Track[];
+    keeper: Track | null;
     fateOf(track: Track): Fate;
 }
 
@@ -32,18 +34,22 @@ function* groupsText<T>(
     groups: readonly T[],
     describe: (group: T) => ListedGroup,
 ): Steps<string> {
-    const folders = catalog.all('folders');
+    const [folders, libraries] = [catalog.all('folders'), catalog.all('musicLibraries')];
     const parts = format === 'details' ? [DETAILS_HEADER] : [];
     const lines: string[] = [];
     for (const [index, group] of groups.entries()) {
-        const { members, fateOf } = describe(group);
+        const { members, keeper, fateOf } = describe(group);
         for (const track of yield* sortTracks(members, order)) {
             const fate = fateOf(track);
             const listed = { track, title: listedTitle(track), group: index + 1, isDup: isDup(fate) };
             lines.push(
                 format === 'text'
                     ? groupLine(listed)
-                    : detailsLine({ ...listed, reason: fateReason(fate), location: locationOf(track, folders) }),
+                    : detailsLine({
+                          ...listed,
+                          reason: fateReason(fate, { track, keeper, libraries }),
+                          location: locationOf(track, folders),
+                      }),
             );
             if (lines.length < STEP_SIZE / 4) continue;
             parts.push(lines.splice(0).join(''));
@@ -56,37 +62,79 @@ function* groupsText<T>(
 /** A blank title gives the file's name, and stays blank if there is none. */
 const listedTitle = (track: Track): string => (track.filePath ? shownTitle(track) : track.title);
 
+/** The ids of the files on this device that the marks of these groups rely on. */
+function* filesRelied(catalog: Catalog, { groups, judge }: SearchResults): Steps<string[]> {
+    if (catalog.localTracks().length === 0) return [];
+    const pending = pendingKeeperIds(catalog.allLists());
+    const ids = new Set<string>();
+    for (const [index, group] of groups.entries()) {
+        yield* forEachInSteps(group.members, (track) => {
+            const fate = judge(group).fateOf(track);
+            const keeper = fate.outcome === 'goes' ? fate.keeper : catalog.get('tracks', pending.get(track.id));
+            if (keeper?.status === 'local') ids.add(keeper.id);
+        });
+        if (index % (STEP_SIZE / 8) === 0) yield;
+    }
+    return [...ids];
+}
+
+/** `currentResults` follows the library. A keeper that fails its check gives way to another, which is checked in turn. */
 export const duplicatesList = async (
-    { catalog }: LibraryContext,
+    context: LibraryContext,
     job: Job,
     format: ListFormat,
-    results: SearchResults | null,
+    currentResults: () => Promise<SearchResults | null>,
     order: TrackOrder,
 ): Promise<string> => {
-    if (!results) return '';
-    const { groups, judge } = results;
-    return job.inSteps(
-        LABEL,
-        groupsText(catalog, format, order, groups, (group) => ({ ...group, ...judge(group) })),
-    );
+    const checked = new Set<string>();
+    for (;;) {
+        const results = await currentResults();
+        if (!results) return '';
+        const unchecked = (await job.run(filesRelied(context.catalog, results))).filter((id) => !checked.has(id));
+        if (unchecked.length === 0) {
+            const text = groupsText(context.catalog, format, order, results.groups, (group) => {
+                const { keeper, fateOf } = results.judge(group);
+                return { members: group.members, keeper: keeper.track, fateOf };
+            });
+            return job.inSteps(LABEL, text);
+        }
+        await checkKeepers(context, job, unchecked);
+        for (const id of unchecked) checked.add(id);
+    }
 };
 
-/** The groups that lost a track to a purge. One that was to go but is still there is marked KEEP. */
-export const purgedList = (
-    { catalog }: LibraryContext,
+/**
+ * The groups that lost a track to a purge. A track is marked KEEP after all if the purge didn't reach it, or if what
+ * has happened since means that it should not be deleted elsewhere.
+ */
+export const purgedList = async (
+    context: LibraryContext,
     job: Job,
     format: ListFormat,
     plan: PreparedPurge,
     { purgedIds }: PurgeSummary,
 ): Promise<string> => {
-    const groups = plan.groups.filter(({ going }) => going.some(({ id }) => purgedIds.has(id)));
-    const text = groupsText(catalog, format, IMPORT_ORDER, groups, ({ group, verdict }) => ({
+    const { catalog } = context;
+    const groups = plan.groups.filter(({ going }) => going.some(({ track }) => purgedIds.has(track.id)));
+    await checkKeepers(
+        context,
+        job,
+        groups.flatMap(({ going }) => going.map(({ keeper }) => keeper.id)),
+    );
+    const pending = pendingKeeperIds(catalog.allLists());
+
+    const fateNow = (track: Track, fate: Fate): Fate => {
+        if (fate.outcome === 'goes' && !purgedIds.has(track.id)) return stays('notPurged');
+        if (track.status === 'cloud' || track.onComputer)
+            return isDup(fate) && !pending.has(track.id) ? stays('unlisted') : fate;
+        if (fate.outcome !== 'goes' || !isWhole(fate.keeper)) return fate;
+        const keeper = catalog.get('tracks', fate.keeper.id);
+        return keeper && isWhole(keeper) ? fate : stays(keeper?.damaged ? 'keeperDamaged' : 'keeperLost');
+    };
+    const text = groupsText(catalog, format, IMPORT_ORDER, groups, ({ group, verdict, keeper }) => ({
         members: group.members,
-        fateOf: (track): Fate => {
-            const fate = verdict.fateOf(track);
-            const notReached = fate.outcome === 'goes' && !purgedIds.has(track.id);
-            return notReached ? { outcome: 'stays', reason: 'notPurged', canOverride: false } : fate;
-        },
+        keeper,
+        fateOf: (track) => fateNow(track, verdict.fateOf(track)),
     }));
     return job.inSteps(LABEL, text);
 };
@@ -97,6 +145,7 @@ function* queuedDetails(catalog: Catalog, { trackIds, keeperIds }: Playlist): St
     yield* forEachInSteps(trackIds, (id) => appendTo(byKeeper, keeperIds[id], id));
     return yield* groupsText(catalog, 'details', IMPORT_ORDER, [...byKeeper], ([keeperId, ids]) => ({
         members: catalog.tracksOf([keeperId].concat(ids)),
+        keeper: catalog.get('tracks', keeperId) ?? null,
         fateOf: ({ id }): Fate => ({ outcome: id === keeperId ? 'keeper' : 'queued' }),
     }));
 }

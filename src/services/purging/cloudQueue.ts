@@ -1,13 +1,12 @@
 import { format } from 'date-fns/format';
 import type { Playlist } from '../../types/records';
-import { memoizeWeakly } from '../../utils/collections';
 import { freeName } from '../../utils/wording';
 import type { Catalog } from '../catalog';
 import { checkFolders } from '../files/fileChecks';
-import { proveRecord } from '../files/fileRecords';
+import { verifyRecord } from '../files/fileRecords';
 import type { Job } from '../job';
 import { newPlaylist, playlistNameProblem, removeFromPlaylist } from '../playlists';
-import { settleReferences } from '../references';
+import { updateReferences } from '../references';
 import { removalOf } from '../removal';
 import type { LibraryContext } from '../libraryContext';
 
@@ -16,11 +15,6 @@ export interface CloudTally {
     /** Tracks that stay because their keeper's file proved to be missing or damaged. */
     spared: number;
 }
-
-export const queuedIds = memoizeWeakly(
-    (playlists: readonly Playlist[]): ReadonlySet<string> =>
-        new Set(playlists.flatMap(({ kind, trackIds }) => (kind === 'cloudPurge' ? trackIds : []))),
-);
 
 /** Makes the playlist of one purge, from each queued track's keeper. Returns its name. */
 export const queueCloudTracks = async (
@@ -60,9 +54,9 @@ export const checkKeepers = async (context: LibraryContext, job: Job, keeperIds:
     job.begin('Checking keepers', files.length);
     for (const [index, keeper] of files.entries()) {
         await job.reportProgress(index);
-        await proveRecord(context, keeper, { thorough: true, onBlock: () => job.checkpoint() });
+        await verifyRecord(context, keeper, { thorough: true, onBlock: () => job.checkpoint() });
     }
-    await settleReferences(context);
+    await updateReferences(context);
 };
 
 /** Deletes the playlist and its tracks in one step. */

@@ -1,12 +1,11 @@
+import { markedIds, queuedIds } from '../../dedupe/marks';
 import type { GroupPlan, SkipReason } from '../../dedupe/purgePlan';
-import { markedIds } from '../intentional';
-import { proveDigests, proveRecord, type Proof } from '../files/fileRecords';
+import { verifyDigests, verifyRecord, type FileState } from '../files/fileRecords';
 import type { Job } from '../job';
-import { unsettledEntries } from '../trash/settleTrash';
+import { unfinishedEntries } from '../trash/recoverTrash';
 import type { LibraryContext } from '../libraryContext';
-import { queuedIds } from './cloudQueue';
 
-const KEEPER_PROBLEMS: Record<Exclude<Proof, 'asRecorded'>, SkipReason> = {
+const KEEPER_PROBLEMS: Record<Exclude<FileState, 'asRecorded'>, SkipReason> = {
     missing: 'keeperMissing',
     damaged: 'keeperDamaged',
     changed: 'fileChanged',
@@ -22,27 +21,28 @@ export const groupChecker = (
     const { catalog } = context;
     const marked = markedIds(catalog.all('intentionalSets'), waivedSetIds);
     const queued = queuedIds(catalog.all('playlists'));
-    const unsettled = new Set(unsettledEntries(catalog).map(({ track }) => track.id));
+    const unfinished = new Set(unfinishedEntries(catalog).map(({ track }) => track.id));
     const onBlock = () => job.checkpoint();
 
-    return async ({ group: { members }, keeper, going }) => {
+    return async ({ group: { members }, going }) => {
         // A record is replaced, never edited, so one that has changed is another object.
         if (members.some((track) => catalog.get('tracks', track.id) !== track)) return 'libraryChanged';
-        if ([keeper, ...going].some(({ id }) => queued.has(id))) return 'libraryChanged';
+        if (going.some(({ track, keeper }) => queued.has(track.id) || queued.has(keeper.id))) return 'libraryChanged';
         if (members.some(({ id }) => marked.has(id))) return 'marked';
-        if (members.some(({ id }) => unsettled.has(id))) return 'unfinishedMove';
+        if (members.some(({ id }) => unfinished.has(id))) return 'unfinishedMove';
 
-        if (keeper.status === 'local') {
-            const proof = await proveRecord(context, keeper, { thorough: true, onBlock });
-            if (proof !== 'asRecorded') return KEEPER_PROBLEMS[proof];
+        for (const keeper of new Set(going.map((purged) => purged.keeper))) {
+            if (keeper.status !== 'local') continue;
+            const state = await verifyRecord(context, keeper, { thorough: true, onBlock });
+            if (state !== 'asRecorded') return KEEPER_PROBLEMS[state];
         }
         // Every file is read, even after one has failed, so that the next plan knows of them all.
         let reason: SkipReason | null = null;
-        for (const track of going) {
+        for (const { track, keeper } of going) {
             if (track.rootId === null) continue;
-            let proof = await proveRecord(context, track, { onBlock });
-            if (proof === 'asRecorded') proof = await proveDigests(context, track, keeper, onBlock);
-            if (proof !== 'asRecorded') reason ??= proof === 'unreadable' ? proof : 'fileChanged';
+            let state = await verifyRecord(context, track, { onBlock });
+            if (state === 'asRecorded') state = await verifyDigests(context, track, keeper, onBlock);
+            if (state !== 'asRecorded') reason ??= state === 'unreadable' ? state : 'fileChanged';
         }
         return reason;
     };

@@ -1,4 +1,4 @@
-import { countRemoved, type GroupPlan } from '../../dedupe/purgePlan';
+import { countRemoved, type GroupPlan, type Purged } from '../../dedupe/purgePlan';
 import type { Track } from '../../types/track';
 import { appendTo } from '../../utils/collections';
 import { isDiskFull } from '../../utils/errors';
@@ -9,7 +9,7 @@ import { hasRecordedSize } from '../files/fileChecks';
 import { indexFileUsers } from '../files/fileUsers';
 import type { Job } from '../job';
 import { removalOf } from '../removal';
-import { settleTrash } from '../trash/settleTrash';
+import { recoverTrash } from '../trash/recoverTrash';
 import { moveToTrash } from '../trash/trashMove';
 import type { LibraryContext } from '../libraryContext';
 import { queueCloudTracks } from './cloudQueue';
@@ -19,9 +19,9 @@ import type { PreparedPurge, PurgeSummary } from './purgeSummary';
 /** Keeps a huge group of like files from costing the square of its size. The keeper is always watched. */
 const MAX_TWINS = 16;
 
-type Purged = [track: Track, keeper: Track];
-
 const isLocal = ({ status }: Track): boolean => status === 'local';
+
+const filesIn = ({ going }: GroupPlan): number => going.filter(({ track }) => isLocal(track)).length;
 
 /** One run of a plan. The summary is filled in as it goes, so it is right after a cancel or a failure too. */
 export class PurgeRun {
@@ -38,14 +38,15 @@ export class PurgeRun {
     ) {}
 
     async run(trashFiles: boolean): Promise<void> {
-        await settleTrash(this.context);
+        await this.noteTrashChoice(trashFiles);
+        await recoverTrash(this.context);
         const whySkipped = groupChecker(this.context, this.job, this.plan.search.waivedSetIds);
         const passes = async (group: GroupPlan): Promise<boolean> => {
             const reason = await whySkipped(group);
             if (reason) this.summary.skipped.push({ group, reason });
             return !reason;
         };
-        const movesFiles = ({ going }: GroupPlan) => trashFiles && going.some(isLocal);
+        const movesFiles = (group: GroupPlan) => trashFiles && filesIn(group) > 0;
         try {
             await this.purgeRecords(
                 this.plan.groups.filter((group) => !movesFiles(group)),
@@ -56,13 +57,22 @@ export class PurgeRun {
             await this.writeQueue();
         }
         await this.writeRemovals();
+        await this.noteTrashChoice(false);
+    }
+
+    /** If this purge is cut short, the confirm that finishes it starts with the same choice. A full disk loses only that. */
+    private async noteTrashChoice(isOn: boolean): Promise<void> {
+        const [{ catalog }, id] = [this.context, 'purgeToTrash' as const];
+        if (isOn === !!catalog.get('unfinishedWork', id)) return;
+        const change = isOn ? { put: { unfinishedWork: [{ id }] } } : { delete: { unfinishedWork: [id] } };
+        await catalog.commit(() => change).catch(() => undefined);
     }
 
     private async purgeRecords(groups: GroupPlan[], passes: (group: GroupPlan) => Promise<boolean>): Promise<void> {
         this.job.begin('Checking groups', groups.length);
         for (const [index, group] of groups.entries()) {
             await this.job.reportProgress(index);
-            if (await passes(group)) for (const track of group.going) this.defer([track, group.keeper]);
+            if (await passes(group)) for (const purged of group.going) this.defer(purged);
         }
     }
 
@@ -70,48 +80,53 @@ export class PurgeRun {
     private async purgeFiles(groups: GroupPlan[], passes: (group: GroupPlan) => Promise<boolean>): Promise<void> {
         if (groups.length === 0) return;
         const { job, summary } = this;
-        let waiting = groups.reduce((count, { going }) => count + going.filter(isLocal).length, 0);
+        let waiting = groups.reduce((count, group) => count + filesIn(group), 0);
         const dealtWith = (count: number) => job.reportProgress(summary.trashed, summary.trashed + (waiting -= count));
         job.begin('Moving files to the trash', waiting);
         const usersOf = await indexFileUsers(this.context, job);
 
         for (const plan of groups) {
             if (!(await passes(plan))) {
-                await dealtWith(plan.going.filter(isLocal).length);
+                await dealtWith(filesIn(plan));
                 continue;
             }
             const bySize = new Map<number | null, Track[]>();
             for (const track of plan.group.members) if (isLocal(track)) appendTo(bySize, track.sizeBytes, track);
-            for (const track of plan.going) {
+            for (const purged of plan.going) {
+                const { track } = purged;
                 if (!isLocal(track)) {
-                    this.defer([track, plan.keeper]);
+                    this.defer(purged);
                     continue;
                 }
                 // A member of the same size may be the same file, behind a link that can't be seen.
-                await this.trash([track, plan.keeper], usersOf, bySize.get(track.sizeBytes)?.slice(-MAX_TWINS) ?? []);
+                await this.trash(purged, usersOf, bySize.get(track.sizeBytes)?.slice(-MAX_TWINS) ?? []);
                 await dealtWith(1);
             }
         }
     }
 
     private defer(purged: Purged): void {
-        (purged[0].status === 'cloud' ? this.toQueue : this.toRemove).push(purged);
+        (purged.track.status === 'cloud' ? this.toQueue : this.toRemove).push(purged);
     }
 
-    private async trash([track, keeper]: Purged, usersOf: Awaited<ReturnType<typeof indexFileUsers>>, twins: Track[]) {
+    private async trash(
+        { track, keeper }: Purged,
+        usersOf: Awaited<ReturnType<typeof indexFileUsers>>,
+        twins: Track[],
+    ) {
         const { context, summary } = this;
         try {
             const ref = context.catalog.fileRefOf(track);
             const users = ref ? await usersOf(ref) : { certain: [], possible: [] };
             const shared = users.certain.some(({ id }) => id !== track.id);
-            if (!shared && (await this.move([track, keeper], [...users.possible, ...twins])) === 'trashed') {
+            if (!shared && (await this.move({ track, keeper }, [...users.possible, ...twins])) === 'trashed') {
                 summary.trashed++;
                 summary.trashedBytes += track.sizeBytes ?? 0;
                 this.count(track);
             } else if (isLocal(keeper) && !(await hasRecordedSize(context, keeper))) {
                 summary.failed++;
             } else {
-                await this.removeRecords([[track, keeper]]);
+                await this.removeRecords([{ track, keeper }]);
                 summary.sharedFiles++;
             }
         } catch (error) {
@@ -120,7 +135,7 @@ export class PurgeRun {
         }
     }
 
-    private async move([track, keeper]: Purged, possibleUsers: Track[]) {
+    private async move({ track, keeper }: Purged, possibleUsers: Track[]) {
         const witnessIds = isLocal(keeper) ? [keeper.id] : [];
         for (const user of this.context.catalog.tracksOf(possibleUsers.map(idOf))) {
             const isNew = user.id !== track.id && !witnessIds.includes(user.id);
@@ -139,26 +154,28 @@ export class PurgeRun {
         await catalog.commit(() =>
             removalOf(
                 catalog,
-                batch.map(([track, keeper]) => [track.id, keeper.id]),
+                batch.map(({ track, keeper }) => [track.id, keeper.id]),
             ),
         );
-        for (const [track] of batch) this.count(track);
+        for (const { track } of batch) this.count(track);
     }
 
     /** In import order, which is their order on disk: a batch then rewrites a few pages, not one for each record. */
     private async writeRemovals(): Promise<void> {
-        const sorted = await this.job.run(sortInSteps(this.toRemove, ([a], [b]) => a.importOrder - b.importOrder));
+        const sorted = await this.job.run(
+            sortInSteps(this.toRemove, (a, b) => a.track.importOrder - b.track.importOrder),
+        );
         await inBatches(this.job, 'Removing records', sorted, (batch) => this.removeRecords(batch));
     }
 
     private async writeQueue(): Promise<void> {
         if (this.toQueue.length === 0) return;
-        const keeperIds = new Map(this.toQueue.map(([track, keeper]) => [track.id, keeper.id]));
+        const keeperIds = new Map(this.toQueue.map(({ track, keeper }) => [track.id, keeper.id]));
         this.summary.cloudPlaylist = await queueCloudTracks(
             this.context.catalog,
             keeperIds,
             this.plan.search.waivedSetIds,
         );
-        for (const [track] of this.toQueue) this.count(track);
+        for (const { track } of this.toQueue) this.count(track);
     }
 }

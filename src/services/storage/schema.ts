@@ -5,6 +5,7 @@ import type { SqlConnection } from '../../types/storage';
 const TABLES = [
     ['tracks', 'searches', 'playlists', 'intentionalSets', 'operations', 'folders', 'trash'],
     ['removals', 'musicDeletions', 'musicLibraries', 'importFailures', 'damagedRows'],
+    ['unfinishedWork'],
 ];
 
 export const CURRENT_FORMAT = TABLES.length;
@@ -35,10 +36,16 @@ export const readFormat = async (sql: SqlConnection): Promise<number> => {
     return format;
 };
 
+/** A new database may stand in for a lost one. Since it is made with this note, no kill can leave it without. */
+const FIRST_WORK = `INSERT INTO unfinishedWork VALUES ('recoverKeptCopies', '{"id":"recoverKeptCopies"}');`;
+
 /** Adds the missing tables in one transaction. Old rows stay as they are: `ROW_CODECS` fills them in as they are read. */
 export const migrate = async (sql: SqlConnection): Promise<void> => {
-    const missing = TABLES.slice(await readFormat(sql)).flat();
+    const format = await readFormat(sql);
+    const missing = TABLES.slice(format).flat();
     if (missing.length === 0) return;
     const tables = missing.map((name) => `CREATE TABLE ${name} (id TEXT PRIMARY KEY NOT NULL, data TEXT NOT NULL);`);
-    await inTransaction(sql, () => sql.exec(`${tables.join('')} PRAGMA user_version = ${CURRENT_FORMAT}`));
+    await inTransaction(sql, () =>
+        sql.exec(`${tables.join('')} ${format === 0 ? FIRST_WORK : ''} PRAGMA user_version = ${CURRENT_FORMAT}`),
+    );
 };

@@ -1,45 +1,48 @@
-import type { TrashEntry } from '../../types/records';
+import { expiryOf } from '../../dedupe/trashedCopies';
+import type { HoldReason, TrashEntry } from '../../types/records';
 import { idOf } from '../../utils/ids';
 import type { Job } from '../job';
 import type { LibraryContext } from '../libraryContext';
-import { replacementChecker } from './replaced';
-import { settleTrash } from './settleTrash';
+import { recoverTrash } from './recoverTrash';
+import { DeletionCheck } from './safeToDelete';
 import { discardEntry } from './trashMove';
-
-const KEEP_MS = 30 * 24 * 60 * 60 * 1000;
 
 export interface EmptyTally {
     deleted: number;
     freedBytes: number;
-    /** The entries that are not replaced, and so were not deleted. */
-    held: string[];
+    /** The entries that are not safe to delete. */
+    held: (TrashEntry & { heldFor: HoldReason })[];
 }
 
 export const emptyTrashTally = (): EmptyTally => ({ deleted: 0, freedBytes: 0, held: [] });
 
-export const expiryOf = (entry: TrashEntry): number => Date.parse(entry.trashedAt) + KEEP_MS;
-
-/** Deletes the entries for good. Unless the user has agreed to lose a last copy, it holds those that are not replaced. */
+/** Deletes the entries for good: those that are safe to delete, or all once the user has seen why the rest are held. */
 export const deleteEntries = async (
     context: LibraryContext,
     job: Job,
     tally: EmptyTally,
     ids: readonly string[],
-    evenLastCopies = false,
+    evenIfHeld = false,
 ): Promise<void> => {
-    await settleTrash(context);
-    const isReplaced = replacementChecker(context, job);
+    const { catalog } = context;
+    await recoverTrash(context);
+    const check = new DeletionCheck(context, job);
     job.begin('Deleting files', ids.length);
     for (const id of ids) {
         await job.reportProgress(tally.deleted, ids.length - tally.held.length);
-        const entry = context.catalog.get('trash', id);
+        const entry = catalog.get('trash', id);
         if (entry?.state !== 'trashed') continue;
-        if (evenLastCopies || (await isReplaced(entry))) {
+        const heldFor = evenIfHeld ? null : await check.whyHeld(entry);
+        if (heldFor) {
+            const held = { ...entry, heldFor };
+            tally.held.push(held);
+            // A full disk must not stop the deletions that would make room.
+            if (heldFor !== entry.heldFor)
+                await catalog.commit(() => ({ put: { trash: [held] } })).catch(() => undefined);
+        } else {
             await discardEntry(context, entry);
             tally.deleted++;
             tally.freedBytes += entry.track.sizeBytes ?? 0;
-        } else {
-            tally.held.push(id);
         }
     }
 };

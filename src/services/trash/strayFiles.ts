@@ -1,38 +1,47 @@
+import { pathKey } from '../../dedupe/computerPaths';
 import { shownTitle } from '../../dedupe/trackKinds';
 import { extensionOf, safeFileName } from '../../formats/fileNames';
 import { MUSIC_ROOT, TRASH_ROOT, type FileRef } from '../../types/files';
 import type { TrashEntry } from '../../types/records';
 import type { Track } from '../../types/track';
 import { newId } from '../../utils/ids';
-import { Pacer } from '../../utils/steps';
+import type { Pacer } from '../../utils/steps';
 import { FILE_BATCH_SIZE, withBatchedWrites } from '../batches';
 import { rereadRecord } from '../files/fileRecords';
 import { listFiles } from '../files/listFiles';
-import { trackFactory } from '../importing/trackWriter';
-import { pathKey } from '../importing/samePaths';
+import { fileDraft, trackFactory } from '../importing/trackWriter';
 import type { Job } from '../job';
 import type { LibraryContext } from '../libraryContext';
-import { settleTrash, unsettledEntries } from './settleTrash';
+import { recoverTrash, unfinishedEntries } from './recoverTrash';
 import { discardEntry, moveToTrash, trashRefOf } from './trashMove';
 
 /** Makes the record of a file in one of the app's own folders that has none, even if it doesn't read as audio. */
 const recordMaker = (context: LibraryContext): ((ref: FileRef) => Promise<Track>) => {
     const makeTrack = trackFactory(context.catalog);
-    const unknown = { title: '', artist: '', album: '', durationMs: 0, source: 'file', status: 'local' } as const;
-    return (ref) => rereadRecord(context, makeTrack({ ...unknown, rootId: MUSIC_ROOT, filePath: ref.path }), ref);
+    return (ref) => rereadRecord(context, makeTrack(fileDraft({}, MUSIC_ROOT, ref.path)), ref);
 };
 
 /** The paths of the copies in the app's music folder whose records are gone. */
-export const findLeftoverCopies = async (
-    { catalog, files }: LibraryContext,
-    pacer = new Pacer(),
-): Promise<string[]> => {
+const findLeftoverCopies = async ({ catalog, files }: LibraryContext, pacer: Pacer): Promise<string[]> => {
     const { paths } = await listFiles(files, MUSIC_ROOT, pacer);
-    const unsettled = unsettledEntries(catalog);
-    const users = [...catalog.all('tracks'), ...unsettled.map(({ track, restoreTo }) => restoreTo ?? track)];
+    const unfinished = unfinishedEntries(catalog);
+    const users = [...catalog.all('tracks'), ...unfinished.map(({ track, restoreTo }) => restoreTo ?? track)];
     // A disk may list a name in another Unicode form than it was given.
     const used = new Set(users.filter(({ rootId }) => rootId === MUSIC_ROOT).map(pathKey));
     return paths.filter((filePath) => !used.has(pathKey({ filePath })));
+};
+
+export const measureLeftoverCopies = async (
+    context: LibraryContext,
+    job: Job,
+    tally: { count: number; bytes: number },
+): Promise<void> => {
+    job.begin('Looking for leftover copies', 0);
+    const paths = await findLeftoverCopies(context, job);
+    for (const path of paths) {
+        await job.reportProgress(tally.count++, paths.length);
+        tally.bytes += (await context.files.sizeOf({ root: MUSIC_ROOT, path })) ?? 0;
+    }
 };
 
 export const trashLeftoverCopies = async (
@@ -40,7 +49,7 @@ export const trashLeftoverCopies = async (
     job: Job,
     tally: { trashed: number },
 ): Promise<void> => {
-    await settleTrash(context);
+    await recoverTrash(context);
     const paths = await findLeftoverCopies(context, job);
     const [recordOf, purgeId] = [recordMaker(context), newId()];
     job.begin('Moving copies to the trash', paths.length);
@@ -67,6 +76,7 @@ export const recoverKeptCopies = async (context: LibraryContext, job: Job): Prom
             await put(await recordOf({ root: MUSIC_ROOT, path }));
         }
     });
+    await context.catalog.commit(() => ({ delete: { unfinishedWork: ['recoverKeptCopies'] } }));
 };
 
 /**
@@ -98,6 +108,7 @@ export const recoverTrashFiles = async (context: LibraryContext, job: Job): Prom
             keeperId: null,
             witnessIds: [],
             restoreTo: null,
+            heldFor: null,
         };
         await catalog.commit(() => ({ put: { trash: [entry] } }));
     }

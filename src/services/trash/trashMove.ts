@@ -82,7 +82,7 @@ const putBack = async (context: LibraryContext, entry: TrashEntry, home: FileRef
  * Takes a recorded move to its end, judging only by what is on disk. A move that has just run and one found at launch
  * both end here, so an interruption at any step leaves nothing that this doesn't handle.
  */
-export const settleMove = async (context: LibraryContext, entry: TrashEntry): Promise<MoveOutcome> => {
+export const finishMove = async (context: LibraryContext, entry: TrashEntry): Promise<MoveOutcome> => {
     const { catalog, files } = context;
     const { track } = entry;
     for (const involved of [track, ...catalog.tracksOf(entry.witnessIds)]) {
@@ -134,6 +134,7 @@ export const moveToTrash = async (
         state: 'moving',
         trashedAt: new Date().toISOString(),
         restoreTo: null,
+        heldFor: null,
     };
     await catalog.commit(() => ({ put: { trash: [entry] } }));
 
@@ -144,7 +145,7 @@ export const moveToTrash = async (
     } catch (error) {
         failure = error;
     }
-    const outcome = await settleMove(context, entry);
+    const outcome = await finishMove(context, entry);
     if (outcome === 'stayed' || outcome === 'waiting') throw failure;
     return outcome;
 };

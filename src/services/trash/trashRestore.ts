@@ -5,7 +5,7 @@ import { freeName } from '../../utils/wording';
 import { adoptFolder, relinkFolder, type PickedFolder } from '../folders';
 import type { Job } from '../job';
 import type { LibraryContext } from '../libraryContext';
-import { settleEntry } from './settleTrash';
+import { finishEntry } from './recoverTrash';
 import { transfer, trashRefOf } from './trashMove';
 
 export interface RestoreTally {
@@ -24,7 +24,7 @@ const restoreFromTrash = async (
     intoRootId?: string,
 ): Promise<'restored' | 'needsFolder'> => {
     const { catalog, files } = context;
-    await settleEntry(context, id);
+    await finishEntry(context, id);
     const entry = catalog.get('trash', id);
     if (!entry) return 'restored';
     const rootId = intoRootId ?? entry.track.rootId;
@@ -50,7 +50,7 @@ const restoreFromTrash = async (
     } catch (error) {
         failure = error;
     }
-    await settleEntry(context, id);
+    await finishEntry(context, id);
     if (!catalog.get('trash', id)) return 'restored';
     throw isDiskFull(failure)
         ? failure

@@ -1,9 +1,9 @@
 import { coverage } from '../../content/searchWording';
 import { fileNameOf } from '../../dedupe/trackKinds';
 import { safeFileName } from '../../formats/fileNames';
+import { ourPlaylistName, type MusicPlaylistKind } from '../../formats/m3u';
 import type { Result } from '../../services/commands';
 import { shareFile, shareText } from '../../services/device/sharing';
-import type { MusicPlaylistKind } from '../../services/lists/musicLists';
 import type { ListFormat } from '../../services/lists/textLists';
 import type { Playlist } from '../../types/records';
 import type { Track } from '../../types/track';
@@ -52,7 +52,7 @@ export const exportPlaylist = action(({ commands }, { id, name }: Playlist, form
 );
 
 export const exportMusicPlaylist = action(({ commands }, libraryId: string, kind: MusicPlaylistKind) =>
-    shareList(kind === 'keepers' ? 'Keepers' : 'To delete', 'm3u', () => commands.exportMusicPlaylist(libraryId, kind)),
+    shareList(ourPlaylistName(kind, new Date()), 'm3u', () => commands.exportMusicPlaylist(libraryId, kind)),
 );
 
 export const showFile = action(async ({ catalog, files }, track: Track) => {

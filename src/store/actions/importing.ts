@@ -1,4 +1,4 @@
-import { OUTDATED_EXPORT } from '../../content/importWording';
+import { OUTDATED_EXPORT, returnedMessage } from '../../content/importWording';
 import type { Result } from '../../services/commands';
 import { chooseFiles, chooseFolder } from '../../services/device/pickers';
 import type { ImportTally } from '../../services/importing/trackWriter';
@@ -10,8 +10,9 @@ import { action, announce, operate } from './running';
 const runImport = async (start: () => Promise<Result<ImportTally>>): Promise<void> => {
     const result = await operate(start);
     if (!result || (result.failure && result.tally.added === 0)) return;
-    const { added, skipped, failures, lost, outdated } = result.tally;
-    if (outdated) return inform('This export is out of date', OUTDATED_EXPORT);
+    const { added, skipped, failures, lost, returned, newerExport } = result.tally;
+    if (newerExport) return inform('This export is out of date', OUTDATED_EXPORT[newerExport]);
+    if (returned > 0) inform('Not yet deleted in Music', returnedMessage(returned));
     const counts = `${formatCount(added)} added, ${formatCount(skipped)} skipped, ${formatCount(failures.length)} failed`;
     announce(
         result,

@@ -1,4 +1,5 @@
 import { passedOverLines } from '../../content/operationWording';
+import { countLeaving } from '../../dedupe/pendingLists';
 import { isLost } from '../../dedupe/trackKinds';
 import type { Catalog } from '../../services/catalog';
 import type { Track } from '../../types/track';
@@ -23,17 +24,23 @@ export const showInLibrary = ({ id }: Track): void => {
     useBrowsing.setState({ reveal: { trackId: id } });
 };
 
-const confirmDelete = (what: string, message: string): Promise<boolean> =>
-    ask({ icon: 'trash-outline', title: `Delete ${what}?`, message, action: 'Delete' });
+const confirmDelete = (catalog: Catalog, ids: readonly string[], what: string, effect: string): Promise<boolean> => {
+    const leaving = countLeaving(catalog.state.getState(), ids);
+    const message =
+        leaving > 0
+            ? `${effect}\n\n${pluralize(leaving, 'copy', 'copies')} will leave "To delete in Music" or a cloud purge playlist.`
+            : effect;
+    return ask({ icon: 'trash-outline', title: `Delete ${what}?`, message, action: 'Delete' });
+};
 
 const withPassedOver = (catalog: Catalog, line: string): string => {
     const { folders, unreachableRootIds } = catalog.state.getState();
     return [line, ...passedOverLines(folders.filter(({ id }) => unreachableRootIds.has(id)))].join('\n');
 };
 
-export const deleteRecords = action(async ({ commands }, ids: readonly string[]) => {
+export const deleteRecords = action(async ({ catalog, commands }, ids: readonly string[]) => {
     const message = 'Only the records leave this library and its playlists. No file is deleted.';
-    if (!(await confirmDelete(pluralize(ids.length, 'track'), message))) return;
+    if (!(await confirmDelete(catalog, ids, pluralize(ids.length, 'track'), message))) return;
     const result = await operate(() => commands.deleteTracks(ids));
     if (result) showToast(`${pluralize(result.tally.deleted, 'track')} deleted`);
 });
@@ -45,8 +52,9 @@ export const deleteDead = action(async ({ catalog, commands }, tracks: readonly 
     const message = areLost
         ? 'Files are checked again first, and a track whose file is back stays. Plays and playlist places go with a record.'
         : 'Only the records leave this app. Nothing changes on your computer, and nothing is listed to delete in Music.';
-    if (!(await confirmDelete(what, message))) return;
-    const result = await operate(() => commands.deleteDeadTracks(tracks.map(idOf)));
+    const ids = tracks.map(idOf);
+    if (!(await confirmDelete(catalog, ids, what, message))) return;
+    const result = await operate(() => commands.deleteDeadTracks(ids));
     if (result) showToast(withPassedOver(catalog, `${pluralize(result.tally.deleted, 'track')} deleted`));
 });
 

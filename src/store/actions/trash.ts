@@ -41,7 +41,7 @@ export const restoreEntries = action(async (engine, entries: readonly TrashEntry
     else showToast(`${pluralize(restored, 'file')} restored, ${formatCount(left)} still in the trash`);
 });
 
-/** Deletes the entries that are replaced, and then asks separately about the rest. */
+/** Deletes the entries that are safe to delete, and then asks separately about the rest. */
 export const deleteEntriesForGood = action(async ({ commands }, entries: readonly TrashEntry[]) => {
     const icon = 'trash-outline';
     const message = "This can't be undone. You are asked again about any file that may be the last copy of its song.";
@@ -50,8 +50,7 @@ export const deleteEntriesForGood = action(async ({ commands }, entries: readonl
     if (!result) return;
     let { deleted, freedBytes } = result.tally;
 
-    const heldIds = new Set(result.state === 'done' ? result.tally.held : []);
-    const held = entries.filter(({ id }) => heldIds.has(id));
+    const held = result.state === 'done' ? result.tally.held : [];
     const warning = {
         title: `${nameOf(held)} may be the last ${held.length === 1 ? 'copy' : 'copies'}`,
         message: 'No whole copy of the same recording was found on this device.',
@@ -65,10 +64,12 @@ export const deleteEntriesForGood = action(async ({ commands }, entries: readonl
 });
 
 export const confirmTrashLeftovers = action(async ({ commands }) => {
-    const { length } = await commands.findLeftoverCopies();
-    if (length === 0) return showToast('There are no leftover copies.');
-    const title = `Trash ${pluralize(length, 'leftover copy', 'leftover copies')}?`;
-    const message = 'These are copies of chosen files whose tracks are no longer in the library. You can restore them.';
+    const found = await operate(commands.measureLeftoverCopies);
+    if (found?.state !== 'done') return;
+    const { count, bytes } = found.tally;
+    if (count === 0) return showToast('There are no leftover copies.');
+    const title = `Trash ${pluralize(count, 'leftover copy', 'leftover copies')}?`;
+    const message = `These copies of chosen files take ${formatBytes(bytes)}, and their tracks are no longer in the library. You can restore them.`;
     if (!(await ask({ icon: 'trash-outline', title, message, action: 'Trash' }))) return;
     const result = await operate(commands.trashLeftoverCopies);
     if (result) showToast(`${pluralize(result.tally.trashed, 'file')} moved to the trash`);

@@ -157,7 +157,7 @@ describe('a move that waits for its folder', () => {
     });
 });
 
-test('a group is skipped while a move of one of its members is unsettled', async () => {
+test('a group is skipped while a move of one of its members is unfinished', async () => {
     const library = await searched([A, B]);
     library.engine.files.remove = failing('Read-only');
     await library.purge();

@@ -3,10 +3,10 @@ import type { Track } from '../../types/track';
 import type { Catalog } from '../catalog';
 import { compareFiles } from '../files/reading';
 import type { LibraryContext } from '../libraryContext';
-import { settleMove, trashRefOf } from './trashMove';
+import { finishMove, trashRefOf } from './trashMove';
 
 /** Takes a recorded restore to its end, judging only by what is on disk. */
-const settleRestore = async ({ catalog, files }: LibraryContext, entry: TrashEntry): Promise<void> => {
+const finishRestore = async ({ catalog, files }: LibraryContext, entry: TrashEntry): Promise<void> => {
     const track: Track = { ...entry.track, ...entry.restoreTo, status: 'local' };
     const target = catalog.fileRefOf(track);
     if (target && !(await files.canRead(target.root))) return;
@@ -27,16 +27,16 @@ const settleRestore = async ({ catalog, files }: LibraryContext, entry: TrashEnt
     await catalog.commit(() => ({ put: { trash: [{ ...entry, state: 'trashed', restoreTo: null }] } }));
 };
 
-export const settleEntry = async (context: LibraryContext, id: string): Promise<void> => {
+export const finishEntry = async (context: LibraryContext, id: string): Promise<void> => {
     const entry = context.catalog.get('trash', id);
-    if (entry?.state === 'moving') await settleMove(context, entry);
-    if (entry?.state === 'restoring') await settleRestore(context, entry);
+    if (entry?.state === 'moving') await finishMove(context, entry);
+    if (entry?.state === 'restoring') await finishRestore(context, entry);
 };
 
-export const unsettledEntries = (catalog: Catalog): TrashEntry[] =>
+export const unfinishedEntries = (catalog: Catalog): TrashEntry[] =>
     catalog.all('trash').filter(({ state }) => state !== 'trashed');
 
-/** Finishes what a kill or a failure left half done. An entry that still can't be settled waits for the next time. */
-export const settleTrash = async (context: LibraryContext): Promise<void> => {
-    for (const { id } of unsettledEntries(context.catalog)) await settleEntry(context, id).catch(() => undefined);
+/** Finishes what a kill or a failure left half done. An entry that still can't be finished waits for the next time. */
+export const recoverTrash = async (context: LibraryContext): Promise<void> => {
+    for (const { id } of unfinishedEntries(context.catalog)) await finishEntry(context, id).catch(() => undefined);
 };

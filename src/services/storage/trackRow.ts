@@ -1,0 +1,134 @@
+import { isInBin } from '../../formats/fileNames';
+import { RECORDING_TAGS, withRecordingTags } from '../../types/recordingTags';
+import { OWNERSHIPS, STATUSES, TRACK_DEFAULTS, type Track } from '../../types/track';
+
+/** Tracks are nearly all of the data, and field names would be over half of what each launch reads. */
+export const encodeTrack = (track: Track) =>
+    [
+        track.id,
+        track.title,
+        track.artist,
+        track.album,
+        track.durationMs,
+        track.bitRateKbps,
+        track.sizeBytes,
+        track.playCount,
+        track.dateAdded,
+        track.importOrder,
+        track.source,
+        track.status,
+        track.rootId,
+        track.filePath,
+        track.cloudId,
+        track.lastCheckedAt,
+        track.format,
+        RECORDING_TAGS.map(({ name }) => track[name] || 0),
+        Number(track.damaged),
+        track.digest,
+        Number(track.onComputer),
+        track.exactPath,
+        track.samePathCount,
+        track.aliasCount,
+        track.pathUsedBy,
+        track.ownership,
+        Number(track.rated),
+        track.libraryId,
+        track.exportedAt,
+        track.musicPlaylistIds,
+        track.readByFormat,
+        Number(track.mayBeSilence),
+    ] as const;
+
+type TrackRow = ReturnType<typeof encodeTrack>;
+
+const NO_IDS: readonly string[] = [];
+
+const fromRow = (row: TrackRow): Track =>
+    withRecordingTags(
+        {
+            id: row[0],
+            title: row[1],
+            artist: row[2],
+            album: row[3],
+            durationMs: row[4],
+            bitRateKbps: row[5],
+            sizeBytes: row[6],
+            playCount: row[7],
+            dateAdded: row[8],
+            importOrder: row[9],
+            source: row[10],
+            status: row[11],
+            rootId: row[12],
+            filePath: row[13],
+            cloudId: row[14],
+            lastCheckedAt: row[15],
+            format: row[16],
+            damaged: row[18] === 1,
+            mayBeSilence: row[31] === 1,
+            digest: row[19],
+            onComputer: row[20] === 1,
+            exactPath: row[21],
+            samePathCount: row[22],
+            aliasCount: row[23],
+            pathUsedBy: row[24].length > 0 ? row[24] : NO_IDS,
+            ownership: row[25],
+            rated: row[26] === 1,
+            libraryId: row[27],
+            exportedAt: row[28],
+            musicPlaylistIds: row[29].length > 0 ? row[29] : NO_IDS,
+            readByFormat: row[30],
+        },
+        (_, index) => row[17][index] || undefined,
+    );
+
+/** The fields of a format 2 row. Format 1 has the first 16. In the trash, both wrote them as an object. */
+const OLDER_FIELDS =
+    `id title artist album durationMs bitRateKbps sizeBytes playCount dateAdded importOrder source status
+    rootId filePath cloudId lastCheckedAt format discNumber trackNumber advisory video titleMayBeCut damaged digest
+    onComputer exactPath samePathIds appleMusic libraryId exportedAt musicPlaylistIds`.split(/\s+/);
+
+type OlderTrack = Partial<Track> & { titleMayBeCut?: boolean; samePathIds?: string[]; appleMusic?: boolean };
+
+/** A path in a folder that was forgotten is relative, and one from a computer is not. */
+const ABSOLUTE_PATH = /^(\/|[a-z]+:)/i;
+
+const upgraded = (data: unknown[] | OlderTrack): TrackRow => {
+    const old: OlderTrack = { ...TRACK_DEFAULTS, onComputer: undefined };
+    if (Array.isArray(data)) data.forEach((value, at) => ((old as Record<string, unknown>)[OLDER_FIELDS[at]] = value));
+    else Object.assign(old, data);
+    const isEntry = old.source === 'export';
+    old.onComputer ??=
+        isEntry && old.status === 'dead' && old.rootId === null && ABSOLUTE_PATH.test(old.filePath ?? '');
+    old.onComputer &&= !isInBin(old.filePath ?? null);
+    old.readByFormat = (isEntry ? old.libraryId : old.format) === null ? 1 : 2;
+    if (isEntry) old.libraryId ??= '';
+    old.video = !!old.video;
+    old.textMayBeCut = !!old.titleMayBeCut;
+    old.samePathCount = old.samePathIds?.length ?? 0;
+    old.ownership = old.appleMusic ? 'appleMusic' : 'owned';
+    return encodeTrack(old as Track);
+};
+
+export const isInstant = (text: string): boolean => !Number.isNaN(Date.parse(text));
+
+/** Written out, since a schema library would take longer over a large library than the rest of the launch. */
+const isSound = (track: Track): boolean =>
+    typeof track.id === 'string' &&
+    typeof track.title === 'string' &&
+    typeof track.artist === 'string' &&
+    typeof track.album === 'string' &&
+    (track.filePath === null || typeof track.filePath === 'string') &&
+    Number.isFinite(track.durationMs + track.playCount + track.importOrder + track.readByFormat) &&
+    (track.source === 'export' || track.source === 'file') &&
+    STATUSES.includes(track.status) &&
+    OWNERSHIPS.includes(track.ownership) &&
+    isInstant(track.dateAdded) &&
+    (track.lastCheckedAt === null || isInstant(track.lastCheckedAt));
+
+/** Takes a track of any format, and throws if it is damaged. */
+export const decodeTrack = (data: unknown): Track => {
+    const isCurrent = Array.isArray((data as unknown[])[17]);
+    const track = fromRow(isCurrent ? (data as TrackRow) : upgraded(data as OlderTrack));
+    if (!isSound(track)) throw new Error('The stored track is damaged.');
+    return track;
+};
