@@ -5,11 +5,11 @@ const { projects } = require('./jest.config');
 
 module.exports = {
     mutate: [
-        'src/dedupe/{verdicts,doubts,keepers}.ts',
+        'src/dedupe/{verdicts,fates,risks,doubts,sureMatch,secondKeepers,pendingLists,keepers}.ts',
         'src/services/{purging,trash}/*.ts',
         'src/services/files/{fileChecks,fileRecords,fileUsers}.ts',
         'src/services/{recordRefresh,references,removal,deadCheck}.ts',
-        'src/services/importing/{importExport,exportRecords}.ts',
+        'src/services/importing/{importExport,exportRecords,exportCautions,entryMatching,sharedFiles}.ts',
     ],
     // Texts are wording or names that the type check holds.
     mutator: { excludedMutations: ['StringLiteral'] },

@@ -4,14 +4,18 @@ import { PageFrame } from '../components/PageFrame';
 import { useCatalog } from '../store/session';
 import type { ImportFailure } from '../types/errors';
 import { idOf } from '../utils/ids';
-import { formatCount } from '../utils/wording';
+import { pluralize } from '../utils/wording';
 
 const renderFailure: ListRenderItem<ImportFailure> = ({ item }) => <OptionRow title={item.name} detail={item.cause} />;
 
 export const ImportFailuresPage = () => {
     const failures = useCatalog((state) => state.importFailures);
     return (
-        <PageFrame stacked title="Not imported" subtitle={`${formatCount(failures.length)} in the last import`}>
+        <PageFrame
+            stacked
+            title="Not imported"
+            subtitle={pluralize(failures.length, 'file or entry', 'files and entries')}
+        >
             <FlashList
                 data={failures}
                 renderItem={renderFailure}

@@ -11,8 +11,9 @@ export const checkLibrary = async (context: LibraryContext, job: Job): Promise<v
     await checkFiles(context, job, 'quick');
     await recoverTrashFiles(context, job);
     await deleteExpiredEntries(context, job);
-    // An import does this for the entries that it reads, which leaves those that an older release read.
-    if (context.catalog.all('tracks').some((track) => track.onComputer && isFromOlderFormat(track))) {
+    // An import does this for the entries that it reads, unless it was killed or an older release ran it.
+    const isUnfinished = context.catalog.all('musicLibraries').some(({ unfinished }) => unfinished);
+    if (isUnfinished || context.catalog.all('tracks').some((track) => track.onComputer && isFromOlderFormat(track))) {
         await countSharedFiles(context.catalog);
     }
 };

@@ -26,7 +26,7 @@ export interface RecordingTag<T = string | number | boolean> {
 
 /** "3", "03/12" and "3 of 12" are numbers. Anything else, such as "A1" or "2-03", is kept as text. */
 const position: Parser<number | string> = (text) => {
-    const number = /^\s*(\d{0,9})(?:\.0)?\s*(?:(?:\/|of)\s*\d*\s*)?$/i.exec(text.slice(0, 100));
+    const number = /^\s*(\d{0,15})(?:\.0)?\s*(?:(?:\/|of)\s*\d*\s*)?$/i.exec(text.slice(0, 100));
     return number ? Number(number[1]) || null : text.trim();
 };
 

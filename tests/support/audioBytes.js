@@ -93,9 +93,20 @@ export const mp3File = ({
     disc,
     track,
     advisory,
+    subtitle,
+    genre,
 } = {}) => {
     const rating = advisory && `ITUNESADVISORY\0${advisory === 'explicit' ? 1 : 2}`;
-    const texts = Object.entries({ TIT2: title, TPE1: artist, TALB: album, TPOS: disc, TRCK: track, TXXX: rating });
+    const texts = Object.entries({
+        TIT2: title,
+        TPE1: artist,
+        TALB: album,
+        TPOS: disc,
+        TRCK: track,
+        TIT3: subtitle,
+        TCON: genre,
+        TXXX: rating,
+    });
     const frames = texts.filter(([, text]) => text).map(([id, text]) => [id, join([3], Buffer.from(String(text)))]);
     const count = Math.round(seconds / 0.024);
     const audio = mp3Frames(count + 1, { kbps, recording });

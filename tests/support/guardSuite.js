@@ -10,8 +10,11 @@ const SUITES = [
     'purging/unfinishedMoves',
     'purging/choices',
     'services/importing',
-    'purging/proof',
+    'purging/verification',
     'purging/evidence',
+    'purging/sureMatch',
+    'purging/staying',
+    'purging/roundTrip',
 ];
 
 for (const suite of SUITES) describe(suite, () => void require(`../logic/${suite}.test.js`));

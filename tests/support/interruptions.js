@@ -7,8 +7,8 @@ import { readDisk, saveLibrary } from './savedLibrary';
 import { SONG_TAGS } from './songs';
 import { nameOf, TestLibrary } from './testLibrary';
 
-/** Copies of one song with one size, which the test can tell apart by their bytes. */
-export const copyOfSong = (recording) => mp3File({ ...SONG_TAGS, seconds: 2, kbps: 32, recording });
+/** Copies of one song with one size, which the test can tell apart by a tag that doesn't matter. */
+export const copyOfSong = (digit) => mp3File({ ...SONG_TAGS, seconds: 2, kbps: 32, genre: `Folk ${digit}` });
 
 export const libraryOf = (...names) =>
     TestLibrary.with(Object.fromEntries(names.map((name, index) => [name, copyOfSong(index)])));
@@ -84,7 +84,7 @@ const brokenPromises = (library, before, after) => {
         }
     }
     for (const { state, track } of library.all('trash')) {
-        promise(state === 'trashed' && !catalog.get('tracks', track.id), 'Every move is settled');
+        promise(state === 'trashed' && !catalog.get('tracks', track.id), 'Every move is finished');
     }
     promise(readDisk(library.home, ['trash']).size === library.all('trash').length, 'The trash shows all its files');
     promise(catalog.tracksOf(now.places).length === before.places.length, 'A playlist keeps all its places');

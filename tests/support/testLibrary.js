@@ -150,7 +150,16 @@ export class TestLibrary {
 
     trashIds = () => this.all('trash').map(({ id }) => id);
     restoreAll = () => tallyOf(this.commands.restore(this.trashIds()));
-    emptyTrash = () => tallyOf(this.commands.deleteTrashEntries(this.trashIds()));
+
+    /** `held` gives the reason for each file that is held, by its old path. */
+    async emptyTrash() {
+        const tally = await tallyOf(this.commands.deleteTrashEntries(this.trashIds()));
+        return {
+            ...tally,
+            held: Object.fromEntries(tally.held.map(({ track, heldFor }) => [track.filePath, heldFor])),
+        };
+    }
+
     deletePlaylist = ({ id }) => tallyOf(this.commands.deleteCloudPlaylist(id));
 
     /** The second column of the text export. */

@@ -1,15 +1,17 @@
-import { keeperChooser, togglePick } from '../../../src/dedupe/keepers';
+import { createRanking, togglePick } from '../../../src/dedupe/keepers';
 import { makeTracks } from '../../support/tracks';
 
-const keeperAmong = (list, rules, picks = [], queued = []) => {
+const keeperAmong = (list, rules, picks = [], queued = [], elsewhere = []) => {
     const parsed = rules.map((rule, index) => {
         const [field, direction] = rule.split(':');
         return { position: index + 1, field, direction };
     });
-    const { track, chosenBy } = keeperChooser(
+    const members = makeTracks(list);
+    const { track, chosenBy } = createRanking(
         { picks, rules: parsed, criteria: ['title', 'artist'] },
         new Set(queued),
-    )(makeTracks(list));
+        [...members, ...makeTracks(elsewhere)],
+    ).chooseKeeper(members);
     return `${track?.id ?? 'none'} by ${chosenBy.field ?? chosenBy}`;
 };
 
@@ -50,18 +52,19 @@ test('a computer entry competes with the rest, a damaged file only if nothing is
 });
 
 test('Own file first prefers a file, then an owned cloud track, to an Apple Music item that is downloaded', () => {
-    const list = [{ onComputer: true, appleMusic: true }, { status: 'cloud' }, { onComputer: true }];
+    const list = [{ onComputer: true, ownership: 'appleMusic' }, { status: 'cloud' }, { onComputer: true }];
     expect(keeperAmong(list, ['ownership:max'])).toBe('t2 by ownership');
     expect(keeperAmong(list.slice(0, 2), ['ownership:max'])).toBe('t1 by ownership');
 });
 
 test.each([
     [[{ title: 'TIDE' }, { title: 'tide' }, { title: 'Tide' }], 't2 by capitalisation'],
+    [[{ title: 'hEY jUDE' }, { title: 'Hey jude' }, { title: 'Hey Jude' }], 't2 by capitalisation'],
     [[{ title: 'ЗИМА' }, { title: 'Зима' }], 't1 by capitalisation'],
     [[{ title: 'STRAßE' }, { title: 'Straße' }], 't1 by capitalisation'],
     [[{ artist: 'band' }, { album: 'FIRST' }], 't1 by capitalisation'],
     [[{ title: '四季' }, { title: '四季' }], 't0 by tie'],
-])('Best capitalisation counts the chosen fields in mixed case: %j', (list, expected) => {
+])('Best capitalisation counts the capitalised words of the chosen fields: %j', (list, expected) => {
     expect(keeperAmong(list, ['capitalisation:max'])).toBe(expected);
 });
 
@@ -74,4 +77,18 @@ test('one pick beats the rules, two leave no keeper, and a new pick clears only 
     expect(togglePick(['t0', 'elsewhere', 't1'], { members }, members[2])).toEqual(['elsewhere', 't2']);
     expect(togglePick(['t0', 't1'], { members }, members[1])).toEqual(['t1']);
     expect(togglePick(['t1'], { members }, members[1])).toEqual([]);
+});
+
+test('Best capitalisation follows the rest of the library for an artist, and not the group', () => {
+    const list = [{ artist: 'Ac/dc' }, { artist: 'Ac/dc' }, { artist: 'AC/DC', title: 'tide' }];
+    expect(keeperAmong(list, ['capitalisation:max'], [], [], [{ artist: 'AC/DC ' }])).toBe('t2 by capitalisation');
+    expect(keeperAmong(list, ['capitalisation:max'])).toBe('t0 by tie');
+});
+
+test.each([
+    ['ownership', [{ ownership: 'notInLibrary' }, { ownership: 'appleMusic' }, { ownership: 'protected' }, {}]],
+    ['use', [{}, { playCount: 9 }, { rated: true }, { musicPlaylistIds: ['a'] }, { musicPlaylistIds: ['a', 'b'] }]],
+])('by %s each of %j beats those before it', (field, list) => {
+    for (let last = 1; last < list.length; last++)
+        expect(keeperAmong(list.slice(0, last + 1), [`${field}:max`])).toBe(`t${last} by ${field}`);
 });

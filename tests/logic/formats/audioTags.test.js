@@ -23,7 +23,8 @@ test.each([
     expect({ ...rest, durationMs: 2000 }).toEqual({
         ...SONG_TAGS,
         ...{ format, discNumber: null, trackNumber: null, advisory: null },
-        ...{ video: false, titleMayBeCut: false, damaged: false },
+        ...{ video: false, textMayBeCut: false, damaged: false, mayBeSilence: false },
+        ...{ version: null, subtitle: null, speech: false },
     });
     expect(Math.abs(durationMs - 2000)).toBeLessThan(200);
     expect(bitRateKbps).toBeGreaterThan(0);
@@ -131,8 +132,10 @@ test.each([
     ['0', null],
     ['00/12', null],
     ['/12', null],
-    ['A1', null],
-    ['-3', null],
+    ['A1', 'A1'],
+    ['2-03', '2-03'],
+    ['1 - Studio', '1 - Studio'],
+    ['/12', null],
 ])('the track number "%s" is %s', async (track, trackNumber) => {
     expect(await tagsOf(make.mp3File({ track }))).toMatchObject({ trackNumber });
 });
@@ -164,8 +167,8 @@ test.each([
     ['has 29 bytes', '', ['x'.repeat(29), 'B', 'C'], false],
     ['is padded with spaces', '', ['x'.repeat(29), 'B', 'C'].map((text) => text.padEnd(30)), false],
     ['is outranked', make.id3v2(3, { TIT2: join('\0', 'x'.repeat(30)) }), ['x'.repeat(30), 'B', 'C'], false],
-])('whether an ID3v1 title that %s may be cut', async (_, before, texts, titleMayBeCut) => {
-    expect(await tagsOf(before, FRAMES, make.id3v1(...texts))).toMatchObject({ titleMayBeCut });
+])('whether an ID3v1 title that %s may be cut', async (_, before, texts, textMayBeCut) => {
+    expect(await tagsOf(before, FRAMES, make.id3v1(...texts))).toMatchObject({ textMayBeCut });
 });
 
 test('tags after unsynchronised cover art are read, wherever its blocks divide', async () => {
@@ -200,4 +203,38 @@ test.each([
     [6, true],
 ])('whether the media kind %i is a video', async (kind, video) => {
     expect(await tagsOf(make.m4aFile({ seconds: 1, items: [box('stik', mp4Data([kind]))] }))).toMatchObject({ video });
+});
+
+const flacWith = (...comments) =>
+    make.flacFile({ seconds: 1, blocks: [make.flacBlock(4, make.vorbisComments(...comments))] });
+const m4aWith = (type, ...parts) => make.m4aFile({ seconds: 1, items: [make.box(type, ...parts)] });
+const freeform = (name, text) => m4aWith('----', make.box('name', make.zeros(4), name), make.mp4Data(text));
+const withId3v1 = (album, genre) => make.join(make.mp3File(), make.id3v1('Tide', 'Band', album).fill(genre, 127));
+
+test.each([
+    [{ version: 'Live', subtitle: 'Part 2' }, flacWith('Version=Live', 'SUBTITLE=Part 2')],
+    [{ subtitle: 'Demo' }, make.mp3File({ subtitle: 'Demo' })],
+    [{ version: 'Demo' }, make.join(make.id3v2(3, { TXXX: '\0VERSION\0Demo' }), make.mp3File())],
+    [{ subtitle: 'Demo' }, make.join(make.mp3File(), make.apeTag({ Subtitle: 'Demo' }))],
+    [{ subtitle: 'Demo' }, freeform('SUBTITLE', 'Demo')],
+    [{ advisory: 'clean' }, flacWith('RATING=Clean')],
+    [{ advisory: null }, flacWith('RATING=1')],
+    [{ speech: true }, m4aWith('stik', make.mp4Data([2]))],
+    [{ speech: false }, m4aWith('stik', make.mp4Data([1]))],
+    [{ speech: true }, m4aWith('gnre', make.mp4Data([0, 102]))],
+    [{ speech: true }, m4aWith('©gen', make.mp4Data('Voice Memo'))],
+    [{ speech: true }, flacWith('GENRE=Rock', 'GENRE=Spoken Word')],
+    [{ speech: true, textMayBeCut: false }, withId3v1('First', 101)],
+    [{ speech: false, textMayBeCut: true }, withId3v1('The Complete Recordings, Volum', 17)],
+])('reads %j (%#)', async (tags, file) => expect(await tagsOf(file)).toMatchObject(tags));
+
+test.each([
+    [
+        true,
+        'Podcast|Audiobooks|Speech|(183)|Books & Spoken|Hörbuch|Livre audio|Mémo vocal|Audiolibro|Nota de voz|ボイスメモ',
+    ],
+    [false, 'Rock|(17)|Vocal|Voice|Comedy|1010|Chanson Française'],
+])('speech is %s for the genres %s', async (speech, genres) => {
+    for (const genre of genres.split('|'))
+        expect([genre, (await tagsOf(make.mp3File({ genre }))).speech]).toEqual([genre, speech]);
 });

@@ -4,9 +4,11 @@ import { plainLocation } from '../../../src/formats/libraryExport/exportEntry';
 import { createPlistScanner } from '../../../src/formats/libraryExport/plistScanner';
 import { readLibraryExport } from '../../../src/formats/libraryExport/readLibraryExport';
 import { AppError } from '../../../src/types/errors';
+import { OWNERSHIPS } from '../../../src/types/track';
 import { makeTracks } from '../../support/tracks';
 
 const MB = 2 ** 20;
+const NOT_IN_EXPORTS = { textMayBeCut: false, version: null, subtitle: null };
 const XML = exportXml(makeTracks([{ title: 'Salt & Été', filePath: '/Music/a+b c.mp3' }]));
 
 const read = (content, onProgress = async () => undefined) => {
@@ -60,7 +62,10 @@ describe('entries', () => {
             dateAdded: null,
             cloudId: null,
             inCloud: true,
-            appleMusic: false,
+            ownership: 'notInLibrary',
+            rated: false,
+            ...NOT_IN_EXPORTS,
+            speech: false,
             location: null,
             exactPath: null,
             musicPlaylistIds: [],
@@ -120,25 +125,55 @@ describe('entries', () => {
         const Tracks = {
             1: { Name: 'Whole', Comments: 'caf\xE9', 'Caf\xE9': 1, Nested: { Name: 'Inner' } },
             2: { Name: 'Tide', Artist: 'Beyonc\xE9', 'Persistent ID': 'B2' },
-            3: { Name: 'Caf\xE9', 'Persistent ID': 'C3' },
+            3: { Name: 'Caf\xE9', 'Persistent ID': 'C3', Artist: 'Band', Location: 'file:///M/01%20Caf%C3%A9.mp3' },
             4: { 'Track ID': 40, 'Play Count': 'many' },
             5: { Name: 'Late', 'Date Added': '01/02/2024' },
-            6: { Name: 'Side B', 'Track Number': 'B1' },
+            6: { Name: 'Stars', Rating: 'five' },
             7: {},
             8: 'text',
         };
         const { entries, failures } = await read(Buffer.from(plist({ Tracks }), 'latin1'));
         expect(entries).toMatchObject([{ title: 'Whole' }]);
-        expect(failures).toEqual([
-            { name: 'Tide', cloudId: 'B2', cause: 'Its Artist is not UTF-8 text.' },
-            { name: 'C3', cloudId: 'C3', cause: 'Its Name is not UTF-8 text.' },
-            { name: '40', cloudId: null, cause: 'Its Play Count is not a number of 0 or more.' },
-            { name: 'Late', cloudId: null, cause: 'Its Date Added is not a date.' },
-            { name: 'Side B', cloudId: null, cause: 'Its Track Number is not a number of 0 or more.' },
-            { name: '7', cloudId: null, cause: 'It has no Name, Location or other details.' },
-            { name: '8', cloudId: null, cause: 'It has no Name, Location or other details.' },
+        expect(
+            failures.map(({ name, cloudId, cause }) => [name, cloudId, cause.replace(/ Correct the track.*/, '*')]),
+        ).toEqual([
+            ['Tide', 'B2', 'Its Artist is not UTF-8 text.*'],
+            ['01 Café.mp3 • Band', 'C3', 'Its Name is not UTF-8 text.*'],
+            ['Entry 40', null, 'Its Play Count is not a number of 0 or more.*'],
+            ['Late', null, 'Its Date Added is not a date.*'],
+            ['Stars', null, 'Its Rating is not a number of 0 or more.*'],
+            ['Entry 7', null, 'It has no Name, Location or other details.*'],
+            ['Entry 8', null, 'It has no Name, Location or other details.*'],
         ]);
     });
+
+    test.each([
+        '2020-13-01',
+        '2020-01-32',
+        '2020-01-01T25:00:00Z',
+        '2020-01-01T10:60:00Z',
+        '2020-01-01T10:00:00+25:00',
+    ])('%s is no date, even where the engine would roll it over', async (date) => {
+        const parse = jest.spyOn(Date, 'parse').mockReturnValue(0);
+        expect(await entryOf({ 'Date Added': date }).finally(() => parse.mockRestore())).toBeUndefined();
+    });
+
+    test.each([
+        [{ Kind: 'Fichier audio AAC Apple\u00a0Music' }, { ownership: 'appleMusic' }],
+        [{ 'Apple Music': true, Protected: true }, { ownership: 'appleMusic' }],
+        [{ Kind: 'Geschützte AAC-Audiodatei' }, { ownership: 'protected' }],
+        [{ Location: 'file:///a.M4P' }, { ownership: 'protected' }],
+        [
+            { Kind: 'Purchased AAC audio file', Genre: 'Rock' },
+            { ownership: 'owned', speech: false },
+        ],
+        [{ Rating: 60 }, { rated: true }],
+        [{ Favorited: true }, { rated: true }],
+        [{ Rating: 60, 'Rating Computed': true, 'Album Loved': true }, { rated: false }],
+        [{ Genre: 'Voice Memo' }, { speech: true }],
+        [{ Kind: 'Audible file' }, { speech: true }],
+        [{ 'Track Number': 'B1' }, { trackNumber: 'B1' }],
+    ])('%j gives %j', async (fields, expected) => expect(await entryOf(fields)).toMatchObject(expected));
 });
 
 describe('the library and its playlists', () => {
@@ -298,7 +333,9 @@ describe('any export', () => {
         sizeBytes: orNull(fc.maxSafeNat()),
         playCount: fc.nat(),
         cloudId: orNull(count.map(String)),
-        appleMusic: fc.boolean(),
+        ownership: fc.constantFrom(...OWNERSHIPS),
+        rated: fc.boolean(),
+        speech: fc.boolean(),
         musicPlaylistIds: fc.subarray(['P1', 'P2', 'P3']),
         inCloud: fc.boolean(),
         path: orNull(fc.tuple(fc.constantFrom('/', '/C:/', '//nas/'), text).map((parts) => parts.join(''))),
@@ -310,6 +347,7 @@ describe('any export', () => {
                 const location = path && path.normalize('NFC');
                 return {
                     ...entry,
+                    ...NOT_IN_EXPORTS,
                     location,
                     exactPath: path === location ? null : path,
                     dateAdded: '2020-01-01T00:00:00.000Z',
@@ -322,10 +360,20 @@ describe('any export', () => {
                     status: entry.inCloud ? 'cloud' : 'dead',
                 })),
             );
+            const playlistNames = Object.fromEntries(
+                list.flatMap((entry) => entry.musicPlaylistIds).map((id) => [id, `Playlist ${id}`]),
+            );
             const xml = exportXml(tracks, { libraryId: 'L1', date: new Date(seconds * 1000).toISOString(), whole });
             return {
                 bytes: Buffer.from(xml.trim().replace('>Name<', '>N<!-- > -->a<![CDATA[me]]><')),
-                expected: { libraryId: 'L1', exportedAt: seconds, isWhole: whole, entries, failures: [] },
+                expected: {
+                    libraryId: 'L1',
+                    exportedAt: seconds,
+                    isWhole: whole,
+                    playlistNames,
+                    entries,
+                    failures: [],
+                },
             };
         });
 

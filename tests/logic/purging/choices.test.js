@@ -1,31 +1,25 @@
 // Keep too, Remove anyway and the stars, and the finer points of the fates that they act on.
+import { isDup } from '../../../src/dedupe/fates';
 import { togglePick } from '../../../src/dedupe/keepers';
-import { createJudge, isDup, toggleFate } from '../../../src/dedupe/verdicts';
-import { CRITERIA } from '../../../src/types/search';
+import { toggleFate } from '../../../src/dedupe/verdicts';
 import { makeTracks } from '../../support/tracks';
+import { verdictOn, waiving } from '../../support/verdicts';
 
 const COMPUTER = { onComputer: true, libraryId: 'L' };
 const APP = { status: 'local', rootId: 'music' };
 const CLOUD = { status: 'cloud' };
-const RULES = [{ position: 1, field: 'playCount', direction: 'max' }];
-
-/** The first track wins the tie, and so is the keeper. */
-const verdictOn = (list, choices, queued = []) => {
-    const members = makeTracks(list);
-    const search = { picks: [], rules: RULES, criteria: CRITERIA, keptIds: [], overrides: {}, ...choices };
-    const circumstances = { unreachableRootIds: new Set(), queuedIds: new Set(queued), markedIds: new Set(['other']) };
-    return { members, search, verdict: createJudge(search, circumstances)({ members }) };
-};
+const OTHER_WAIVER = { y: { keeperId: 'z', risks: ['rated'] } };
+const BOTH_WAIVERS = { waivers: { ...OTHER_WAIVER, ...waiving('otherPlace').waivers } };
 
 test.each([
     ['goes', [CLOUD, CLOUD], {}, [], { keptIds: ['x', 't1'] }],
     ['is queued', [CLOUD, CLOUD], {}, ['t1'], { keptIds: ['x', 't1'] }],
     ['is kept too', [CLOUD, CLOUD], { keptIds: ['x', 't1'] }, [], {}],
-    ['stays for a reason', [CLOUD, APP], {}, [], { overrides: { y: 'z', t1: 't0' } }],
-    ['is removed anyway', [CLOUD, APP], { overrides: { y: 'z', t1: 't0' } }, [], {}],
+    ['stays for a reason', [CLOUD, APP], {}, [], BOTH_WAIVERS],
+    ['is removed anyway', [CLOUD, APP], BOTH_WAIVERS, [], { ...BOTH_WAIVERS, keptIds: ['x', 't1'] }],
     ['stays for a lost keeper', [{}, CLOUD], { picks: ['t0'] }, [], {}],
 ])('turning round a track that %s changes its own choice and no other', (_, list, choices, queued, changed) => {
-    const others = { keptIds: ['x'], overrides: { y: 'z' } };
+    const others = { keptIds: ['x'], waivers: OTHER_WAIVER };
     const { members, search, verdict } = verdictOn(list, { ...others, ...choices }, queued);
     expect(toggleFate(search, verdict, members[1])).toEqual({ ...others, ...changed });
 });
@@ -35,7 +29,7 @@ test('a star moves within its group, is released by a second tap, and leaves oth
     expect(members.map((track) => togglePick(['x', 't0'], { members }, track))).toEqual([['x'], ['x', 't1']]);
 });
 
-const sharing = (fields, ...samePathIds) => ({ ...COMPUTER, ...fields, samePathIds });
+const sharing = (fields, samePathCount = 1) => ({ ...COMPUTER, ...fields, samePathCount });
 
 test.each([
     ["both are the app's copies", [APP, APP], {}, { outcome: 'goes' }],
@@ -61,24 +55,19 @@ test.each([
     ['the keeper is lost', [{}, CLOUD], { picks: ['t0'] }, { reason: 'keeperLost', canOverride: false }],
     [
         'it is kept too, and shares a path',
-        [COMPUTER, sharing({}, 'x')],
+        [COMPUTER, sharing({})],
         { keptIds: ['t1'] },
         { reason: 'keptToo', canOverride: true },
     ],
     [
         'it is in doubt, and shares a path',
-        [COMPUTER, sharing({ video: true }, 'x')],
+        [COMPUTER, sharing({ video: true })],
         {},
         { reason: 'samePath', canOverride: false },
     ],
-    ['its keeper is lost, and it shares a path', [{}, sharing({}, 'x')], { picks: ['t0'] }, { reason: 'keeperLost' }],
-    [
-        'one of two that share its path stays',
-        [COMPUTER, sharing({}, 't2', 'x'), sharing({}, 't1', 'x')],
-        {},
-        { reason: 'samePath' },
-    ],
-    ['it is lost, and once shared a path', [COMPUTER, { samePathIds: ['x'] }], {}, { outcome: 'goes' }],
+    ['its keeper is lost, and it shares a path', [{}, sharing({})], { picks: ['t0'] }, { reason: 'keeperLost' }],
+    ['one of two that share its path stays', [COMPUTER, sharing({}, 2), sharing({}, 2)], {}, { reason: 'samePath' }],
+    ['it is lost, and once shared a path', [COMPUTER, { samePathCount: 1 }], {}, { outcome: 'goes' }],
 ])("the second track's fate when %s", (_, list, choices, fate) => {
     const { members, verdict } = verdictOn(list, choices);
     expect(verdict.fateOf(members[1])).toMatchObject(fate);

@@ -3,8 +3,10 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { folderAt } from '../../../scripts/node/nodeFiles';
 import { openNodeSql } from '../../../scripts/node/nodeSql';
+import { mp3File } from '../../support/audioBytes';
+import { TAGS } from '../../support/entries';
 import { copyOfSong, libraryOf, testInterruptions } from '../../support/interruptions';
-import { tallyOf } from '../../support/testLibrary';
+import { tallyOf, TestLibrary } from '../../support/testLibrary';
 
 const [A, B, C] = ['a/01.mp3', 'b/01.mp3', 'c/01.mp3'];
 const onComputer = (cloudId, fields) => ({ cloudId, filePath: `/Music/${cloudId}.mp3`, ...fields });
@@ -24,9 +26,10 @@ const addChosenFile = async (library) => {
     return library;
 };
 
-/** B is replaced by its keeper. C went for a keeper that has since been deleted, so it is held. */
-const withReplacedAndHeld = async () => {
-    const library = await purge(await libraryOf('0.mp3', C));
+/** B is safe to delete. C is another song, whose keeper has since been deleted, so it is held. */
+const withSafeAndHeld = async () => {
+    const other = mp3File({ ...TAGS, kbps: 32 });
+    const library = await purge(await TestLibrary.with({ '0.mp3': other, [C]: other }));
     await library.commands.deleteTracks(library.idsOf('0.mp3'));
     fs.rmSync(library.at('0.mp3'));
     for (const [index, name] of [A, B].entries()) library.write(name, copyOfSong(index + 2));
@@ -93,22 +96,22 @@ testInterruptions({
         ends: { records: [A, 'app/chosen.mp3', B], files: [A, 'app/chosen.mp3', B] },
     },
 
-    'Empty trash, with one entry replaced and one held': {
-        build: withReplacedAndHeld,
+    'Empty trash, with one entry safe to delete and one held': {
+        build: withSafeAndHeld,
         act: (library) => library.emptyTrash(),
         ends: { records: [A], files: [A], trash: [C] },
     },
 
-    "the trash's expiry at launch, with one entry replaced and one held": {
+    "the trash's expiry at launch, with one entry safe to delete and one held": {
         build: async () => {
-            const library = await withReplacedAndHeld();
+            const library = await withSafeAndHeld();
             await editTrash(library, { trashedAt: '2020-01-01T00:00:00.000Z' });
             return library;
         },
         ends: { records: [A], files: [A], trash: [C] },
     },
 
-    'settling at launch a move that a kill cut short': {
+    'finishing at launch a move that a kill cut short': {
         build: async () => {
             const library = await purge(await libraryOf(A, B));
             await editTrash(library, { state: 'moving', witnessIds: library.idsOf(A) });

@@ -43,7 +43,7 @@ describe('a newer export', () => {
     });
 
     test.each([
-        ['is no newer than the entry', on(2), on(2), false],
+        ['is older than the playlist that gave the entry', on(3, { whole: false }), on(2), false],
         ['is undated, as the entry was', on(2, { date: undefined }), on(2, { date: undefined }), true],
         [
             'has no library id, as the entry had none',
@@ -122,7 +122,7 @@ describe('a newer export', () => {
             const library = await imported(X);
             const before = library.all('tracks');
             expect(await library.importExport([{ ...X, title: 'Old' }, Y], options)).toMatchObject({
-                outdated: true,
+                newerExport: 'imported',
                 added: 0,
             });
             expect(library.all('tracks')).toBe(before);

@@ -58,14 +58,14 @@ describe('choosing what goes', () => {
     });
 
     test.each([
-        ['a', { held: { keeperUnreachable: 1 } }],
-        ['b', { staying: { unreachable: 1 } }],
-    ])('nothing is purged for or from a folder that cannot be read (%s)', async (folder, plan) => {
+        ['a', 'keeperUnreachable'],
+        ['b', 'unreachable'],
+    ])('nothing is purged for or from a folder that cannot be read (%s)', async (folder, reason) => {
         const library = await searched();
         for (const name of [A, B]) library.write(name);
         for (const name of ['a', 'b']) await library.importFolder(name);
         fs.renameSync(library.at(folder), library.at('away'));
-        expect(await library.plan()).toMatchObject(plan);
+        expect([(await library.plan()).groups, (await library.fates())['01.mp3']]).toEqual([[], reason]);
         await library.purge({ trash: false });
         expect(library.all('tracks')).toHaveLength(2);
     });

@@ -42,7 +42,7 @@ test.each([
     { discNumber: 2 },
     { advisory: 'clean' },
     { video: true },
-    { appleMusic: true },
+    { ownership: 'appleMusic' },
 ])('tracks leave the lists when a newer export gives their keeper %j', async (fields) => {
     const library = await purgedForK({ trackNumber: 1, discNumber: 1, advisory: 'explicit' });
     await library.importEntries(entry('K', fields));

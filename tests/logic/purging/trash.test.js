@@ -76,21 +76,27 @@ test('a restore records the name that the disk gave', async () => {
     expect(library.remains).toEqual({ records: names, files: names, trash: 0 });
 });
 
-test('Empty trash deletes what is replaced, and an entry follows a keeper that is purged in its turn', async () => {
+test('Empty trash deletes what is safe to delete, and an entry follows a keeper that is purged in its turn', async () => {
     library.write('d.mp3');
     await library.importFolder();
     await library.star('d.mp3');
     await library.purge();
-    expect(await library.emptyTrash()).toEqual({ deleted: 3, freedBytes: 3 * SONG.length, held: [] });
+    expect(await library.emptyTrash()).toEqual({ deleted: 3, freedBytes: 3 * SONG.length, held: {} });
     expect(library.remains).toEqual({ records: ['d.mp3'], files: ['d.mp3'], trash: 0 });
 });
 
-test('an entry whose keeper was deleted is held, though another copy is imported, until the user insists', async () => {
+test('entries whose keeper was deleted are held until the user insists', async () => {
     await library.commands.deleteTracks(library.idsOf(A));
-    await library.importFolder();
-    expect(await library.emptyTrash()).toMatchObject({ deleted: 0, held: library.trashIds() });
+    expect(await library.emptyTrash()).toMatchObject({ deleted: 0, held: { [B]: 'noCopy', [C]: 'noCopy' } });
     await library.commands.deleteTrashEntries(library.trashIds(), true);
-    expect(library.remains).toEqual({ records: [A], files: [A], trash: 0 });
+    expect(library.remains).toEqual({ records: [], files: [A], trash: 0 });
+});
+
+test("once the keeper's file is gone, a restored twin makes the other entry safe to delete", async () => {
+    fs.rmSync(library.at(A));
+    await library.commands.restore(library.trashIds().slice(0, 1));
+    expect(await library.emptyTrash()).toMatchObject({ deleted: 1 });
+    expect(library.remains).toEqual({ records: [A, B], files: [B], trash: 0 });
 });
 
 test("the app's own copies go to the trash and come back without being copied", async () => {

@@ -224,7 +224,7 @@ test("a copy whose restore into the app can't be settled yet is no leftover, and
     });
     await library.launch(stuck);
     await expect(library.restoreAll()).rejects.toThrow('Busy');
-    expect(await library.commands.findLeftoverCopies()).toEqual([]);
+    expect((await library.commands.measureLeftoverCopies()).tally).toEqual({ count: 0, bytes: 0 });
     await library.launch((adapter) => ({ ...adapter, canRead: async (root) => root !== 'music' }));
     await library.launch();
     expect(library.remains).toMatchObject({ records: [A, expect.stringContaining('01.mp3')], trash: 0 });

@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { openNodeSql } from '../../../scripts/node/nodeSql';
 import { filesUnder, SONG } from '../../support/songs';
 import { TestLibrary } from '../../support/testLibrary';
 
@@ -79,7 +80,7 @@ test("an export's Location never gives access to a file outside the music folder
     const places = library.all('tracks').map((track) => library.engine.catalog.fileRefOf(track)?.path);
     expect(places).toEqual(['a.mp3', ...locations.map(() => undefined), 'inside.mp3']);
     await library.search();
-    expect(await library.purge()).toMatchObject({ removed: 1, trashed: 1 });
+    expect(await library.purge()).toMatchObject({ removed: 5, trashed: 1 });
     for (const file of [...outside, library.at('notes.db')]) expect(fs.readFileSync(file)).toEqual(SONG);
 });
 
@@ -149,4 +150,65 @@ describe('the dead check', () => {
         await library.commands.deleteDeadTracks(ids);
         expect([library.remains.records, statuses(library)]).toEqual([['b.mp3'], ['local']]);
     });
+});
+
+test('when the disk fills as a record is written, the earlier files have theirs and no copy is left without', async () => {
+    const library = await TestLibrary.with([]);
+    const names = ['1.mp3', '2.mp3', '3.mp3', '4.mp3'];
+    for (const name of names) library.write(name);
+    const copies = () => filesUnder(path.join(library.home, 'music'));
+    const { exec } = library.sql;
+    library.sql.exec = (sql) =>
+        sql === 'COMMIT' && copies().length > 2 ? Promise.reject(new Error('ENOSPC')) : exec(sql);
+    await expect(library.importChosen(...names)).rejects.toMatchObject({ title: 'Storage is full' });
+    await library.launch();
+    expect([statuses(library), library.remains.records]).toEqual([['local', 'local'], copies()]);
+});
+
+test('a chosen file whose kept copy has gone makes its track local again', async () => {
+    const library = await TestLibrary.with([]);
+    library.write('a.mp3');
+    await library.importChosen('a.mp3');
+    fs.rmSync(path.join(library.home, 'music', library.all('tracks')[0].filePath));
+    await library.commands.recheck();
+    expect(statuses(library)).toEqual(['dead']);
+    await library.importChosen('a.mp3');
+    await library.commands.recheck();
+    expect(statuses(library)).toEqual(['local']);
+});
+
+test('failures last through other imports and a refused export, until they are mended or dismissed', async () => {
+    const library = await TestLibrary.with({ 'in/a.mp3': 'junk', 'in/b.mp3': 'junk' });
+    const failed = () => library.all('importFailures').map(({ name }) => name);
+    await library.importChosen('in/a.mp3');
+    await library.importEntries({ cloudId: 'X', playCount: -1 });
+    await library.commands.importExport({ open: async () => ({ root: 'music', path: 'none.xml' }) });
+    await library.importFolder();
+    expect(failed()).toEqual(['in/a.mp3', 'in/b.mp3', 'a.mp3', 'Tête-à-tête • Оркестр']);
+    library.write('in/a.mp3');
+    await library.importFolder();
+    await library.importChosen('in/a.mp3');
+    await library.importEntries({ cloudId: 'X' });
+    expect(failed()).toEqual(['in/b.mp3']);
+    await library.commands.clearImportFailures();
+    expect(failed()).toEqual([]);
+});
+
+test('starting afresh goes on after a kill, and then leaves leftover copies alone', async () => {
+    const library = await TestLibrary.with([]);
+    const names = Array.from({ length: 60 }, (_, index) => `${index}.mp3`);
+    for (const name of names) library.write(name);
+    await library.importChosen(...names);
+    library.sql = openNodeSql(':memory:');
+    await library.open();
+    const { files } = library.engine;
+    const { sizeOf } = files;
+    files.sizeOf = (file) => (library.all('tracks').length > 0 ? Promise.reject(new Error('Killed')) : sizeOf(file));
+    await library.commands.runLaunchChecks();
+    expect(library.all('tracks')).toHaveLength(25);
+    await library.launch();
+    expect(library.all('tracks')).toHaveLength(60);
+    await library.commands.deleteTracks([library.all('tracks')[0].id]);
+    await library.launch();
+    expect((await library.commands.measureLeftoverCopies()).tally).toEqual({ count: 1, bytes: SONG.length });
 });

@@ -1,0 +1,165 @@
+// A purge follows the search, but the trash deletes a file without asking only for a sure match.
+import fs from 'node:fs';
+import { openNodeSql } from '../../../scripts/node/nodeSql';
+import { DEFAULT_RULES } from '../../../src/types/search';
+import * as make from '../../support/audioBytes';
+import { TAGS } from '../../support/entries';
+import { tallyOf, TestLibrary } from '../../support/testLibrary';
+
+const song = (fields) => make.mp3File({ ...TAGS, seconds: 30, ...fields });
+const ID3 = make.id3v2(3, { TIT2: '\0Tide', TPE1: '\0Band', TALB: '\0First' });
+const COMMENTS = ['TITLE=Tide', 'ARTIST=Band', 'ALBUM=First'];
+const ITEMS = Object.entries({ '©nam': 'Tide', '©ART': 'Band', '©alb': 'First' }).map(([type, text]) =>
+    make.box(type, make.mp4Data(text)),
+);
+const wav = (audio, padding = '') => make.wavFile({ audio, before: make.riffChunk('id3 ', make.join(ID3, padding)) });
+const overwritten = (bytes, fill, length) => Buffer.from(bytes).fill(fill, 100_000, 100_000 + length);
+
+/** Thirty seconds in each format. `note` changes the tags and not the audio. */
+const FORMATS = {
+    mp3: (note) => song({ genre: note }),
+    m4a: (note = '') => make.m4aFile({ seconds: 30, items: [...ITEMS, make.box('©cmt', make.mp4Data(note))] }),
+    flac: (note) =>
+        make.flacFile({ seconds: 30, blocks: [make.flacBlock(4, make.vorbisComments(...COMMENTS, `NOTE=${note}`))] }),
+    ogg: (note) => make.opusFile({ seconds: 30, comments: [...COMMENTS, `NOTE=${note}`] }),
+    wav: (note) => wav(make.filler(480_000), note),
+};
+
+const purged = async (files, options) => {
+    const library = await TestLibrary.with(files);
+    await library.search(options, DEFAULT_RULES);
+    await library.purge();
+    return library;
+};
+
+/** What is still held after 31 days and Empty trash. */
+const heldIn = async (library) => {
+    await library.launchAfter(31);
+    const { held } = await library.emptyTrash();
+    expect(library.remains.trash).toBe(Object.keys(held).length);
+    return held;
+};
+
+test.each([
+    ['a take 1 s longer', 'otherLength', song(), song({ seconds: 31, recording: 1 })],
+    ['an equal part of one book', 'otherAudio', song(), song({ recording: 1 })],
+    ['such a part with longer tags', 'otherAudio', song(), song({ recording: 1, genre: 'Folk' })],
+    ['a live take', 'otherAlbum', song(), song({ album: 'Live', kbps: 64 }), ['title', 'artist', 'duration']],
+    ['a cover', 'otherSong', song(), song({ artist: 'Other', kbps: 64 }), ['title']],
+    [
+        'the whole of a headerless mp3',
+        'otherLength',
+        ...[875, 1250].map((count) => make.join(ID3, make.mp3Frames(count))),
+        ['title'],
+    ],
+    ['the twin of a keeper with a small hole', 'otherAudio', overwritten(song(), make.noise(2000), 2000), song()],
+])('%s is trashed but held: %s', async (...[, reason, a, b, criteria]) => {
+    expect(await heldIn(await purged({ 'a.mp3': a, 'b.mp3': b }, criteria && { criteria }))).toEqual({
+        'b.mp3': reason,
+    });
+});
+
+test.each([
+    [30.24, {}],
+    [30.27, { 'b.mp3': 'otherLength' }],
+])('beside 30 s, another encoding of %s s leaves %j held', async (seconds, held) => {
+    expect(
+        await heldIn(await purged({ 'a.mp3': song(), 'b.mp3': song({ seconds, kbps: 64, title: 'TIDE' }) })),
+    ).toEqual(held);
+});
+
+describe.each(Object.entries(FORMATS))('%s', (format, fileWith) => {
+    const [a, b] = [`a.${format}`, `b.${format}`];
+
+    test('a copy that differs only in its tags is deleted', async () => {
+        const library = await purged({ [a]: fileWith(), [b]: fileWith('A longer note') });
+        expect([await heldIn(library), library.remains.files]).toEqual([{}, [a]]);
+    });
+
+    test('the twin of a keeper with one wrong byte is held', async () => {
+        const library = await purged({ [a]: overwritten(fileWith(), 1, 1), [b]: fileWith('A longer note') });
+        expect(await heldIn(library)).toEqual({ [b]: 'otherAudio' });
+    });
+
+    test.each(format === 'wav' ? [0, 0xff] : [0xff, 'junk'])(
+        'a keeper filled in part with %s loses to its twin',
+        async (fill) => {
+            const broken = overwritten(fileWith(), fill === 'junk' ? make.noise(170_000) : fill, 170_000);
+            const library = await purged({ [a]: broken, [b]: fileWith() });
+            await library.purge();
+            await heldIn(library);
+            expect(library.remains).toMatchObject({ records: [b], files: [b] });
+        },
+    );
+});
+
+test('a whole wav that ends in 11 s of silence is held beside a poor mp3', async () => {
+    const quiet = wav(make.join(make.filler(19 * 16_000), make.zeros(11 * 16_000)));
+    expect(await heldIn(await purged({ 'a.wav': quiet, 'b.mp3': song({ kbps: 32 }) }))).toEqual({
+        'a.wav': 'mayBeSilence',
+    });
+});
+
+test('a file whose audio differed stays held when its keeper goes for another encoding', async () => {
+    const library = await purged({ 'a.mp3': song(), 'b.mp3': song({ recording: 1 }) });
+    await library.emptyTrash();
+    library.write('c.mp3', song({ kbps: 320 }));
+    await library.importFolder();
+    await library.purge();
+    expect(await heldIn(library)).toEqual({ 'b.mp3': 'otherAudio' });
+});
+
+test('a keeper in a folder that cannot be read is not gone, so no other file stands in for it', async () => {
+    const library = await TestLibrary.with([]);
+    for (const name of ['card/a.mp3', 'card/b.mp3', 'phone/c.mp3']) library.write(name);
+    await library.importFolder('card');
+    await library.search();
+    await library.purge();
+    await library.importFolder('phone');
+    fs.renameSync(library.at('card'), library.at('away'));
+    expect(await heldIn(library)).toEqual({ 'b.mp3': 'keeperUnreadable' });
+});
+
+describe.each([
+    ['a live take', song({ album: 'Live', kbps: 64 }), ['noCopy']],
+    ['a longer take', song({ seconds: 31 }), ['otherLength']],
+    ['other audio of its size', song({ recording: 1 }), ['otherAudio']],
+    ['another encoding', song({ kbps: 64 }), []],
+])('with only %s in the library, the studio take', (_, other, reasons) => {
+    const withLeftover = async () => {
+        const library = await TestLibrary.with([]);
+        library.write('a.mp3', song());
+        library.write('b.mp3', other);
+        await library.importChosen('a.mp3', 'b.mp3');
+        await library.commands.deleteTracks([library.all('tracks')[0].id]);
+        expect(await tallyOf(library.commands.trashLeftoverCopies())).toEqual({ trashed: 1 });
+        return library;
+    };
+
+    test(`as a leftover copy is held for [${reasons}]`, async () => {
+        expect(Object.values(await heldIn(await withLeftover()))).toEqual(reasons);
+    });
+
+    test(`after starting afresh is held for [${reasons}]`, async () => {
+        const library = await withLeftover();
+        library.sql = openNodeSql(':memory:');
+        await library.launch();
+        expect(Object.values(await heldIn(library))).toEqual(reasons);
+    });
+});
+
+test.each([{}, TAGS])(
+    '100 entries without a keeper, all of one size and tagged %j, cost a few opens each',
+    async (tags) => {
+        const fileFor = (index) => make.mp3File({ ...tags, seconds: 1, kbps: 32, recording: index });
+        const library = await TestLibrary.with(
+            Object.fromEntries(Array.from({ length: 100 }, (_, index) => [`${index}.mp3`, fileFor(index)])),
+        );
+        fs.mkdirSync(`${library.home}/trash`, { recursive: true });
+        for (let index = 50; index < 150; index++) fs.writeFileSync(`${library.home}/trash/${index}`, fileFor(index));
+        await library.launch();
+        const reading = jest.spyOn(library.engine.files, 'reading');
+        expect((await library.emptyTrash()).deleted).toBe(50);
+        expect(reading.mock.calls.length).toBeLessThan(600);
+    },
+);
