@@ -1,4 +1,4 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { Platform } from 'react-native';
 import { StorageFull } from '../../types/errors';
 import type { SqlConnection } from '../../types/storage';
@@ -13,8 +13,28 @@ const rethrow = (error: unknown): never => {
 
 export const deleteDeviceDatabase = (): Promise<void> => deleteDatabaseAsync(DATABASE_NAME);
 
+/**
+ * An exclusive lock lets WAL do without its shared-memory file, which a browser lacks and a full disk has no room for.
+ * But on Android a reload leaves the old connection open (expo/expo#46813), and its lock would shut the app out. So there
+ * the lock is taken only if the database can't be read without it, and on a new connection, since the first read decides.
+ */
+const openDatabase = async (): Promise<SQLiteDatabase> => {
+    if (Platform.OS === 'android') {
+        const unlocked = await openDatabaseAsync(DATABASE_NAME);
+        try {
+            await unlocked.execAsync('PRAGMA user_version');
+            return unlocked;
+        } catch {
+            await unlocked.closeAsync();
+        }
+    }
+    const locked = await openDatabaseAsync(DATABASE_NAME);
+    await locked.execAsync('PRAGMA locking_mode = EXCLUSIVE');
+    return locked;
+};
+
 export const openDeviceSql = async (): Promise<SqlConnection> => {
-    const database = await openDatabaseAsync(DATABASE_NAME);
+    const database = await openDatabase();
     return {
         exec: (sql) => database.execAsync(sql).catch(rethrow),
         run: async <Row>(sql: string, values: (string | number)[]) => {

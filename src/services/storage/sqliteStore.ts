@@ -10,12 +10,9 @@ import { CURRENT_FORMAT, hasTable, inTransaction, migrate, readFormat } from './
 
 const PAGE_ROWS = 4000;
 
-/**
- * An exclusive lock lets WAL do without its shared-memory file, which can't be made on a full disk. Sync is full because
- * a file is removed once its intent is committed, so a commit must survive a power cut.
- */
-const PRAGMAS = `PRAGMA locking_mode = EXCLUSIVE; PRAGMA page_size = 16384; PRAGMA journal_mode = WAL;
-    PRAGMA synchronous = FULL; PRAGMA journal_size_limit = 1000000`;
+/** Sync is full because a file is removed once its intent is committed, so a commit must survive a power cut. */
+const PRAGMAS = `PRAGMA page_size = 16384; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;
+    PRAGMA journal_size_limit = 1000000`;
 
 const DAMAGE = /database disk image is malformed|file is not a database|malformed database schema|no such table/;
 

@@ -2,7 +2,7 @@
 import Database from 'better-sqlite3';
 import fs from 'node:fs';
 import path from 'node:path';
-import { onDisk, phone } from './phone';
+import { isAndroid, onDisk, phone } from './phone';
 
 class NativeStatement {
     async runAsync(_database, values) {
@@ -41,6 +41,11 @@ class NativeDatabase {
         this.connection.close();
     }
 }
+
+/** What a reload of the JavaScript does. Android clears its list of connections before it goes through it to close them. */
+export const destroySqliteModule = () => {
+    if (!isAndroid) phone.database.close();
+};
 
 export const nativeSqlite = {
     NativeDatabase,
