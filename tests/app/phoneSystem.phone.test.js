@@ -66,7 +66,7 @@ test('the folder picker gives a name and a URI, or nothing, and a folder with op
 });
 
 describe('sharing', () => {
-    test('takes every printable ASCII character in a name, and keeps only the last file', async () => {
+    test('takes every printable ASCII character in a name', async () => {
         for (const character of PRINTABLE_ASCII) {
             const name = `Mix ${character}41 é.txt`;
             expect(await shareText(name, 'é')).toBe(true);
@@ -77,7 +77,16 @@ describe('sharing', () => {
             });
         }
         await shareText('..', '');
-        expect(filesUnder(onDisk('cache'))).toEqual(['outbox/_']);
+        expect(phone.shared.pop().name).toBe('_');
+    });
+
+    test('leaves a file for a slow receiver, and clears it with a share an hour later', async () => {
+        for (const text of ['first', 'second']) await shareText('List.txt', text);
+        expect(phone.shared.map(({ bytes }) => String(bytes))).toEqual(['first', 'second']);
+        const later = Date.now() + 3_600_000;
+        const clock = jest.spyOn(Date, 'now').mockReturnValue(later);
+        await shareText('Later.txt', '').finally(() => clock.mockRestore());
+        expect(filesUnder(onDisk('cache'))).toEqual([expect.stringMatching(/\/Later\.txt$/)]);
     });
 
     test("gives a list's own type, and a song from a picked folder", async () => {

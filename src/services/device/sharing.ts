@@ -1,21 +1,36 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 import * as Sharing from 'expo-sharing';
 import { audioTypeOf } from '../../formats/fileNames';
 import type { FileRef } from '../../types/files';
+import { newId } from '../../utils/ids';
 import { deviceFiles } from './files';
 import { uriOf } from './fileUris';
 
+const READING_TIME_MS = 60 * 60 * 1000;
+
 /**
- * Android shares only the app's own files, so each goes through the cache. The last one is cleared by the next.
+ * Android reports a share as done before the receiver has read the file. So each share has a folder of its own, named by
+ * its time, and the earlier ones are cleared only when none of them is recent.
+ */
+const newShareFolder = async (): Promise<Directory> => {
+    const outbox = new Directory(Paths.cache, 'outbox');
+    const isRecent = (name: string) => Math.abs(Date.now() - parseInt(name, 10)) < READING_TIME_MS;
+    if (outbox.exists && !(await readDirectoryAsync(outbox.uri)).some(isRecent)) outbox.delete();
+    const folder = new Directory(outbox, `${Date.now()}-${newId()}`);
+    folder.create({ intermediates: true });
+    return folder;
+};
+
+/**
+ * Android shares only the app's own files, so each goes through the cache.
  * `mimeType` is for Android; iOS goes by the name's extension.
  */
 const share = async (name: string, mimeType: string, write: (file: FileRef) => Promise<unknown>): Promise<boolean> => {
     if (!(await Sharing.isAvailableAsync())) return false;
-    const outbox = new Directory(Paths.cache, 'outbox');
-    if (outbox.exists) outbox.delete();
-    outbox.create();
+    const folder = await newShareFolder();
     // A slash, `.` or `..` would name a folder.
-    const file = { root: outbox.uri, path: name.replace(/\/|^\.{0,2}$/g, '_') };
+    const file = { root: folder.uri, path: name.replace(/\/|^\.{0,2}$/g, '_') };
     await write(file);
     await Sharing.shareAsync(uriOf(file), { mimeType });
     return true;

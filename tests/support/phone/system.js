@@ -31,7 +31,11 @@ export const sharing = {
     shareAsync: async (uri, { mimeType }) => {
         if (!uri.startsWith('file:')) throw new Error('Only local file URLs are supported');
         if (!mayTouch(uri)) throw new Error('Not allowed to read file under given URL');
-        phone.shared.push({ name: path.basename(pathOfUri(uri)), mimeType, bytes: fs.readFileSync(pathOfUri(uri)) });
+        const file = pathOfUri(uri);
+        const share = { name: path.basename(file), mimeType, bytes: fs.readFileSync(file) };
+        // Android resolves when its chooser returns, and the receiver reads the file whenever it gets to it.
+        if (isAndroid) Object.defineProperty(share, 'bytes', { get: () => fs.readFileSync(file) });
+        phone.shared.push(share);
     },
 };
 
