@@ -89,6 +89,29 @@ journey('a sheet slides in and out, and a card fades, as a sheet does with reduc
     for (const name of ['Sort', 'Close']) assert.equal(await motionAfter(app, name), 'fades,dims');
 });
 
+journey(
+    'with large text on a small phone, each badge and button keeps its label whole on one line',
+    {},
+    async (app) => {
+        const assertOneLine = async (text) => {
+            const label = app.page.getByText(text, { exact: true }).filter({ visible: true }).last();
+            const shape = await label.evaluate((one) => ({
+                lines: Math.round(one.clientHeight / parseFloat(getComputedStyle(one).lineHeight)),
+                cut: one.scrollWidth > one.clientWidth || one.getBoundingClientRect().right > innerWidth,
+            }));
+            assert.deepEqual(shape, { lines: 1, cut: false }, text);
+        };
+        await app.page.setViewportSize({ width: 320, height: 568 });
+        await app.scaleText(1.5);
+        await importTracks(app, [{ filePath: '/a.mp3' }]);
+        await app.control(/^Tide, /).click({ delay: 700 });
+        for (const text of ['on your computer', 'Add to new playlist']) await assertOneLine(text);
+        await app.goTo('Dead Tracks');
+        await app.tap('On your computer (1)');
+        for (const text of ['on your computer', 'On your computer (1)', 'Recheck']) await assertOneLine(text);
+    },
+);
+
 journey('a held seek thumb stays under the finger while the track plays', {}, async (app) => {
     await app.tap('Import audio files');
     await app.pick(/^Chosen files/, ['tests/fixtures/audio-long/song.mp3']);

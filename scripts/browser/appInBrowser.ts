@@ -101,6 +101,18 @@ export class AppInBrowser {
         }
     }
 
+    /** Enlarges the theme's text, and not the icons, as a phone's setting for large text does. Lasts until a reload. */
+    async scaleText(factor: number): Promise<void> {
+        const rules = ['font-size', 'line-height'].flatMap((property) =>
+            Array.from(
+                { length: 40 },
+                (_, px) =>
+                    `[style*=Jakarta][style*="${property}: ${px}px"] { ${property}: ${px * factor}px !important }`,
+            ),
+        );
+        await this.page.addStyleTag({ content: rules.join('') });
+    }
+
     async goTo(pageTitle: string): Promise<void> {
         await this.tap('Open menu');
         await this.tap(pageTitle);

@@ -15,7 +15,7 @@ export const Badge = ({ children, tone = 'plain' }: BadgeProps) => {
             ? { color: colors.onHighlight, borderColor: colors.highlight, backgroundColor: colors.highlight }
             : { color, borderColor: color };
     return (
-        <Text variant="labelSmall" style={[styles.badge, paint]}>
+        <Text variant="labelSmall" numberOfLines={1} style={[styles.badge, paint]}>
             {children}
         </Text>
     );
@@ -23,12 +23,11 @@ export const Badge = ({ children, tone = 'plain' }: BadgeProps) => {
 
 const styles = StyleSheet.create({
     badge: {
-        maxWidth: 72,
+        flexShrink: 0,
         borderWidth: 1,
         borderRadius: 8,
         paddingHorizontal: 5,
         paddingBottom: 1,
-        textAlign: 'center',
         overflow: 'hidden',
     },
 });

@@ -1,8 +1,8 @@
 import { DrawerActions, useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Appbar, Text } from 'react-native-paper';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useShortcuts } from '../hooks/useShortcuts';
 import { openGetDuplicates } from '../store/actions/searching';
@@ -34,14 +34,11 @@ interface PageFrameProps {
 export const PageFrame = ({ title, subtitle, stacked, scrolls, onGet, actions, footer, children }: PageFrameProps) => {
     const { colors } = useAppTheme();
     const navigation = useNavigation();
-    // Paper's app bar has a fixed height, so it is given room for large text and for a title of two lines.
-    const textScale = Math.max(1, Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE));
-    const height = (title.length > 12 ? 80 : 64) * textScale;
     useShortcuts({ get: onGet ?? openGetDuplicates });
     return (
         <LinearGradient colors={[colors.background, colors.backgroundEnd]} style={styles.fill}>
             <SafeAreaView style={styles.fill}>
-                <Appbar style={[styles.header, { height }]}>
+                <View style={styles.header}>
                     {stacked ? (
                         <IconButton icon="arrow-back" label="Back" onPress={navigation.goBack} />
                     ) : (
@@ -63,7 +60,7 @@ export const PageFrame = ({ title, subtitle, stacked, scrolls, onGet, actions, f
                         {!!subtitle && <Caption maxFontSizeMultiplier={MAX_TEXT_SCALE}>{subtitle}</Caption>}
                     </View>
                     {actions}
-                </Appbar>
+                </View>
                 {scrolls ? (
                     <ScrollView contentContainerStyle={styles.column}>{children}</ScrollView>
                 ) : (
@@ -77,7 +74,7 @@ export const PageFrame = ({ title, subtitle, stacked, scrolls, onGet, actions, f
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },
-    header: { paddingHorizontal: 9, backgroundColor: 'transparent' },
+    header: { flexDirection: 'row', alignItems: 'center', minHeight: 64, paddingHorizontal: 9, paddingVertical: 6 },
     titles: { flex: 1, marginLeft: 4 },
     column: { padding: GUTTER, paddingTop: 4, gap: 18 },
     footer: { paddingHorizontal: GUTTER, paddingVertical: 12 },

@@ -12,7 +12,7 @@ interface PillButtonProps {
     disabled?: boolean;
 }
 
-/** A button. Paper's own cuts its label to one line, which large text doesn't survive. */
+/** A button. Its label takes a second line only if it is wider than the whole page or card; Paper's would be cut off. */
 export const PillButton = ({ label, onPress, tone = 'plain', icon, disabled }: PillButtonProps) => {
     const { colors } = useAppTheme();
     const [backgroundColor, color] = {
@@ -41,7 +41,7 @@ export const PillButton = ({ label, onPress, tone = 'plain', icon, disabled }: P
 };
 
 const styles = StyleSheet.create({
-    pill: { minHeight: TAP_SIZE, borderRadius: TAP_SIZE / 2, justifyContent: 'center' },
+    pill: { minHeight: TAP_SIZE, minWidth: 96, borderRadius: TAP_SIZE / 2, justifyContent: 'center' },
     content: {
         flexDirection: 'row',
         alignItems: 'center',

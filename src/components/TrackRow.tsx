@@ -54,17 +54,25 @@ export const TrackRow = ({ track, onPress, onLongPress, highlighted, checked, no
                     </View>
                 )}
                 <View style={styles.texts}>
-                    {/* A file's name is all that tells untagged files apart, so it is shown whole. */}
-                    <Text variant="titleMedium" numberOfLines={isBlank(track.title) ? undefined : 1}>
-                        {shownTitle(track)}
-                    </Text>
-                    <Caption numberOfLines={1}>{bylineOf(track)}</Caption>
-                    <Caption style={styles.facts}>{facts}</Caption>
+                    <View style={styles.line}>
+                        {/* A file's name is all that tells untagged files apart, so it is shown whole. */}
+                        <Text
+                            variant="titleMedium"
+                            numberOfLines={isBlank(track.title) ? undefined : 1}
+                            style={styles.texts}
+                        >
+                            {shownTitle(track)}
+                        </Text>
+                        <Caption>{lengthOf(track)}</Caption>
+                    </View>
+                    <View style={[styles.line, styles.wrapping]}>
+                        <Caption numberOfLines={1} style={styles.byline}>
+                            {bylineOf(track)}
+                        </Caption>
+                        <Badge tone={isWhole(track) ? 'plain' : 'warning'}>{statusOf(track)}</Badge>
+                    </View>
+                    <Caption>{facts}</Caption>
                     {!!note && <Text variant="labelMedium">{note}</Text>}
-                </View>
-                <View style={styles.side}>
-                    <Caption>{lengthOf(track)}</Caption>
-                    <Badge tone={isWhole(track) ? 'plain' : 'warning'}>{statusOf(track)}</Badge>
                 </View>
             </Touchable>
             {trailing && <View style={styles.trailing}>{trailing}</View>}
@@ -86,6 +94,8 @@ const styles = StyleSheet.create({
     trailing: { paddingRight: 9, paddingLeft: 2 },
     check: { width: 48, alignItems: 'center' },
     texts: { flex: 1 },
-    facts: { fontSize: 11 },
-    side: { alignItems: 'flex-end', gap: 4 },
+    line: { flexDirection: 'row', alignItems: 'center', columnGap: 8 },
+    // A badge that would leave the byline less than its basis moves under it.
+    wrapping: { flexWrap: 'wrap' },
+    byline: { flexGrow: 1, flexBasis: 104 },
 });
