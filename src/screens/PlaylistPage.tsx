@@ -33,19 +33,7 @@ export const PlaylistPage = ({ route }: PageProps<'Playlist'>) => {
             stacked
             title={playlist.name}
             subtitle={pluralize(tracks.length, 'track')}
-            actions={
-                <>
-                    {playlist.kind === 'cloudPurge' && (
-                        <IconButton
-                            icon="grid-outline"
-                            label="Detailed list"
-                            disabled={tracks.length === 0}
-                            onPress={() => exportPlaylist(playlist, 'details')}
-                        />
-                    )}
-                    <IconButton icon="create-outline" label="Rename" onPress={() => renameOnePlaylist(playlist)} />
-                </>
-            }
+            actions={<IconButton icon="create-outline" label="Rename" onPress={() => renameOnePlaylist(playlist)} />}
             footer={
                 <ButtonRow>
                     <PillButton
@@ -54,6 +42,13 @@ export const PlaylistPage = ({ route }: PageProps<'Playlist'>) => {
                         disabled={tracks.length === 0}
                         onPress={() => exportPlaylist(playlist, 'text')}
                     />
+                    {playlist.kind === 'cloudPurge' && (
+                        <PillButton
+                            label="Detailed list"
+                            disabled={tracks.length === 0}
+                            onPress={() => exportPlaylist(playlist, 'details')}
+                        />
+                    )}
                     <PillButton
                         tone="destructive"
                         label="Delete playlist"

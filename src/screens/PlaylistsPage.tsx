@@ -26,21 +26,25 @@ const renderPlaylist: ListRenderItem<Playlist> = ({ item }) => (
 
 export const PlaylistsPage = () => {
     const playlists = useCatalog((state) => state.playlists);
-    const musicLists = useMusicLists() ?? [];
-    const toDelete = musicLists.reduce((count, list) => count + list.toDelete.length, 0);
+    const musicLists = useMusicLists();
+    const toDelete = musicLists?.reduce((count, list) => count + list.toDelete.length, 0);
     return (
         <PageFrame title="Playlists">
-            {musicLists.length > 0 && (
+            {!!musicLists?.length && (
                 <View style={OPTION_LIST}>
                     <OptionRow
                         icon="laptop-outline"
                         title="To delete in Music"
-                        detail={`${pluralize(toDelete, 'copy', 'copies')} on your computer, and the keepers to check`}
+                        detail={
+                            toDelete
+                                ? `${pluralize(toDelete, 'copy', 'copies')} on your computer, and the keepers to check`
+                                : 'The keepers to check before you delete cloud tracks'
+                        }
                         onPress={openMusicLists}
                     />
                 </View>
             )}
-            {playlists.length === 0 ? (
+            {playlists.length === 0 && musicLists?.length === 0 ? (
                 <EmptyState
                     icon="list-outline"
                     title="No playlists"
