@@ -22,6 +22,13 @@ const zones = LAYERS.map((layer, depth) => ({
     message: 'Imports point down the layers.',
 }));
 
+const THE_ENGINE = {
+    regex: 'store/session$',
+    importNames: ['openedEngine', 'useSession'],
+    message: 'Use a hook or an action.',
+};
+const SERVICES = { regex: '/services/', allowTypeImports: true, message: 'Use a hook, an action or a pure rule.' };
+
 module.exports = [
     { ignores: ['dist/', '.expo/', '.cache/'] },
     ...expo,
@@ -44,17 +51,13 @@ module.exports = [
         },
     },
     {
-        files: ['src/screens/**', 'src/components/**', 'src/hooks/**'],
-        rules: {
-            'no-restricted-imports': [
-                'error',
-                {
-                    patterns: [
-                        { regex: 'store/session$', importNames: ['openedEngine'], message: 'Use a hook or an action.' },
-                    ],
-                },
-            ],
-        },
+        files: ['src/{navigation,screens,components,hooks}/**'],
+        rules: { 'no-restricted-imports': ['error', { patterns: [THE_ENGINE] }] },
+    },
+    {
+        files: ['src/{navigation,screens,components}/**'],
+        ignores: ['**/DupeList.tsx', '**/TrashRow.tsx'],
+        rules: { 'no-restricted-imports': ['error', { patterns: [THE_ENGINE, SERVICES] }] },
     },
     {
         files: ['src/dedupe/**', 'src/formats/**'],

@@ -1,8 +1,8 @@
-import { useHardwareKeys } from '../services/device/hardwareKeys';
-import { handleKey, useKeyListening } from '../store/shortcuts';
+import { useShortcutKeys } from '../hooks/useShortcuts';
+import { useKeyListening } from '../store/shortcuts';
 
 const Listening = () => {
-    useHardwareKeys(handleKey);
+    useShortcutKeys();
     return null;
 };
 

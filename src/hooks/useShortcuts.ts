@@ -1,6 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
-import { activeShortcuts, type ShortcutHandlers } from '../store/shortcuts';
+import { useHardwareKeys } from '../services/device/hardwareKeys';
+import { activeShortcuts, handleKey, type ShortcutHandlers } from '../store/shortcuts';
+
+/** Passes hardware keys to the shortcuts that are active. */
+export const useShortcutKeys = (): void => useHardwareKeys(handleKey);
 
 /** An effect that keeps the latest `handlers` active until it is cleaned up. */
 const useRegistration = (owner: keyof typeof activeShortcuts, handlers: ShortcutHandlers) => {
