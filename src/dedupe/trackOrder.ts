@@ -2,14 +2,25 @@ import type { SortField, Track, TrackOrder } from '../types/track';
 import { memoize } from '../utils/collections';
 import { forEachInSteps, sortInSteps, type Steps } from '../utils/steps';
 import { accentlessKey } from './matchText';
-import { shownTitle } from './trackKinds';
+import { kindOf, shownTitle } from './trackKinds';
 
 export const IMPORT_ORDER: TrackOrder = { field: 'importOrder', descending: false };
 
+const NUMBER = /0*(\d+)/g;
+
+/** A number is led by its length, so that 2 sorts before 10, and by a 0, so that it stays where digits sort. */
+const withLength = (_: string, digits: string): string => `0${String.fromCharCode(digits.length)}${digits}`;
+
+const textKey = (text: string): string => accentlessKey(text).replace(NUMBER, withLength);
+
+/** One key for each status badge. */
+const statusKey = (track: Track): string => (track.damaged && track.status === 'local' ? 'damaged' : kindOf(track));
+
 const sortKeyMaker = (field: SortField): ((track: Track) => string | number) => {
-    if (field === 'title') return (track) => accentlessKey(shownTitle(track));
+    if (field === 'title') return (track) => textKey(shownTitle(track));
+    if (field === 'status') return statusKey;
     if (field !== 'artist' && field !== 'album') return (track) => track[field] ?? -1;
-    const keyOf = memoize(accentlessKey);
+    const keyOf = memoize(textKey);
     return (track) => keyOf(track[field]);
 };
 

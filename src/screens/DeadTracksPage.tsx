@@ -29,13 +29,13 @@ export const DeadTracksPage = () => {
     }, [trash]);
 
     // The choice never follows the counts, or a second Delete all could reach the other list.
-    const [showsComputer, setShowsComputer] = useState(lost.length === 0 && onComputer.length > 0);
-    const showsLost = !showsComputer || onComputer.length === 0;
+    const [showsLost, setShowsLost] = useState(true);
+    const hasTabs = onComputer.length > 0 || !showsLost;
     const shown = showsLost ? lost : onComputer;
     return (
         <PageFrame
             title="Dead Tracks"
-            subtitle={pluralize(lost.length + onComputer.length, 'track')}
+            subtitle={pluralize(lost.length, 'lost track')}
             footer={
                 <ButtonRow>
                     <PillButton icon="refresh" label="Recheck" onPress={recheckFiles} />
@@ -45,24 +45,27 @@ export const DeadTracksPage = () => {
                 </ButtonRow>
             }
         >
-            {onComputer.length > 0 && (
+            {hasTabs && (
                 <View style={styles.lists}>
                     <ButtonRow>
                         <PillButton
                             tone={showsLost ? 'main' : 'plain'}
                             label={`Lost (${formatCount(lost.length)})`}
-                            onPress={() => setShowsComputer(false)}
+                            onPress={() => setShowsLost(true)}
                         />
                         <PillButton
                             tone={showsLost ? 'plain' : 'main'}
                             label={`On your computer (${formatCount(onComputer.length)})`}
-                            onPress={() => setShowsComputer(true)}
+                            onPress={() => setShowsLost(false)}
                         />
                     </ButtonRow>
                 </View>
             )}
             {shown.length === 0 ? (
-                <EmptyState icon="unlink-outline" title={onComputer.length > 0 ? 'No lost tracks' : 'No dead tracks'} />
+                <EmptyState
+                    icon="unlink-outline"
+                    title={hasTabs ? `No ${showsLost ? 'lost tracks' : 'entries from a computer'}` : 'No dead tracks'}
+                />
             ) : (
                 <TrackList
                     key={String(showsLost)}

@@ -14,10 +14,12 @@ import { useTracks } from '../hooks/useTracks';
 import { chooseImport, IMPORT_KINDS } from '../store/actions/importing';
 import { addToNewPlaylist } from '../store/actions/playlists';
 import { openGetDuplicates } from '../store/actions/searching';
+import { changeSettings } from '../store/actions/settings';
 import { chooseOrder } from '../store/actions/sorting';
 import { deleteRecords } from '../store/actions/tracks';
 import { useBrowsing } from '../store/browsing';
 import { useCatalog } from '../store/session';
+import { useSettings } from '../store/settings';
 import type { Track, TrackOrder } from '../types/track';
 import { toggled } from '../utils/collections';
 import { idOf } from '../utils/ids';
@@ -36,9 +38,10 @@ const keyOf = ({ field, descending }: TrackOrder): string => `${field} ${descend
 export const LibraryPage = () => {
     const tracks = useCatalog((state) => state.tracks);
     const reveal = useBrowsing((state) => state.reveal);
-    const [order, setOrder] = useState(IMPORT_ORDER);
+    const order = useSettings((settings) => settings.libraryOrder);
     const sorting = useCallback(() => sortedList(tracks, order), [tracks, order]);
-    const sorted = useInSteps(sorting);
+    // The library is in import order already, so those rows need not wait.
+    const sorted = useInSteps(sorting) ?? (keyOf(order) === keyOf(IMPORT_ORDER) ? { key: keyOf(order), tracks } : null);
 
     // A track that leaves the library leaves the selection.
     const [tickedIds, setTickedIds] = useState(NONE);
@@ -84,7 +87,9 @@ export const LibraryPage = () => {
                         <IconButton
                             icon="swap-vertical"
                             label="Sort"
-                            onPress={() => chooseOrder('Sort by', order, setOrder)}
+                            onPress={() =>
+                                chooseOrder('Sort by', order, (libraryOrder) => changeSettings({ libraryOrder }))
+                            }
                         />
                         <IconButton icon="add" label="Import" onPress={chooseImport} />
                     </>
@@ -104,14 +109,18 @@ export const LibraryPage = () => {
                 )
             }
         >
-            <TrackList
-                key={sorted?.key ?? keyOf(IMPORT_ORDER)}
-                tracks={sorted?.tracks ?? tracks}
-                header={<LibraryAlerts />}
-                checkedIds={checkedIds}
-                onToggle={toggle}
-                reveal={reveal}
-            />
+            {sorted ? (
+                <TrackList
+                    key={sorted.key}
+                    tracks={sorted.tracks}
+                    header={<LibraryAlerts />}
+                    checkedIds={checkedIds}
+                    onToggle={toggle}
+                    reveal={reveal}
+                />
+            ) : (
+                <EmptyState icon="swap-vertical" title="Sorting" />
+            )}
         </PageFrame>
     );
 };

@@ -1,11 +1,11 @@
 import { Caption } from '../components/Caption';
-import { OptionRow } from '../components/OptionRow';
+import { OptionRow, type OptionRowProps } from '../components/OptionRow';
 import { PillButton } from '../components/PillButton';
 import { RowGroup } from '../components/RowGroup';
 import { SeekBar } from '../components/SeekBar';
 import { SheetFrame } from '../components/SheetFrame';
 import { bylineOf } from '../content/trackWording';
-import { shownTitle } from '../dedupe/trackKinds';
+import { kindOf, shownTitle } from '../dedupe/trackKinds';
 import { useAudition } from '../hooks/useAudition';
 import { usePlayerShortcuts } from '../hooks/useShortcuts';
 import type { Track } from '../types/track';
@@ -15,9 +15,11 @@ interface PlayerSheetProps {
     onClose: () => void;
 }
 
-const whyMissing = ({ status, onComputer }: Track): string => {
-    if (status === 'cloud') return 'This track is only in the cloud.';
-    return onComputer ? 'Its file is on your computer.' : "Its file can't be found on this device.";
+const whyNoFile = (track: Track): OptionRowProps => {
+    const detail = 'Only a file on this device can be played here.';
+    if (kindOf(track) === 'cloud') return { icon: 'cloud-outline', title: 'In the cloud', detail };
+    if (kindOf(track) === 'computer') return { icon: 'laptop-outline', title: 'On your computer', detail };
+    return { icon: 'unlink-outline', title: 'File missing', detail: "Its file can't be found on this device." };
 };
 
 export const PlayerSheet = ({ track, onClose }: PlayerSheetProps) => {
@@ -29,7 +31,7 @@ export const PlayerSheet = ({ track, onClose }: PlayerSheetProps) => {
             {problem ? (
                 <RowGroup>
                     {problem === 'missing' ? (
-                        <OptionRow icon="unlink-outline" title="File missing" detail={whyMissing(track)} />
+                        <OptionRow {...whyNoFile(track)} />
                     ) : (
                         <OptionRow
                             icon="alert-circle-outline"

@@ -1,4 +1,5 @@
 import type { Criterion, FilterRule } from './search';
+import type { TrackOrder } from './track';
 
 export const TOOLBAR_ACTIONS = ['get', 'filter', 'purge', 'export', 'markIntentional'] as const;
 export type ToolbarAction = (typeof TOOLBAR_ACTIONS)[number];
@@ -9,4 +10,5 @@ export interface Settings {
     toolbarHidden: readonly ToolbarAction[];
     notificationsOn: boolean;
     filterRules: readonly FilterRule[];
+    libraryOrder: TrackOrder;
 }

@@ -86,7 +86,7 @@ test('the check at launch finds a dead file, Recheck finds it back, and one dead
     for (const name of ['a.mp3', 'b.mp3']) fs.rmSync(onDisk(app.MUSIC, name));
     await app.relaunch();
     await app.goTo('Dead Tracks');
-    await app.sees('2 tracks');
+    await app.sees('2 lost tracks');
     writeOnDisk(`${app.MUSIC}/a.mp3`, SONG);
     await app.tap('Recheck');
     await app.sees('Check finished: 1 lost track');

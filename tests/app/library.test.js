@@ -1,9 +1,13 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 import fs from 'node:fs';
+import { statusOf } from '../../src/content/trackWording';
+import { sortTracks } from '../../src/dedupe/trackOrder';
+import { Pacer } from '../../src/utils/steps';
 import { mp3File } from '../support/audioBytes';
 import { onDisk, phone, writeOnDisk } from '../support/phone/phone';
 import * as app from '../support/renderedApp';
 import { SONG } from '../support/songs';
+import { makeTracks } from '../support/tracks';
 
 const THREE = [
     { title: 'B', artist: 'c', album: 'a', durationMs: 2000, playCount: 3, bitRateKbps: 128, status: 'dead' },
@@ -28,6 +32,38 @@ test('sorts by each field, and reverses on a second choice', async () => {
         await app.tap(field);
         expect([field, app.titles().join('')]).toEqual([field, order]);
     }
+});
+
+test('numbers sort by their value, and the order lasts across a launch', async () => {
+    const titles = [
+        'Track B',
+        'Track 100',
+        'Track 10',
+        'Track 09',
+        'Track 2 part 11',
+        'Track 2 part 3',
+        'Track 0',
+        'Track',
+    ];
+    await app.importTracks([2, 5, 0, 7, 3, 1, 6, 4].map((index) => ({ title: titles[index] })));
+    for (const name of ['Sort', 'Title', 'Sort', /^Title/]) await app.tap(name);
+    await waitFor(() => expect(app.titles()).toEqual(titles));
+    await app.relaunch();
+    await waitFor(() => expect(app.titles()).toEqual(titles));
+});
+
+test('a sort by status puts like badges together', async () => {
+    const kinds = [
+        { status: 'dead', onComputer: true },
+        { status: 'dead' },
+        { status: 'dead', damaged: true },
+        { status: 'local' },
+        { status: 'local', damaged: true },
+        { status: 'cloud' },
+    ];
+    const sorted = await new Pacer().run(sortTracks(makeTracks([...kinds, ...kinds]), { field: 'status' }));
+    const runs = sorted.map(statusOf).filter((badge, index, badges) => badge !== badges[index - 1]);
+    expect(runs).toEqual(['cloud', 'on your computer', 'damaged', 'local', 'dead']);
 });
 
 test('Delete asks first, and leaves no id in a group, a playlist or an intentional set', async () => {
@@ -93,6 +129,34 @@ test('Dead Tracks lists computer entries apart from lost tracks, each with its o
     await app.sees('No lost tracks');
     await app.tap('On your computer (1)');
     expect(app.rows()).toEqual([expect.stringMatching(/^Tide.*on your computer$/)]);
+});
+
+test('Dead Tracks opens on the lost tracks, and counts only those', async () => {
+    await app.importTracks([{ filePath: '/a.mp3' }]);
+    await app.goTo('Dead Tracks');
+    await app.sees('0 lost tracks');
+    expect([app.rows(), screen.queryByRole('button', { name: 'Delete all' })]).toEqual([[], null]);
+});
+
+test('after Delete all of the computer entries, the button does not aim at the lost tracks', async () => {
+    await app.importTracks([{ title: 'Gone', status: 'dead' }, { filePath: '/a.mp3' }]);
+    await app.goTo('Dead Tracks');
+    for (const name of ['On your computer (1)', 'Delete all', 'Delete']) await app.tap(name);
+    await app.controls('On your computer (0)');
+    expect([app.rows(), screen.queryByRole('button', { name: 'Delete all' })]).toEqual([[], null]);
+    await app.tap('Lost (1)');
+    expect(app.titles()).toEqual(['Gone']);
+});
+
+test.each([
+    [{ filePath: '/a.mp3' }, 'On your computer'],
+    [{ status: 'cloud' }, 'In the cloud'],
+])('Audition of %j says where the track is, and not that its file is missing', async (fields, place) => {
+    await app.importTracks([fields]);
+    await app.tap(/^Tide/);
+    await app.tap('Audition');
+    await app.sees(place);
+    expect(screen.queryByText('File missing')).toBeNull();
 });
 
 describe('Track Info', () => {

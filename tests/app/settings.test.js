@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, within } from '@testing-library/react-native';
+import { DEFAULT_SETTINGS, readSettings } from '../../src/services/device/settingsStorage';
 import * as app from '../support/renderedApp';
 
 const criteriaOn = () =>
@@ -29,6 +30,25 @@ test.each([
     await app.relaunch();
     await app.goTo('Settings');
     expect(criteriaOn()).toEqual(['Title', 'Artist', 'Album', 'Duration']);
+});
+
+test('an unusable part of the stored settings costs only that part', async () => {
+    const rule = { position: 2, field: 'playCount', direction: 'min' };
+    const stored = {
+        defaultCriteria: ['album', 'genre', 'album'],
+        toolbarOrder: ['export', 'print'],
+        notificationsOn: false,
+        filterRules: [{ position: 1, field: 'ownership', direction: 'min' }, rule, null],
+        libraryOrder: { field: 'constructor', descending: true },
+    };
+    await AsyncStorage.setItem('settings', JSON.stringify(stored));
+    expect(await readSettings()).toEqual({
+        ...DEFAULT_SETTINGS,
+        defaultCriteria: ['album'],
+        toolbarOrder: ['export', 'get', 'filter', 'purge', 'markIntentional'],
+        notificationsOn: false,
+        filterRules: [rule],
+    });
 });
 
 test('a setting that cannot be saved goes back, with a message', async () => {

@@ -1,40 +1,59 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as v from 'valibot';
+import { SORT_LABELS } from '../../content/trackWording';
+import { IMPORT_ORDER } from '../../dedupe/trackOrder';
 import { TOOLBAR_ACTIONS, type Settings } from '../../types/settings';
-import { CRITERIA, DEFAULT_RULES, DEFAULT_SEARCH, MAX_RULES, RULE_CHOICES, type FilterRule } from '../../types/search';
+import { CRITERIA, DEFAULT_RULES, DEFAULT_SEARCH, MAX_RULES, RULE_CHOICES } from '../../types/search';
+import type { SortField } from '../../types/track';
 
 const SETTINGS_KEY = 'settings';
 
-export const DEFAULT_SETTINGS: Settings = {
-    defaultCriteria: DEFAULT_SEARCH.criteria,
-    toolbarOrder: TOOLBAR_ACTIONS,
-    toolbarHidden: [],
-    notificationsOn: true,
-    filterRules: DEFAULT_RULES,
-};
+/** The items of a list that fit `item`, each once. */
+const usableItems = <T>(item: v.GenericSchema<T>) =>
+    v.pipe(
+        v.array(v.unknown()),
+        v.transform((items): readonly T[] => [...new Set(items)].filter((one) => v.is(item, one))),
+    );
 
-const listed = (value: unknown): unknown[] => (Array.isArray(value) ? value : []);
+const RULE = v.union(
+    RULE_CHOICES.map(({ field, direction }) =>
+        v.object({ position: v.number(), field: v.literal(field), direction: v.literal(direction) }),
+    ),
+);
 
-const known = <T>(value: unknown, allowed: readonly T[]): T[] =>
-    [...new Set(listed(value))].filter((item): item is T => allowed.includes(item as T));
+const ACTIONS = usableItems(v.picklist(TOOLBAR_ACTIONS));
 
-const isRule = (value: unknown): value is FilterRule => {
-    const { field, direction } = (value ?? {}) as Partial<FilterRule>;
-    return RULE_CHOICES.some((choice) => choice.field === field && choice.direction === direction);
-};
+const SETTINGS: v.GenericSchema<unknown, Settings> = v.object({
+    defaultCriteria: v.fallback(v.pipe(usableItems(v.picklist(CRITERIA)), v.nonEmpty()), DEFAULT_SEARCH.criteria),
+    toolbarOrder: v.fallback(
+        v.pipe(
+            ACTIONS,
+            v.transform((order): Settings['toolbarOrder'] => [...new Set([...order, ...TOOLBAR_ACTIONS])]),
+        ),
+        TOOLBAR_ACTIONS,
+    ),
+    toolbarHidden: v.fallback(ACTIONS, []),
+    notificationsOn: v.fallback(v.boolean(), true),
+    filterRules: v.fallback(
+        v.pipe(
+            usableItems(RULE),
+            v.nonEmpty(),
+            v.transform((rules): Settings['filterRules'] => rules.slice(0, MAX_RULES)),
+        ),
+        DEFAULT_RULES,
+    ),
+    libraryOrder: v.fallback(
+        v.object({ field: v.picklist(Object.keys(SORT_LABELS) as SortField[]), descending: v.boolean() }),
+        IMPORT_ORDER,
+    ),
+});
+
+export const DEFAULT_SETTINGS = v.parse(SETTINGS, {});
 
 /** A failed read gives the defaults, and so does each part that is missing or unusable. */
 export const readSettings = async (): Promise<Settings> => {
     try {
-        const stored = JSON.parse((await AsyncStorage.getItem(SETTINGS_KEY)) ?? '{}') as Record<string, unknown>;
-        const criteria = known(stored.defaultCriteria, CRITERIA);
-        const rules = listed(stored.filterRules).filter(isRule).slice(0, MAX_RULES);
-        return {
-            defaultCriteria: criteria.length > 0 ? criteria : DEFAULT_SETTINGS.defaultCriteria,
-            toolbarOrder: known([...listed(stored.toolbarOrder), ...TOOLBAR_ACTIONS], TOOLBAR_ACTIONS),
-            toolbarHidden: known(stored.toolbarHidden, TOOLBAR_ACTIONS),
-            notificationsOn: stored.notificationsOn !== false,
-            filterRules: rules.length > 0 ? rules : DEFAULT_SETTINGS.filterRules,
-        };
+        return v.parse(SETTINGS, JSON.parse((await AsyncStorage.getItem(SETTINGS_KEY)) ?? '{}'));
     } catch {
         return DEFAULT_SETTINGS;
     }
