@@ -109,6 +109,7 @@ journey(
         await app.goTo('Dead Tracks');
         await app.tap('On your computer (1)');
         for (const text of ['on your computer', 'On your computer (1)', 'Recheck']) await assertOneLine(text);
+        assert.ok((await app.control('Dead Tracks', 'heading').boundingBox()).y >= 0, 'the app bar holds its title');
     },
 );
 
