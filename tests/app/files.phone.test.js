@@ -198,7 +198,7 @@ test('Back closes the top sheet or card first', async () => {
     await app.importTracks([{}, {}]);
     await app.search();
     await app.tap('Filter');
-    await app.tap(/^Most played/);
+    await app.tap(/^Own file first/);
     await app.sees('Choose a rule');
     await app.doing(listening.mock.calls.at(-1)[1]);
     await app.seesNo('Choose a rule');
