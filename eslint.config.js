@@ -56,7 +56,6 @@ module.exports = [
     },
     {
         files: ['src/{navigation,screens,components}/**'],
-        ignores: ['**/DupeList.tsx', '**/TrashRow.tsx'],
         rules: { 'no-restricted-imports': ['error', { patterns: [THE_ENGINE, SERVICES] }] },
     },
     {
