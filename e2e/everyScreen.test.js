@@ -48,11 +48,10 @@ for (const theme of ['dark', 'light']) {
         await app.sees('Match on');
         await shot('08-get');
         await app.tap('Run');
-        await app.sees('6 groups ignoring case, 3 respecting it');
+        await app.sees('Ignoring case finds 3 more copies');
         await press('Control+f');
-        await app.tap(/^Most played/);
-        await app.tap('Best capitalisation');
         await shot('09-filter');
+        await app.tap(/Put Best capitalisation first/);
         await app.tap('Apply');
         await app.page.getByText('Search finished').waitFor({ state: 'hidden' });
         await shot('10-duplicates');
@@ -68,12 +67,8 @@ for (const theme of ['dark', 'light']) {
             6,
         );
         await app.flip('Case-sensitive');
-        await app.sees('0 of 3 groups, respecting case');
-        await app.tap('Show all groups');
-        await shot('12-respecting');
-        await app.tap('Show: All groups');
-        await app.tap(/^Left out by case/);
-        await app.sees('Only ignoring case finds these groups');
+        await app.sees('0 of 3 groups, 3 left out by case');
+        await app.sees('Only ignoring case finds this group');
         await shot('12-left-out');
         await app.flip('Case-sensitive');
 

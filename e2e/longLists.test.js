@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs';
-import { importTracks, journey, REAL_EXPORT } from './journey';
+import { importTracks, journey, REAL_EXPORT, searchAndFilter } from './journey';
+import { headingsInView, scrollBy } from './dupeList';
 
 const importTitles = (app, titles) =>
     importTracks(
@@ -28,7 +29,7 @@ journey(
         for (const name of ['Title', 'Duration']) await app.flip(name);
         await app.tap('Run');
         for (const setting of ['respecting', 'ignoring']) {
-            await app.sees('respecting it');
+            await app.sees(/no keeper yet/);
             await app.flip('Case-sensitive');
             await app.sees(new RegExp(`groups, ${setting} case$`));
         }
@@ -52,57 +53,77 @@ journey('Library and Dead Tracks show rows after long jumps in a large library',
     for (const pixels of jumps) await jump(app, pixels);
 });
 
-journey('the list holds its place across the case switch', {}, async (app) => {
-    // Two groups in three depend on case, so the rows above any place change a great deal.
-    const titles = Array.from({ length: 900 }, (_, n) => [`Song ${n}`, n % 3 ? `SONG ${n}` : `Song ${n}`]).flat();
-    await importTitles(app, titles);
-    await app.tap('Get duplicates');
-    await app.tap('Run');
-    await app.sees('900 groups ignoring case, 300 respecting it');
+/** Songs come in threes: found either way, only ignoring case, and with one more copy ignoring case, imported apart. */
+const searchSongs = async (app) => {
+    const numbers = Array.from({ length: 900 }, (_, n) => n);
+    const strays = numbers.filter((n) => n % 3 === 2).map((n) => `song ${n}`);
+    const pairs = numbers.flatMap((n) => [`Song ${n}`, n % 3 === 1 ? `SONG ${n}` : `Song ${n}`]);
+    await importTitles(app, [...strays.slice(0, 20), ...pairs, ...strays.slice(20)]);
+    await searchAndFilter(app);
+    await app.sees('Ignoring case finds 600 more copies');
+};
 
-    const list = app.page.getByTestId('groups');
-    const topHeading = async () => {
-        await app.settled();
-        const { y: top } = await list.boundingBox();
-        const headings = await list.getByRole('radio').evaluateAll((all) =>
-            all.map((heading) => ({
-                song: Number(/\d+/.exec(heading.textContent)),
-                y: heading.getBoundingClientRect().top,
-            })),
-        );
-        return headings
-            .filter(({ y }) => y >= top - 1)
-            .sort((a, b) => a.y - b.y)
-            .map(({ song, y }) => ({ song, y: y - top }))[0];
-    };
-    const scrollBy = async (pixels) => {
-        await list.hover();
-        await app.page.mouse.wheel(0, pixels);
-    };
-    const scrollToGroup = async (remainder) => {
-        for (let tries = 0; (await topHeading()).song % 3 !== remainder; tries++) {
-            assert.ok(tries < 10, 'the list scrolls');
-            await scrollBy(150);
-        }
-        await scrollBy((await topHeading()).y + 10);
-        return topHeading();
-    };
+const songsInView = async (app) =>
+    (await headingsInView(app)).map(({ label, y }) => ({ song: Number(/\d+/.exec(label)), y }));
 
-    await scrollBy(90_000);
-    const { song } = await scrollToGroup(0);
-    const offsetOf = async (number) => (await list.getByRole('radio', { name: `Song ${number} ` }).boundingBox()).y;
-    const before = await offsetOf(song - 1);
-    for (let flips = 0; flips < 2; flips++) {
-        await app.flip('Case-sensitive');
-        await app.settled();
-        const moved = (await offsetOf(song - 1)) - before;
-        assert.ok(Math.abs(moved) <= 2, `a group that stays moved by ${moved}`);
-    }
-
-    const leaving = (await scrollToGroup(1)).song - 1;
+const flipAndLook = async (app) => {
     await app.flip('Case-sensitive');
-    assert.equal((await topHeading()).song, leaving + 2, 'a group that goes gives its place to the next');
-});
+    return songsInView(app);
+};
+
+/** Brings the heading of the next song of that kind to the top. */
+const scrollToKind = async (app, remainder) => {
+    await scrollBy(app, (await songsInView(app)).find(({ song }) => song % 3 === remainder).y + 1);
+    return songsInView(app);
+};
+
+const VIEWS = {
+    'All groups': { taps: [], remainder: 0, sameSongs: 1 },
+    'Depends on case': { taps: [/^Show: /, /^Depends on case/], remainder: 1, sameSongs: 3 },
+    'Same either way': { taps: [/^Show: /, /^Same either way/], remainder: 0, sameSongs: 3 },
+    'a line of the confirm': { taps: ['Purge', /from the keeper in case/], remainder: 2, sameSongs: 1 },
+};
+
+for (const [view, { taps, remainder, sameSongs }] of Object.entries(VIEWS)) {
+    journey(`the list holds its place across the case switch: ${view}`, {}, async (app) => {
+        await searchSongs(app);
+        for (const name of taps) await app.tap(name);
+        for (const pixels of [25_000, -9000]) {
+            await scrollBy(app, pixels);
+            const before = await scrollToKind(app, remainder);
+            // An odd number, so that the second round starts from the other setting.
+            for (let flips = 0; flips < 3; flips++) {
+                const after = await flipAndLook(app);
+                const songs = (all) => all.slice(0, sameSongs).map(({ song }) => song);
+                assert.deepEqual(songs(after), songs(before));
+                assert.ok(Math.abs(after[0].y - before[0].y) <= 2, `the top group moved to ${after[0].y}`);
+            }
+        }
+    });
+}
+
+journey(
+    "a group that the switch takes away gives its place to the next, and the user's scroll wins",
+    {},
+    async (app) => {
+        await searchSongs(app);
+        await scrollBy(app, 90_000);
+        const [{ song }] = await scrollToKind(app, 1);
+        assert.equal((await flipAndLook(app))[0].song, song + 1);
+        assert.equal((await flipAndLook(app))[0].song, song);
+
+        for (const frames of [1, 3, 6, 10]) {
+            const [before] = await scrollToKind(app, 0);
+            // The page itself scrolls, since no wheel can be timed to a frame from here.
+            await app.page.evaluate(`addEventListener('click', async () => {
+            for (let frame = 0; frame <= ${frames}; frame++) await new Promise(requestAnimationFrame);
+            setTimeout(() => (document.querySelector('[data-testid=groups]').scrollTop += 2000));
+        }, { capture: true, once: true })`);
+            const [after] = await flipAndLook(app);
+            assert.ok(after.song > before.song + 5, `a scroll ${frames} frames after the switch was undone`);
+        }
+    },
+);
 
 journey('a covered Library renders no more rows, and keeps its place and its order', {}, async (app) => {
     await importTitles(

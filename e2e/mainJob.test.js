@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import { mp3File } from '../tests/support/audioBytes';
 import { importTracks, journey, pickMadeUp, REAL_EXPORT, searchAndFilter } from './journey';
+import { headingsInView, scrollBy, wholeGroupsInView } from './dupeList';
 
 const MAX_TAPS = 14;
 
@@ -28,16 +29,16 @@ for (const theme of ['dark', 'light']) {
                 file('01 Allegro', { title: 'Allegro', trackNumber: 1 }),
                 file('04 Allegro', { title: 'Allegro', trackNumber: 4 }),
                 file('05 Ebb', { title: 'Ebb' }),
-                { title: 'Ebb', appleMusic: true, bitRateKbps: 256 },
+                { title: 'Ebb', ownership: 'appleMusic', bitRateKbps: 256 },
             ],
             { libraryId: 'A1', whole: true },
         );
         await searchAndFilter(app);
         await app.page.getByText('Search finished').waitFor({ state: 'hidden' });
         await shot('40-review');
-        const [list, secondGroupsEnd] = [app.page.getByTestId('groups'), app.control(/^Allegro.*Stays/)];
-        const [frame, row] = [await list.boundingBox(), await secondGroupsEnd.boundingBox()];
-        assert.ok(row.y + row.height <= frame.y + frame.height, 'two whole groups are in view');
+        assert.ok((await wholeGroupsInView(app)) >= 2, 'two whole groups are in view on arrival');
+        await scrollBy(app, (await headingsInView(app))[0].y);
+        assert.equal(await wholeGroupsInView(app), 3);
 
         await app.tap('Purge');
         await app.sees('Nothing has changed in Music yet');
@@ -102,7 +103,7 @@ journey(
         await app.flip('Album');
         await app.tap('Run');
         await app.sees(/^56 groups, ignoring case/);
-        await app.sees('56 groups ignoring case, 53 respecting it');
+        await app.sees('Ignoring case finds 3 more copies');
         await app.flip('Case-sensitive');
         await app.sees(/^53 groups, respecting case/);
         await app.tap('Filter');
@@ -128,6 +129,6 @@ journey(
         await app.page.reload();
         await app.goTo('Duplicates');
         await app.sees(/^53 groups, respecting case/);
-        await app.sees('Queued in a cloud purge playlist');
+        await app.sees(/^Queued$/);
     },
 );

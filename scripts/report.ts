@@ -2,7 +2,7 @@ import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 import { OUTDATED_EXPORT } from '../src/content/importWording';
-import { stayLines, planWarnings } from '../src/content/purgeWording';
+import { criteriaWarnings, topicLines } from '../src/content/purgeWording';
 import { leftOutLines } from '../src/content/searchWording';
 import { ALL_GROUPS } from '../src/dedupe/groupView';
 import { audioTypeOf } from '../src/formats/fileNames';
@@ -52,7 +52,9 @@ const report = async ({ paths, search, rules, output }: ReportOptions): Promise<
     const [plan, { matches }] = [await commands.planPurge(), searching.state.getState()];
     if (!plan || !matches) throw failure;
     const notes =
-        rules.length > 0 ? [...planWarnings(plan, search), ...stayLines(plan)] : ['Without --keep, nothing would go.'];
+        rules.length > 0
+            ? [...criteriaWarnings(search), ...topicLines(plan).map(({ text }) => text)]
+            : ['Without --keep, nothing would go.'];
     console.error([pluralize(plan.shownCount, 'group'), ...leftOutLines(matches.leftOut), ...notes].join('\n'));
 
     if (output === 'playlist') {

@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, Text } from 'react-native';
-import { bothCounts, caseSetting } from '../content/searchWording';
+import { switchEffect } from '../content/caseWording';
+import { caseSetting } from '../content/searchWording';
 import { underSetting } from '../dedupe/findMatches';
 import { switchCase } from '../store/actions/searching';
 import type { Matches } from '../types/search';
@@ -27,7 +28,7 @@ export const CaseSwitch = ({ caseSensitive, matches }: CaseSwitchProps) => {
         <>
             <SwitchRow
                 title="Case-sensitive"
-                detail={matches ? bothCounts(matches) : 'Changes this search at once'}
+                detail={matches ? switchEffect(matches) : 'Changes this search at once'}
                 value={caseSensitive}
                 onChange={switchCase}
             />

@@ -1,19 +1,22 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { keeperNote, matchKeyOf } from '../content/searchWording';
+import { caseNote } from '../content/caseWording';
+import { headingOf, keeperNote, matchKeyOf } from '../content/searchWording';
+import { dotted } from '../content/trackWording';
+import { textFieldsOf } from '../dedupe/candidates';
 import { GUTTER, useAppTheme } from '../theme/theme';
 import type { DupeGroup, Keeper, SearchOptions } from '../types/search';
 import { pluralize } from '../utils/wording';
-import { Badge } from './Badge';
 import { Caption } from './Caption';
+import { HighlightedText } from './HighlightedText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-interface DupeGroupHeadingProps extends Pick<SearchOptions, 'criteria'> {
+interface DupeGroupHeadingProps extends Pick<SearchOptions, 'criteria' | 'caseSensitive'> {
     group: DupeGroup;
     position: number;
-    /** Null for a group that is only previewed. */
+    /** Null for a group that the case switch leaves out. */
     chosenBy: Keeper['chosenBy'] | null;
     intentional: boolean;
     chosen: boolean;
@@ -21,26 +24,46 @@ interface DupeGroupHeadingProps extends Pick<SearchOptions, 'criteria'> {
 }
 
 export const DupeGroupHeading = memo(function DupeGroupHeading(props: DupeGroupHeadingProps) {
-    const { group, criteria, position, chosenBy, intentional, chosen, onChoose } = props;
+    const { group, criteria, caseSensitive, position, chosenBy, intentional, chosen, onChoose } = props;
     const { colors } = useAppTheme();
+    const heading = useMemo(() => headingOf(group, criteria), [group, criteria]);
+    const note = useMemo(
+        () => group.dependsOnCase && caseNote(group, textFieldsOf(criteria), caseSensitive),
+        [group, criteria, caseSensitive],
+    );
+    const caption = dotted([
+        pluralize(group.members.length, 'track'),
+        chosenBy ? keeperNote(chosenBy) : 'not purged or exported',
+        intentional && 'intentional',
+    ]);
     return (
         <Touchable
             role="radio"
+            aria-label={dotted([matchKeyOf(group, criteria), caption, note && note.map(({ text }) => text).join('')])}
             aria-checked={chosen}
             onPress={() => onChoose(position)}
             style={[styles.heading, { backgroundColor: colors.card, borderColor: colors.hairline }]}
         >
             <View style={styles.texts}>
                 <Text variant="titleSmall" numberOfLines={1}>
-                    {matchKeyOf(group, criteria)}
+                    {heading}
                 </Text>
-                <Caption warning={chosenBy === 'rivals'}>
-                    {pluralize(group.members.length, 'track')} •{' '}
-                    {chosenBy ? keeperNote(chosenBy) : 'only ignoring case'}
-                    {intentional && ' • intentional'}
-                </Caption>
+                <Caption warning={chosenBy === 'rivals'}>{caption} </Caption>
+                {note && (
+                    <View style={styles.note}>
+                        <Text
+                            aria-hidden
+                            variant="labelMedium"
+                            style={[styles.caseMark, { color: colors.onHighlight, backgroundColor: colors.highlight }]}
+                        >
+                            Aa
+                        </Text>
+                        <Text variant="bodySmall" style={styles.texts}>
+                            <HighlightedText runs={note} />
+                        </Text>
+                    </View>
+                )}
             </View>
-            {group.dependsOnCase && <Badge tone="case">Depends on case</Badge>}
             <Icon
                 name={chosen ? 'checkmark-circle' : 'ellipse-outline'}
                 color={chosen ? colors.primary : colors.secondaryText}
@@ -59,4 +82,6 @@ const styles = StyleSheet.create({
         borderTopWidth: 1,
     },
     texts: { flex: 1 },
+    note: { flexDirection: 'row', alignItems: 'flex-start', gap: 6, marginTop: 1 },
+    caseMark: { marginTop: 1, paddingHorizontal: 3, borderRadius: 5, overflow: 'hidden' },
 });

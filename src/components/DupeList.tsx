@@ -2,25 +2,24 @@ import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flas
 import { useCallback, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DupeRow, DupeRows } from '../dedupe/dupeRows';
+import { isLeftOut, placesIn, type GroupView } from '../dedupe/groupView';
+import type { Judge } from '../dedupe/verdicts';
 import { useCursor } from '../hooks/useCursor';
 import { useScrollAnchor } from '../hooks/useScrollAnchor';
-import { useJudge } from '../hooks/useJudge';
-import { markedIds } from '../dedupe/marks';
 import { openTrackInfo } from '../store/actions/tracks';
-import { useCatalog } from '../store/session';
 import type { DupeGroup, Search } from '../types/search';
 import { DupeGroupHeading } from './DupeGroupHeading';
 import { DupeMemberRow } from './DupeMemberRow';
 
 interface DupeListProps extends DupeRows {
     search: Search;
-    /** The groups are those of the other case setting, so they have no keepers or fates. */
-    preview: boolean;
+    judge: Judge;
+    intentionalIds: ReadonlySet<string>;
     /** The list starts at the top whenever this changes. Otherwise it holds its place. */
-    viewKey: string;
+    view: Pick<GroupView, 'scope' | 'text'>;
+    /** These two scroll with the rows, and stay when there are none. */
     header: ReactElement;
-    /** Shown in place of an empty list. */
-    empty: ReactNode;
+    footer: ReactElement;
     /** Given the group that holds the selection. */
     renderToolbar: (chosen: DupeGroup | undefined) => ReactNode;
 }
@@ -34,18 +33,16 @@ export const DupeList = ({
     rows,
     headerIndices,
     search,
-    preview,
-    viewKey,
+    judge,
+    intentionalIds,
+    view,
     header,
-    empty,
+    footer,
     renderToolbar,
 }: DupeListProps) => {
     const list = useRef<FlashListRef<DupeRow>>(null);
-    const { picks, criteria } = search;
-    const judge = useJudge(search);
+    const { picks, criteria, caseSensitive } = search;
     const pickedIds = useMemo(() => new Set(picks), [picks]);
-    const sets = useCatalog((state) => state.intentionalSets);
-    const intentionalIds = useMemo(() => markedIds(sets), [sets]);
 
     const open = useCallback(
         (row: DupeRow) => {
@@ -61,16 +58,17 @@ export const DupeList = ({
     const selectMember = useCallback((index: number) => select(index, rows[index].track), [rows, select]);
     const chooseGroup = useCallback((index: number) => selectMember(index + 1), [selectMember]);
     const chosen = cursor < 0 ? undefined : rows[cursor].group;
-    const onScroll = useScrollAnchor(list, rows, viewKey);
+    const onScroll = useScrollAnchor(list, rows, placesIn(view.scope, caseSensitive), view);
 
     const renderItem: ListRenderItem<DupeRow> = ({ item, index, target }) => {
-        const verdict = preview ? null : judge(item.group);
+        const verdict = isLeftOut(item.group, caseSensitive) ? null : judge(item.group);
         return item.isHeader ? (
             // The copy that sticks to the top is for the eye only.
             <View aria-hidden={target === 'StickyHeader'}>
                 <DupeGroupHeading
                     group={item.group}
                     criteria={criteria}
+                    caseSensitive={caseSensitive}
                     position={index}
                     chosenBy={verdict?.keeper.chosenBy ?? null}
                     intentional={intentionalIds.size > 0 && item.group.members.some(({ id }) => intentionalIds.has(id))}
@@ -95,24 +93,21 @@ export const DupeList = ({
     return (
         <>
             <View style={styles.list}>
-                {rows.length === 0 ? (
-                    empty
-                ) : (
-                    <FlashList
-                        ref={list}
-                        testID="groups"
-                        data={rows}
-                        renderItem={renderItem}
-                        keyExtractor={keyOf}
-                        getItemType={typeOf}
-                        stickyHeaderIndices={headerIndices}
-                        onScroll={onScroll}
-                        keyboardDismissMode="on-drag"
-                        keyboardShouldPersistTaps="handled"
-                        maintainVisibleContentPosition={NO_BUILT_IN_ANCHOR}
-                        ListHeaderComponent={header}
-                    />
-                )}
+                <FlashList
+                    ref={list}
+                    testID="groups"
+                    data={rows}
+                    renderItem={renderItem}
+                    keyExtractor={keyOf}
+                    getItemType={typeOf}
+                    stickyHeaderIndices={headerIndices}
+                    onScroll={onScroll}
+                    keyboardDismissMode="on-drag"
+                    keyboardShouldPersistTaps="handled"
+                    maintainVisibleContentPosition={NO_BUILT_IN_ANCHOR}
+                    ListHeaderComponent={header}
+                    ListFooterComponent={footer}
+                />
             </View>
             {renderToolbar(chosen)}
         </>

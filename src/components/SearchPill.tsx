@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
         borderRadius: TAP_SIZE / 2 + 1,
         borderWidth: 1,
     },
-    input: { flex: 1, minWidth: 0, minHeight: TAP_SIZE, padding: 0, outlineWidth: 0 },
+    input: { flex: 1, minWidth: 0, minHeight: TAP_SIZE, padding: 0, outlineStyle: 'solid', outlineWidth: 0 },
 });

@@ -1,10 +1,9 @@
 import type { Fate, StayReason } from '../dedupe/fates';
 import { playlistsLacking } from '../dedupe/risks';
-import { fileNameOf } from '../dedupe/trackKinds';
 import type { MusicLibrary } from '../types/records';
 import type { Track } from '../types/track';
 import { namedList } from '../utils/wording';
-import { dayOf, OWNERSHIP_LABELS, playlistNamesOf } from './trackWording';
+import { OWNERSHIP_LABELS, playlistNamesOf } from './trackWording';
 
 /** Each reads after "Stays: " and after "3 tracks stay: ". */
 export const STAY_REASONS: Record<StayReason | 'queued', string> = {
@@ -35,12 +34,13 @@ export const STAY_REASONS: Record<StayReason | 'queued', string> = {
     queued: 'already in a cloud purge playlist',
 };
 
-/** A member of a group, with what is needed to name its playlists. */
+/** A member of a group, with what is needed to name its playlists and a second keeper. */
 export interface Member {
     track: Track;
     /** The group's. */
     keeper: Track | null;
     libraries: readonly MusicLibrary[];
+    nameOf(copy: Track): string;
 }
 
 const reasonFor = (reason: StayReason, { track, keeper, libraries }: Member): string => {
@@ -52,24 +52,34 @@ const reasonFor = (reason: StayReason, { track, keeper, libraries }: Member): st
     return names.length > 0 ? `in ${namedList(names, 3)} in Music, and the keeper is not` : STAY_REASONS[reason];
 };
 
-const nameOfCopy = (track: Track, other: Track): string => {
-    if (!track.filePath) return `the cloud copy added ${dayOf(track.dateAdded)}`;
-    return fileNameOf(track) === fileNameOf(other) ? track.filePath : fileNameOf(track);
-};
-
 /** What happens to a member and why, for its row and for the detailed list. */
 export const fateReason = (fate: Fate, member: Member): string => {
     if (fate.outcome === 'keeper') return 'Keeper';
     if (fate.outcome === 'queued') return 'Queued in a cloud purge playlist';
     if (fate.outcome === 'stays') return `Stays: ${reasonFor(fate.reason, member)}`;
-    const goes = fate.keeper === member.keeper ? 'Goes' : `Goes for ${nameOfCopy(fate.keeper, member.track)}`;
+    const goes = fate.keeper === member.keeper ? 'Goes' : `Goes for ${member.nameOf(fate.keeper)}`;
     if (fate.despite.length === 0) return goes;
     return `${goes} by your choice, despite: ${fate.despite.map((risk) => reasonFor(risk, member)).join('; ')}`;
+};
+
+/** What a row says besides the one word for its fate. Empty if that word says it all. */
+export const fateNote = (fate: Fate, member: Member): string => {
+    if (fate.outcome === 'stays') return reasonFor(fate.reason, member).replace(/^./, (first) => first.toUpperCase());
+    const isPlain = fate.outcome !== 'goes' || (fate.despite.length === 0 && fate.keeper === member.keeper);
+    return isPlain ? '' : fateReason(fate, member);
+};
+
+export const FATE_LABELS: Record<Fate['outcome'], string> = {
+    keeper: 'Keeper',
+    goes: 'Goes',
+    stays: 'Stays',
+    queued: 'Queued',
 };
 
 /** The label of the control that turns a fate round. Null if nothing can. */
 export const fateControl = (fate: Fate): string | null => {
     if (fate.outcome === 'keeper') return null;
     if (fate.outcome !== 'stays') return 'Keep too';
+    if (fate.reason === 'keptToo') return 'Undo keep';
     return fate.canOverride ? 'Remove anyway' : null;
 };

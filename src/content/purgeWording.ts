@@ -1,9 +1,9 @@
 import type { GroupBlock } from '../dedupe/fates';
-import type { PurgePlan, Removed, SkipReason } from '../dedupe/purgePlan';
+import type { Caution, PurgePlan, Removed, SkipReason, Topic } from '../dedupe/purgePlan';
 import { shownTitle } from '../dedupe/trackKinds';
 import type { SearchOptions } from '../types/search';
 import type { Track } from '../types/track';
-import { appendTo, type Tally } from '../utils/collections';
+import { appendTo } from '../utils/collections';
 import { pluralize, formatBytes, formatCount, namedList } from '../utils/wording';
 import { STAY_REASONS } from './fateWording';
 
@@ -34,18 +34,50 @@ const SKIPS: Record<SkipReason, string> = {
 /** How many of the groups skipped for one reason are named. */
 const MAX_NAMED = 20;
 
-const entriesOf = <K extends string>(tally: Tally<K>) => Object.entries(tally) as [K, number][];
-
 /** Keeps the lines whose count is not zero. */
 const countedLines = (lines: [count: number | undefined, line: (count: number) => string][]): string[] =>
     lines.flatMap(([count, line]) => (count ? line(count) : []));
 
-export const stayLines = ({ blocked, staying }: PurgePlan): string[] => [
-    ...entriesOf(blocked).map(([block, count]) => `${pluralize(count, 'group')} skipped: ${BLOCKS[block]}.`),
-    ...entriesOf(staying).map(
-        ([reason, count]) => `${pluralize(count, 'track stays', 'tracks stay')}: ${STAY_REASONS[reason]}.`,
-    ),
-];
+const going = (count: number, one: string, many: string): string =>
+    pluralize(count, `copy that goes ${one}`, `copies that go ${many}`);
+
+/** The gravest first. */
+const CAUTIONS: Record<Caution, (count: number) => string> = {
+    fromOtherAlbum: (n) => `${going(n, 'is', 'are')} from another album than the keeper.`,
+    unsure: (n) => `${going(n, 'is not a sure match', 'are not sure matches')}, and may be another recording.`,
+    cloudOnly: (n) => `${pluralize(n, 'song')} would be left with only a cloud copy.`,
+    poorerKeeper: (n) => `${pluralize(n, 'keeper is', 'keepers are')} of lower quality than a copy that goes.`,
+    intentional: (n) => `${going(n, 'is', 'are')} marked intentional.`,
+    otherCase: (n) => `${going(n, 'differs', 'differ')} from the keeper in case.`,
+};
+
+const isCaution = (topic: Topic): topic is Caution => topic in CAUTIONS;
+const isBlock = (topic: Topic): topic is GroupBlock => topic in BLOCKS;
+
+export const topicText = (topic: Topic, count: number): string => {
+    if (isCaution(topic)) return CAUTIONS[topic](count);
+    if (isBlock(topic)) return `${pluralize(count, 'group')} skipped: ${BLOCKS[topic]}.`;
+    return `${pluralize(count, 'track stays', 'tracks stay')}: ${STAY_REASONS[topic]}.`;
+};
+
+export interface TopicLine {
+    topic: Topic;
+    tracks: readonly Track[];
+    text: string;
+    /** Something may be lost. */
+    warning: boolean;
+}
+
+/** Every line that a plan counts: first about what goes, and then about what stays. */
+export const topicLines = ({ counted }: PurgePlan): TopicLine[] =>
+    (Object.keys({ ...CAUTIONS, ...counted }) as Topic[]).flatMap((topic) => {
+        const tracks = counted[topic];
+        const warning = isCaution(topic) && topic !== 'otherCase';
+        return tracks ? { topic, tracks, text: topicText(topic, tracks.length), warning } : [];
+    });
+
+export const stayLines = (plan: PurgePlan): string[] =>
+    topicLines(plan).flatMap(({ topic, text }) => (isCaution(topic) ? [] : text));
 
 export const skipLines = (skipped: readonly { group: { keeper: Track }; reason: SkipReason }[]): string[] => {
     const titles = new Map<SkipReason, string[]>();
@@ -56,47 +88,47 @@ export const skipLines = (skipped: readonly { group: { keeper: Track }; reason: 
     );
 };
 
-export const planWarnings = (plan: PurgePlan, { criteria }: SearchOptions): string[] =>
-    countedLines([
-        [
-            Number(!criteria.includes('title')),
-            () => 'Title was not among the criteria, so a group may hold different songs.',
-        ],
-        [
-            plan.fromOtherAlbum,
-            (n) => `${pluralize(n, 'copy that goes is', 'copies that go are')} from another album than the keeper.`,
-        ],
-        [
-            plan.unsure,
-            (n) => `${pluralize(n, 'copy that goes is', 'copies that go are')} not sure to be the keeper's recording.`,
-        ],
-        [plan.intentional, (n) => `${pluralize(n, 'copy that goes is', 'copies that go are')} marked intentional.`],
-        [plan.cloudOnlySongs, (n) => `${pluralize(n, 'song')} would be left with only a cloud copy.`],
-        [
-            plan.poorerKeepers,
-            (n) =>
-                `${pluralize(n, 'keeper is', 'keepers are')} poorer than a copy that goes: a lower bit rate, or lossy where it is lossless.`,
-        ],
+export const criteriaWarnings = ({ criteria }: SearchOptions): string[] =>
+    criteria.includes('title') ? [] : ['Title was not among the criteria, so a group may hold different songs.'];
+
+/** The counts that apply come first, then those that are zero. One that is undefined is left out. */
+const countFacts = (counts: [label: string, count: number | undefined][]): [string, string][] =>
+    [...counts.filter(([, count]) => count), ...counts.filter(([, count]) => count === 0)].map(([label, count = 0]) => [
+        label,
+        formatCount(count),
     ]);
 
-export const planFacts = ({ kinds: { local = 0, cloud = 0, computer, lost } }: Removed): [string, string][] => {
-    const counts: [string, number | undefined][] = [
+export const planFacts = ({ kinds: { local = 0, cloud = 0, computer, lost } }: Removed): [string, string][] =>
+    countFacts([
         ['Local, to remove', local],
         ['Cloud, to a new playlist', cloud],
         ['On your computer, to remove', computer],
         ['Lost, to remove', lost],
-    ];
-    return counts.flatMap(([label, count]) => (count === undefined ? [] : [[label, formatCount(count)]]));
-};
+    ]);
 
-export const caseLines = ({ caseGroups }: PurgePlan, { caseSensitive }: SearchOptions): string[] =>
+/** Cloud tracks are only queued. */
+const recordsIn = ({ kinds: { local = 0, computer = 0, lost = 0 } }: Removed): number => local + computer + lost;
+
+export const summaryFacts = (removed: Removed, trashed: number, failed: number): [string, string][] =>
+    countFacts([
+        ['Removed', recordsIn(removed)],
+        ['Cloud, in a new playlist', removed.kinds.cloud],
+        ['Files trashed', trashed],
+        ['Failed', failed || undefined],
+    ]);
+
+export const purgeOutcome = (removed: Removed): string =>
+    countedLines([
+        [recordsIn(removed), (n) => `${formatCount(n)} removed`],
+        [removed.kinds.cloud, (n) => `${formatCount(n)} queued`],
+    ]).join(', ') || 'nothing removed';
+
+/** For a purge that was cancelled, or that stopped. */
+export const unfinishedLines = ({ going: planned }: PurgePlan, dealtWith: number): string[] =>
     countedLines([
         [
-            caseGroups,
-            (n) =>
-                caseSensitive
-                    ? `${pluralize(n, 'group')} would be grouped otherwise if case were ignored.`
-                    : `${pluralize(n, 'group matches', 'groups match')} only because case is ignored.`,
+            recordsIn(planned) + (planned.kinds.cloud ?? 0) - dealtWith,
+            (n) => `${pluralize(n, 'copy is', 'copies are')} left. To finish, tap Purge again.`,
         ],
     ]);
 
@@ -110,11 +142,17 @@ export const reachLines = ({ kinds: { computer = 0, cloud = 0 }, appCopies }: Re
         [appCopies, () => "For chosen files, only the app's copies are affected. Your originals stay where they are."],
     ]);
 
-export const trashChoiceDetail = ({ kinds, bytes }: Removed, trash: boolean): string => {
+/** What becomes of the files that a plan moves to the trash. */
+export const trashOutlook = ({ counted: { unsure = [], fromOtherAlbum = [] } }: PurgePlan, bytes: number): string =>
+    `${formatBytes(bytes)} comes back when you empty the trash. Sure matches are deleted after 30 days` +
+    (unsure.concat(fromOtherAlbum).some(({ status }) => status === 'local')
+        ? '. The others are held, and never deleted without a question.'
+        : '.');
+
+export const trashChoiceDetail = (plan: PurgePlan, trash: boolean): string => {
+    const { kinds, bytes } = plan.going;
     if (!kinds.local) return 'No file on this device goes';
-    return trash
-        ? `${formatBytes(bytes)} comes back when you empty the trash, or after 30 days`
-        : `Off: no file is touched, so ${formatBytes(bytes)} stays in use`;
+    return trash ? trashOutlook(plan, bytes) : `Off: no file is touched, so ${formatBytes(bytes)} stays in use`;
 };
 
 /** For the files whose records went with the trash switch off. */

@@ -1,18 +1,23 @@
 import { underSetting } from '../dedupe/findMatches';
-import { normalizeText } from '../dedupe/matchText';
+import { isLeftOut } from '../dedupe/groupView';
+import { normalizeText, sameText } from '../dedupe/matchText';
 import { MAX_TOLERANCE_SEC } from '../types/search';
 import type {
+    CaseScope,
     Criterion,
     DupeGroup,
-    GroupView,
     Keeper,
     LeftOutReason,
     Matches,
     RuleChoice,
-    Search,
     SearchOptions,
 } from '../types/search';
 import { formatClockTime, pluralize, formatCount } from '../utils/wording';
+import { dotted } from './trackWording';
+
+export const copies = (count: number): string => pluralize(count, 'copy', 'copies');
+
+export const moreCopies = (count: number): string => pluralize(count, 'more copy', 'more copies');
 
 export const CRITERION_LABELS: Record<Criterion, string> = {
     title: 'Title',
@@ -60,42 +65,43 @@ export const leftOutLines = (leftOut: Matches['leftOut']): string[] =>
 
 export const caseSetting = (caseSensitive: boolean): string => (caseSensitive ? 'respecting case' : 'ignoring case');
 
-export const bothCounts = ({ ignoringCase, respectingCase }: Matches): string =>
-    `${pluralize(ignoringCase.groups.length, 'group')} ignoring case, ${formatCount(respectingCase.groups.length)} respecting it`;
-
-/** How many groups only that setting finds. */
-const onlyUnder = (matches: Matches, caseSensitive: boolean): number =>
-    underSetting(matches, caseSensitive).groups.length - matches.commonCount;
-
-/** Accounts for both totals: each is the common groups plus its own. */
-const caseBreakdown = (matches: Matches): string => {
-    const parts = [false, true]
-        .filter((setting) => onlyUnder(matches, setting) > 0)
-        .map((setting) => `${formatCount(onlyUnder(matches, setting))} only ${caseSetting(setting)}`);
-    return `${formatCount(matches.commonCount)} found either way, ${parts.join(', ')}.`;
-};
-
-export const SCOPE_LABELS: Record<GroupView['scope'], string> = {
+export const SCOPE_LABELS: Record<CaseScope, string> = {
     all: 'All groups',
     dependent: 'Depends on case',
     independent: 'Same either way',
-    leftOut: 'Left out by case',
 };
 
 export const scopeChoices = (matches: Matches, caseSensitive: boolean) => {
     const groups = (count: number) => pluralize(count, 'group');
-    const details: Partial<typeof SCOPE_LABELS> = {
-        all: `${groups(underSetting(matches, caseSensitive).groups.length)}, found ${caseSetting(caseSensitive)}`,
-        dependent: `${groups(onlyUnder(matches, caseSensitive))} that the switch would change`,
+    const { length } = underSetting(matches, caseSensitive).groups;
+    const leftOut = matches.ignoringCase.groups.filter((group) => isLeftOut(group, caseSensitive)).length;
+    const details: typeof SCOPE_LABELS = {
+        all: `${groups(length)}, found ${caseSetting(caseSensitive)}`,
+        dependent: [
+            (length > matches.commonCount || leftOut === 0) &&
+                `${groups(length - matches.commonCount)} that the switch changes`,
+            leftOut > 0 && `${groups(leftOut)} that only ignoring case finds`,
+        ]
+            .filter(Boolean)
+            .join(', and '),
         independent: `${groups(matches.commonCount)} that the switch leaves alone`,
     };
-    if (caseSensitive)
-        details.leftOut = `${groups(onlyUnder(matches, false))} that only ignoring case finds, to look at`;
-    return (Object.keys(details) as GroupView['scope'][]).map((scope) => ({
+    return (Object.keys(details) as CaseScope[]).map((scope) => ({
         scope,
         label: SCOPE_LABELS[scope],
         detail: details[scope],
     }));
+};
+
+/** The count under the title. `shown` is given when the view is narrowed. */
+export const groupCountLine = (
+    groupCount: number,
+    caseSensitive: boolean,
+    shown?: { covered: number; listed: number },
+): string => {
+    const leftOut = shown ? shown.listed - shown.covered : 0;
+    const count = (shown ? `${formatCount(shown.covered)} of ` : '') + pluralize(groupCount, 'group');
+    return `${count}, ${leftOut > 0 ? `${formatCount(leftOut)} left out by case` : caseSetting(caseSensitive)}`;
 };
 
 /** Which groups a purge or an export covers. */
@@ -110,7 +116,18 @@ export const matchKeyOf = ({ members: [first], identicalFiles }: DupeGroup, crit
     const texts = criteria.map((name) =>
         name === 'duration' ? formatClockTime(first.durationMs) : normalizeText(first[name]),
     );
-    return texts.filter(Boolean).join(' • ');
+    return dotted(texts);
+};
+
+/** The match key with the artist first, where no long title can push it out, and whether or not it was compared. */
+export const headingOf = (group: DupeGroup, criteria: readonly Criterion[]): string => {
+    const { artist } = group.members[0];
+    const rest = matchKeyOf(
+        group,
+        criteria.filter((name) => name !== 'artist'),
+    );
+    const isShared = criteria.includes('artist') || group.members.every((track) => sameText(track.artist, artist));
+    return dotted([isShared ? normalizeText(artist) : 'Several artists', rest]);
 };
 
 const whatWasCompared = ({ criteria, toleranceSec }: SearchOptions): string =>
@@ -124,34 +141,14 @@ const howToLoosen = ({ criteria, toleranceSec }: SearchOptions): string[] => {
     return ways.length > 0 ? [`To find more, tap Get and ${ways.join(' or ')}.`] : [];
 };
 
-const searchNotes = (matches: Matches, caseSensitive: boolean): string[] => {
-    const { hiddenByMarks } = underSetting(matches, caseSensitive);
-    const hidden = hiddenByMarks > 0 ? [`${pluralize(hiddenByMarks, 'group')} hidden as intentional`] : [];
-    return [...hidden, ...leftOutLines(matches.leftOut)];
-};
-
-/** The lines over the list of groups. */
-export const listNotes = (
-    search: Search,
-    matches: Matches,
-    view: { preview: boolean; narrowed: boolean },
-): string[] => {
-    if (view.preview) return ['Only ignoring case finds these groups. Turn the switch off to purge or export them.'];
-    const dependsOnCase = onlyUnder(matches, false) + onlyUnder(matches, true) > 0;
-    return [
-        view.narrowed ? 'Purge and Export cover only the groups shown.' : whatWasCompared(search),
-        ...(dependsOnCase ? [caseBreakdown(matches)] : []),
-        ...searchNotes(matches, search.caseSensitive),
-        ...(search.rules.length === 0 ? ['Use Filter to choose keepers, or tap a star.'] : []),
-    ];
-};
-
-export const emptyResultLines = (search: Search, matches: Matches): string[] => {
-    const { length } = matches.ignoringCase.groups;
+/** What was compared and what was left out, for the foot of the list. An empty result also says how to find more. */
+export const searchNotes = (search: SearchOptions, matches: Matches): string[] => {
+    const { hiddenByMarks } = underSetting(matches, search.caseSensitive);
     return [
         whatWasCompared(search),
-        ...(length > 0 ? [`Ignoring case would find ${pluralize(length, 'group')}.`] : howToLoosen(search)),
-        ...searchNotes(matches, search.caseSensitive),
+        ...(matches.ignoringCase.groups.length === 0 ? howToLoosen(search) : []),
+        ...(hiddenByMarks > 0 ? [`${pluralize(hiddenByMarks, 'group')} hidden as intentional`] : []),
+        ...leftOutLines(matches.leftOut),
     ];
 };
 

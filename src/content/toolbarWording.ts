@@ -8,3 +8,9 @@ export const TOOLBAR_ITEMS: Record<ToolbarAction, { label: string; icon: IconNam
     export: { label: 'Export', icon: 'share-outline' },
     markIntentional: { label: 'Mark intentional', icon: 'shield-checkmark-outline' },
 };
+
+export const DETAILED_LIST = {
+    icon: 'document-text-outline',
+    label: 'Export a detailed list',
+    detail: "A spreadsheet (CSV) of the groups shown, with each copy's facts, and why it goes or stays",
+} as const;

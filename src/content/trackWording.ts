@@ -54,9 +54,9 @@ export const statusOf = ({ status, onComputer, damaged }: Track): string => {
 export const bylineOf = ({ artist, album }: Track): string =>
     [artist, album].filter((text) => text.trim()).join(' • ') || 'No artist or album';
 
-const dotted = (parts: (string | number | boolean | null)[]): string => parts.filter(Boolean).join(' • ');
+export const dotted = (parts: (string | number | boolean | null)[]): string => parts.filter(Boolean).join(' • ');
 
-const bitRateOf = ({ bitRateKbps }: Track) => bitRateKbps && `${bitRateKbps} kbps`;
+export const bitRateOf = ({ bitRateKbps }: Track): string => (bitRateKbps ? `${bitRateKbps} kbps` : '');
 
 export const factsOf = (track: Track): string =>
     dotted([pluralize(track.playCount, 'play'), bitRateOf(track), dayOf(track.dateAdded)]);
@@ -85,13 +85,16 @@ export const locationOf = (track: Track, folders: readonly Folder[]): string => 
     return folder ? `${folder.name}/${track.filePath}` : computerPathOf(track);
 };
 
+/** The names of copies differ at their ends, as in "01 Song" and "Song 2", so a long one loses its middle. */
+const shortName = (name: string): string => name.replace(/^(.{6}).{4,}(.{10})$/su, '$1…$2');
+
 /** The file's name, after as much of its folder as sets it apart from the others. */
 export const shortLocationOf = (track: Track, others: readonly Track[], folders: readonly Folder[]): string => {
     const namesOf = (one: Track) => locationOf(one, folders).split(/[/\\]/).reverse();
     const names = namesOf(track);
     const sharedDepths = others.map((other) => namesOf(other).findIndex((name, depth) => name !== names[depth]));
     const depth = Math.min(Math.max(0, ...sharedDepths), names.length - 1);
-    return depth === 0 ? names[0] : [names[depth], ...(depth > 1 ? ['…'] : []), names[0]].join('/');
+    return [depth > 0 && names[depth], depth > 1 && '…', shortName(names[0])].filter(Boolean).join('/');
 };
 
 export const accessibilityLabelOf = (track: Track, facts: string): string =>

@@ -1,6 +1,7 @@
 import type { DupeGroup, Matches } from '../types/search';
 import type { Track, TrackOrder } from '../types/track';
 import { STEP_SIZE, type Steps } from '../utils/steps';
+import type { PlaceOf } from './groupView';
 import { sortTracks } from './trackOrder';
 
 /** A line of the Duplicates list: a group's header, or one of its members. */
@@ -52,17 +53,24 @@ export const rowsOfGroups = ({ rowsByGroup }: MatchRows, groups: readonly DupeGr
     return list;
 };
 
-/** Where to hold the list when its rows change: at the same row, or at the group that would follow its own. */
-export const anchorIndex = (rows: readonly DupeRow[], anchor: DupeRow): number => {
-    const order = anchor.group.members[0].importOrder;
+/** The row at the top of the screen, its group's place in the list, and how far the row has scrolled out of view. */
+export interface Anchor {
+    row: DupeRow;
+    place: number;
+    offset: number;
+}
+
+/** Where to hold the list when its rows change: at the same row, or else at the group that has or follows its place. */
+export const findAnchor = (rows: readonly DupeRow[], { row, place, offset }: Anchor, placeOf: PlaceOf) => {
     let low = 0;
     for (let high = rows.length; low < high;) {
         const middle = (low + high) >> 1;
-        if (rows[middle].group.members[0].importOrder < order) low = middle + 1;
+        if (placeOf(rows[middle].group) < place) low = middle + 1;
         else high = middle;
     }
-    for (let index = low; rows[index]?.group.members[0].importOrder === order; index++) {
-        if (rows[index].key === anchor.key) return index;
+    let index = low;
+    for (; index < rows.length && placeOf(rows[index].group) === place; index++) {
+        if (rows[index].key === row.key) return { index, offset };
     }
-    return Math.min(low, rows.length - 1);
+    return { index: Math.min(low, rows.length - 1), offset: row.isHeader && index > low ? offset : 0 };
 };

@@ -1,9 +1,14 @@
+import type { IntentionalSet } from '../types/records';
 import type { ByCase, DupeGroup, Matches, SearchOptions } from '../types/search';
 import type { Track } from '../types/track';
 import { appendTo } from '../utils/collections';
 import { forEachInSteps, sortInSteps, stage, STEP_SIZE, type Steps } from '../utils/steps';
 import { siftCandidates, textFieldsOf } from './candidates';
+import { linkCounterparts } from './caseEffects';
+import { markedIds } from './marks';
 import { classifyByText, type TextClass } from './textClasses';
+
+const NO_GROUPS: readonly DupeGroup[] = [];
 
 const byFirstMember = (a: DupeGroup, b: DupeGroup): number => a.members[0].importOrder - b.members[0].importOrder;
 
@@ -68,18 +73,27 @@ function* formGroups(
     toleranceMs: number,
     markedIds: ReadonlySet<string>,
 ): Steps<Omit<Matches, 'leftOut'>> {
-    const ignoring = { groups: [] as DupeGroup[], hiddenByMarks: 0 };
-    const respecting = { groups: [] as DupeGroup[], hiddenByMarks: 0 };
+    const ignoring = { groups: [] as DupeGroup[], extraCopies: 0, hiddenByMarks: 0 };
+    const respecting = { groups: [] as DupeGroup[], extraCopies: 0, hiddenByMarks: 0 };
     const [both, onlyIgnoring, onlyRespecting] = [[ignoring, respecting], [ignoring], [respecting]];
 
     const addGroup = (cluster: Track[], targets: typeof both, areIdentical = false): void => {
         if (cluster.length < 2) return;
         const members = markedIds.size > 0 ? cluster.filter((track) => !markedIds.has(track.id)) : cluster;
         // A group depends on case until `labelCommonGroups` finds it under both settings.
-        const group = { members, dependsOnCase: true, identicalFiles: areIdentical };
+        const group = {
+            members,
+            dependsOnCase: true,
+            counterparts: NO_GROUPS,
+            onlyIgnoringCase: false,
+            identicalFiles: areIdentical,
+        };
         for (let index = 0; index < targets.length; index++) {
             if (members.length < 2) targets[index].hiddenByMarks++;
-            else targets[index].groups.push(group);
+            else {
+                targets[index].groups.push(group);
+                targets[index].extraCopies += members.length - 1;
+            }
         }
     };
 
@@ -113,6 +127,7 @@ function* formGroups(
         grouping.groups = yield* sortInSteps(grouping.groups, byFirstMember);
     }
     const commonCount = yield* labelCommonGroups(ignoring.groups, respecting.groups);
+    yield* linkCounterparts(ignoring.groups, respecting.groups);
     return { ignoringCase: ignoring, respectingCase: respecting, commonCount };
 }
 
@@ -128,6 +143,12 @@ export function* findMatches(
     const grouping = formGroups(classes, [...candidates.leftOutFiles.values()], toleranceMs, markedIds);
     return { ...(yield* stage(grouping, 0.8, 1)), leftOut: candidates.leftOut };
 }
+
+/** As `findMatches`, with the library's intentional duplicates skipped if the options say so. */
+export const searchLibrary = (
+    { tracks, intentionalSets }: { tracks: readonly Track[]; intentionalSets: readonly IntentionalSet[] },
+    options: Omit<SearchOptions, 'caseSensitive'>,
+): Steps<Matches> => findMatches(tracks, options, markedIds(options.skipIntentional ? intentionalSets : []));
 
 export const underSetting = <T>(both: ByCase<T>, caseSensitive: boolean): T =>
     caseSensitive ? both.respectingCase : both.ignoringCase;

@@ -1,43 +1,80 @@
-import type { DupeGroup, GroupView, Matches } from '../types/search';
+import type { CaseScope, DupeGroup, Matches } from '../types/search';
+import type { Track, TrackOrder } from '../types/track';
 import { memoizeWeakly } from '../utils/collections';
-import { STEP_SIZE, type Steps } from '../utils/steps';
+import { idOf } from '../utils/ids';
 import { underSetting } from './findMatches';
-import { accentlessKey } from './matchText';
-import { shownTitle } from './trackKinds';
+import type { Topic } from './purgePlan';
+import { groupsHolding } from './textSearch';
 import { IMPORT_ORDER } from './trackOrder';
+
+/** The groups behind one line of the confirm. It names tracks, so a group stays in view while the user works on it. */
+export interface TopicScope {
+    topic: Topic;
+    trackIds: ReadonlySet<string>;
+}
+
+/** Which groups Duplicates shows, and so which ones Purge, Export and Filter's override cover. */
+export interface GroupView {
+    scope: CaseScope | TopicScope;
+    text: string;
+    /** Of the members within each group. */
+    order: TrackOrder;
+}
 
 export const ALL_GROUPS: GroupView = { scope: 'all', text: '', order: IMPORT_ORDER };
 
-/** Every title, artist and album in the group, a line each. What is typed has no line break, so it matches within one. */
-const searchableText = memoizeWeakly(({ members }: DupeGroup): string => {
-    const texts = new Set<string>();
-    for (const track of members) texts.add(shownTitle(track)).add(track.artist).add(track.album);
-    return Array.from(texts, accentlessKey).join('\n');
+export const topicScope = (topic: Topic, tracks: readonly Track[]): TopicScope => ({
+    topic,
+    trackIds: new Set(tracks.map(idOf)),
 });
 
-/** Does the text box's slow part ahead of the first keystroke. */
-export function* prepareTextSearch(matches?: Matches): Steps<void> {
-    let count = 0;
-    for (const { groups } of matches ? [matches.ignoringCase, matches.respectingCase] : []) {
-        for (const group of groups) {
-            searchableText(group);
-            if (++count % (STEP_SIZE / 8) === 0) yield;
-        }
-    }
-}
+/** A number that rises down the list. */
+export type PlaceOf = (group: DupeGroup) => number;
 
-/** Only a search that respects case leaves groups out, so otherwise that scope shows the same groups as current ones. */
-export const scopeUnder = (scope: GroupView['scope'], caseSensitive: boolean): GroupView['scope'] =>
-    scope === 'leftOut' && !caseSensitive ? 'dependent' : scope;
+const ownPlace: PlaceOf = ({ members }) => members[0].importOrder;
+const counterpartsPlace: PlaceOf = (group) => ownPlace(group.counterparts[0] ?? group);
 
-export const shownGroups = (
+/** The view of what depends on case has one order under both settings, so the switch moves no song in it. */
+export const placesIn = (scope: GroupView['scope'], caseSensitive: boolean): PlaceOf =>
+    scope === 'dependent' && caseSensitive ? counterpartsPlace : ownPlace;
+
+const changedByRespecting = memoizeWeakly(({ ignoringCase, respectingCase }: Matches): DupeGroup[] =>
+    ignoringCase.groups
+        .filter((group) => group.onlyIgnoringCase)
+        .concat(respectingCase.groups.filter((group) => group.dependsOnCase))
+        .map((group) => ({ group, place: counterpartsPlace(group) }))
+        .sort((a, b) => a.place - b.place)
+        .map(({ group }) => group),
+);
+
+const groupsInScope = (matches: Matches, caseSensitive: boolean, scope: GroupView['scope']): readonly DupeGroup[] => {
+    const { groups } = underSetting(matches, caseSensitive);
+    if (scope === 'all') return groups;
+    if (scope === 'dependent' && caseSensitive) return changedByRespecting(matches);
+    if (typeof scope === 'string') return groups.filter((group) => group.dependsOnCase === (scope === 'dependent'));
+    const isCounted = ({ id }: Track) => scope.trackIds.has(id);
+    return groups.filter(({ members }) => members.some(isCounted));
+};
+
+/** Such a group is shown for what the switch hides. It is no part of the result, so it is never purged or exported. */
+export const isLeftOut = (group: DupeGroup, caseSensitive: boolean): boolean => caseSensitive && group.onlyIgnoringCase;
+
+/** `listed` are all that the view shows, and `covered` are those of them that are not left out. */
+export const groupsInView = (
     matches: Matches,
     caseSensitive: boolean,
     { scope, text }: Pick<GroupView, 'scope' | 'text'>,
-): readonly DupeGroup[] => {
-    const { groups } = underSetting(matches, caseSensitive && scope !== 'leftOut');
-    const inScope =
-        scope === 'all' ? groups : groups.filter((group) => group.dependsOnCase === (scope !== 'independent'));
-    const wanted = accentlessKey(text);
-    return wanted ? inScope.filter((group) => searchableText(group).includes(wanted)) : inScope;
+): Record<'listed' | 'covered', readonly DupeGroup[]> => {
+    const listed = groupsHolding(groupsInScope(matches, caseSensitive, scope), text);
+    return {
+        listed,
+        covered: scope === 'dependent' ? listed.filter((group) => !isLeftOut(group, caseSensitive)) : listed,
+    };
+};
+
+export const picksAmong = (groups: readonly DupeGroup[], picks: readonly string[]): Set<string> => {
+    const [all, found] = [new Set(picks), new Set<string>()];
+    const note = ({ id }: Track) => all.has(id) && found.add(id);
+    for (let index = 0; index < groups.length && found.size < all.size; index++) groups[index].members.forEach(note);
+    return found;
 };

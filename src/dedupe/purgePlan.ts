@@ -3,11 +3,13 @@ import type { DupeGroup } from '../types/search';
 import type { Track } from '../types/track';
 import { countIn, type Tally } from '../utils/collections';
 import { STEP_SIZE, type Steps } from '../utils/steps';
-import type { GroupBlock, StayReason } from './fates';
+import { textFieldsOf } from './candidates';
+import { fieldInOtherCase } from './caseEffects';
+import type { StayReason } from './fates';
 import { sameText } from './matchText';
 import { isSureMatch } from './sureMatch';
 import { isLossless, isLost, kindOf, type TrackKind } from './trackKinds';
-import type { Judge, Verdict } from './verdicts';
+import type { SearchResults, Verdict } from './verdicts';
 
 /** Why a purge skipped a group when its turn came. */
 export type SkipReason =
@@ -35,24 +37,30 @@ export interface Removed {
     appCopies: number;
 }
 
+/** What the user should know about the copies that go. */
+export type Caution =
+    /** A copy goes for a keeper from another album. */
+    | 'fromOtherAlbum'
+    /** Any other copy goes without being a sure match for its keeper. */
+    | 'unsure'
+    /** A song that has a file now would be left with only a cloud copy. */
+    | 'cloudOnly'
+    /** A keeper has a lower bit rate than a copy that goes for it, or is lossy where that is lossless. */
+    | 'poorerKeeper'
+    /** A copy goes although it is marked intentional, since the search did not skip those. */
+    | 'intentional'
+    /** A copy goes that differs from its keeper in case. */
+    | 'otherCase';
+
+/** What one line of the confirm counts. */
+export type Topic = Caution | StayReason | 'queued';
+
 export interface PurgePlan {
     /** The groups in which something goes. */
     groups: GroupPlan[];
     going: Removed;
-    blocked: Tally<GroupBlock>;
-    staying: Tally<StayReason | 'queued'>;
-    /** Of `groups`, those that depend on the case setting. */
-    caseGroups: number;
-    /** Songs that have a file now, and would be left with only a cloud copy. */
-    cloudOnlySongs: number;
-    /** Keepers with a lower bit rate than a copy that goes, or that are lossy where it is lossless. */
-    poorerKeepers: number;
-    /** Copies that go for a keeper from another album. */
-    fromOtherAlbum: number;
-    /** The other copies that go without being sure matches for their keepers. */
-    unsure: number;
-    /** Copies that go although they are marked intentional, since the search did not skip those. */
-    intentional: number;
+    /** The tracks counted under each topic. One member stands for a song, or for a group that is blocked. */
+    counted: Partial<Record<Topic, Track[]>>;
 }
 
 export const noneRemoved = (): Removed => ({ kinds: {}, bytes: 0, appCopies: 0 });
@@ -67,56 +75,55 @@ export const countRemoved = (removed: Removed, track: Track): void => {
 const isFile = ({ status, onComputer }: Track): boolean => status === 'local' || onComputer;
 
 const isBetterCopy = ({ track, keeper }: Purged): boolean =>
-    !isLost(track) &&
     (!track.damaged || track.mayBeSilence) &&
     ((track.bitRateKbps ?? 0) > (keeper.bitRateKbps ?? Infinity) ||
         (isLossless(track) && keeper.format !== null && !isLossless(keeper)));
 
-/** Adds up the verdicts on `groups`, for the confirm to show and the purge to carry out. */
+/** Adds up the verdicts on the groups, for the confirm to show and the purge to carry out. */
 export function* planPurge(
-    groups: readonly DupeGroup[],
-    judge: Judge,
+    { search, groups, judge }: SearchResults,
     intentionalIds: ReadonlySet<string>,
 ): Steps<PurgePlan> {
-    const warnings = {
-        caseGroups: 0,
-        cloudOnlySongs: 0,
-        poorerKeepers: 0,
-        fromOtherAlbum: 0,
-        unsure: 0,
-        intentional: 0,
-    };
-    const plan: PurgePlan = { groups: [], going: noneRemoved(), blocked: {}, staying: {}, ...warnings };
+    const plan: PurgePlan = { groups: [], going: noneRemoved(), counted: {} };
+    const count = (topic: Topic, track: Track) => (plan.counted[topic] ??= []).push(track);
+    const fields = textFieldsOf(search.criteria);
+    const poorerKeepers = new Set<Track>();
     let seen = 0;
-    for (const group of groups) {
+    for (let index = 0; index < groups.length; index++) {
         if (++seen % (STEP_SIZE / 4) === 0) yield;
+        const group = groups[index];
         const verdict = judge(group);
         const { track: keeper } = verdict.keeper;
         if (verdict.block || !keeper) {
-            countIn(plan.blocked, verdict.block ?? 'noKeeper');
+            count(verdict.block ?? 'noKeeper', group.members[0]);
             continue;
         }
         const going: Purged[] = [];
+        let fileGoes = false;
         let fileRemains = false;
-        for (const track of group.members) {
+        for (let at = 0; at < group.members.length; at++) {
             if (++seen % (STEP_SIZE / 4) === 0) yield;
+            const track = group.members[at];
             const fate = verdict.fateOf(track);
-            if (fate.outcome === 'goes') {
-                going.push({ track, keeper: fate.keeper });
-                countRemoved(plan.going, track);
-                if (intentionalIds.has(track.id)) plan.intentional++;
-                if (isLost(track) || isSureMatch(track, fate.keeper)) continue;
-                plan[sameText(track.album, fate.keeper.album) ? 'unsure' : 'fromOtherAlbum']++;
-            } else {
+            if (fate.outcome !== 'goes') {
                 fileRemains ||= isFile(track);
-                if (fate.outcome !== 'keeper') countIn(plan.staying, fate.outcome === 'stays' ? fate.reason : 'queued');
+                if (fate.outcome !== 'keeper') count(fate.outcome === 'stays' ? fate.reason : 'queued', track);
+                continue;
             }
+            const purged = { track, keeper: fate.keeper };
+            going.push(purged);
+            countRemoved(plan.going, track);
+            fileGoes ||= isFile(track);
+            if (intentionalIds.size > 0 && intentionalIds.has(track.id)) count('intentional', track);
+            if (group.dependsOnCase && fieldInOtherCase(track, fate.keeper, fields)) count('otherCase', track);
+            if (isLost(track)) continue;
+            if (isBetterCopy(purged)) poorerKeepers.add(fate.keeper);
+            if (!isSureMatch(track, fate.keeper))
+                count(sameText(track.album, fate.keeper.album) ? 'unsure' : 'fromOtherAlbum', track);
         }
-        if (going.length === 0) continue;
-        plan.groups.push({ group, verdict, keeper, going });
-        if (group.dependsOnCase) plan.caseGroups++;
-        if (!fileRemains && going.some(({ track }) => isFile(track))) plan.cloudOnlySongs++;
-        if (going.some(isBetterCopy)) plan.poorerKeepers++;
+        if (going.length > 0) plan.groups.push({ group, verdict, keeper, going });
+        if (fileGoes && !fileRemains) count('cloudOnly', keeper);
     }
+    if (poorerKeepers.size > 0) plan.counted.poorerKeeper = Array.from(poorerKeepers);
     return plan;
 }

@@ -1,7 +1,8 @@
 import type { IntentionalSet, Playlist } from '../types/records';
-import type { DupeGroup, Keeper, Search } from '../types/search';
+import type { DupeGroup, Keeper, Risk, Search, Waiver } from '../types/search';
 import type { Track } from '../types/track';
 import { memoizeWeakly, toggled } from '../utils/collections';
+import { STEP_SIZE, type Steps } from '../utils/steps';
 import { Fates, isDup, stays, waivableRisk, type Circumstances, type Fate, type GroupBlock } from './fates';
 import { createRanking } from './keepers';
 import { markedIds, queuedIds } from './marks';
@@ -13,6 +14,13 @@ export interface Verdict {
 }
 
 export type Judge = (group: DupeGroup) => Verdict;
+
+export interface SearchResults {
+    search: Search;
+    /** Those that the view covers. */
+    groups: readonly DupeGroup[];
+    judge: Judge;
+}
 
 export type Choices = Pick<Search, 'keptIds' | 'waivers'>;
 
@@ -61,19 +69,40 @@ export const createJudge = (
     });
 };
 
-/** The members whose place `track` takes. "Remove anyway" on a second keeper removes these with it. */
-export const copiesGoingFor = ({ members }: DupeGroup, { fateOf }: Verdict, track: Track): Track[] =>
-    members.filter((copy) => {
-        const fate = fateOf(copy);
-        return fate.outcome === 'goes' && fate.keeper === track;
-    });
-
 /** The track's waiver after "Remove anyway", which adds only the reason that its row shows. Null if the row offers none. */
-export const nextWaiver = (waivers: Search['waivers'], { keeper, fateOf }: Verdict, track: Track) => {
+const nextWaiver = (waivers: Search['waivers'], { keeper, fateOf }: Verdict, track: Track) => {
     const [risk, keeperId, earlier] = [waivableRisk(fateOf(track)), keeper.track?.id, waivers[track.id]];
     if (!risk || !keeperId) return null;
     return { keeperId, risks: [...(earlier?.keeperId === keeperId ? earlier.risks : []), risk] };
 };
+
+export interface WaiverPlan {
+    /** To add to the search's own. */
+    waivers: Record<string, Waiver>;
+    count: number;
+    /** How many other copies go for those, as their second keepers, and would be removed with them. */
+    followers: number;
+}
+
+/** "Remove anyway" for every row in the groups that shows `risk`, or for `only` that one. */
+export function* planWaiver({ search, groups, judge }: SearchResults, risk: Risk, only?: Track): Steps<WaiverPlan> {
+    const plan: WaiverPlan = { waivers: {}, count: 0, followers: 0 };
+    let seen = 0;
+    for (const group of groups) {
+        const verdict = judge(group);
+        const isMeant = (track: Track, fate: Fate) => (!only || track === only) && waivableRisk(fate) === risk;
+        for (const track of group.members) {
+            if (++seen % (STEP_SIZE / 8) === 0) yield;
+            const fate = verdict.fateOf(track);
+            const waiver = isMeant(track, fate) && nextWaiver(search.waivers, verdict, track);
+            if (waiver) {
+                plan.waivers[track.id] = waiver;
+                plan.count++;
+            } else if (fate.outcome === 'goes' && isMeant(fate.keeper, verdict.fateOf(fate.keeper))) plan.followers++;
+        }
+    }
+    return plan;
+}
 
 /** The search's choices after the control on a row has turned its fate round. */
 export const toggleFate = ({ keptIds, waivers }: Choices, verdict: Verdict, track: Track): Choices => {

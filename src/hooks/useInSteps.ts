@@ -1,12 +1,15 @@
 import { useEffect, useState } from 'react';
 import { Cancelled, Pacer, type Steps } from '../utils/steps';
 
+const nextPaint = () => new Promise((resume) => requestAnimationFrame(() => setTimeout(resume, 0)));
+
 /** Runs long work without blocking the screen. Gives the last finished result, or null before the first. */
-export const useInSteps = <T>(start: () => Steps<T>): T | null => {
+export const useInSteps = <T>(start: () => Steps<T>, { afterPaint = false } = {}): T | null => {
     const [result, setResult] = useState<T | null>(null);
     useEffect(() => {
         const pacer = new Pacer();
-        pacer.run(start()).then(
+        const run = () => pacer.run(start());
+        (afterPaint ? nextPaint().then(run) : run()).then(
             (value) => pacer.cancelled || setResult(value),
             (error: unknown) =>
                 // Throwing from an updater hands the error to the error boundary.
@@ -18,6 +21,6 @@ export const useInSteps = <T>(start: () => Steps<T>): T | null => {
         return () => {
             pacer.cancelled = true;
         };
-    }, [start]);
+    }, [start, afterPaint]);
     return result;
 };

@@ -1,28 +1,41 @@
 import { useCallback, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CaseSwitch } from '../components/CaseSwitch';
 import { DupeControls } from '../components/DupeControls';
 import { DupeList } from '../components/DupeList';
+import { DupeListFoot } from '../components/DupeListFoot';
 import { DupeToolbar } from '../components/DupeToolbar';
+import { DupeTopicCard } from '../components/DupeTopicCard';
 import { EmptyState } from '../components/EmptyState';
 import { IconButton } from '../components/IconButton';
 import { NoteLines } from '../components/NoteLines';
 import { PageFrame } from '../components/PageFrame';
 import { PillButton } from '../components/PillButton';
-import { caseSetting, emptyResultLines, listNotes } from '../content/searchWording';
+import { RowGroup } from '../components/RowGroup';
+import { groupCountLine } from '../content/searchWording';
+import { DETAILED_LIST } from '../content/toolbarWording';
 import { layOutMatches, rowsOfGroups } from '../dedupe/dupeRows';
 import { underSetting } from '../dedupe/findMatches';
-import { prepareTextSearch, scopeUnder, shownGroups } from '../dedupe/groupView';
+import { groupsInView } from '../dedupe/groupView';
+import { markedIds } from '../dedupe/marks';
 import { useInSteps } from '../hooks/useInSteps';
+import { useJudge } from '../hooks/useJudge';
 import { useShortcuts } from '../hooks/useShortcuts';
 import { exportDuplicates } from '../store/actions/exporting';
 import { openPurgeConfirm } from '../store/actions/purging';
 import { markGroup, openFilter, openGetDuplicates } from '../store/actions/searching';
 import { chooseOrder } from '../store/actions/sorting';
+import { choose } from '../store/dialogs';
 import { changeGroupView, useGroupView } from '../store/groupView';
-import { useSearchState } from '../store/session';
+import { useCatalog, useSearchState } from '../store/session';
+import { GUTTER } from '../theme/theme';
 import type { Matches, Search } from '../types/search';
-import { pluralize, formatCount } from '../utils/wording';
 
 const ON_GROUPS = { filter: openFilter, purge: openPurgeConfirm, export: () => exportDuplicates('text') };
+
+const offerMore = async (): Promise<void> => {
+    if (await choose('More', [DETAILED_LIST])) exportDuplicates('details');
+};
 
 interface ResultsProps {
     search: Search;
@@ -31,36 +44,32 @@ interface ResultsProps {
 
 const Results = ({ search, matches }: ResultsProps) => {
     const { caseSensitive, criteria, toleranceSec, skipIntentional } = search;
-    const { scope: wantedScope, text, order } = useGroupView();
-    const scope = scopeUnder(wantedScope, caseSensitive);
+    const { scope, text, order } = useGroupView();
+    const view = useMemo(() => ({ scope, text }), [scope, text]);
+    const judge = useJudge(search);
+    const sets = useCatalog((state) => state.intentionalSets);
+    const intentionalIds = useMemo(() => markedIds(sets), [sets]);
     const layout = useInSteps(useCallback(() => layOutMatches(matches, order), [matches, order]));
-    useInSteps(useCallback(() => prepareTextSearch(layout?.matches), [layout?.matches]));
-    const list = useMemo(
-        () => layout && rowsOfGroups(layout, shownGroups(layout.matches, caseSensitive, { scope, text })),
-        [layout, caseSensitive, scope, text],
-    );
+    const shown = useMemo(() => {
+        if (!layout) return null;
+        const groups = groupsInView(layout.matches, caseSensitive, view);
+        return { ...groups, list: rowsOfGroups(layout, groups.listed) };
+    }, [layout, caseSensitive, view]);
 
     const { length: groupCount } = underSetting(matches, caseSensitive).groups;
-    const shownCount = list?.headerIndices.length ?? 0;
-    const preview = scope === 'leftOut';
+    const counts = { covered: shown?.covered.length ?? 0, listed: shown?.listed.length ?? 0 };
     const narrowed = scope !== 'all' || text.trim() !== '';
-    const canAct = shownCount > 0 && !preview;
+    const canAct = counts.covered > 0;
     const get = () => openGetDuplicates({ criteria, caseSensitive, toleranceSec, skipIntentional });
     useShortcuts(canAct ? ON_GROUPS : {});
 
     return (
         <PageFrame
             title="Duplicates"
-            subtitle={`${narrowed && !preview ? `${formatCount(shownCount)} of ` : ''}${pluralize(groupCount, 'group')}, ${caseSetting(caseSensitive)}`}
+            subtitle={groupCountLine(groupCount, caseSensitive, narrowed ? counts : undefined)}
             onGet={get}
             actions={
                 <>
-                    <IconButton
-                        icon="grid-outline"
-                        label="Detailed list"
-                        disabled={!canAct}
-                        onPress={() => exportDuplicates('details')}
-                    />
                     <IconButton
                         icon="swap-vertical"
                         label="Sort"
@@ -68,32 +77,54 @@ const Results = ({ search, matches }: ResultsProps) => {
                             chooseOrder('Sort within groups', order, (chosen) => changeGroupView({ order: chosen }))
                         }
                     />
+                    <IconButton icon="ellipsis-vertical" label="More" disabled={!canAct} onPress={offerMore} />
                 </>
             }
         >
-            <DupeControls matches={matches} caseSensitive={caseSensitive} scope={scope} text={text} />
-            {list && (
+            <View style={styles.caseSwitch}>
+                <RowGroup>
+                    <CaseSwitch caseSensitive={caseSensitive} matches={matches} />
+                </RowGroup>
+            </View>
+            {layout && shown && (
                 <DupeList
-                    {...list}
+                    {...shown.list}
                     search={search}
-                    preview={preview}
-                    viewKey={`${scope} ${text}`}
-                    header={<NoteLines overList lines={listNotes(search, matches, { preview, narrowed })} />}
-                    empty={
-                        narrowed && (groupCount > 0 || preview) ? (
-                            <EmptyState icon="search-outline" title="No group in this view">
-                                <PillButton
-                                    label="Show all groups"
-                                    onPress={() => changeGroupView({ scope: 'all', text: '' })}
+                    judge={judge}
+                    intentionalIds={intentionalIds}
+                    view={view}
+                    header={
+                        <>
+                            <DupeControls matches={matches} caseSensitive={caseSensitive} {...view} />
+                            {typeof scope === 'object' && canAct && (
+                                <DupeTopicCard
+                                    key={scope.topic}
+                                    topic={scope.topic}
+                                    search={search}
+                                    groups={shown.covered}
+                                    judge={judge}
+                                    intentionalIds={intentionalIds}
                                 />
-                            </EmptyState>
-                        ) : (
-                            <EmptyState
-                                icon="checkmark-done-outline"
-                                title="No duplicates found"
-                                detail={emptyResultLines(search, matches).join('\n')}
-                            />
-                        )
+                            )}
+                            {typeof scope === 'string' && counts.listed > 0 && search.rules.length === 0 && (
+                                <NoteLines
+                                    overList
+                                    lines={[
+                                        canAct
+                                            ? 'Use Filter to choose keepers, or tap a star.'
+                                            : 'Turn the switch off to choose keepers.',
+                                    ]}
+                                />
+                            )}
+                        </>
+                    }
+                    footer={
+                        <DupeListFoot
+                            search={search}
+                            matches={layout.matches}
+                            narrowed={narrowed}
+                            isEmpty={counts.listed === 0}
+                        />
                     }
                     renderToolbar={(chosen) => (
                         <DupeToolbar
@@ -127,3 +158,7 @@ export const DuplicatesPage = () => {
         </PageFrame>
     );
 };
+
+const styles = StyleSheet.create({
+    caseSwitch: { paddingHorizontal: GUTTER - 8, paddingTop: 2, paddingBottom: 6 },
+});

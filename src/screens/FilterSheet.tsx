@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { IconButton } from '../components/IconButton';
 import { OptionRow } from '../components/OptionRow';
 import { PillButton } from '../components/PillButton';
@@ -6,11 +6,34 @@ import { RowGroup } from '../components/RowGroup';
 import { SheetFrame } from '../components/SheetFrame';
 import { SwitchRow } from '../components/SwitchRow';
 import { ruleLabel } from '../content/searchWording';
+import { textFieldsOf } from '../dedupe/candidates';
+import { differsInCase } from '../dedupe/caseEffects';
+import { groupsInView, picksAmong } from '../dedupe/groupView';
 import { applyFilter } from '../store/actions/searching';
 import { choose } from '../store/dialogs';
+import { useGroupView } from '../store/groupView';
+import { useSearchState } from '../store/session';
 import { useSettings } from '../store/settings';
-import { MAX_RULES, RULE_CHOICES } from '../types/search';
+import { MAX_RULES, RULE_CHOICES, type FilterRule } from '../types/search';
 import { swapped } from '../utils/collections';
+import { pluralize } from '../utils/wording';
+
+const BY_CAPITALISATION: FilterRule = { position: 1, field: 'capitalisation', direction: 'max' };
+
+/** What the sheet says of the groups shown. */
+const useShownGroups = () => {
+    const { search, matches } = useSearchState((state) => state);
+    const view = useGroupView();
+    return useMemo(() => {
+        if (!search || !matches) return { pickCount: 0, haveCaseDifferences: false };
+        const { covered } = groupsInView(matches, search.caseSensitive, view);
+        const fields = textFieldsOf(search.criteria);
+        return {
+            pickCount: picksAmong(covered, search.picks).size,
+            haveCaseDifferences: !search.caseSensitive && covered.some((group) => differsInCase(group, fields)),
+        };
+    }, [search, matches, view]);
+};
 
 interface FilterSheetProps {
     onClose: () => void;
@@ -19,6 +42,9 @@ interface FilterSheetProps {
 export const FilterSheet = ({ onClose }: FilterSheetProps) => {
     const [rules, setRules] = useState(useSettings((settings) => settings.filterRules));
     const [override, setOverride] = useState(false);
+    const { pickCount, haveCaseDifferences } = useShownGroups();
+    const capitalisationFirst = [BY_CAPITALISATION, ...rules.filter(({ field }) => field !== 'capitalisation')];
+    const displaced = capitalisationFirst.at(MAX_RULES);
 
     const chooseRule = async (index: number): Promise<void> => {
         // A second rule on one field could never break a tie.
@@ -78,7 +104,24 @@ export const FilterSheet = ({ onClose }: FilterSheetProps) => {
                 )}
             </RowGroup>
             <RowGroup>
-                <SwitchRow title="Override manual keepers" value={override} onChange={setOverride} />
+                {haveCaseDifferences && rules[0].field !== 'capitalisation' && (
+                    <OptionRow
+                        icon="text"
+                        title="Put Best capitalisation first"
+                        detail={`Copies shown differ in case.${displaced ? ` ${ruleLabel(displaced)} makes way.` : ''}`}
+                        onPress={() => setRules(capitalisationFirst.slice(0, MAX_RULES))}
+                    />
+                )}
+                <SwitchRow
+                    title="Override manual keepers"
+                    detail={
+                        pickCount > 0
+                            ? `Releases ${pluralize(pickCount, 'pick')} in the groups shown`
+                            : 'None in the groups shown'
+                    }
+                    value={override}
+                    onChange={setOverride}
+                />
             </RowGroup>
             <PillButton tone="main" label="Apply" onPress={apply} />
         </SheetFrame>

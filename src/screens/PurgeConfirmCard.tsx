@@ -7,20 +7,22 @@ import { NoteLines } from '../components/NoteLines';
 import { PillButton } from '../components/PillButton';
 import { RowGroup } from '../components/RowGroup';
 import { SwitchRow } from '../components/SwitchRow';
-import { caseLines, stayLines, planFacts, planWarnings, reachLines, trashChoiceDetail } from '../content/purgeWording';
+import { TopicRows } from '../components/TopicRows';
+import { criteriaWarnings, planFacts, reachLines, topicLines, trashChoiceDetail } from '../content/purgeWording';
 import { caseSetting, coverage } from '../content/searchWording';
 import type { PreparedPurge } from '../services/purging/purgeSummary';
-import { confirmPurge, planShownPurge } from '../store/actions/purging';
+import { confirmPurge, planShownPurge, showTopic } from '../store/actions/purging';
 import { showFailure } from '../store/actions/running';
 import { openFilter } from '../store/actions/searching';
-import { useSearchState } from '../store/session';
+import { useCatalog, useSearchState } from '../store/session';
 
 interface PurgeConfirmCardProps {
     onClose: () => void;
 }
 
 export const PurgeConfirmCard = ({ onClose }: PurgeConfirmCardProps) => {
-    const [trashFiles, setTrashFiles] = useState(false);
+    const wasTrashing = useCatalog((state) => state.unfinishedWork.some(({ id }) => id === 'purgeToTrash'));
+    const [wantsTrash, setWantsTrash] = useState(wasTrashing);
     const [plan, setPlan] = useState<PreparedPurge | null>(null);
     const search = useSearchState((state) => state.search);
 
@@ -39,6 +41,19 @@ export const PurgeConfirmCard = ({ onClose }: PurgeConfirmCardProps) => {
     }, [search, onClose]);
 
     const ready = plan?.search === search && plan.groups.length > 0;
+    const filesGo = !!plan?.going.kinds.local;
+    const trashFiles = wantsTrash && filesGo;
+    const trashSwitch = plan && (
+        <RowGroup>
+            <SwitchRow
+                title="Also move local files to trash"
+                detail={trashChoiceDetail(plan, trashFiles)}
+                value={trashFiles}
+                disabled={!filesGo}
+                onChange={setWantsTrash}
+            />
+        </RowGroup>
+    );
     return (
         <CardFrame
             destructive
@@ -64,20 +79,16 @@ export const PurgeConfirmCard = ({ onClose }: PurgeConfirmCardProps) => {
             {plan && (
                 <>
                     <FactRows facts={planFacts(plan.going)} />
-                    <NoteLines warning lines={planWarnings(plan, plan.search)} />
-
-                    <RowGroup>
-                        <SwitchRow
-                            title="Also move local files to trash"
-                            detail={trashChoiceDetail(plan.going, trashFiles)}
-                            value={trashFiles}
-                            onChange={setTrashFiles}
-                        />
-                    </RowGroup>
-                    <NoteLines
-                        lines={[...caseLines(plan, plan.search), ...stayLines(plan), ...reachLines(plan.going)]}
+                    <NoteLines warning lines={criteriaWarnings(plan.search)} />
+                    {filesGo && trashSwitch}
+                    <TopicRows
+                        lines={topicLines(plan)}
+                        onOpen={(line) => {
+                            showTopic(line);
+                            onClose();
+                        }}
                     />
-                    {!!plan.blocked.noKeeper && plan.search.rules.length === 0 && (
+                    {plan.counted.noKeeper && plan.search.rules.length === 0 && (
                         <PillButton
                             tone="main"
                             icon="funnel-outline"
@@ -85,6 +96,8 @@ export const PurgeConfirmCard = ({ onClose }: PurgeConfirmCardProps) => {
                             onPress={openFilter}
                         />
                     )}
+                    <NoteLines lines={reachLines(plan.going)} />
+                    {!filesGo && trashSwitch}
                 </>
             )}
         </CardFrame>

@@ -4,14 +4,23 @@ import { NoteLines } from '../components/NoteLines';
 import { OptionRow } from '../components/OptionRow';
 import { PillButton } from '../components/PillButton';
 import { RowGroup } from '../components/RowGroup';
-import { stayLines, reachLines, skipLines, spaceLines } from '../content/purgeWording';
+import {
+    stayLines,
+    reachLines,
+    skipLines,
+    spaceLines,
+    summaryFacts,
+    trashOutlook,
+    unfinishedLines,
+} from '../content/purgeWording';
 import { useMusicLists } from '../hooks/useMusicLists';
 import { exportPurged } from '../store/actions/exporting';
 import { openMusicLists } from '../store/actions/purging';
 import { endingOf } from '../store/actions/running';
 import type { FinishedPurge } from '../store/overlays';
 import { router } from '../store/router';
-import { pluralize, formatBytes, formatCount } from '../utils/wording';
+import { useCatalog } from '../store/session';
+import { pluralize } from '../utils/wording';
 
 interface PurgeSummaryCardProps {
     purge: FinishedPurge;
@@ -23,8 +32,11 @@ export const PurgeSummaryCard = ({ purge, onClose }: PurgeSummaryCardProps) => {
     const { removed, trashed, trashedBytes, failed, sharedFiles, cloudPlaylist, skipped, purgedIds } = result.tally;
     const { cloud: queued = 0, computer = 0 } = removed.kinds;
     const hasMusicLists = !!useMusicLists()?.length && computer + queued > 0;
+    const playlist = useCatalog((state) => state.playlists.find(({ name }) => name === cloudPlaylist));
+    const dealtWith = skipped.reduce((count, { group }) => count + group.going.length, purgedIds.size);
     const problems = [
         ...(result.failure ? [`${result.failure.title}. ${result.failure.message}`] : []),
+        ...(result.state === 'done' ? [] : unfinishedLines(plan, dealtWith)),
         ...(failed > 0 ? ['A track whose file could not be moved keeps its record.'] : []),
         ...skipLines(skipped),
     ];
@@ -35,6 +47,10 @@ export const PurgeSummaryCard = ({ purge, onClose }: PurgeSummaryCardProps) => {
     const openTrash = (): void => {
         onClose();
         router.navigate('Trash');
+    };
+    const openPlaylist = (id: string): void => {
+        onClose();
+        router.navigate('Playlist', { id });
     };
     return (
         <CardFrame
@@ -52,13 +68,7 @@ export const PurgeSummaryCard = ({ purge, onClose }: PurgeSummaryCardProps) => {
                 <PillButton key="done" tone="main" label="Done" onPress={onClose} />,
             ]}
         >
-            <FactRows
-                facts={[
-                    ['Removed', formatCount(purgedIds.size - queued)],
-                    ['Files trashed', formatCount(trashed)],
-                    ['Failed', formatCount(failed)],
-                ]}
-            />
+            <FactRows facts={summaryFacts(removed, trashed, failed)} />
             <NoteLines warning lines={problems} />
             <NoteLines lines={[...reachLines(removed), ...(trashFiles ? shared : spaceLines(removed))]} />
             {purgedIds.size > 0 && (
@@ -67,7 +77,7 @@ export const PurgeSummaryCard = ({ purge, onClose }: PurgeSummaryCardProps) => {
                         <OptionRow
                             icon="trash-outline"
                             title="Open the trash"
-                            detail={`${formatBytes(trashedBytes)} comes back when you empty it, or after 30 days`}
+                            detail={trashOutlook(plan, trashedBytes)}
                             onPress={openTrash}
                         />
                     )}
@@ -79,15 +89,16 @@ export const PurgeSummaryCard = ({ purge, onClose }: PurgeSummaryCardProps) => {
                             onPress={openMusicLists}
                         />
                     )}
-                    {cloudPlaylist && (
+                    {playlist && (
                         <OptionRow
                             icon="cloud-offline-outline"
-                            title={cloudPlaylist}
-                            detail={`Holds ${pluralize(queued, 'cloud track')}. Delete it in Playlists to remove them here.`}
+                            title={playlist.name}
+                            detail={`Holds ${pluralize(queued, 'cloud track')}. Deleting the playlist removes ${queued === 1 ? 'it' : 'them'} here.`}
+                            onPress={() => openPlaylist(playlist.id)}
                         />
                     )}
                     <OptionRow
-                        icon="grid-outline"
+                        icon="document-text-outline"
                         title="Detailed list"
                         onPress={() => exportPurged(purge, 'details')}
                     />

@@ -1,8 +1,9 @@
+import type { GroupView } from '../dedupe/groupView';
 import { markedIds, queuedIds } from '../dedupe/marks';
 import { planPurge } from '../dedupe/purgePlan';
 import { AppError } from '../types/errors';
 import type { OperationName } from '../types/records';
-import type { DupeGroup, GroupView, SearchOptions } from '../types/search';
+import type { DupeGroup, SearchOptions } from '../types/search';
 import type { Track } from '../types/track';
 import { Pacer } from '../utils/steps';
 import { checkFiles, deleteDeadTracks } from './deadCheck';
@@ -157,9 +158,8 @@ export const createCommands = (
             await checkFolders(context);
             const results = await searching.results(view);
             if (!results) return null;
-            const { search, groups, judge } = results;
-            const plan = await new Pacer().run(planPurge(groups, judge, markedIds(catalog.all('intentionalSets'))));
-            return { ...plan, search, shownCount: groups.length };
+            const plan = await new Pacer().run(planPurge(results, markedIds(catalog.all('intentionalSets'))));
+            return { ...plan, search: results.search, shownCount: results.groups.length };
         },
         purge: operation('purge', emptySummary, async (_, job, summary, plan: PreparedPurge, trashFiles: boolean) => {
             const { search } = searching.state.getState();

@@ -1,17 +1,16 @@
 import { createStore } from 'zustand/vanilla';
-import { findMatches, underSetting } from '../dedupe/findMatches';
-import { ALL_GROUPS, scopeUnder, shownGroups } from '../dedupe/groupView';
+import { searchLibrary, underSetting } from '../dedupe/findMatches';
+import { ALL_GROUPS, groupsInView, picksAmong, type GroupView } from '../dedupe/groupView';
 import { togglePick } from '../dedupe/keepers';
-import { markedIds } from '../dedupe/marks';
-import { createJudge, toggleFate, type Judge } from '../dedupe/verdicts';
+import { createJudge, toggleFate, type SearchResults } from '../dedupe/verdicts';
 import type { AppError } from '../types/errors';
-import type { DupeGroup, FilterRule, GroupView, Matches, Search, SearchOptions } from '../types/search';
+import type { DupeGroup, FilterRule, Matches, Search, SearchOptions, Waiver } from '../types/search';
 import type { LibraryStore } from '../types/storage';
 import type { Track } from '../types/track';
 import { toAppError } from '../utils/errors';
 import { idOf, newId } from '../utils/ids';
 import { createQueue } from '../utils/queue';
-import { Pacer } from '../utils/steps';
+import { forEachInSteps, Pacer, type Steps } from '../utils/steps';
 import type { Catalog, CatalogState } from './catalog';
 import type { Job } from './job';
 
@@ -23,13 +22,6 @@ export interface SearchState {
     failure: AppError | null;
     /** The case setting of a search that is still running. */
     runningCaseSensitive: boolean | null;
-}
-
-export interface SearchResults {
-    search: Search;
-    /** Those that the view shows. */
-    groups: readonly DupeGroup[];
-    judge: Judge;
 }
 
 type Inputs = Pick<CatalogState, 'tracks' | 'intentionalSets'>;
@@ -113,8 +105,17 @@ export class Searching {
             await this.revise(toggleFate(search, createJudge(search, this.catalog.state.getState())(group), track));
     }
 
-    applyFilter(rules: readonly FilterRule[], overrideManual: boolean): Promise<void> {
-        return this.revise(overrideManual ? { rules, picks: [] } : { rules });
+    addWaivers(waivers: Search['waivers']): Promise<void> {
+        return this.revise({ waivers: { ...this.state.getState().search?.waivers, ...waivers } });
+    }
+
+    /** The rules choose in every group, but the override releases only the picks in those that `view` covers. */
+    async applyFilter(rules: readonly FilterRule[], overrideManual: boolean, view?: GroupView): Promise<void> {
+        const results = overrideManual ? await this.results(view) : null;
+        if (!results) return this.revise({ rules });
+        const { picks } = results.search;
+        const released = picksAmong(results.groups, picks);
+        return this.revise({ rules, picks: picks.filter((id) => !released.has(id)) });
     }
 
     /** The groups and verdicts once they are up to date with the library; null before the first search. */
@@ -123,8 +124,7 @@ export class Searching {
         const { search, matches, failure } = this.state.getState();
         if (failure) throw failure;
         if (!search || !matches) return null;
-        const isPreview = scopeUnder(view.scope, search.caseSensitive) === 'leftOut';
-        const groups = isPreview ? [] : shownGroups(matches, search.caseSensitive, view);
+        const groups = groupsInView(matches, search.caseSensitive, view).covered;
         return { search, groups, judge: createJudge(search, this.catalog.state.getState()) };
     }
 
@@ -135,8 +135,8 @@ export class Searching {
         if (this.grouping !== grouping) await this.regrouped();
     }
 
-    private match({ tracks, intentionalSets }: Inputs, options: SearchOptions) {
-        return findMatches(tracks, options, markedIds(options.skipIntentional ? intentionalSets : []));
+    private match(inputs: Inputs, options: SearchOptions) {
+        return searchLibrary(inputs, options);
     }
 
     private regroup(): void {
@@ -150,10 +150,11 @@ export class Searching {
         const pacer = new Pacer();
         const work = async () => {
             const matches = await pacer.run(this.match(inputs, search));
+            const choices = await pacer.run(this.choicesOfPresentTracks());
             if (pacer.cancelled) return;
             this.state.setState({ matches, failure: null });
             // If this write fails, no choice of the user's is lost: the next launch works the same out again.
-            await this.revise(this.choicesOfPresentTracks()).catch(() => undefined);
+            await this.revise(choices()).catch(() => undefined);
         };
         const finished = work().catch((error: unknown) => {
             // One that was cancelled has a successor. After a failure the old groups may hold tracks that are gone.
@@ -162,15 +163,22 @@ export class Searching {
         this.grouping = { inputs, pacer, finished };
     }
 
-    private choicesOfPresentTracks(): Partial<Search> {
-        const { picks = [], keptIds = [], waivers = {} } = this.state.getState().search ?? {};
-        const isPresent = (id?: string) => !!this.catalog.get('tracks', id);
-        return {
-            picks: picks.every(isPresent) ? picks : picks.filter(isPresent),
-            keptIds: keptIds.filter(isPresent),
-            waivers: Object.fromEntries(
-                Object.entries(waivers).filter(([id, waiver]) => isPresent(id) && isPresent(waiver?.keeperId)),
-            ),
+    /** There can be a waiver for every copy, so those are sifted in steps. The rest is read when the result is called. */
+    private *choicesOfPresentTracks(): Steps<() => Partial<Search>> {
+        const isPresent = (id: string) => !!this.catalog.get('tracks', id);
+        const before = this.state.getState().search?.waivers ?? {};
+        const present: Record<string, Waiver> = {};
+        yield* forEachInSteps(Object.keys(before), (id) => {
+            const waiver = before[id];
+            if (waiver && isPresent(id) && isPresent(waiver.keeperId)) present[id] = waiver;
+        });
+        return () => {
+            const { picks = [], keptIds = [], waivers = before } = this.state.getState().search ?? {};
+            return {
+                picks: picks.every(isPresent) ? picks : picks.filter(isPresent),
+                keptIds: keptIds.filter(isPresent),
+                waivers: waivers === before ? present : waivers,
+            };
         };
     }
 

@@ -1,8 +1,9 @@
 import { create } from 'zustand';
-import { ALL_GROUPS } from '../dedupe/groupView';
-import type { GroupView } from '../types/search';
+import { ALL_GROUPS, type GroupView } from '../dedupe/groupView';
 
 /** What Duplicates shows, which is also what Purge and Export cover. */
 export const useGroupView = create<GroupView>(() => ALL_GROUPS);
 
 export const changeGroupView = (fields: Partial<GroupView>): void => useGroupView.setState(fields);
+
+export const showAllGroups = (): void => changeGroupView({ scope: 'all', text: '' });

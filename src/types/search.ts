@@ -1,4 +1,4 @@
-import type { Track, TrackOrder } from './track';
+import type { Track } from './track';
 
 export const TEXT_FIELDS = ['title', 'artist', 'album'] as const;
 export const CRITERIA = [...TEXT_FIELDS, 'duration'] as const;
@@ -110,12 +110,18 @@ export interface DupeGroup {
     members: readonly Track[];
     /** The other case setting has no group with exactly these members. */
     dependsOnCase: boolean;
+    /** If it depends on case: the groups of the other setting that hold any of its members. */
+    counterparts: readonly DupeGroup[];
+    /** Respecting case puts none of its members in a group. */
+    onlyIgnoringCase: boolean;
     /** The members have too few tags to compare, but are files with the same bytes. */
     identicalFiles: boolean;
 }
 
 export interface Grouping {
     groups: readonly DupeGroup[];
+    /** Each group's members less one, added up. */
+    extraCopies: number;
     hiddenByMarks: number;
 }
 
@@ -145,11 +151,5 @@ export interface Keeper {
     chosenBy: FilterRule | 'hand' | 'tie' | 'default' | 'rivals' | 'allQueued' | 'nobody';
 }
 
-/** Which groups Duplicates shows, and so which ones Purge and Export cover. */
-export interface GroupView {
-    /** `leftOut` previews the groups that only ignoring case would find. They are never purged or exported. */
-    scope: 'all' | 'dependent' | 'independent' | 'leftOut';
-    text: string;
-    /** Of the members within each group. */
-    order: TrackOrder;
-}
+/** Every group, those that depend on case, or the others. */
+export type CaseScope = 'all' | 'dependent' | 'independent';

@@ -33,7 +33,7 @@ test('Acceptance 3: respecting case finds none', async () => {
     await app.search({ flips: ['Case-sensitive'] });
     await app.sees('0 groups, respecting case');
     await app.sees('No duplicates found');
-    await app.sees(/Ignoring case would find 1 group\./);
+    await app.sees('Ignoring case finds 1 more copy');
 });
 
 test('Acceptance 4: four seconds apart is outside a tolerance of 2 and inside one of 5', async () => {
@@ -49,7 +49,8 @@ test('Acceptance 5: "most played" stars the track with 9 plays', async () => {
     await app.search();
     expect(app.stars()).toEqual([false, false]);
     await app.tap('Filter');
-    await app.sees('Most played');
+    await app.tap(/^Own file first/);
+    await app.tap('Most played');
     await app.tap('Apply');
     await app.sees(/keeper by most played/);
     expect(app.rows()[1]).toContain('9 plays');

@@ -11,6 +11,31 @@ test('Run needs a criterion', async () => {
     expect(screen.getByRole('button', { name: 'Run' })).toBeDisabled();
 });
 
+test('a search of an empty library says that it is empty, and leads to the imports', async () => {
+    await app.goTo('Duplicates');
+    await app.search();
+    await app.sees('Search finished: the library is empty');
+    await app.controls('Go to Library');
+    await app.seesNo('No duplicates found');
+    await app.tap('Go to Library');
+    await app.controls('Import audio files');
+});
+
+test.each([
+    ['an empty result', [], '1 group'],
+    ['the foot of the list', [{ title: 'Ebb' }, { title: 'Ebb' }], '2 groups'],
+])('%s says how many more copies Album off would find, and one tap runs that search', async (_, pair, found) => {
+    await app.importTracks([{}, { album: 'Best of' }, { album: 'Live', title: 'TIDE' }, ...pair]);
+    await app.search();
+    await app.sees('Finds 2 more copies');
+    await app.flip('Case-sensitive');
+    await app.sees('Finds 1 more copy');
+    await app.tap(/^Search without Album/);
+    await app.sees(`${found}, respecting case`);
+    await app.sees('Compared title, artist, duration within 2 s.');
+    await app.seesNo('Search without Album');
+});
+
 test('a search says which tracks it left out, and why', async () => {
     await app.importTracks([{}, {}, { title: '' }, { durationMs: 0 }, { durationMs: 0 }]);
     await app.search();
@@ -26,7 +51,7 @@ test('the sort menu orders the members within each group', async () => {
     expect(app.rows().map((row) => /(\d) play/.exec(row)[1])).toEqual(['2', '5', '1', '9']);
 });
 
-test('Filter offers twelve rules, takes three in order, and remembers them', async () => {
+test('Filter offers thirteen rules, takes three in order, and remembers them', async () => {
     await app.importTracks([
         { bitRateKbps: 128, playCount: 9 },
         { bitRateKbps: 320, sizeBytes: 2 },
@@ -36,10 +61,10 @@ test('Filter offers twelve rules, takes three in order, and remembers them', asy
     await app.tap('Filter');
     await app.tap('Remove Own file first');
     await app.tap('Remove Highest bit rate');
-    await app.tap(/^Most played/);
+    await app.tap(/^Most used/);
     const rule =
-        /^(Most|Least) played|^(Oldest|Newest) added|est (bit rate|duration|file)$|^Own file first|^Best capitalisation/;
-    expect(await app.controls(rule)).toHaveLength(12);
+        /^(Most|Least) played|^(Oldest|Newest) added|est (bit rate|duration|file)$|^Own file first|^Most used|^Best capitalisation/;
+    expect(await app.controls(rule)).toHaveLength(13);
     await app.tap('Smallest file');
     for (const name of ['Highest bit rate', 'Least played']) {
         await app.tap(/^Add a tie-breaker/);
@@ -84,7 +109,7 @@ test('the confirm warns when titles were not compared', async () => {
     await app.applyFilter();
     await app.tap('Purge');
     await app.sees(/^Title was not among the criteria/);
-    await app.sees(/^1 track that goes differs from the keeper/);
+    await app.sees(/^1 copy that goes is not a sure match/);
 });
 
 describe('intentional duplicates', () => {

@@ -57,7 +57,7 @@ test('Cmd+G, Cmd+F and Cmd+E get, filter and export, and Cmd+Delete only opens t
     await app.controls('Filter');
     await press('Cmd+F');
     await app.tap('Apply');
-    await app.sees(/keeper by most played/);
+    await app.sees(/keeper by most used/);
     await press('Cmd+E');
     expect((await app.lastShared()).name).toBe('Duplicates.txt');
     await press('Cmd+Delete');
@@ -80,9 +80,9 @@ test('keys do nothing while a name is typed, and listening starts again after it
 test('a long press selects the row for Cmd+I and Space, and Escape closes a sheet', async () => {
     await app.select([/3 plays/]);
     await press('Space');
-    await app.sees('File missing');
+    await app.sees('This track is only in the cloud.');
     await press('Escape');
-    await app.seesNo('File missing');
+    await app.seesNo('This track is only in the cloud.');
     await press('Cmd+I');
     await app.seesFact('Plays: 3');
 });

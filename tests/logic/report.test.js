@@ -19,6 +19,13 @@ test('takes the search and keeper options', () => {
     ).toHaveLength(10);
 });
 
+test("prints the confirm's counted lines", () => {
+    const { stderr } = report(EXAMPLE, '--keep', 'default');
+    expect(stderr).toMatch(/^3 copies that go differ from the keeper in case\.$/m);
+    expect(stderr).toMatch(/not (a sure match|sure matches)/);
+    expect(stderr).toMatch(/of lower quality than a copy that goes/);
+});
+
 test('--tracks prints one Track a line', () => {
     const lines = report('tests/fixtures/audio/tone.flac', '--tracks').stdout.trimEnd().split('\n');
     expect(lines.map((line) => JSON.parse(line))).toMatchObject([

@@ -4,16 +4,16 @@ import { isDup, stays, type Fate } from '../../dedupe/fates';
 import { pendingKeeperIds } from '../../dedupe/pendingLists';
 import { isWhole, shownTitle } from '../../dedupe/trackKinds';
 import { IMPORT_ORDER, sortTracks } from '../../dedupe/trackOrder';
+import type { SearchResults } from '../../dedupe/verdicts';
 import { DETAILS_HEADER, detailsLine, groupLine, joinLines, trackLine } from '../../formats/textExport';
 import type { Playlist } from '../../types/records';
 import type { Track, TrackOrder } from '../../types/track';
-import { appendTo } from '../../utils/collections';
+import { appendTo, memoize } from '../../utils/collections';
 import { forEachInSteps, STEP_SIZE, type Steps } from '../../utils/steps';
 import type { Catalog } from '../catalog';
 import type { Job } from '../job';
 import { checkKeepers } from '../purging/cloudQueue';
 import type { PreparedPurge, PurgeSummary } from '../purging/purgeSummary';
-import type { SearchResults } from '../searching';
 import type { LibraryContext } from '../libraryContext';
 
 /** The spec's tab-separated text, or the detailed CSV. */
@@ -39,7 +39,12 @@ function* groupsText<T>(
     const lines: string[] = [];
     for (const [index, group] of groups.entries()) {
         const { members, keeper, fateOf } = describe(group);
-        for (const track of yield* sortTracks(members, order)) {
+        const sorted = yield* sortTracks(members, order);
+        // Two copies can have one name, and a cloud track has none, so a second keeper is known by its line.
+        const nameOf = memoize((copy: Track) =>
+            [`line ${sorted.indexOf(copy) + 1} of this group`, locationOf(copy, folders)].filter(Boolean).join(': '),
+        );
+        for (const track of sorted) {
             const fate = fateOf(track);
             const listed = { track, title: listedTitle(track), group: index + 1, isDup: isDup(fate) };
             lines.push(
@@ -47,7 +52,7 @@ function* groupsText<T>(
                     ? groupLine(listed)
                     : detailsLine({
                           ...listed,
-                          reason: fateReason(fate, { track, keeper, libraries }),
+                          reason: fateReason(fate, { track, keeper, libraries, nameOf }),
                           location: locationOf(track, folders),
                       }),
             );

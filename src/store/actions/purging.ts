@@ -1,6 +1,7 @@
+import { purgeOutcome, type TopicLine } from '../../content/purgeWording';
+import { topicScope } from '../../dedupe/groupView';
 import type { PreparedPurge } from '../../services/purging/purgeSummary';
-import { formatCount } from '../../utils/wording';
-import { useGroupView } from '../groupView';
+import { changeGroupView, useGroupView } from '../groupView';
 import { openOverlay, topOverlay } from '../overlays';
 import { openedEngine } from '../session';
 import { action, announce, withProgress } from './running';
@@ -12,6 +13,10 @@ export const openMusicLists = (): void => void openOverlay({ kind: 'musicLists' 
 export const planShownPurge = (): Promise<PreparedPurge | null> =>
     openedEngine().commands.planPurge(useGroupView.getState());
 
+/** Shows the groups behind a line of the confirm. They were counted among those shown, so the text has done its work. */
+export const showTopic = ({ topic, tracks }: TopicLine): void =>
+    changeGroupView({ scope: topicScope(topic, tracks), text: '' });
+
 export const confirmPurge = action(async ({ commands }, plan: PreparedPurge, trashFiles: boolean) => {
     const confirm = topOverlay();
     if (confirm?.kind !== 'purgeConfirm') return;
@@ -19,7 +24,5 @@ export const confirmPurge = action(async ({ commands }, plan: PreparedPurge, tra
     const result = await withProgress(() => commands.purge(plan, trashFiles));
     if (!result) return;
     openOverlay({ kind: 'purgeSummary', purge: { plan, trashFiles, result } });
-    const { purgedIds, removed } = result.tally;
-    const queued = removed.kinds.cloud ?? 0;
-    announce(result, `${formatCount(purgedIds.size - queued)} removed, ${formatCount(queued)} queued`);
+    announce(result, purgeOutcome(result.tally.removed));
 });

@@ -1,12 +1,15 @@
-import { caseSetting, matchKeyOf } from '../../content/searchWording';
-import { ALL_GROUPS, scopeUnder } from '../../dedupe/groupView';
+import { copies, groupCountLine, matchKeyOf } from '../../content/searchWording';
+import { waiverWarning } from '../../content/waiverWording';
+import { ALL_GROUPS } from '../../dedupe/groupView';
+import { planWaiver } from '../../dedupe/verdicts';
 import type { IntentionalSet } from '../../types/records';
-import type { Criterion, DupeGroup, FilterRule, SearchOptions } from '../../types/search';
+import type { Criterion, DupeGroup, FilterRule, Risk, SearchOptions } from '../../types/search';
 import type { Track } from '../../types/track';
+import { Pacer } from '../../utils/steps';
 import { pluralize } from '../../utils/wording';
 import { ask } from '../dialogs';
 import { changeGroupView, useGroupView } from '../groupView';
-import { openOverlay } from '../overlays';
+import { openOverlay, topOverlay } from '../overlays';
 import { goHome, router } from '../router';
 import { hideToast, showToast } from '../toast';
 import { action, announce, operate } from './running';
@@ -18,19 +21,19 @@ export const openGetDuplicates = (options?: SearchOptions): void =>
 
 export const openFilter = (): void => void openOverlay({ kind: 'filter' });
 
-export const runSearch = action(async ({ commands, searching }, options: SearchOptions) => {
+export const runSearch = action(async ({ catalog, commands, searching }, options: SearchOptions) => {
     const outcome = await operate(() => commands.search(options));
     const { search } = searching.state.getState();
     if (outcome?.state !== 'done' || !search) return;
     changeGroupView(ALL_GROUPS);
     goHome('Duplicates');
-    announce(outcome, `${pluralize(search.groupCount, 'group')}, ${caseSetting(search.caseSensitive)}`);
+    const isEmpty = catalog.all('tracks').length === 0;
+    announce(outcome, isEmpty ? 'the library is empty' : groupCountLine(search.groupCount, search.caseSensitive));
 });
 
 export const switchCase = action(({ searching }, caseSensitive: boolean) => {
     // A toast may still give the count for the other setting.
     hideToast();
-    changeGroupView({ scope: scopeUnder(useGroupView.getState().scope, caseSensitive) });
     return searching.setCaseSensitive(caseSensitive);
 });
 
@@ -38,9 +41,32 @@ export const togglePick = action(({ commands }, group: DupeGroup, track: Track) 
 
 export const toggleFate = action(({ commands }, group: DupeGroup, track: Track) => commands.toggleFate(group, track));
 
+const askToRemove = (title: string, risk: Risk, followers: number): Promise<boolean> =>
+    ask({ icon: 'warning-outline', title, message: waiverWarning(risk, followers), action: 'Remove' });
+
+/** It asks first only if other copies go for this one. */
+export const removeAnyway = action(async ({ searching }, group: DupeGroup, track: Track, risk: Risk) => {
+    const results = await searching.results();
+    if (!results) return;
+    const { waivers, followers } = await new Pacer().run(planWaiver({ ...results, groups: [group] }, risk, track));
+    if (followers === 0 || (await askToRemove(`Remove ${copies(followers + 1)} anyway?`, risk, followers)))
+        await searching.addWaivers(waivers);
+});
+
+/** Waives that one reason, on every row in view that shows it. */
+export const removeAllAnyway = action(async ({ searching }, risk: Risk) => {
+    const view = useGroupView.getState();
+    const results = await searching.results(view);
+    if (!results) return;
+    const { waivers, count, followers } = await new Pacer().run(planWaiver(results, risk));
+    // The screen stays live while a long list is counted, so the user may have moved on.
+    if (count === 0 || view !== useGroupView.getState() || topOverlay()) return;
+    if (await askToRemove(`Remove ${copies(count)} anyway?`, risk, followers)) await searching.addWaivers(waivers);
+});
+
 export const applyFilter = action(async ({ searching }, rules: readonly FilterRule[], overrideManual: boolean) => {
     const filterRules = rules.map((rule, index) => ({ ...rule, position: index + 1 }));
-    await searching.applyFilter(filterRules, overrideManual);
+    await searching.applyFilter(filterRules, overrideManual, useGroupView.getState());
     changeSettings({ filterRules });
 });
 

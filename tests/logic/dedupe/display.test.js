@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 import { aroundDifferences, findCaseDifferences } from '../../../src/dedupe/caseDifferences';
-import { layOutMatches, anchorIndex, rowsOfGroups } from '../../../src/dedupe/dupeRows';
+import { findAnchor, layOutMatches, rowsOfGroups } from '../../../src/dedupe/dupeRows';
 import { findMatches } from '../../../src/dedupe/findMatches';
-import { shownGroups } from '../../../src/dedupe/groupView';
+import { ALL_GROUPS, groupsInView, placesIn } from '../../../src/dedupe/groupView';
 import { IMPORT_ORDER, sortTracks } from '../../../src/dedupe/trackOrder';
 import { DEFAULT_SEARCH } from '../../../src/types/search';
 import { sortInSteps } from '../../../src/utils/steps';
@@ -72,23 +72,41 @@ test('a row keeps its place across the switch, or gives it to the next group', (
     const tracks = makeTracks(['a', 'A', 'b', 'b', 'c', 'C', 'd', 'd'].map((title) => ({ title })));
     const layout = finish(layOutMatches(finish(findMatches(tracks, DEFAULT_SEARCH, new Set())), IMPORT_ORDER));
     const [ignoring, respecting] = [false, true].map(
-        (setting) => rowsOfGroups(layout, shownGroups(layout.matches, setting, { scope: 'all', text: '' })).rows,
+        (setting) => rowsOfGroups(layout, groupsInView(layout.matches, setting, ALL_GROUPS).listed).rows,
     );
-    const heldAt = (key) =>
-        respecting[
-            anchorIndex(
-                respecting,
-                ignoring.find((row) => row.key === key),
-            )
-        ].key;
+    const placeOf = placesIn('all', true);
+    const heldAt = (key) => {
+        const row = ignoring.find((one) => one.key === key);
+        return respecting[findAnchor(respecting, { row, place: placeOf(row.group), offset: 0 }, placeOf).index].key;
+    };
     expect(['t3', 't7', 't5', 't0/group'].map(heldAt)).toEqual(['t3', 't7', 't6/group', 't2/group']);
 });
 
-test('the text box shows a group when any member matches, whatever its case and accents', () => {
-    const tracks = makeTracks([{}, { album: 'Été' }, { title: 'Ebb' }, { title: 'Ebb' }]);
+test.each([
+    [' ETE', ['Tide']],
+    ['tideband', []],
+    ['first ete', []],
+    ["Guns N' Roses", ['Patience']],
+    ['don’t', ["Don't Go"]],
+    ['Queen Bohemian', ['Bohemian Rhapsody']],
+    ['queen', ['Bohemian Rhapsody', 'Dancing Queen']],
+    ['"queen"', ['Bohemian Rhapsody']],
+    ['“Queen” rhap', ['Bohemian Rhapsody']],
+    ['"queen" abba', []],
+    ['"dancing q', ['Dancing Queen']],
+    ['12" mix', ["Don't Go"]],
+    ['""', ['Tide', 'Patience', 'Bohemian Rhapsody', 'Dancing Queen', "Don't Go"]],
+])('the text box shows a group when one member holds all of %j', (text, titles) => {
+    const songs = [
+        { title: 'Patience', artist: 'Guns N’ Roses' },
+        { title: 'Bohemian Rhapsody', artist: 'Queen' },
+        { title: 'Dancing Queen', artist: 'ABBA' },
+        { title: "Don't Go", album: 'The 12" Mixes' },
+    ];
+    const tracks = makeTracks([{}, { album: 'Été' }, ...songs, ...songs]);
     const matches = finish(findMatches(tracks, { criteria: ['title'], toleranceSec: 2 }, new Set()));
-    const shown = (text) => shownGroups(matches, true, { scope: 'all', text }).map(({ members }) => members[0].title);
-    expect([' ETE', 'eb', 'band', 'tideband'].map(shown)).toEqual([['Tide'], ['Ebb'], ['Tide', 'Ebb'], []]);
+    const { listed } = groupsInView(matches, true, { scope: 'all', text });
+    expect(listed.map(({ members }) => members[0].title)).toEqual(titles);
 });
 
 test('a long text is shortened around its differences, never across one', () => {

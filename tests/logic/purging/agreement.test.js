@@ -1,13 +1,16 @@
 // The rows, the confirm, every export and the purge name the same tracks, and no list to delete holds a whole song.
 import path from 'node:path';
-import { ALL_GROUPS } from '../../../src/dedupe/groupView';
-import { CRITERIA, RULE_CHOICES } from '../../../src/types/search';
+import { ALL_GROUPS, topicScope } from '../../../src/dedupe/groupView';
+import { pendingKeeperIds } from '../../../src/dedupe/pendingLists';
+import { planWaiver } from '../../../src/dedupe/verdicts';
+import { CRITERIA, RISKS, RULE_CHOICES } from '../../../src/types/search';
 import { mp3File } from '../../support/audioBytes';
 import { playStories, seldomMet } from '../../support/stories';
 import { nameOf, tallyOf } from '../../support/testLibrary';
+import { finish } from '../../support/tracks';
 
 const TITLES = ['Tide', 'Tide', 'Tide', 'TIDE', 'Ebb', 'ebb'];
-const SCOPES = ['all', 'all', 'all', 'all', 'dependent', 'independent', 'leftOut'];
+const SCOPES = ['all', 'all', 'all', 'all', 'dependent', 'dependent', 'independent', 'independent'];
 
 /** Imports a few files, computer entries, cloud tracks and lost tracks, numbered from `first`. */
 const addTracks = async ({ library, pick, chance }, first, count) => {
@@ -29,7 +32,7 @@ const addTracks = async ({ library, pick, chance }, first, count) => {
             trackNumber: track,
             playCount: pick([0, 1, 2]),
             bitRateKbps: pick([128, 256]),
-            appleMusic: chance(10),
+            ownership: chance(10) ? 'appleMusic' : 'owned',
             musicPlaylistIds: chance(10) ? ['P'] : [],
             status: kind === 'cloud' ? 'cloud' : 'dead',
             filePath: kind === 'computer' ? `/Music/E${number}.mp3` : null,
@@ -55,6 +58,41 @@ const review = async ({ library, pick, chance, note }) => {
     if (group && chance(15)) await library.commands.markIntentional(group);
     const order = { field: pick(['importOrder', 'playCount']), descending: chance(2) };
     return { ...ALL_GROUPS, scope: pick(SCOPES), text: chance(5) ? 'tid' : '', order };
+};
+
+const rowsOf = ({ groups, judge }) =>
+    groups.flatMap((group) => {
+        const { keeper, fateOf } = judge(group);
+        return group.members.map((track) => ({ group, track, keeper, fate: fateOf(track) }));
+    });
+
+/** Opens one of the confirm's lines, and taps "Remove all anyway" if that is offered. Gives the view that it opened. */
+const openLine = async ({ library, pick, meet }, from) => {
+    const { searching } = library.engine;
+    const [topic, tracks] = pick(Object.entries((await library.plan(from)).counted)) ?? [];
+    if (!topic) return from;
+    const view = { ...from, scope: topicScope(topic, tracks), text: '' };
+    const results = await searching.results(view);
+    expect((await library.plan(view)).counted[topic].map(nameOf).sort()).toEqual(tracks.map(nameOf).sort());
+    expect(results.groups.every(({ members }) => members.some((track) => tracks.includes(track)))).toBe(true);
+    if (!RISKS.includes(topic)) return view;
+
+    const before = await library.fates();
+    const offered = rowsOf(results).filter(({ fate }) => fate.reason === topic && fate.canOverride);
+    const { waivers, count } = finish(planWaiver(results, topic));
+    await searching.addWaivers(waivers);
+    const [after, rows] = [await library.fates(), rowsOf(await searching.results(view))];
+    expect(count).toBe(offered.length);
+    for (const { track } of offered) {
+        const { fate } = rows.find((row) => row.track === track);
+        const earlier = results.search.waivers[track.id]?.risks ?? [];
+        expect(fate.reason).not.toBe(topic);
+        expect([...earlier, topic]).toEqual(expect.arrayContaining(fate.despite ?? []));
+        meet(fate.reason ? 'next reason shown' : 'removed all anyway');
+    }
+    const nowGoing = Object.keys(after).filter((name) => after[name] === 'goes' && before[name] !== 'goes');
+    expect(namesOf(offered)).toEqual(expect.arrayContaining(nowGoing));
+    return view;
 };
 
 /** Reads one list in both of its forms, checks that they agree line for line, and gives its rows as `name mark`. */
@@ -94,16 +132,14 @@ const isWhole = ({ status, onComputer, damaged }) => !damaged && (status !== 'de
 
 const purgeAndCompare = async ({ library, chance, meet }, view, songOf) => {
     const { commands } = library;
-    const { groups, judge, search } = await library.engine.searching.results(view);
-    const rows = groups.flatMap((group) => {
-        const { keeper, fateOf } = judge(group);
-        return group.members.map((track) => ({ group, track, keeper, fate: fateOf(track) }));
-    });
+    const results = await library.engine.searching.results(view);
+    const [rows, { search }] = [rowsOf(results), results];
     const going = rows.filter(({ fate }) => fate.outcome === 'goes');
     const [before, listedBefore, trash] = [library.remains, await listedNames(library), !chance(4)];
+    const keeperIds = pendingKeeperIds(library.engine.catalog.allLists());
 
     const plan = await library.plan(view);
-    expect(plan.groups.flatMap((group) => group.going.map(nameOf)).sort()).toEqual(namesOf(going));
+    expect(namesOf(plan.groups.flatMap((group) => group.going))).toEqual(namesOf(going));
     expect(Object.values(plan.going.kinds).reduce((sum, count) => sum + count, 0)).toBe(going.length);
     expect(await readList((format) => commands.exportDuplicates(format, view))).toEqual(marksOf(rows));
 
@@ -114,13 +150,17 @@ const purgeAndCompare = async ({ library, chance, meet }, view, songOf) => {
         records: before.records.filter((name) => !removed.includes(name)),
         files: before.files.filter((name) => !trash || !removed.includes(name)),
     });
-    const inPurgedGroups = rows.filter(({ group }) => going.some((row) => row.group === group));
+    // A queued copy whose keeper has now gone leaves its list, unless it is a sure match for the new one.
+    const listed = await listedNames(library);
+    const isReleased = ({ track }) => summary.purgedIds.has(keeperIds.get(track.id)) && !listed.includes(nameOf(track));
+    const inPurgedGroups = rows
+        .filter(({ group }) => going.some((row) => row.group === group))
+        .map((row) => (isReleased(row) ? { ...row, fate: { outcome: 'stays' } } : row));
     expect(await readList((format) => commands.exportPurged(format, plan, summary))).toEqual(marksOf(inPurgedGroups));
 
     // A list never holds a track for a damaged keeper, even after "Remove anyway".
-    const listed = await listedNames(library);
     const toList = going.filter(
-        ({ track, keeper }) => (track.status === 'cloud' || track.onComputer) && isWhole(keeper.track),
+        ({ track, fate }) => (track.status === 'cloud' || track.onComputer) && isWhole(fate.keeper),
     );
     expect(listed.filter((name) => !listedBefore.includes(name))).toEqual(namesOf(toList));
     expect(new Set(listed).size).toBe(listed.length);
@@ -131,13 +171,14 @@ const purgeAndCompare = async ({ library, chance, meet }, view, songOf) => {
     const keepers = (await library.musicPaths('keepers', 'L')).map((file) => path.parse(file).name);
     expect(spared.map(nameOf)).toEqual(expect.arrayContaining(keepers));
     expect(keepers).toEqual(
-        expect.arrayContaining(toList.flatMap(({ keeper }) => (keeper.track.onComputer ? nameOf(keeper.track) : []))),
+        expect.arrayContaining(toList.flatMap(({ fate: { keeper } }) => (keeper.onComputer ? nameOf(keeper) : []))),
     );
 
-    for (const { fate } of rows) meet(fate.despite ? 'removed anyway' : (fate.reason ?? fate.outcome));
+    for (const { fate } of rows) meet(fate.despite?.length ? 'removed anyway' : (fate.reason ?? fate.outcome));
     for (const kind of Object.keys(plan.going.kinds)) meet(`${kind} goes`);
     if (going.length === 0) return;
-    meet(`scope ${view.scope}`);
+    meet(view.scope.topic ? 'a line of the confirm' : `scope ${view.scope}`);
+    if (going.some(({ keeper, fate }) => fate.keeper !== keeper.track)) meet('second keeper');
     if (view.text) meet('narrowed by text');
     if (search.caseSensitive) meet('respecting case');
     if (going.some(({ keeper }) => keeper.chosenBy === 'hand')) meet('picked by hand');
@@ -145,7 +186,7 @@ const purgeAndCompare = async ({ library, chance, meet }, view, songOf) => {
 };
 
 test('the rows, the confirm, the exports and the purge agree on which tracks go', async () => {
-    const met = await playStories(40, async (story) => {
+    const met = await playStories(60, async (story) => {
         const { library, pick, chance, note } = story;
         const songOf = new Map();
         for (let round = 0; round < 3; round++) {
@@ -155,7 +196,8 @@ test('the rows, the confirm, the exports and the purge agree on which tracks go'
                 const rules = chance(10) ? [] : [{ position: 1, ...pick(RULE_CHOICES) }];
                 await library.search({ criteria: chance(3) ? ['title'] : CRITERIA, skipIntentional: chance(2) }, rules);
             }
-            const view = await review(story);
+            const reviewed = await review(story);
+            const view = chance(2) ? await openLine(story, reviewed) : reviewed;
             note(JSON.stringify([view, await library.fates()]));
             await purgeAndCompare(story, view, songOf);
         }
@@ -163,9 +205,10 @@ test('the rows, the confirm, the exports and the purge agree on which tracks go'
     const cases = [
         ...['local', 'cloud', 'computer', 'lost'].map((kind) => `${kind} goes`),
         ...['queued', 'keptToo', 'removed anyway', 'noKeeper', 'marked', 'keeperLost', 'keeperDamaged'],
-        ...['otherPlace', 'otherTrack', 'keeperRented', 'inMusicPlaylist'],
+        ...['otherPlace', 'otherTrack', 'keeperNotOwned', 'inMusicPlaylist'],
         ...['scope all', 'scope dependent', 'scope independent', 'narrowed by text', 'respecting case'],
-        ...['picked by hand', 'added to an earlier list'],
+        ...['picked by hand', 'added to an earlier list', 'second keeper'],
+        ...['a line of the confirm', 'removed all anyway', 'next reason shown'],
     ];
     expect(seldomMet(met, 3, cases)).toEqual([]);
 });
