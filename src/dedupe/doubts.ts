@@ -2,12 +2,10 @@ import { splitExtension } from '../formats/fileNames';
 import { RECORDING_TAGS, type NamedTag, type RecordingValue } from '../types/recordingTags';
 import type { Doubt } from '../types/search';
 import type { Track } from '../types/track';
-import { memoize, memoizeWeakly } from '../utils/collections';
+import { memoize } from '../utils/collections';
 import { caselessKey, isBlank, sameText } from './matchText';
 import { isUnnamedTrack } from './standIns';
 import { fileNameOf } from './trackKinds';
-
-const isUnnamed = memoizeWeakly<Track, boolean>(isUnnamedTrack);
 
 const areEqual = (a: RecordingValue, b: RecordingValue): boolean =>
     a === b || (typeof a === 'string' && typeof b === 'string' && sameText(a, b));
@@ -49,7 +47,8 @@ export const doubtsBetween = (a: Track, b: Track): Doubt[] => {
         if (value === b[tag.name] && !(value && tag.when === 'isSet')) continue;
         if (!doubts.includes(tag.doubt) && raisesDoubt(tag, a, b)) doubts.push(tag.doubt);
     }
-    if (isUnnamed(b) || ((a.title !== b.title || a.album !== b.album) && isUnnamed(a))) doubts.push('unnamed');
+    if (isUnnamedTrack(b) || ((a.title !== b.title || a.album !== b.album) && isUnnamedTrack(a)))
+        doubts.push('unnamed');
     return doubts;
 };
 

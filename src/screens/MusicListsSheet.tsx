@@ -3,9 +3,11 @@ import { NoteLines } from '../components/NoteLines';
 import { OptionRow } from '../components/OptionRow';
 import { RowGroup } from '../components/RowGroup';
 import { SheetFrame } from '../components/SheetFrame';
-import { MUSIC_STEPS, NOT_TRIED_IN_MUSIC } from '../content/musicWording';
+import { CLOUD_STEPS, MUSIC_STEPS, NOT_TRIED_IN_MUSIC } from '../content/musicWording';
+import { queuedIds } from '../dedupe/marks';
 import { useMusicLists } from '../hooks/useMusicLists';
 import { exportMusicPlaylist } from '../store/actions/exporting';
+import { useCatalog } from '../store/session';
 import { pluralize } from '../utils/wording';
 
 interface MusicListsSheetProps {
@@ -14,9 +16,11 @@ interface MusicListsSheetProps {
 
 export const MusicListsSheet = ({ onClose }: MusicListsSheetProps) => {
     const lists = useMusicLists();
+    const hasFiles = !!lists?.some(({ toDelete }) => toDelete.length > 0);
+    const hasCloud = useCatalog(({ playlists }) => queuedIds(playlists).size > 0);
     return (
         <SheetFrame title="To delete in Music" onClose={onClose}>
-            {lists?.length === 0 && <Caption large>Nothing is waiting to be deleted on a computer.</Caption>}
+            {lists && !hasFiles && !hasCloud && <Caption large>Nothing is waiting to be deleted in Music.</Caption>}
             {lists?.map(({ libraryId, toDelete, keepers }) => (
                 <RowGroup
                     key={libraryId}
@@ -40,8 +44,9 @@ export const MusicListsSheet = ({ onClose }: MusicListsSheetProps) => {
                     )}
                 </RowGroup>
             ))}
-            <NoteLines lines={MUSIC_STEPS} />
-            <NoteLines warning lines={[NOT_TRIED_IN_MUSIC]} />
+            {(hasFiles || hasCloud) && <NoteLines warning lines={[NOT_TRIED_IN_MUSIC]} />}
+            {hasFiles && <NoteLines lines={['For files on your computer:', ...MUSIC_STEPS]} />}
+            {hasCloud && <NoteLines lines={['For cloud tracks:', ...CLOUD_STEPS]} />}
         </SheetFrame>
     );
 };

@@ -31,3 +31,12 @@ export const countIn = <K extends string>(tally: Tally<K>, key: K): void => {
 /** As `memoize`, but an answer is dropped with its argument. */
 export const memoizeWeakly = <K extends object, V>(compute: (key: K) => V): ((key: K) => V) =>
     remembering(new WeakMap<K, V>(), compute);
+
+/** As `memoize`, for a function that lives on: it starts again after a thousand answers. */
+export const memoizeRecent = <K, V>(compute: (key: K) => V): ((key: K) => V) => {
+    const answers = new Map<K, V>();
+    return remembering(answers, (key) => {
+        if (answers.size >= 1000) answers.clear();
+        return compute(key);
+    });
+};
