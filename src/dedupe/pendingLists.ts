@@ -1,5 +1,5 @@
 import type { MusicDeletion, Playlist } from '../types/records';
-import type { Track } from '../types/track';
+import { isFromOlderFormat, type Track } from '../types/track';
 import { forEachInSteps, type Steps } from '../utils/steps';
 import type { Purged } from './purgePlan';
 import { playlistsLacking, risksBetween } from './risks';
@@ -38,13 +38,15 @@ export const MATCHED_FIELDS = ['title', 'artist', 'album', 'durationMs'] as cons
 
 const isWithin = <T>(items: T[], others: T[]): boolean => items.every((item) => others.includes(item));
 
-/** Whether a copy stays listed after it or its keeper was read anew. A risk that was there before is one that was waived. */
+/** Whether a copy stays listed after it or its keeper was read anew. */
 export const staysListed = (before: Purged, after: Purged): boolean => {
     const isAsMatched = MATCHED_FIELDS.every(
         (field) => before.track[field] === after.track[field] && before.keeper[field] === after.keeper[field],
     );
+    // A risk that was there before was waived, unless the release that listed the copy may not have known of it.
+    const waived = isFromOlderFormat(before.track) && !isFromOlderFormat(after.track) ? [] : listRisks(before);
     return (
-        isWithin(listRisks(after), listRisks(before)) &&
+        isWithin(listRisks(after), waived) &&
         isWithin(playlistsLacking(after.track, after.keeper), playlistsLacking(before.track, before.keeper)) &&
         (isAsMatched || isSureMatch(after.track, after.keeper))
     );

@@ -17,6 +17,7 @@ const EVIDENCE: (keyof Track)[] = [
     'musicPlaylistIds',
     'sizeBytes',
     'filePath',
+    'readByFormat',
 ];
 
 /**

@@ -4,50 +4,79 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 import Database from 'better-sqlite3';
 import fs from 'node:fs';
+import { exportXml } from '../../bench/exportXml';
 import { openDeviceSql } from '../../src/services/device/database';
 import { CURRENT_FORMAT } from '../../src/services/storage/schema';
 import { openSqliteStore } from '../../src/services/storage/sqliteStore';
 import { useSettings } from '../../src/store/settings';
 import { openedEngine } from '../../src/store/session';
 import { COLLECTIONS_STORED } from '../../src/types/storage';
-import { onDisk, phone } from '../support/phone/phone';
+import { isFromOlderFormat } from '../../src/types/track';
+import { onDisk, phone, writeOnDisk } from '../support/phone/phone';
 import * as app from '../support/renderedApp';
 import { filesUnder, SONG } from '../support/songs';
 
 const jsonOf = (format, name) => JSON.parse(fs.readFileSync(`tests/fixtures/format-${format}/${name}.json`));
 
-/** Written out, so that a field which is added without a thought for old records fails here. */
+// Written out, so that a field which is added without a thought for old records fails here.
 const TRACK_SINCE_1 = {
-    ...{
-        format: null,
-        discNumber: null,
-        trackNumber: null,
-        advisory: null,
-        video: false,
-        titleMayBeCut: false,
-        damaged: false,
-    },
-    ...{
-        digest: null,
-        exactPath: null,
-        samePathIds: [],
-        appleMusic: false,
-        libraryId: null,
-        exportedAt: 0,
-        musicPlaylistIds: [],
-    },
+    ...{ format: null, discNumber: null, trackNumber: null, advisory: null, video: false, damaged: false },
+    ...{ digest: null, exactPath: null, exportedAt: 0, musicPlaylistIds: [] },
 };
+const TRACK_SINCE_2 = {
+    ...{ version: null, subtitle: null, speech: false, mayBeSilence: false },
+    ...{ rated: false, aliasCount: 0, pathUsedBy: [] },
+};
+const RISKS_OF_FORMAT_2 = [
+    ...['otherPlace', 'keeperOnlyInApp', 'keeperDamaged', 'keeperNotOwned', 'inMusicPlaylist'],
+    ...['otherTrack', 'otherAdvisory', 'video', 'textCut', 'unnamed'],
+];
+
+const fromFormat2 = ({ titleMayBeCut = false, samePathIds = [], appleMusic, ...track }) => ({
+    ...track,
+    ...TRACK_SINCE_2,
+    textMayBeCut: titleMayBeCut,
+    samePathCount: samePathIds.length,
+    ownership: appleMusic ? 'appleMusic' : 'owned',
+    readByFormat: 2,
+});
+
+const fromFormat1 = (track) => ({
+    ...fromFormat2({ ...track, ...TRACK_SINCE_1 }),
+    onComputer: track.cloudId === 'D1',
+    libraryId: track.source === 'export' ? '' : null,
+    readByFormat: 1,
+});
 
 const expectedOfFormat1 = () => {
     const { search, tracks, trash, ...unchanged } = jsonOf(1, 'expected');
-    const filledIn = (track) => ({ ...track, ...TRACK_SINCE_1, onComputer: track.cloudId === 'D1' });
     return {
         ...unchanged,
-        tracks: tracks.map(filledIn),
-        trash: trash.map((entry) => ({ ...entry, track: filledIn(entry.track), purgeId: '2027-01-06' })),
-        searches: [{ ...search, keptIds: [], overrides: {} }],
+        tracks: tracks.map(fromFormat1),
+        trash: trash.map((entry) => ({
+            ...entry,
+            track: fromFormat1(entry.track),
+            purgeId: '2027-01-06',
+            heldFor: null,
+        })),
+        searches: [{ ...search, keptIds: [], waivers: {} }],
         operations: expect.arrayContaining([expect.objectContaining({ id: 'purge', state: 'done' })]),
-        ...{ removals: [], musicDeletions: [], musicLibraries: [], importFailures: [] },
+        ...{ removals: [], musicDeletions: [], musicLibraries: [], importFailures: [], unfinishedWork: [] },
+    };
+};
+
+const expectedOfFormat2 = () => {
+    const stored = jsonOf(2, 'expected');
+    const [{ overrides, ...search }] = stored.searches;
+    const [[trackId, keeperId]] = Object.entries(overrides);
+    return {
+        ...stored,
+        tracks: stored.tracks.map(fromFormat2),
+        trash: stored.trash.map((entry) => ({ ...entry, track: fromFormat2(entry.track), heldFor: null })),
+        musicDeletions: stored.musicDeletions.map((deletion) => ({ ...deletion, track: fromFormat2(deletion.track) })),
+        musicLibraries: stored.musicLibraries.map((library) => ({ ...library, unfinished: false, playlistNames: {} })),
+        searches: [{ ...search, waivers: { [trackId]: { keeperId, risks: RISKS_OF_FORMAT_2 } } }],
+        unfinishedWork: [],
     };
 };
 
@@ -80,7 +109,7 @@ const restoresAndFindsItsFiles = async () => {
 
 test.each([
     [1, expectedOfFormat1()],
-    [2, jsonOf(2, 'expected')],
+    [2, expectedOfFormat2()],
 ])(
     'format %d opens with every key of every record and setting, before and after the first write',
     async (format, expected) => {
@@ -107,18 +136,20 @@ test('format 1 keeps its search, its files are read again at launch, and its tra
     await restoresAndFindsItsFiles();
 });
 
-test("format 1's computer entries are purged, but not listed to delete in Music until they are imported again", async () => {
+test("format 1's entries stay until their export is imported again", async () => {
     await install(1);
     await app.launch();
-    const { commands, searching } = openedEngine();
-    await searching.setCaseSensitive(false);
+    const { catalog, commands, searching } = openedEngine();
+    await app.doing(() => searching.setCaseSensitive(false));
     const entry = app.stored('tracks').find(({ cloudId }) => cloudId === 'D1');
-    await openedEngine().catalog.commit(() => ({
-        put: { tracks: [{ ...entry, id: 'twin', importOrder: 99, cloudId: 'D3', filePath: '/twin.m4a' }] },
-    }));
-    await commands.runLaunchChecks();
-    const { tally } = await commands.purge(await commands.planPurge(), false);
-    expect([tally.removed.kinds.computer, app.stored('musicDeletions')]).toEqual([1, []]);
+    const twin = { ...entry, id: 'twin', importOrder: 99, cloudId: 'D3', filePath: '/twin.m4a' };
+    await app.doing(() => catalog.commit(() => ({ put: { tracks: [twin] } })));
+    const going = async () => (await commands.planPurge()).going.kinds.computer;
+    expect(await going()).toBeUndefined();
+    phone.picked = [writeOnDisk('Library.xml', exportXml([entry, twin], { libraryId: 'L' }))];
+    await app.startImport('Import library export');
+    await app.sees('Import finished: 0 added, 2 skipped, 0 failed');
+    expect(await going()).toBe(1);
 });
 
 test('format 1 opens on a full disk, where deleting its trash makes the room to migrate', async () => {
@@ -140,12 +171,14 @@ test('format 1 opens on a full disk, where deleting its trash makes the room to 
     expect([isFull(), phone.database.pragma('user_version', { simple: true })]).toEqual([false, CURRENT_FORMAT]);
 });
 
-test('format 2 keeps its choices and its list for Music, settles a removal, and its trash restores', async () => {
+test('format 2 keeps its choices and its list for Music, finishes a removal, and its trash restores', async () => {
     await install(2);
     await app.launch();
     await app.goTo('Duplicates');
-    for (const text of ['Identical files', 'Stays: your choice', /^Goes by your choice/]) await app.sees(text);
+    for (const text of ['Identical files', 'Stays: your choice', /import the export again/]) await app.sees(text);
+    await waitFor(() => expect(openedEngine().catalog.localTracks().filter(isFromOlderFormat)).toEqual([]));
     await app.goTo('Playlists');
+    await app.sees(/^1 track waiting/);
     await app.sees(/^1 copy on your computer/);
     await waitFor(() => expect([app.stored('removals'), app.stored('playlists')[0].trackIds.length]).toEqual([[], 2]));
     await restoresAndFindsItsFiles();

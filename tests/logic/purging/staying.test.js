@@ -230,3 +230,28 @@ describe.each([
         expect(await marks()).toEqual(['KEEP', 'KEEP']);
     });
 });
+
+describe('a cloud copy that was queued despite a playlist', () => {
+    const [K, C] = [cloud('K', { playCount: 9 }), cloud('C', { musicPlaylistIds: ['P'] })];
+
+    test.each([
+        [1, { trackNumber: 4 }, 3],
+        [1, { title: 'TIDE' }, 3],
+        [0, { durationMs: 4000 }, 3],
+        [0, { rated: true }, 3],
+        [0, { musicPlaylistIds: ['P', 'Q'] }, 3],
+        [0, {}, 2],
+    ])(
+        'leaves %d queued after an export gives it %j, if format %d had read it',
+        async (count, fields, readByFormat) => {
+            const library = await TestLibrary.with([]);
+            await library.importEntries(K, C);
+            await library.search();
+            await library.turnRound('C');
+            await library.purge();
+            await library.engine.catalog.commit(() => ({ put: { tracks: [{ ...library.track('C'), readByFormat }] } }));
+            await library.importEntries(K, { ...C, ...fields });
+            expect(library.all('playlists')[0].trackIds).toHaveLength(count);
+        },
+    );
+});
