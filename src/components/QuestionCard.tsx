@@ -1,8 +1,14 @@
-import { StyleSheet } from 'react-native';
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
 import type { Question } from '../store/overlays';
 import { Caption } from './Caption';
 import { CardFrame } from './CardFrame';
+import { OptionRow } from './OptionRow';
 import { PillButton } from './PillButton';
+import { RowGroup } from './RowGroup';
+
+const ITEM_HEIGHT = 96;
+const MAX_LIST_HEIGHT = 260;
 
 interface QuestionCardProps {
     question: Question;
@@ -11,7 +17,7 @@ interface QuestionCardProps {
 }
 
 export const QuestionCard = ({ question, onYes, onDismiss }: QuestionCardProps) => {
-    const { icon, title, message, action, harmless, refusal = 'Cancel' } = question;
+    const { icon, title, message, items, action, harmless, refusal = 'Cancel' } = question;
     const buttons = action
         ? [
               <PillButton key="no" label={refusal} onPress={onDismiss} />,
@@ -29,6 +35,17 @@ export const QuestionCard = ({ question, onYes, onDismiss }: QuestionCardProps) 
             <Caption large style={styles.message}>
                 {message}
             </Caption>
+            {items && (
+                <RowGroup>
+                    <View style={{ height: Math.min(MAX_LIST_HEIGHT, items.length * ITEM_HEIGHT) }}>
+                        <FlashList
+                            nestedScrollEnabled
+                            data={items}
+                            renderItem={({ item }) => <OptionRow {...item} />}
+                        />
+                    </View>
+                </RowGroup>
+            )}
         </CardFrame>
     );
 };

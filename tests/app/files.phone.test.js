@@ -64,6 +64,7 @@ test('chosen files are kept as copies, skipped the second time, and can be trash
     expect(filesUnder(onDisk('documents/music'))).toEqual([expect.stringMatching(/\/a\.mp3$/)]);
     await app.goTo('Settings');
     await app.tap(/^Leftover copies/);
+    await app.sees(/^These copies of chosen files take 9 KB/);
     await app.tap('Trash');
     await app.sees('1 file moved to the trash');
     const counts = ['documents/music', 'documents/trash', 'cache', 'mine'].map(

@@ -58,7 +58,7 @@ test('a skipped group is named and explained, and the next confirm knows better'
     expect(inFolder()).toEqual(['a/Ebb.mp3', 'b/Tide.mp3']);
 });
 
-test('Empty trash deletes what is replaced, and asks separately about a last copy, which Dead Tracks points to', async () => {
+test('Empty trash deletes what is safe, and asks separately about a last copy, which Dead Tracks points to', async () => {
     await app.purge({ trash: true });
     await app.tap(/^97 KB comes back/);
     await app.sees(/Music\/b\/Tide\.mp3/);
@@ -66,7 +66,9 @@ test('Empty trash deletes what is replaced, and asks separately about a last cop
     await app.tap('Empty trash');
     await app.tap('Delete');
     await app.sees('"Tide" may be the last copy');
+    await app.sees('Tide.mp3: no file in Library is sure to be the same recording');
     await app.tap('Keep');
+    await app.sees(/Held: no file in Library/);
     await app.sees('1 file deleted, 49 KB freed');
     await app.tap('Back');
     await app.goTo('Dead Tracks');

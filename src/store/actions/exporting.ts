@@ -1,12 +1,18 @@
 import { coverage } from '../../content/searchWording';
+import { heldItem } from '../../content/trashWording';
+import { mismatchBetween } from '../../dedupe/sureMatch';
 import { fileNameOf } from '../../dedupe/trackKinds';
 import { safeFileName } from '../../formats/fileNames';
 import { ourPlaylistName, type MusicPlaylistKind } from '../../formats/m3u';
+import type { Catalog } from '../../services/catalog';
 import type { Result } from '../../services/commands';
 import { shareFile, shareText } from '../../services/device/sharing';
 import type { ListFormat } from '../../services/lists/textLists';
 import type { Playlist } from '../../types/records';
 import type { Track } from '../../types/track';
+import { forEachInSteps, Pacer } from '../../utils/steps';
+import { pluralize } from '../../utils/wording';
+import { ask } from '../dialogs';
 import { useGroupView } from '../groupView';
 import type { FinishedPurge } from '../overlays';
 import { showToast } from '../toast';
@@ -51,9 +57,25 @@ export const exportPlaylist = action(({ commands }, { id, name }: Playlist, form
     shareList(name, format, () => commands.exportPlaylist(format, id)),
 );
 
-export const exportMusicPlaylist = action(({ commands }, libraryId: string, kind: MusicPlaylistKind) =>
-    shareList(ourPlaylistName(kind, new Date()), 'm3u', () => commands.exportMusicPlaylist(libraryId, kind)),
-);
+/** A deletion in Music may be for good, so the user first sees the copies that are not sure matches. */
+const confirmUnsureCopies = async (catalog: Catalog, libraryId: string): Promise<boolean> => {
+    const items: ReturnType<typeof heldItem>[] = [];
+    await new Pacer().run(
+        forEachInSteps(catalog.all('musicDeletions'), ({ track, keeperId }) => {
+            const keeper = track.libraryId === libraryId && catalog.get('tracks', keeperId);
+            const mismatch = keeper && mismatchBetween(track, keeper);
+            if (mismatch) items.push(heldItem(track, mismatch));
+        }),
+    );
+    const title = pluralize(items.length, 'copy may be another recording', 'copies may be other recordings');
+    const message = 'Listen to each in Music, and take it out of "To delete" if it is.';
+    return items.length === 0 || ask({ icon: 'ear-outline', title, message, items, action: 'Share', harmless: true });
+};
+
+export const exportMusicPlaylist = action(async ({ catalog, commands }, libraryId: string, kind: MusicPlaylistKind) => {
+    if (kind === 'toDelete' && !(await confirmUnsureCopies(catalog, libraryId))) return;
+    await shareList(ourPlaylistName(kind, new Date()), 'm3u', () => commands.exportMusicPlaylist(libraryId, kind));
+});
 
 export const showFile = action(async ({ catalog, files }, track: Track) => {
     const ref = catalog.fileRefOf(track);

@@ -1,3 +1,4 @@
+import { heldItem } from '../../content/trashWording';
 import { shownTitle } from '../../dedupe/trackKinds';
 import { chooseFolder } from '../../services/device/pickers';
 import type { Engine } from '../../services/engine';
@@ -53,7 +54,8 @@ export const deleteEntriesForGood = action(async ({ commands }, entries: readonl
     const held = result.state === 'done' ? result.tally.held : [];
     const warning = {
         title: `${nameOf(held)} may be the last ${held.length === 1 ? 'copy' : 'copies'}`,
-        message: 'No whole copy of the same recording was found on this device.',
+        message: "Restore and audition any that you are not sure of. Deleting can't be undone.",
+        items: held.map(({ track, heldFor }) => heldItem(track, heldFor)),
     };
     if (held.length > 0 && (await ask({ icon, ...warning, action: 'Delete anyway', refusal: 'Keep' }))) {
         const second = await operate(() => commands.deleteTrashEntries(held.map(idOf), true));

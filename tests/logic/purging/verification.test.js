@@ -5,7 +5,7 @@ import { openNodeSql } from '../../../scripts/node/nodeSql';
 import { mp3File } from '../../support/audioBytes';
 import { TAGS } from '../../support/entries';
 import { filesUnder, SONG } from '../../support/songs';
-import { nameOf, tallyOf, TestLibrary } from '../../support/testLibrary';
+import { tallyOf, TestLibrary } from '../../support/testLibrary';
 
 const [A, B] = ['a.mp3', 'b.mp3'];
 const LONG = mp3File({ ...TAGS, seconds: 300 });
