@@ -10,7 +10,7 @@ export const MUSIC_STEPS = numbered([
 ]);
 
 export const CLOUD_STEPS = numbered([
-    'Open the "Cloud purge" playlist in Playlists, and share its detailed list.',
+    'Share the detailed list of the "Cloud purge" playlist.',
     'In Music, find each DUP by its title, date added and plays. If its KEEP is there and plays, choose Delete from Library for the DUP.',
     'Delete the "Cloud purge" playlist here, which removes those copies from this app.',
 ]);

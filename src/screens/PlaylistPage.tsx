@@ -1,10 +1,12 @@
 import { useMemo } from 'react';
 import { EmptyState } from '../components/EmptyState';
 import { IconButton } from '../components/IconButton';
+import { NoteLines } from '../components/NoteLines';
 import { PageFrame } from '../components/PageFrame';
 import { PillButton } from '../components/PillButton';
 import { ButtonRow } from '../components/ButtonRow';
 import { TrackList, type RowAction } from '../components/TrackList';
+import { CLOUD_STEPS, NOT_TRIED_IN_MUSIC } from '../content/musicWording';
 import { useShortcuts } from '../hooks/useShortcuts';
 import { useTracks } from '../hooks/useTracks';
 import { exportPlaylist } from '../store/actions/exporting';
@@ -60,7 +62,16 @@ export const PlaylistPage = ({ route }: PageProps<'Playlist'>) => {
             {tracks.length === 0 ? (
                 <EmptyState icon="list-outline" title="This playlist is empty" />
             ) : (
-                <TrackList repeats tracks={tracks} rowAction={remove} />
+                <TrackList
+                    repeats
+                    tracks={tracks}
+                    rowAction={remove}
+                    header={
+                        playlist.kind === 'cloudPurge' ? (
+                            <NoteLines overList lines={[...CLOUD_STEPS, NOT_TRIED_IN_MUSIC]} />
+                        ) : undefined
+                    }
+                />
             )}
         </PageFrame>
     );
