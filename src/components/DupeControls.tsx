@@ -47,6 +47,13 @@ export const DupeControls = ({ matches, caseSensitive, scope, text }: DupeContro
 };
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: GUTTER - 8, paddingBottom: 8 },
+    row: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        gap: 6,
+        paddingHorizontal: GUTTER - 8,
+        paddingBottom: 8,
+    },
     scope: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 12, borderRadius: TAP_SIZE / 2 },
 });

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { DupeRow, DupeRows } from '../dedupe/dupeRows';
+import type { DupeRow } from '../dedupe/dupeRows';
 import { isLeftOut, placesIn, type GroupView } from '../dedupe/groupView';
 import type { Judge } from '../dedupe/verdicts';
 import { useCursor } from '../hooks/useCursor';
@@ -11,7 +11,8 @@ import type { DupeGroup, Search } from '../types/search';
 import { DupeGroupHeading } from './DupeGroupHeading';
 import { DupeMemberRow } from './DupeMemberRow';
 
-interface DupeListProps extends DupeRows {
+interface DupeListProps {
+    rows: DupeRow[];
     search: Search;
     judge: Judge;
     intentionalIds: ReadonlySet<string>;
@@ -31,7 +32,7 @@ const NO_BUILT_IN_ANCHOR = { disabled: true };
 
 export const DupeList = ({
     rows,
-    headerIndices,
+
     search,
     judge,
     intentionalIds,
@@ -60,22 +61,19 @@ export const DupeList = ({
     const chosen = cursor < 0 ? undefined : rows[cursor].group;
     const onScroll = useScrollAnchor(list, rows, placesIn(view.scope, caseSensitive), view);
 
-    const renderItem: ListRenderItem<DupeRow> = ({ item, index, target }) => {
+    const renderItem: ListRenderItem<DupeRow> = ({ item, index }) => {
         const verdict = isLeftOut(item.group, caseSensitive) ? null : judge(item.group);
         return item.isHeader ? (
-            // The copy that sticks to the top is for the eye only.
-            <View aria-hidden={target === 'StickyHeader'}>
-                <DupeGroupHeading
-                    group={item.group}
-                    criteria={criteria}
-                    caseSensitive={caseSensitive}
-                    position={index}
-                    chosenBy={verdict?.keeper.chosenBy ?? null}
-                    intentional={intentionalIds.size > 0 && item.group.members.some(({ id }) => intentionalIds.has(id))}
-                    chosen={item.group === chosen}
-                    onChoose={chooseGroup}
-                />
-            </View>
+            <DupeGroupHeading
+                group={item.group}
+                criteria={criteria}
+                caseSensitive={caseSensitive}
+                position={index}
+                chosenBy={verdict?.keeper.chosenBy ?? null}
+                intentional={intentionalIds.size > 0 && item.group.members.some(({ id }) => intentionalIds.has(id))}
+                chosen={item.group === chosen}
+                onChoose={chooseGroup}
+            />
         ) : (
             <DupeMemberRow
                 row={item}
@@ -100,7 +98,7 @@ export const DupeList = ({
                     renderItem={renderItem}
                     keyExtractor={keyOf}
                     getItemType={typeOf}
-                    stickyHeaderIndices={headerIndices}
+
                     onScroll={onScroll}
                     keyboardDismissMode="on-drag"
                     keyboardShouldPersistTaps="handled"

@@ -33,7 +33,7 @@ export const DupeTopicCard = ({ topic, search, groups, judge, intentionalIds }: 
             <RowGroup>
                 <View style={styles.row}>
                     <Text variant="bodyMedium" aria-live="polite" style={styles.text}>
-                        {plan ? topicText(topic, count) : 'Counting'}
+                        {count > 0 ? topicText(topic, count) : plan ? 'Nothing is left to review here.' : 'Counting'}
                     </Text>
                     <IconButton icon="close" label="Show all groups" onPress={showAllGroups} />
                 </View>

@@ -35,7 +35,8 @@ export const SearchPill = ({ label, placeholder, text, onChange }: SearchPillPro
 
 const styles = StyleSheet.create({
     pill: {
-        flex: 1,
+        flexGrow: 1,
+        flexBasis: 150,
         flexDirection: 'row',
         alignItems: 'center',
         gap: 6,
@@ -43,5 +44,13 @@ const styles = StyleSheet.create({
         borderRadius: TAP_SIZE / 2 + 1,
         borderWidth: 1,
     },
-    input: { flex: 1, minWidth: 0, minHeight: TAP_SIZE, padding: 0, outlineStyle: 'solid', outlineWidth: 0 },
+    input: {
+        flex: 1,
+        minWidth: 0,
+        minHeight: TAP_SIZE,
+        padding: 0,
+        marginRight: 8,
+        outlineStyle: 'solid',
+        outlineWidth: 0,
+    },
 });

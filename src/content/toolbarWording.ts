@@ -9,6 +9,8 @@ export const TOOLBAR_ITEMS: Record<ToolbarAction, { label: string; icon: IconNam
     markIntentional: { label: 'Mark intentional', icon: 'shield-checkmark-outline' },
 };
 
+export const SORT_WITHIN_GROUPS = { icon: 'swap-vertical', label: 'Sort within groups' } as const;
+
 export const DETAILED_LIST = {
     icon: 'document-text-outline',
     label: 'Export a detailed list',

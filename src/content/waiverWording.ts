@@ -25,8 +25,8 @@ export const waiverWarning = (risk: Risk, followers: number): string =>
     [
         AT_STAKE[risk],
         followers > 0 &&
-            `This also removes the ${pluralize(followers, 'other copy that was', 'other copies that were')} to go in favour of what you remove.`,
-        'A copy with a further reason to stay still stays, and shows it.',
+            `This includes ${pluralize(followers, 'other copy that goes', 'other copies that go')} only because what you now remove was to stay.`,
+        'Nothing goes until you purge. Any other reason to stay still holds.',
     ]
         .filter(Boolean)
         .join('\n\n');

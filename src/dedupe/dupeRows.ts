@@ -19,11 +19,6 @@ export interface MatchRows {
     rowsByGroup: ReadonlyMap<DupeGroup, readonly DupeRow[]>;
 }
 
-export interface DupeRows {
-    rows: DupeRow[];
-    headerIndices: number[];
-}
-
 /** Makes the rows of every group under both settings ahead of time, so that a change of view has only to join them. */
 export function* layOutMatches(matches: Matches, order: TrackOrder): Steps<MatchRows> {
     const rowsByGroup = new Map<DupeGroup, DupeRow[]>();
@@ -43,12 +38,11 @@ export function* layOutMatches(matches: Matches, order: TrackOrder): Steps<Match
     return { matches, rowsByGroup };
 }
 
-export const rowsOfGroups = ({ rowsByGroup }: MatchRows, groups: readonly DupeGroup[]): DupeRows => {
-    const list: DupeRows = { rows: [], headerIndices: [] };
+export const rowsOfGroups = ({ rowsByGroup }: MatchRows, groups: readonly DupeGroup[]): DupeRow[] => {
+    const list: DupeRow[] = [];
     for (let index = 0; index < groups.length; index++) {
         const rows = rowsByGroup.get(groups[index]) ?? [];
-        list.headerIndices.push(list.rows.length);
-        for (let at = 0; at < rows.length; at++) list.rows.push(rows[at]);
+        for (let at = 0; at < rows.length; at++) list.push(rows[at]);
     }
     return list;
 };

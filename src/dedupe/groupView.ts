@@ -1,6 +1,6 @@
 import type { CaseScope, DupeGroup, Matches } from '../types/search';
 import type { Track, TrackOrder } from '../types/track';
-import { memoizeWeakly } from '../utils/collections';
+import { memoize, memoizeWeakly } from '../utils/collections';
 import { idOf } from '../utils/ids';
 import { underSetting } from './findMatches';
 import type { Topic } from './purgePlan';
@@ -34,18 +34,20 @@ export type PlaceOf = (group: DupeGroup) => number;
 const ownPlace: PlaceOf = ({ members }) => members[0].importOrder;
 const counterpartsPlace: PlaceOf = (group) => ownPlace(group.counterparts[0] ?? group);
 
-/** The view of what depends on case has one order under both settings, so the switch moves no song in it. */
+/** Any view but that of all groups has one order under both settings, so the switch moves no song in it. */
 export const placesIn = (scope: GroupView['scope'], caseSensitive: boolean): PlaceOf =>
-    scope === 'dependent' && caseSensitive ? counterpartsPlace : ownPlace;
+    scope !== 'all' && caseSensitive ? counterpartsPlace : ownPlace;
 
-const changedByRespecting = memoizeWeakly(({ ignoringCase, respectingCase }: Matches): DupeGroup[] =>
-    ignoringCase.groups
-        .filter((group) => group.onlyIgnoringCase)
-        .concat(respectingCase.groups.filter((group) => group.dependsOnCase))
+const inCounterpartsOrder = (groups: DupeGroup[]): DupeGroup[] =>
+    groups
         .map((group) => ({ group, place: counterpartsPlace(group) }))
         .sort((a, b) => a.place - b.place)
-        .map(({ group }) => group),
-);
+        .map(({ group }) => group);
+
+const changedByRespecting = memoizeWeakly(({ ignoringCase, respectingCase }: Matches): DupeGroup[] => {
+    const leftOut = ignoringCase.groups.filter((group) => group.onlyIgnoringCase);
+    return inCounterpartsOrder(leftOut.concat(respectingCase.groups.filter((group) => group.dependsOnCase)));
+});
 
 const groupsInScope = (matches: Matches, caseSensitive: boolean, scope: GroupView['scope']): readonly DupeGroup[] => {
     const { groups } = underSetting(matches, caseSensitive);
@@ -53,7 +55,10 @@ const groupsInScope = (matches: Matches, caseSensitive: boolean, scope: GroupVie
     if (scope === 'dependent' && caseSensitive) return changedByRespecting(matches);
     if (typeof scope === 'string') return groups.filter((group) => group.dependsOnCase === (scope === 'dependent'));
     const isCounted = ({ id }: Track) => scope.trackIds.has(id);
-    return groups.filter(({ members }) => members.some(isCounted));
+    // The switch can take the counted copy out of its group, and what is left of that stays in view.
+    const heldOne = memoize(({ members }: DupeGroup) => members.some(isCounted));
+    const found = groups.filter(({ members, counterparts }) => members.some(isCounted) || counterparts.some(heldOne));
+    return caseSensitive ? inCounterpartsOrder(found) : found;
 };
 
 /** Such a group is shown for what the switch hides. It is no part of the result, so it is never purged or exported. */

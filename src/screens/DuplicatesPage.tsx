@@ -13,7 +13,7 @@ import { PageFrame } from '../components/PageFrame';
 import { PillButton } from '../components/PillButton';
 import { RowGroup } from '../components/RowGroup';
 import { groupCountLine } from '../content/searchWording';
-import { DETAILED_LIST } from '../content/toolbarWording';
+import { DETAILED_LIST, SORT_WITHIN_GROUPS } from '../content/toolbarWording';
 import { layOutMatches, rowsOfGroups } from '../dedupe/dupeRows';
 import { underSetting } from '../dedupe/findMatches';
 import { groupsInView } from '../dedupe/groupView';
@@ -30,11 +30,14 @@ import { changeGroupView, useGroupView } from '../store/groupView';
 import { useCatalog, useSearchState } from '../store/session';
 import { GUTTER } from '../theme/theme';
 import type { Matches, Search } from '../types/search';
+import type { TrackOrder } from '../types/track';
 
 const ON_GROUPS = { filter: openFilter, purge: openPurgeConfirm, export: () => exportDuplicates('text') };
 
-const offerMore = async (): Promise<void> => {
-    if (await choose('More', [DETAILED_LIST])) exportDuplicates('details');
+const offerMore = async (order: TrackOrder): Promise<void> => {
+    const chosen = await choose('More', [SORT_WITHIN_GROUPS, DETAILED_LIST]);
+    if (chosen === DETAILED_LIST) exportDuplicates('details');
+    else if (chosen) await chooseOrder(chosen.label, order, (wanted) => changeGroupView({ order: wanted }));
 };
 
 interface ResultsProps {
@@ -53,7 +56,7 @@ const Results = ({ search, matches }: ResultsProps) => {
     const shown = useMemo(() => {
         if (!layout) return null;
         const groups = groupsInView(layout.matches, caseSensitive, view);
-        return { ...groups, list: rowsOfGroups(layout, groups.listed) };
+        return { ...groups, rows: rowsOfGroups(layout, groups.listed) };
     }, [layout, caseSensitive, view]);
 
     const { length: groupCount } = underSetting(matches, caseSensitive).groups;
@@ -69,16 +72,7 @@ const Results = ({ search, matches }: ResultsProps) => {
             subtitle={groupCountLine(groupCount, caseSensitive, narrowed ? counts : undefined)}
             onGet={get}
             actions={
-                <>
-                    <IconButton
-                        icon="swap-vertical"
-                        label="Sort"
-                        onPress={() =>
-                            chooseOrder('Sort within groups', order, (chosen) => changeGroupView({ order: chosen }))
-                        }
-                    />
-                    <IconButton icon="ellipsis-vertical" label="More" disabled={!canAct} onPress={offerMore} />
-                </>
+                <IconButton icon="ellipsis-vertical" label="More" disabled={!canAct} onPress={() => offerMore(order)} />
             }
         >
             <View style={styles.caseSwitch}>
@@ -88,7 +82,7 @@ const Results = ({ search, matches }: ResultsProps) => {
             </View>
             {layout && shown && (
                 <DupeList
-                    {...shown.list}
+                    rows={shown.rows}
                     search={search}
                     judge={judge}
                     intentionalIds={intentionalIds}

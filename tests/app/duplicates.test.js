@@ -46,7 +46,8 @@ test('a search says which tracks it left out, and why', async () => {
 test('the sort menu orders the members within each group', async () => {
     await app.importTracks([5, 2, 9, 1].map((playCount, n) => ({ playCount, title: n < 2 ? 'Tide' : 'Ebb' })));
     await app.search();
-    await app.tap('Sort');
+    await app.tap('More');
+    await app.tap(/^Sort within groups/);
     await app.tap('Plays');
     expect(app.rows().map((row) => /(\d) play/.exec(row)[1])).toEqual(['2', '5', '1', '9']);
 });

@@ -120,7 +120,8 @@ test('the text box narrows the groups that are shown, purged and exported, in th
     await app.importTracks([{}, {}, { title: 'Ebb', artist: 'Été', playCount: 5 }, { title: 'Ebb', artist: 'Été' }]);
     await app.search();
     await app.applyFilter();
-    await app.tap('Sort');
+    await app.tap('More');
+    await app.tap(/^Sort within groups/);
     await app.tap('Plays');
     await type('ete');
     expect([app.titles(), await marks()]).toEqual([

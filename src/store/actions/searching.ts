@@ -1,7 +1,7 @@
 import { copies, groupCountLine, matchKeyOf } from '../../content/searchWording';
 import { waiverWarning } from '../../content/waiverWording';
 import { ALL_GROUPS } from '../../dedupe/groupView';
-import { planWaiver } from '../../dedupe/verdicts';
+import { planWaiver, type WaiverPlan } from '../../dedupe/verdicts';
 import type { IntentionalSet } from '../../types/records';
 import type { Criterion, DupeGroup, FilterRule, Risk, SearchOptions } from '../../types/search';
 import type { Track } from '../../types/track';
@@ -41,16 +41,20 @@ export const togglePick = action(({ commands }, group: DupeGroup, track: Track) 
 
 export const toggleFate = action(({ commands }, group: DupeGroup, track: Track) => commands.toggleFate(group, track));
 
-const askToRemove = (title: string, risk: Risk, followers: number): Promise<boolean> =>
-    ask({ icon: 'warning-outline', title, message: waiverWarning(risk, followers), action: 'Remove' });
+const askToRemove = (risk: Risk, { count, followers }: WaiverPlan): Promise<boolean> =>
+    ask({
+        icon: 'warning-outline',
+        title: `Remove ${copies(count + followers)} anyway?`,
+        message: waiverWarning(risk, followers),
+        action: 'Remove',
+    });
 
 /** It asks first only if other copies go for this one. */
 export const removeAnyway = action(async ({ searching }, group: DupeGroup, track: Track, risk: Risk) => {
     const results = await searching.results();
     if (!results) return;
-    const { waivers, followers } = await new Pacer().run(planWaiver({ ...results, groups: [group] }, risk, track));
-    if (followers === 0 || (await askToRemove(`Remove ${copies(followers + 1)} anyway?`, risk, followers)))
-        await searching.addWaivers(waivers);
+    const plan = await new Pacer().run(planWaiver({ ...results, groups: [group] }, risk, track));
+    if (plan.followers === 0 || (await askToRemove(risk, plan))) await searching.addWaivers(plan.waivers);
 });
 
 /** Waives that one reason, on every row in view that shows it. */
@@ -58,10 +62,10 @@ export const removeAllAnyway = action(async ({ searching }, risk: Risk) => {
     const view = useGroupView.getState();
     const results = await searching.results(view);
     if (!results) return;
-    const { waivers, count, followers } = await new Pacer().run(planWaiver(results, risk));
+    const plan = await new Pacer().run(planWaiver(results, risk));
     // The screen stays live while a long list is counted, so the user may have moved on.
-    if (count === 0 || view !== useGroupView.getState() || topOverlay()) return;
-    if (await askToRemove(`Remove ${copies(count)} anyway?`, risk, followers)) await searching.addWaivers(waivers);
+    if (plan.count === 0 || view !== useGroupView.getState() || topOverlay()) return;
+    if (await askToRemove(risk, plan)) await searching.addWaivers(plan.waivers);
 });
 
 export const applyFilter = action(async ({ searching }, rules: readonly FilterRule[], overrideManual: boolean) => {
