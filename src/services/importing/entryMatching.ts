@@ -72,5 +72,8 @@ export const pathUsersAfter = (
 };
 
 /** For an entry that keeps its path. If its record passes to this export's library, the one that had it still needs the file. */
-export const otherPathUsers = ({ libraryId, onComputer, pathUsedBy }: Track, header: ExportHeader): readonly string[] =>
+export const otherPathUsers = (
+    { libraryId, onComputer, pathUsedBy }: Track,
+    header: ExportHeader,
+): readonly string[] =>
     onComputer && libraryId && libraryId !== header.libraryId ? [...new Set([...pathUsedBy, libraryId])] : pathUsedBy;

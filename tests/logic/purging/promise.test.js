@@ -279,9 +279,7 @@ test('no recording is lost, whatever is damaged, retagged, purged or deleted', a
     const cases = [
         ...['otherTrack', 'otherVersion', 'speech', 'unnamed', 'otherPlace', 'keeperDamaged'],
         ...['keeperMissing', 'keeperDamaged', 'fileChanged'].map((reason) => `skipped: ${reason}`),
-        ...['otherAudio', 'otherLength', 'keeperDamaged', 'noCopy'].map(
-            (reason) => `held: ${reason}`,
-        ),
+        ...['otherAudio', 'otherLength', 'keeperDamaged', 'noCopy'].map((reason) => `held: ${reason}`),
         ...['leftover trashed', 'emptied', 'expired'],
         ...['deleted in the cloud', 'deleted in Music'],
     ];
