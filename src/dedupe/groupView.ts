@@ -54,10 +54,13 @@ const groupsInScope = (matches: Matches, caseSensitive: boolean, scope: GroupVie
     if (scope === 'all') return groups;
     if (scope === 'dependent' && caseSensitive) return changedByRespecting(matches);
     if (typeof scope === 'string') return groups.filter((group) => group.dependsOnCase === (scope === 'dependent'));
-    const isCounted = ({ id }: Track) => scope.trackIds.has(id);
+    const holdsOne = ({ members }: DupeGroup): boolean => {
+        for (let index = 0; index < members.length; index++) if (scope.trackIds.has(members[index].id)) return true;
+        return false;
+    };
     // The switch can take the counted copy out of its group, and what is left of that stays in view.
-    const heldOne = memoize(({ members }: DupeGroup) => members.some(isCounted));
-    const found = groups.filter(({ members, counterparts }) => members.some(isCounted) || counterparts.some(heldOne));
+    const heldOne = memoize(holdsOne);
+    const found = groups.filter((group) => holdsOne(group) || group.counterparts.some(heldOne));
     return caseSensitive ? inCounterpartsOrder(found) : found;
 };
 
