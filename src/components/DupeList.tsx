@@ -28,6 +28,8 @@ interface DupeListProps {
 const memberOf = (row: DupeRow) => (row.isHeader ? null : row.track);
 const typeOf = (row: DupeRow) => (row.isHeader ? 'heading' : 'member');
 const keyOf = (row: DupeRow) => row.key;
+/** Less than FlashList's own, since the switch and each keystroke redraw the rows off the screen too. */
+const DRAW_DISTANCE = 150;
 const NO_BUILT_IN_ANCHOR = { disabled: true };
 
 export const DupeList = ({
@@ -99,6 +101,7 @@ export const DupeList = ({
                     keyExtractor={keyOf}
                     getItemType={typeOf}
 
+                    drawDistance={DRAW_DISTANCE}
                     onScroll={onScroll}
                     keyboardDismissMode="on-drag"
                     keyboardShouldPersistTaps="handled"

@@ -1,5 +1,6 @@
 import type { DupeGroup, Matches } from '../types/search';
 import type { Track, TrackOrder } from '../types/track';
+import { memoizeWeakly } from '../utils/collections';
 import { STEP_SIZE, type Steps } from '../utils/steps';
 import type { PlaceOf } from './groupView';
 import { sortTracks } from './trackOrder';
@@ -16,12 +17,20 @@ export interface DupeRow {
 
 export interface MatchRows {
     matches: Matches;
-    rowsByGroup: ReadonlyMap<DupeGroup, readonly DupeRow[]>;
+    rowsOf(groups: readonly DupeGroup[]): DupeRow[];
 }
 
 /** Makes the rows of every group under both settings ahead of time, so that a change of view has only to join them. */
 export function* layOutMatches(matches: Matches, order: TrackOrder): Steps<MatchRows> {
     const rowsByGroup = new Map<DupeGroup, DupeRow[]>();
+    const rowsOf = memoizeWeakly((groups: readonly DupeGroup[]) => {
+        const list: DupeRow[] = [];
+        for (let index = 0; index < groups.length; index++) {
+            const rows = rowsByGroup.get(groups[index]) ?? [];
+            for (let at = 0; at < rows.length; at++) list.push(rows[at]);
+        }
+        return list;
+    });
     let count = 0;
     for (const { groups } of [matches.ignoringCase, matches.respectingCase]) {
         for (const group of groups) {
@@ -34,18 +43,12 @@ export function* layOutMatches(matches: Matches, order: TrackOrder): Steps<Match
             }
             rowsByGroup.set(group, rows);
         }
+        yield;
+        // The whole list is joined now, so that the switch has only to draw it.
+        rowsOf(groups);
     }
-    return { matches, rowsByGroup };
+    return { matches, rowsOf };
 }
-
-export const rowsOfGroups = ({ rowsByGroup }: MatchRows, groups: readonly DupeGroup[]): DupeRow[] => {
-    const list: DupeRow[] = [];
-    for (let index = 0; index < groups.length; index++) {
-        const rows = rowsByGroup.get(groups[index]) ?? [];
-        for (let at = 0; at < rows.length; at++) list.push(rows[at]);
-    }
-    return list;
-};
 
 /** The row at the top of the screen, its group's place in the list, and how far the row has scrolled out of view. */
 export interface Anchor {

@@ -14,7 +14,7 @@ import { PillButton } from '../components/PillButton';
 import { RowGroup } from '../components/RowGroup';
 import { groupCountLine } from '../content/searchWording';
 import { DETAILED_LIST, SORT_WITHIN_GROUPS } from '../content/toolbarWording';
-import { layOutMatches, rowsOfGroups } from '../dedupe/dupeRows';
+import { layOutMatches } from '../dedupe/dupeRows';
 import { underSetting } from '../dedupe/findMatches';
 import { groupsInView } from '../dedupe/groupView';
 import { markedIds } from '../dedupe/marks';
@@ -56,7 +56,7 @@ const Results = ({ search, matches }: ResultsProps) => {
     const shown = useMemo(() => {
         if (!layout) return null;
         const groups = groupsInView(layout.matches, caseSensitive, view);
-        return { ...groups, rows: rowsOfGroups(layout, groups.listed) };
+        return { ...groups, rows: layout.rowsOf(groups.listed) };
     }, [layout, caseSensitive, view]);
 
     const { length: groupCount } = underSetting(matches, caseSensitive).groups;

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { aroundDifferences, findCaseDifferences } from '../../../src/dedupe/caseDifferences';
-import { findAnchor, layOutMatches, rowsOfGroups } from '../../../src/dedupe/dupeRows';
+import { findAnchor, layOutMatches } from '../../../src/dedupe/dupeRows';
 import { findMatches } from '../../../src/dedupe/findMatches';
 import { ALL_GROUPS, groupsInView, placesIn } from '../../../src/dedupe/groupView';
 import { IMPORT_ORDER, sortTracks } from '../../../src/dedupe/trackOrder';
@@ -72,7 +72,7 @@ test('a row keeps its place across the switch, or gives it to the next group', (
     const tracks = makeTracks(['a', 'A', 'b', 'b', 'c', 'C', 'd', 'd'].map((title) => ({ title })));
     const layout = finish(layOutMatches(finish(findMatches(tracks, DEFAULT_SEARCH, new Set())), IMPORT_ORDER));
     const [ignoring, respecting] = [false, true].map(
-        (setting) => rowsOfGroups(layout, groupsInView(layout.matches, setting, ALL_GROUPS).listed).rows,
+        (setting) => layout.rowsOf(groupsInView(layout.matches, setting, ALL_GROUPS).listed).rows,
     );
     const placeOf = placesIn('all', true);
     const heldAt = (key) => {
