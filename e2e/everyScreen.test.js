@@ -29,7 +29,7 @@ for (const theme of ['dark', 'light']) {
         await app.sees(/^\d of 18/);
         await shot('06-info');
         await press('Space');
-        await app.sees('File missing');
+        await app.sees(/^(In the cloud|On your computer)$/);
         await shot('07-missing');
         await press('Escape');
         for (let step = 0; step < 17; step++) await press('ArrowDown');
@@ -102,6 +102,7 @@ for (const theme of ['dark', 'light']) {
         await app.sees('4 cloud tracks removed');
 
         await app.goTo('Dead Tracks');
+        await app.tap(/^On your computer/);
         await app.sees('Salt & Copper');
         await shot('19-dead');
         await app.goTo('Intentional Duplicates');

@@ -48,6 +48,7 @@ journey('Library and Dead Tracks show rows after long jumps in a large library',
     const jumps = [45_000, 2_000_000, 1_500_000, -900_000, 20_000_000];
     for (const pixels of jumps) await jump(app, pixels);
     await app.goTo('Dead Tracks');
+    await app.tap(/^On your computer/);
     await app.control('Delete all').waitFor();
     await app.settled();
     for (const pixels of jumps) await jump(app, pixels);

@@ -78,9 +78,11 @@ export const copyFactsOf = (track: Track): string => {
     ]);
 };
 
+const IN_APP = 'In this app';
+
 /** Empty for a track without a file. */
 export const locationOf = (track: Track, folders: readonly Folder[]): string => {
-    if (track.rootId === MUSIC_ROOT) return `In this app: ${fileNameOf(track)}`;
+    if (track.rootId === MUSIC_ROOT) return `${IN_APP}: ${fileNameOf(track)}`;
     const folder = folders.find(({ id }) => id === track.rootId);
     return folder ? `${folder.name}/${track.filePath}` : computerPathOf(track);
 };
@@ -90,7 +92,8 @@ const shortName = (name: string): string => name.replace(/^(.{6}).{4,}(.{10})$/s
 
 /** The file's name, after as much of its folder as sets it apart from the others. */
 export const shortLocationOf = (track: Track, others: readonly Track[], folders: readonly Folder[]): string => {
-    const namesOf = (one: Track) => locationOf(one, folders).split(/[/\\]/).reverse();
+    const namesOf = (one: Track) =>
+        one.rootId === MUSIC_ROOT ? [fileNameOf(one), IN_APP] : locationOf(one, folders).split(/[/\\]/).reverse();
     const names = namesOf(track);
     const sharedDepths = others.map((other) => namesOf(other).findIndex((name, depth) => name !== names[depth]));
     const depth = Math.min(Math.max(0, ...sharedDepths), names.length - 1);

@@ -11,6 +11,8 @@ import { IMPORT_ORDER } from './trackOrder';
 export interface TopicScope {
     topic: Topic;
     trackIds: ReadonlySet<string>;
+    /** The setting under which they were counted. */
+    caseSensitive: boolean;
 }
 
 /** Which groups Duplicates shows, and so which ones Purge, Export and Filter's override cover. */
@@ -23,9 +25,10 @@ export interface GroupView {
 
 export const ALL_GROUPS: GroupView = { scope: 'all', text: '', order: IMPORT_ORDER };
 
-export const topicScope = (topic: Topic, tracks: readonly Track[]): TopicScope => ({
+export const topicScope = (topic: Topic, tracks: readonly Track[], caseSensitive: boolean): TopicScope => ({
     topic,
     trackIds: new Set(tracks.map(idOf)),
+    caseSensitive,
 });
 
 /** A number that rises down the list. */
@@ -60,7 +63,8 @@ const groupsInScope = (matches: Matches, caseSensitive: boolean, scope: GroupVie
     };
     // The switch can take the counted copy out of its group, and what is left of that stays in view.
     const heldOne = memoize(holdsOne);
-    const found = groups.filter((group) => holdsOne(group) || group.counterparts.some(heldOne));
+    const isSwitched = caseSensitive !== scope.caseSensitive;
+    const found = groups.filter((group) => holdsOne(group) || (isSwitched && group.counterparts.some(heldOne)));
     return caseSensitive ? inCounterpartsOrder(found) : found;
 };
 

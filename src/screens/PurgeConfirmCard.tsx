@@ -84,7 +84,7 @@ export const PurgeConfirmCard = ({ onClose }: PurgeConfirmCardProps) => {
                     <TopicRows
                         lines={topicLines(plan)}
                         onOpen={(line) => {
-                            showTopic(line);
+                            showTopic(line, plan.search.caseSensitive);
                             onClose();
                         }}
                     />

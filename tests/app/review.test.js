@@ -54,6 +54,14 @@ test('a difference that chose the keeper is shown exactly when rounding would hi
     expect(factLines()).toEqual(['5,000,001 bytes', '5,000,002 bytes']);
 });
 
+test('chosen files are told apart by their names, of which a long one keeps both ends', async () => {
+    const names = ['01 Tide.mp3', '01 Tide, from the old laptop (1).mp3'];
+    await app.importChosen(names.map((name) => writeOnDisk(`storage/${name}`, song())));
+    await app.search();
+    await app.sees('01 Tide.mp3');
+    await app.sees('01 Tid…op (1).mp3');
+});
+
 test('a heading starts with the artist, even when artists were not compared', async () => {
     await app.importTracks([{}, {}, { title: 'Ebb' }, { title: 'Ebb', artist: 'Choir' }]);
     await app.search({ flips: ['Artist'] });

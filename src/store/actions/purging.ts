@@ -14,8 +14,8 @@ export const planShownPurge = (): Promise<PreparedPurge | null> =>
     openedEngine().commands.planPurge(useGroupView.getState());
 
 /** Shows the groups behind a line of the confirm. They were counted among those shown, so the text has done its work. */
-export const showTopic = ({ topic, tracks }: TopicLine): void =>
-    changeGroupView({ scope: topicScope(topic, tracks), text: '' });
+export const showTopic = ({ topic, tracks }: TopicLine, caseSensitive: boolean): void =>
+    changeGroupView({ scope: topicScope(topic, tracks, caseSensitive), text: '' });
 
 export const confirmPurge = action(async ({ commands }, plan: PreparedPurge, trashFiles: boolean) => {
     const confirm = topOverlay();

@@ -69,9 +69,10 @@ const rowsOf = ({ groups, judge }) =>
 /** Opens one of the confirm's lines, and taps "Remove all anyway" if that is offered. Gives the view that it opened. */
 const openLine = async ({ library, pick, meet }, from) => {
     const { searching } = library.engine;
-    const [topic, tracks] = pick(Object.entries((await library.plan(from)).counted)) ?? [];
+    const { counted, search } = await library.plan(from);
+    const [topic, tracks] = pick(Object.entries(counted)) ?? [];
     if (!topic) return from;
-    const view = { ...from, scope: topicScope(topic, tracks), text: '' };
+    const view = { ...from, scope: topicScope(topic, tracks, search.caseSensitive), text: '' };
     const results = await searching.results(view);
     expect((await library.plan(view)).counted[topic].map(nameOf).sort()).toEqual(tracks.map(nameOf).sort());
     expect(results.groups.every(({ members }) => members.some((track) => tracks.includes(track)))).toBe(true);
