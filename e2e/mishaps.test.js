@@ -38,7 +38,7 @@ journey(
     'a double tap in the drawer or outside a card changes nothing on the page that it uncovers',
     {},
     async (app) => {
-        await importTracks(app, [{}, {}]);
+        await importTracks(app, Array(7).fill({}));
         await searchAndFilter(app);
         for (const [page, switches] of [
             ['Settings', [true, true, true, true]],
@@ -54,10 +54,11 @@ journey(
         for (const name of ['Purge', 'Confirm', 'Done']) await app.tap(name);
         await app.goTo('Playlists');
         await app.tap(/^Cloud purge/);
-        const { x, y } = await app.control('Remove Tide').boundingBox();
+        await app.settled();
+        const { x, y } = await app.control('Remove Tide').nth(4).boundingBox();
         await app.tap('Delete playlist');
         await doubleTap(app, app.control('Dismiss'), { x: x + 22, y: y + 22 });
-        assert.equal(await app.control('Remove Tide').count(), 1);
+        assert.equal(await app.control('Remove Tide').count(), 6);
     },
 );
 

@@ -4,18 +4,14 @@ import { useAppTheme } from '../theme/theme';
 
 interface BadgeProps {
     children: string;
-    tone?: 'plain' | 'warning' | 'case';
+    tone?: 'plain' | 'warning';
 }
 
 export const Badge = ({ children, tone = 'plain' }: BadgeProps) => {
     const { colors } = useAppTheme();
     const color = tone === 'warning' ? colors.error : colors.secondaryText;
-    const paint =
-        tone === 'case'
-            ? { color: colors.onHighlight, borderColor: colors.highlight, backgroundColor: colors.highlight }
-            : { color, borderColor: color };
     return (
-        <Text variant="labelSmall" numberOfLines={1} style={[styles.badge, paint]}>
+        <Text variant="labelSmall" numberOfLines={1} style={[styles.badge, { color, borderColor: color }]}>
             {children}
         </Text>
     );

@@ -76,11 +76,16 @@ const contradictionsAmong = (members: readonly Track[], tag: NamedTag): ((track:
  */
 export const doubtsAmong = (members: readonly Track[]): ((track: Track, keeper: Track) => Doubt[]) => {
     const contradictions = memoize((tag: NamedTag) => contradictionsAmong(members, tag));
-    const isDisputed = (tag: NamedTag, track: Track, keeper: Track): boolean => {
-        const keeperCannotSay =
-            (!!track[tag.name] && !keeper[tag.name]) ||
-            (tag.when === 'differsOnAlbum' && !sameText(track.album, keeper.album) && !!valueOf(track, tag));
-        return keeperCannotSay && contradictions(tag)(track);
+    return (track, keeper) => {
+        const doubts: Doubt[] = [];
+        const isOtherAlbum = track.album !== keeper.album && !sameText(track.album, keeper.album);
+        for (let index = 0; index < DISPUTABLE.length; index++) {
+            const tag = DISPUTABLE[index];
+            const keeperCannotSay =
+                (!keeper[tag.name] && track[tag.name]) ||
+                (isOtherAlbum && tag.when === 'differsOnAlbum' && valueOf(track, tag));
+            if (keeperCannotSay && contradictions(tag)(track)) doubts.push(tag.doubt);
+        }
+        return doubts;
     };
-    return (track, keeper) => DISPUTABLE.filter((tag) => isDisputed(tag, track, keeper)).map(({ doubt }) => doubt);
 };

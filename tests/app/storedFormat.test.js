@@ -134,7 +134,7 @@ test('format 1 keeps its search, its files are read again at launch, and its tra
     await waitFor(() => expect(app.stored('tracks').flatMap(({ format }) => format ?? [])).toEqual(['mp3', 'mp3']));
     await app.goTo('Duplicates');
     await app.sees(/keeper picked by hand/);
-    await app.sees('3 groups ignoring case, 2 respecting it');
+    await app.sees('Ignoring case finds 1 more copy');
     expect(app.stars()).toEqual([true, false, false, true]);
     await restoresAndFindsItsFiles();
 });
@@ -178,7 +178,7 @@ test('format 2 keeps its choices and its list for Music, finishes a removal, and
     await install(2);
     await app.launch();
     await app.goTo('Duplicates');
-    for (const text of ['Identical files', 'Stays: your choice', /import the export again/]) await app.sees(text);
+    for (const text of ['Identical files', 'Your choice', /Import the export again/]) await app.sees(text);
     await waitFor(() => expect(openedEngine().catalog.localTracks().filter(isFromOlderFormat)).toEqual([]));
     await app.goTo('Playlists');
     await app.sees(/^1 track waiting/);

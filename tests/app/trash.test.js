@@ -53,7 +53,7 @@ test('a skipped group is named and explained, and the next confirm knows better'
     await app.purge({ trash: true });
     await app.sees(`1 group skipped: the keeper's file proved to be damaged ("Tide").`);
     await app.tap('Done');
-    await app.sees('damaged');
+    await app.sees(/^damaged/);
     await app.purge({ trash: true });
     expect(inFolder()).toEqual(['a/Ebb.mp3', 'b/Tide.mp3']);
 });
@@ -86,7 +86,7 @@ test('Restore all brings back one purge', async () => {
     await app.tap('Keep too: Ebb');
     await app.purge({ trash: true });
     await app.tap('Done');
-    await app.tap('Remove anyway: Ebb');
+    await app.tap('Undo keep: Ebb');
     await app.purge({ trash: true });
     await app.tap(/^Open the trash/);
     await app.tap('Restore all', { nth: 0 });

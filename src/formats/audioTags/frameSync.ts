@@ -2,7 +2,7 @@ import { Bytes, MAX_READ, type ByteRange, type ByteWindow } from './byteWindow';
 import { isSameStream, parseFrame, type Frame } from './frameHeader';
 import { id3v2Length } from './id3v2';
 
-const PROOF_FRAMES = 4;
+const CONFIRMING_FRAMES = 4;
 /** Enough to find and prove an MP3 frame in the middle of the audio. */
 export const SYNC_BYTES = 8 * 1024;
 /** Blocks overlap, so that frames near the end of one are proved in the next. */
@@ -20,7 +20,7 @@ export interface FoundFrame extends Frame {
 const isProved = (data: Uint8Array, at: number, first: Frame, isLastBlock: boolean): boolean => {
     if (first.xing) return true;
     let end = at + first.length;
-    for (let count = 1; count < PROOF_FRAMES; count++) {
+    for (let count = 1; count < CONFIRMING_FRAMES; count++) {
         if (isLastBlock && (end === data.length || (end > data.length && count > 1 && at === 0))) return true;
         const frame = parseFrame(data, end);
         if (!frame || !isSameStream(frame, first)) return false;
