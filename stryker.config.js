@@ -5,10 +5,12 @@ const { projects } = require('./jest.config');
 
 module.exports = {
     mutate: [
-        'src/dedupe/{verdicts,fates,risks,doubts,sureMatch,secondKeepers,pendingLists,keepers}.ts',
+        'src/dedupe/judging/{verdicts,fates,risks,doubts,secondKeepers,keepers}.ts',
+        'src/dedupe/purging/{sureMatch,pendingLists}.ts',
         'src/services/{purging,trash}/*.ts',
         'src/services/files/{fileChecks,fileRecords,fileUsers}.ts',
-        'src/services/{recordRefresh,references,removal,deadCheck}.ts',
+        'src/services/catalog/{recordRefresh,references,removal}.ts',
+        'src/services/checks/deadCheck.ts',
         'src/services/importing/{importExport,exportRecords,exportCautions,entryMatching,sharedFiles}.ts',
     ],
     // Texts are wording or names that the type check holds.

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { OUTDATED_EXPORT } from '../src/content/importWording';
 import { criteriaWarnings, topicLines } from '../src/content/purgeWording';
 import { leftOutLines } from '../src/content/searchWording';
-import { ALL_GROUPS } from '../src/dedupe/groupView';
+import { ALL_GROUPS } from '../src/dedupe/views/groupView';
 import { audioTypeOf } from '../src/formats/fileNames';
 import { openEngine, type Engine } from '../src/services/engine';
 import { m3uOf } from '../src/services/lists/musicLists';

@@ -1,6 +1,6 @@
-import { aroundDifferences, findCaseDifferences, type TextRun } from '../dedupe/caseDifferences';
-import { caseEffectOn } from '../dedupe/caseEffects';
-import { isLeftOut } from '../dedupe/groupView';
+import { aroundDifferences, findCaseDifferences, type TextRun } from '../dedupe/matching/caseDifferences';
+import { caseEffectOn } from '../dedupe/matching/caseEffects';
+import { isLeftOut } from '../dedupe/views/groupView';
 import type { DupeGroup, Matches, TextField } from '../types/search';
 import { pluralize } from '../utils/wording';
 import { copies, moreCopies } from './searchWording';

@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { sameText } from '../dedupe/matchText';
+import { sameText } from '../dedupe/matching/matchText';
 import { isWhole, shownTitle } from '../dedupe/trackKinds';
 import type { FilterRule, Keeper } from '../types/search';
 import type { Track } from '../types/track';

@@ -1,5 +1,5 @@
-import type { Fate, StayReason } from '../dedupe/fates';
-import { playlistsLacking } from '../dedupe/risks';
+import type { Fate, StayReason } from '../dedupe/judging/fates';
+import { playlistsLacking } from '../dedupe/judging/risks';
 import type { MusicLibrary } from '../types/records';
 import type { Track } from '../types/track';
 import { namedList } from '../utils/wording';

@@ -1,5 +1,5 @@
-import type { GroupBlock } from '../dedupe/fates';
-import type { Caution, PurgePlan, Removed, SkipReason, Topic } from '../dedupe/purgePlan';
+import type { GroupBlock } from '../dedupe/judging/fates';
+import type { Caution, PurgePlan, Removed, SkipReason, Topic } from '../dedupe/purging/purgePlan';
 import { shownTitle } from '../dedupe/trackKinds';
 import type { SearchOptions } from '../types/search';
 import type { Track } from '../types/track';

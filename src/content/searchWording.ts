@@ -1,6 +1,6 @@
-import { underSetting } from '../dedupe/findMatches';
-import { isLeftOut } from '../dedupe/groupView';
-import { normalizeText, sameText } from '../dedupe/matchText';
+import { underSetting } from '../dedupe/matching/findMatches';
+import { isLeftOut } from '../dedupe/views/groupView';
+import { normalizeText, sameText } from '../dedupe/matching/matchText';
 import { MAX_TOLERANCE_SEC } from '../types/search';
 import type {
     CaseScope,

@@ -1,6 +1,6 @@
 import { OWNERSHIPS, type Track } from '../types/track';
 import { baseName } from '../utils/wording';
-import { isBlank } from './matchText';
+import { isBlank } from './matching/matchText';
 
 export type TrackKind = 'local' | 'cloud' | 'computer' | 'lost';
 

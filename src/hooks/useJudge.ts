@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { createJudge, type Judge } from '../dedupe/verdicts';
+import { createJudge, type Judge } from '../dedupe/judging/verdicts';
 import { useCatalog } from '../store/session';
 import type { Search } from '../types/search';
 

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
-import { searchLibrary, underSetting } from '../dedupe/findMatches';
-import { prepareTextSearch } from '../dedupe/textSearch';
+import { searchLibrary, underSetting } from '../dedupe/matching/findMatches';
+import { prepareTextSearch } from '../dedupe/views/textSearch';
 import { useCatalog } from '../store/session';
 import type { Matches, SearchOptions } from '../types/search';
 import { useInSteps } from './useInSteps';

@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { musicLists, type MusicList } from '../dedupe/pendingLists';
+import { musicLists, type MusicList } from '../dedupe/purging/pendingLists';
 import { useCatalog } from '../store/session';
 import { useInSteps } from './useInSteps';
 import { useTrackLookup } from './useTracks';

@@ -1,8 +1,8 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useLayoutEffect, useRef, type RefObject } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
-import { findAnchor, type Anchor, type DupeRow } from '../dedupe/dupeRows';
-import type { PlaceOf } from '../dedupe/groupView';
+import { findAnchor, type Anchor, type DupeRow } from '../dedupe/views/dupeRows';
+import type { PlaceOf } from '../dedupe/views/groupView';
 
 const SETTLING_FRAMES = 15;
 

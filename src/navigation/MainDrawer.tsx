@@ -1,6 +1,6 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
 import type { ComponentType } from 'react';
-import { Icon } from '../components/Icon';
+import { Icon } from '../components/display/Icon';
 import { DeadTracksPage } from '../screens/DeadTracksPage';
 import { DuplicatesPage } from '../screens/DuplicatesPage';
 import { HelpPage } from '../screens/HelpPage';

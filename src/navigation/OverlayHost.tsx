@@ -1,10 +1,10 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ChoiceSheet } from '../components/ChoiceSheet';
-import { NameCard } from '../components/NameCard';
-import { OverlayLayer } from '../components/OverlayLayer';
-import { QuestionCard } from '../components/QuestionCard';
-import { ToastHost } from '../components/ToastHost';
+import { ChoiceSheet } from '../components/overlays/ChoiceSheet';
+import { NameCard } from '../components/overlays/NameCard';
+import { OverlayLayer } from '../components/overlays/OverlayLayer';
+import { QuestionCard } from '../components/overlays/QuestionCard';
+import { ToastHost } from '../components/overlays/ToastHost';
 import { useBackButton } from '../hooks/useBackButton';
 import { FilterSheet } from '../screens/FilterSheet';
 import { MusicListsSheet } from '../screens/MusicListsSheet';

@@ -1,6 +1,6 @@
-import { OptionRow } from '../components/OptionRow';
-import { PageFrame } from '../components/PageFrame';
-import { RowGroup } from '../components/RowGroup';
+import { OptionRow } from '../components/controls/OptionRow';
+import { PageFrame } from '../components/display/PageFrame';
+import { RowGroup } from '../components/display/RowGroup';
 import { HELP_TOPICS } from '../content/helpTopics';
 import { router } from '../store/router';
 

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { Caption } from '../components/Caption';
-import { PageFrame } from '../components/PageFrame';
+import { Caption } from '../components/display/Caption';
+import { PageFrame } from '../components/display/PageFrame';
 import { HELP_TOPICS } from '../content/helpTopics';
 import type { PageProps } from '../types/routes';
 

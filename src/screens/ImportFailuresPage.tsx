@@ -1,6 +1,6 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { OPTION_LIST, OptionRow } from '../components/OptionRow';
-import { PageFrame } from '../components/PageFrame';
+import { OPTION_LIST, OptionRow } from '../components/controls/OptionRow';
+import { PageFrame } from '../components/display/PageFrame';
 import { useCatalog } from '../store/session';
 import type { ImportFailure } from '../types/errors';
 import { idOf } from '../utils/ids';

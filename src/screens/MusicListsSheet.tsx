@@ -1,8 +1,8 @@
-import { Caption } from '../components/Caption';
-import { NoteLines } from '../components/NoteLines';
-import { OptionRow } from '../components/OptionRow';
-import { RowGroup } from '../components/RowGroup';
-import { SheetFrame } from '../components/SheetFrame';
+import { Caption } from '../components/display/Caption';
+import { NoteLines } from '../components/display/NoteLines';
+import { OptionRow } from '../components/controls/OptionRow';
+import { RowGroup } from '../components/display/RowGroup';
+import { SheetFrame } from '../components/overlays/SheetFrame';
 import { CLOUD_STEPS, MUSIC_STEPS, NOT_TRIED_IN_MUSIC } from '../content/musicWording';
 import { queuedIds } from '../dedupe/marks';
 import { useMusicLists } from '../hooks/useMusicLists';

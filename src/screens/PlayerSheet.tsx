@@ -1,9 +1,9 @@
-import { Caption } from '../components/Caption';
-import { OptionRow, type OptionRowProps } from '../components/OptionRow';
-import { PillButton } from '../components/PillButton';
-import { RowGroup } from '../components/RowGroup';
-import { SeekBar } from '../components/SeekBar';
-import { SheetFrame } from '../components/SheetFrame';
+import { Caption } from '../components/display/Caption';
+import { OptionRow, type OptionRowProps } from '../components/controls/OptionRow';
+import { PillButton } from '../components/controls/PillButton';
+import { RowGroup } from '../components/display/RowGroup';
+import { SeekBar } from '../components/controls/SeekBar';
+import { SheetFrame } from '../components/overlays/SheetFrame';
 import { bylineOf } from '../content/trackWording';
 import { kindOf, shownTitle } from '../dedupe/trackKinds';
 import { useAudition } from '../hooks/useAudition';

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
-import { EmptyState } from '../components/EmptyState';
-import { IconButton } from '../components/IconButton';
-import { NoteLines } from '../components/NoteLines';
-import { PageFrame } from '../components/PageFrame';
-import { PillButton } from '../components/PillButton';
-import { ButtonRow } from '../components/ButtonRow';
-import { TrackList, type RowAction } from '../components/TrackList';
+import { EmptyState } from '../components/display/EmptyState';
+import { IconButton } from '../components/controls/IconButton';
+import { NoteLines } from '../components/display/NoteLines';
+import { PageFrame } from '../components/display/PageFrame';
+import { PillButton } from '../components/controls/PillButton';
+import { ButtonRow } from '../components/controls/ButtonRow';
+import { TrackList, type RowAction } from '../components/library/TrackList';
 import { CLOUD_STEPS, NOT_TRIED_IN_MUSIC } from '../content/musicWording';
 import { useShortcuts } from '../hooks/useShortcuts';
 import { useTracks } from '../hooks/useTracks';

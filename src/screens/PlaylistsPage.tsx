@@ -1,9 +1,9 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { View } from 'react-native';
-import { EmptyState } from '../components/EmptyState';
-import { IconButton } from '../components/IconButton';
-import { OPTION_LIST, OptionRow } from '../components/OptionRow';
-import { PageFrame } from '../components/PageFrame';
+import { EmptyState } from '../components/display/EmptyState';
+import { IconButton } from '../components/controls/IconButton';
+import { OPTION_LIST, OptionRow } from '../components/controls/OptionRow';
+import { PageFrame } from '../components/display/PageFrame';
 import { useMusicLists } from '../hooks/useMusicLists';
 import { deleteOnePlaylist } from '../store/actions/playlists';
 import { openMusicLists } from '../store/actions/purging';

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
-import { Caption } from '../components/Caption';
-import { CardFrame } from '../components/CardFrame';
-import { CaseSwitch } from '../components/CaseSwitch';
-import { PillButton } from '../components/PillButton';
-import { RowGroup } from '../components/RowGroup';
-import type { Progress } from '../services/job';
+import { Caption } from '../components/display/Caption';
+import { CardFrame } from '../components/overlays/CardFrame';
+import { CaseSwitch } from '../components/duplicates/CaseSwitch';
+import { PillButton } from '../components/controls/PillButton';
+import { RowGroup } from '../components/display/RowGroup';
+import type { Progress } from '../services/operations/job';
 import { useOperations, useSearchState } from '../store/session';
 import { formatBytes, formatCount } from '../utils/wording';
 

@@ -1,9 +1,9 @@
-import { CardFrame } from '../components/CardFrame';
-import { FactRows } from '../components/FactRows';
-import { NoteLines } from '../components/NoteLines';
-import { OptionRow } from '../components/OptionRow';
-import { PillButton } from '../components/PillButton';
-import { RowGroup } from '../components/RowGroup';
+import { CardFrame } from '../components/overlays/CardFrame';
+import { FactRows } from '../components/display/FactRows';
+import { NoteLines } from '../components/display/NoteLines';
+import { OptionRow } from '../components/controls/OptionRow';
+import { PillButton } from '../components/controls/PillButton';
+import { RowGroup } from '../components/display/RowGroup';
 import {
     stayLines,
     reachLines,

@@ -1,11 +1,11 @@
 import { Linking } from 'react-native';
-import { CriteriaRows } from '../components/CriteriaRows';
-import { FactRows } from '../components/FactRows';
-import { OptionRow } from '../components/OptionRow';
-import { PageFrame } from '../components/PageFrame';
-import { RowGroup } from '../components/RowGroup';
-import { SwitchRow } from '../components/SwitchRow';
-import { ToolbarEditor } from '../components/ToolbarEditor';
+import { CriteriaRows } from '../components/controls/CriteriaRows';
+import { FactRows } from '../components/display/FactRows';
+import { OptionRow } from '../components/controls/OptionRow';
+import { PageFrame } from '../components/display/PageFrame';
+import { RowGroup } from '../components/display/RowGroup';
+import { SwitchRow } from '../components/controls/SwitchRow';
+import { ToolbarEditor } from '../components/controls/ToolbarEditor';
 import { NO_CRITERIA } from '../content/searchWording';
 import { keysOf, SHORTCUTS } from '../content/shortcutList';
 import { useNotificationPermission } from '../hooks/useNotificationPermission';

@@ -1,8 +1,8 @@
-import { FactRows } from '../components/FactRows';
-import { IconButton } from '../components/IconButton';
-import { PageFrame } from '../components/PageFrame';
-import { PillButton } from '../components/PillButton';
-import { ButtonRow } from '../components/ButtonRow';
+import { FactRows } from '../components/display/FactRows';
+import { IconButton } from '../components/controls/IconButton';
+import { PageFrame } from '../components/display/PageFrame';
+import { PillButton } from '../components/controls/PillButton';
+import { ButtonRow } from '../components/controls/ButtonRow';
 import {
     dayOf,
     formatOf,

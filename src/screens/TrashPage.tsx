@@ -1,11 +1,11 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { useMemo } from 'react';
-import { EmptyState } from '../components/EmptyState';
-import { NoteLines } from '../components/NoteLines';
-import { PageFrame } from '../components/PageFrame';
-import { PillButton } from '../components/PillButton';
-import { PurgeHeading } from '../components/PurgeHeading';
-import { TrashRow } from '../components/TrashRow';
+import { EmptyState } from '../components/display/EmptyState';
+import { NoteLines } from '../components/display/NoteLines';
+import { PageFrame } from '../components/display/PageFrame';
+import { PillButton } from '../components/controls/PillButton';
+import { PurgeHeading } from '../components/library/PurgeHeading';
+import { TrashRow } from '../components/library/TrashRow';
 import { sizeOfEntries } from '../content/trackWording';
 import { deleteEntriesForGood } from '../store/actions/trash';
 import { useCatalog } from '../store/session';

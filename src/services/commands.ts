@@ -1,35 +1,41 @@
-import type { GroupView } from '../dedupe/groupView';
+import type { GroupView } from '../dedupe/views/groupView';
 import { markedIds, queuedIds } from '../dedupe/marks';
-import { planPurge } from '../dedupe/purgePlan';
+import { planPurge } from '../dedupe/purging/purgePlan';
 import { AppError } from '../types/errors';
 import type { OperationName } from '../types/records';
 import type { DupeGroup, SearchOptions } from '../types/search';
 import type { Track } from '../types/track';
 import { Pacer } from '../utils/steps';
-import { checkFiles, deleteDeadTracks } from './deadCheck';
+import { checkFiles, deleteDeadTracks } from './checks/deadCheck';
 import { digestFiles } from './files/digests';
 import { checkFolders } from './files/fileChecks';
-import { forgetFolder, relinkFolder, type PickedFolder } from './folders';
+import { forgetFolder, relinkFolder, type PickedFolder } from './editing/folders';
 import { importChosenFiles, importFolder } from './importing/importAudio';
 import { importLibraryExport } from './importing/importExport';
 import { clearFailures, storeFailures } from './importing/importFailures';
 import { emptyTally, type ImportTally } from './importing/trackWriter';
-import { markIntentional, putIntentionalSet, unmarkIntentional } from './intentional';
-import type { Job } from './job';
-import { checkLibrary } from './launchChecks';
+import { markIntentional, putIntentionalSet, unmarkIntentional } from './editing/intentional';
+import type { Job } from './operations/job';
+import { checkLibrary } from './checks/launchChecks';
 import { duplicatesList, playlistList, purgedList, type ListFormat } from './lists/textLists';
 import { musicPlaylist } from './lists/musicLists';
-import type { Operations, Outcome } from './operations';
-import { createPlaylist, deleteUserPlaylist, removeFromPlaylist, renamePlaylist, returnToPlaylist } from './playlists';
+import type { Operations, Outcome } from './operations/operations';
+import {
+    createPlaylist,
+    deleteUserPlaylist,
+    removeFromPlaylist,
+    renamePlaylist,
+    returnToPlaylist,
+} from './editing/playlists';
 import { deleteCloudPlaylist, unqueue } from './purging/cloudQueue';
 import { PurgeRun } from './purging/purgeRun';
 import { emptySummary, type PreparedPurge } from './purging/purgeSummary';
-import { deleteTracks } from './removal';
+import { deleteTracks } from './catalog/removal';
 import type { Searching } from './searching';
 import { deleteEntries, emptyTrashTally } from './trash/emptyTrash';
 import { measureLeftoverCopies, recoverKeptCopies, trashLeftoverCopies } from './trash/strayFiles';
 import { restoreEntries } from './trash/trashRestore';
-import type { LibraryContext } from './libraryContext';
+import type { LibraryContext } from './catalog/libraryContext';
 
 /** How an operation ended, with what it did up to then. */
 export interface Result<T> extends Outcome {

@@ -2,12 +2,12 @@ import { tagReader } from '../formats/audioTags/tagReader';
 import type { FileAccess, TagReader } from '../types/files';
 import type { Collection } from '../types/records';
 import type { LibraryStore } from '../types/storage';
-import { Catalog } from './catalog';
+import { Catalog } from './catalog/catalog';
 import { createCommands, type Commands } from './commands';
-import { Operations } from './operations';
-import { referenceUpdater } from './references';
+import { Operations } from './operations/operations';
+import { referenceUpdater } from './catalog/references';
 import { Searching } from './searching';
-import type { LibraryContext } from './libraryContext';
+import type { LibraryContext } from './catalog/libraryContext';
 
 /** The whole app below its screens. The app, the report script, the benchmark and the tests all open one. */
 export interface Engine extends LibraryContext {

@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
-import { searchLibrary, underSetting } from '../dedupe/findMatches';
-import { ALL_GROUPS, groupsInView, picksAmong, type GroupView } from '../dedupe/groupView';
-import { togglePick } from '../dedupe/keepers';
-import { createJudge, toggleFate, type SearchResults } from '../dedupe/verdicts';
+import { searchLibrary, underSetting } from '../dedupe/matching/findMatches';
+import { ALL_GROUPS, groupsInView, picksAmong, type GroupView } from '../dedupe/views/groupView';
+import { togglePick } from '../dedupe/judging/keepers';
+import { createJudge, toggleFate, type SearchResults } from '../dedupe/judging/verdicts';
 import type { AppError } from '../types/errors';
 import type { DupeGroup, FilterRule, Matches, Search, SearchOptions, Waiver } from '../types/search';
 import type { LibraryStore } from '../types/storage';
@@ -11,8 +11,8 @@ import { toAppError } from '../utils/errors';
 import { idOf, newId } from '../utils/ids';
 import { createQueue } from '../utils/queue';
 import { forEachInSteps, Pacer, type Steps } from '../utils/steps';
-import type { Catalog, CatalogState } from './catalog';
-import type { Job } from './job';
+import type { Catalog, CatalogState } from './catalog/catalog';
+import type { Job } from './operations/job';
 
 export interface SearchState {
     search: Search | null;

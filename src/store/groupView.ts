@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { ALL_GROUPS, type GroupView } from '../dedupe/groupView';
+import { ALL_GROUPS, type GroupView } from '../dedupe/views/groupView';
 
 /** What Duplicates shows, which is also what Purge and Export cover. */
 export const useGroupView = create<GroupView>(() => ALL_GROUPS);

@@ -1,7 +1,7 @@
 import { create, useStore } from 'zustand';
-import type { CatalogState } from '../services/catalog';
+import type { CatalogState } from '../services/catalog/catalog';
 import type { Engine } from '../services/engine';
-import type { OperationsState } from '../services/operations';
+import type { OperationsState } from '../services/operations/operations';
 import type { SearchState } from '../services/searching';
 import type { AppError } from '../types/errors';
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { Job } from '../../src/services/job';
+import { Job } from '../../src/services/operations/job';
 import { openedEngine } from '../../src/store/session';
 import { phone } from '../support/phone/phone';
 import * as app from '../support/renderedApp';

@@ -3,7 +3,7 @@ import fs from 'node:fs';
 import { App } from '../../App';
 import { exportXml } from '../../bench/exportXml';
 import { madeUpLibrary, SHAPES } from '../../bench/madeUpLibrary';
-import { Job } from '../../src/services/job';
+import { Job } from '../../src/services/operations/job';
 import { onDisk, phone, writeOnDisk } from '../support/phone/phone';
 import * as app from '../support/renderedApp';
 import { SONG } from '../support/songs';

@@ -1,7 +1,7 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 import fs from 'node:fs';
 import { statusOf } from '../../src/content/trackWording';
-import { sortTracks } from '../../src/dedupe/trackOrder';
+import { sortTracks } from '../../src/dedupe/views/trackOrder';
 import { Pacer } from '../../src/utils/steps';
 import { mp3File } from '../support/audioBytes';
 import { onDisk, phone, writeOnDisk } from '../support/phone/phone';

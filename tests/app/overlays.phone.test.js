@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Animated, Dimensions, Keyboard, StyleSheet, TextInput } from 'react-native';
-import { Job } from '../../src/services/job';
+import { Job } from '../../src/services/operations/job';
 import { openOverlay } from '../../src/store/overlays';
 import * as app from '../support/renderedApp';
 

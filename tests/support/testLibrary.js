@@ -3,7 +3,7 @@ import path from 'node:path';
 import { exportXml } from '../../bench/exportXml';
 import { chosenFileAt, createNodeFiles, folderAt, fileRefAt } from '../../scripts/node/nodeFiles';
 import { openNodeSql } from '../../scripts/node/nodeSql';
-import { ALL_GROUPS } from '../../src/dedupe/groupView';
+import { ALL_GROUPS } from '../../src/dedupe/views/groupView';
 import { openEngine } from '../../src/services/engine';
 import { openSqliteStore } from '../../src/services/storage/sqliteStore';
 import { DEFAULT_SEARCH } from '../../src/types/search';

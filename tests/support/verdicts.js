@@ -1,4 +1,4 @@
-import { createJudge } from '../../src/dedupe/verdicts';
+import { createJudge } from '../../src/dedupe/judging/verdicts';
 import { CRITERIA } from '../../src/types/search';
 import { makeTracks } from './tracks';
 

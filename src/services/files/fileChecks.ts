@@ -1,6 +1,6 @@
 import type { FileAccess, FileRef } from '../../types/files';
 import type { Track } from '../../types/track';
-import type { LibraryContext } from '../libraryContext';
+import type { LibraryContext } from '../catalog/libraryContext';
 
 /** Gives the place of the copy, which Android may name itself. A platform can report success for a short result. */
 export const copyWhole = async (

@@ -1,5 +1,5 @@
 import { shallow } from 'zustand/vanilla/shallow';
-import { isBlank } from '../../dedupe/matchText';
+import { isBlank } from '../../dedupe/matching/matchText';
 import { haveSameDigest } from '../../dedupe/trackKinds';
 import { UnreadableAudio } from '../../formats/audioTags/byteWindow';
 import { isInBin } from '../../formats/fileNames';
@@ -7,8 +7,8 @@ import type { FileRef } from '../../types/files';
 import { withRecordingTags } from '../../types/recordingTags';
 import { TRACK_DEFAULTS, type FileTags, type Track } from '../../types/track';
 import { nullUnlessCancelled } from '../../utils/steps';
-import { refreshOf } from '../recordRefresh';
-import type { LibraryContext } from '../libraryContext';
+import { refreshOf } from '../catalog/recordRefresh';
+import type { LibraryContext } from '../catalog/libraryContext';
 import { compareFiles, paced, uninterrupted, type OnBlock } from './reading';
 
 export type FileFacts = FileTags & { sizeBytes: number };

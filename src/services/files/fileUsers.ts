@@ -1,10 +1,10 @@
-import { caselessKey } from '../../dedupe/matchText';
+import { caselessKey } from '../../dedupe/matching/matchText';
 import type { FileRef } from '../../types/files';
 import type { Track } from '../../types/track';
 import { appendTo } from '../../utils/collections';
 import { idOf } from '../../utils/ids';
 import type { Pacer } from '../../utils/steps';
-import type { LibraryContext } from '../libraryContext';
+import type { LibraryContext } from '../catalog/libraryContext';
 
 interface FileUsers {
     /** Tracks known to use this very file. */

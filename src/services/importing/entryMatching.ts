@@ -1,4 +1,4 @@
-import { sameText } from '../../dedupe/matchText';
+import { sameText } from '../../dedupe/matching/matchText';
 import { isLost } from '../../dedupe/trackKinds';
 import type { ExportEntry } from '../../formats/libraryExport/exportEntry';
 import type { LibraryExport } from '../../formats/libraryExport/readLibraryExport';

@@ -1,12 +1,12 @@
-import { aliasKey, pathKey } from '../../dedupe/computerPaths';
+import { aliasKey, pathKey } from '../../dedupe/judging/computerPaths';
 import { isLost } from '../../dedupe/trackKinds';
 import type { LibraryExport } from '../../formats/libraryExport/readLibraryExport';
 import type { Track } from '../../types/track';
 import { forEachInSteps, type Steps } from '../../utils/steps';
-import { inBatches } from '../batches';
-import type { Catalog } from '../catalog';
-import type { Job } from '../job';
-import type { LibraryContext } from '../libraryContext';
+import { inBatches } from '../operations/batches';
+import type { Catalog } from '../catalog/catalog';
+import type { Job } from '../operations/job';
+import type { LibraryContext } from '../catalog/libraryContext';
 import { pathUsersAfter, type EntryMatches } from './entryMatching';
 import { asLost, isComplete, isSupersededBy, type ExportHeader } from './exportRecords';
 import type { ImportTally } from './trackWriter';

@@ -1,4 +1,4 @@
-import { MATCHED_FIELDS } from '../../dedupe/pendingLists';
+import { MATCHED_FIELDS } from '../../dedupe/purging/pendingLists';
 import { fileNameOf } from '../../dedupe/trackKinds';
 import { UnreadableAudio } from '../../formats/audioTags/byteWindow';
 import { audioTypeOf, compareFileNames, safeFileName } from '../../formats/fileNames';
@@ -9,15 +9,15 @@ import { appendTo } from '../../utils/collections';
 import { isDiskFull } from '../../utils/errors';
 import { newId } from '../../utils/ids';
 import { messageOf } from '../../utils/wording';
-import { FILE_BATCH_SIZE } from '../batches';
+import { FILE_BATCH_SIZE } from '../operations/batches';
 import { copyWhole } from '../files/fileChecks';
 import { readFileFacts, rereadRecord } from '../files/fileRecords';
 import { indexFileUsers } from '../files/fileUsers';
 import { listFiles } from '../files/listFiles';
 import { compareFiles } from '../files/reading';
-import { adoptFolder, type PickedFolder } from '../folders';
-import type { Job } from '../job';
-import type { LibraryContext } from '../libraryContext';
+import { adoptFolder, type PickedFolder } from '../editing/folders';
+import type { Job } from '../operations/job';
+import type { LibraryContext } from '../catalog/libraryContext';
 import { chosenFileId, noteTaken } from './importFailures';
 import { fileDraft, withBatchedInsert, type TrackDraft, type ImportTally } from './trackWriter';
 

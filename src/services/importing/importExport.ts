@@ -3,11 +3,11 @@ import { plainLocation, type ExportEntry } from '../../formats/libraryExport/exp
 import { readLibraryExport, type LibraryExport } from '../../formats/libraryExport/readLibraryExport';
 import type { ChosenFile, FileRef } from '../../types/files';
 import type { MusicLibrary } from '../../types/records';
-import { BATCH_SIZE } from '../batches';
+import { BATCH_SIZE } from '../operations/batches';
 import { readFileFacts, withFacts } from '../files/fileRecords';
 import { indexFileUsers } from '../files/fileUsers';
-import type { Job } from '../job';
-import type { LibraryContext } from '../libraryContext';
+import type { Job } from '../operations/job';
+import type { LibraryContext } from '../catalog/libraryContext';
 import { matchEntries, otherPathUsers, pathUsersAfter, type EntryMatches } from './entryMatching';
 import { noteCautions } from './exportCautions';
 import { draftOf, isComplete, isNewerThan, nowInSeconds, refreshedFrom, trustedDate } from './exportRecords';

@@ -1,7 +1,7 @@
 import { idOf } from '../../utils/ids';
-import { BATCH_SIZE } from '../batches';
-import type { Catalog } from '../catalog';
-import type { LibraryContext } from '../libraryContext';
+import { BATCH_SIZE } from '../operations/batches';
+import type { Catalog } from '../catalog/catalog';
+import type { LibraryContext } from '../catalog/libraryContext';
 import type { ImportTally } from './trackWriter';
 
 /** A chosen file is known only by its name. */

@@ -1,8 +1,8 @@
-import { aliasKey, pathKey, volumeOf } from '../../dedupe/computerPaths';
+import { aliasKey, pathKey, volumeOf } from '../../dedupe/judging/computerPaths';
 import type { Track } from '../../types/track';
 import { appendTo } from '../../utils/collections';
 import { forEachInSteps, Pacer, type Steps } from '../../utils/steps';
-import type { Catalog } from '../catalog';
+import type { Catalog } from '../catalog/catalog';
 
 /** The entries that share a key with another, in sets. */
 function* setsSharing(entries: readonly Track[], keyOf: (track: Track) => string): Steps<Track[][]> {

@@ -1,10 +1,10 @@
-import { musicLists } from '../../dedupe/pendingLists';
+import { musicLists } from '../../dedupe/purging/pendingLists';
 import { M3U_HEADER, m3uEntry, type MusicPlaylistKind } from '../../formats/m3u';
 import { joinLines } from '../../formats/textExport';
 import type { Track } from '../../types/track';
 import type { Steps } from '../../utils/steps';
-import type { Job } from '../job';
-import type { LibraryContext } from '../libraryContext';
+import type { Job } from '../operations/job';
+import type { LibraryContext } from '../catalog/libraryContext';
 import { checkKeepers } from '../purging/cloudQueue';
 
 export function* m3uOf(tracks: readonly Track[]): Steps<string> {

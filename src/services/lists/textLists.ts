@@ -1,20 +1,20 @@
 import { fateReason } from '../../content/fateWording';
 import { locationOf } from '../../content/trackWording';
-import { isDup, stays, type Fate } from '../../dedupe/fates';
-import { pendingKeeperIds } from '../../dedupe/pendingLists';
+import { isDup, stays, type Fate } from '../../dedupe/judging/fates';
+import { pendingKeeperIds } from '../../dedupe/purging/pendingLists';
 import { isWhole, shownTitle } from '../../dedupe/trackKinds';
-import { IMPORT_ORDER, sortTracks } from '../../dedupe/trackOrder';
-import type { SearchResults } from '../../dedupe/verdicts';
+import { IMPORT_ORDER, sortTracks } from '../../dedupe/views/trackOrder';
+import type { SearchResults } from '../../dedupe/judging/verdicts';
 import { DETAILS_HEADER, detailsLine, groupLine, joinLines, trackLine } from '../../formats/textExport';
 import type { Playlist } from '../../types/records';
 import type { Track, TrackOrder } from '../../types/track';
 import { appendTo, memoize } from '../../utils/collections';
 import { forEachInSteps, STEP_SIZE, type Steps } from '../../utils/steps';
-import type { Catalog } from '../catalog';
-import type { Job } from '../job';
+import type { Catalog } from '../catalog/catalog';
+import type { Job } from '../operations/job';
 import { checkKeepers } from '../purging/cloudQueue';
 import type { PreparedPurge, PurgeSummary } from '../purging/purgeSummary';
-import type { LibraryContext } from '../libraryContext';
+import type { LibraryContext } from '../catalog/libraryContext';
 
 /** The spec's tab-separated text, or the detailed CSV. */
 export type ListFormat = 'text' | 'details';

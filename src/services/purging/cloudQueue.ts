@@ -1,14 +1,14 @@
 import { format } from 'date-fns/format';
 import type { Playlist } from '../../types/records';
 import { freeName } from '../../utils/wording';
-import type { Catalog } from '../catalog';
+import type { Catalog } from '../catalog/catalog';
 import { checkFolders } from '../files/fileChecks';
 import { verifyRecord } from '../files/fileRecords';
-import type { Job } from '../job';
-import { newPlaylist, playlistNameProblem, removeFromPlaylist } from '../playlists';
-import { updateReferences } from '../references';
-import { removalOf } from '../removal';
-import type { LibraryContext } from '../libraryContext';
+import type { Job } from '../operations/job';
+import { newPlaylist, playlistNameProblem, removeFromPlaylist } from '../editing/playlists';
+import { updateReferences } from '../catalog/references';
+import { removalOf } from '../catalog/removal';
+import type { LibraryContext } from '../catalog/libraryContext';
 
 export interface CloudTally {
     removed: number;

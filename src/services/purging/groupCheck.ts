@@ -1,9 +1,9 @@
 import { markedIds, queuedIds } from '../../dedupe/marks';
-import type { GroupPlan, SkipReason } from '../../dedupe/purgePlan';
+import type { GroupPlan, SkipReason } from '../../dedupe/purging/purgePlan';
 import { verifyDigests, verifyRecord, type FileState } from '../files/fileRecords';
-import type { Job } from '../job';
+import type { Job } from '../operations/job';
 import { unfinishedEntries } from '../trash/recoverTrash';
-import type { LibraryContext } from '../libraryContext';
+import type { LibraryContext } from '../catalog/libraryContext';
 
 const KEEPER_PROBLEMS: Record<Exclude<FileState, 'asRecorded'>, SkipReason> = {
     missing: 'keeperMissing',

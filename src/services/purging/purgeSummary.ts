@@ -1,4 +1,10 @@
-import { noneRemoved, type GroupPlan, type PurgePlan, type Removed, type SkipReason } from '../../dedupe/purgePlan';
+import {
+    noneRemoved,
+    type GroupPlan,
+    type PurgePlan,
+    type Removed,
+    type SkipReason,
+} from '../../dedupe/purging/purgePlan';
 import type { Search } from '../../types/search';
 
 export interface PreparedPurge extends PurgePlan {

@@ -1,8 +1,8 @@
-import { expiryOf } from '../../dedupe/trashedCopies';
+import { expiryOf } from '../../dedupe/purging/trashedCopies';
 import type { HoldReason, TrashEntry } from '../../types/records';
 import { idOf } from '../../utils/ids';
-import type { Job } from '../job';
-import type { LibraryContext } from '../libraryContext';
+import type { Job } from '../operations/job';
+import type { LibraryContext } from '../catalog/libraryContext';
 import { recoverTrash } from './recoverTrash';
 import { DeletionCheck } from './safeToDelete';
 import { discardEntry } from './trashMove';

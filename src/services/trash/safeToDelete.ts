@@ -1,4 +1,4 @@
-import { mismatchBetween, songKey } from '../../dedupe/sureMatch';
+import { mismatchBetween, songKey } from '../../dedupe/purging/sureMatch';
 import type { FileRef } from '../../types/files';
 import type { HoldReason, TrashEntry } from '../../types/records';
 import { isFromOlderFormat, type Track } from '../../types/track';
@@ -7,7 +7,7 @@ import { idOf } from '../../utils/ids';
 import { forEachInSteps, nullUnlessCancelled, type Pacer } from '../../utils/steps';
 import { rereadRecord, verifyRecord } from '../files/fileRecords';
 import { audioDiffers, compareFiles, digestOf } from '../files/reading';
-import type { LibraryContext } from '../libraryContext';
+import type { LibraryContext } from '../catalog/libraryContext';
 import { trashRefOf } from './trashMove';
 
 /** How many files of one song an entry without a keeper is compared with. If none of them stands for it, it is held. */

@@ -1,4 +1,4 @@
-import { pathKey } from '../../dedupe/computerPaths';
+import { pathKey } from '../../dedupe/judging/computerPaths';
 import { shownTitle } from '../../dedupe/trackKinds';
 import { extensionOf, safeFileName } from '../../formats/fileNames';
 import { MUSIC_ROOT, TRASH_ROOT, type FileRef } from '../../types/files';
@@ -6,12 +6,12 @@ import type { TrashEntry } from '../../types/records';
 import type { Track } from '../../types/track';
 import { newId } from '../../utils/ids';
 import type { Pacer } from '../../utils/steps';
-import { FILE_BATCH_SIZE, withBatchedWrites } from '../batches';
+import { FILE_BATCH_SIZE, withBatchedWrites } from '../operations/batches';
 import { rereadRecord } from '../files/fileRecords';
 import { listFiles } from '../files/listFiles';
 import { fileDraft, trackFactory } from '../importing/trackWriter';
-import type { Job } from '../job';
-import type { LibraryContext } from '../libraryContext';
+import type { Job } from '../operations/job';
+import type { LibraryContext } from '../catalog/libraryContext';
 import { recoverTrash, unfinishedEntries } from './recoverTrash';
 import { discardEntry, moveToTrash, trashRefOf } from './trashMove';
 

@@ -4,9 +4,9 @@ import { newId } from '../../utils/ids';
 import { copyWhole, hasRecordedSize } from '../files/fileChecks';
 import { rereadRecord } from '../files/fileRecords';
 import { compareFiles } from '../files/reading';
-import { refreshOf } from '../recordRefresh';
-import { removalOf } from '../removal';
-import type { LibraryContext } from '../libraryContext';
+import { refreshOf } from '../catalog/recordRefresh';
+import { removalOf } from '../catalog/removal';
+import type { LibraryContext } from '../catalog/libraryContext';
 
 /** `stayed`: the file never left. `undone`: it was put back. `waiting`: a folder can't be read, so the copy is kept. */
 type MoveOutcome = 'trashed' | 'stayed' | 'undone' | 'waiting';

@@ -1,10 +1,10 @@
 import { coverage } from '../../content/searchWording';
 import { heldItem } from '../../content/trashWording';
-import { mismatchBetween } from '../../dedupe/sureMatch';
+import { mismatchBetween } from '../../dedupe/purging/sureMatch';
 import { fileNameOf } from '../../dedupe/trackKinds';
 import { safeFileName } from '../../formats/fileNames';
 import { ourPlaylistName, type MusicPlaylistKind } from '../../formats/m3u';
-import type { Catalog } from '../../services/catalog';
+import type { Catalog } from '../../services/catalog/catalog';
 import type { Result } from '../../services/commands';
 import { shareFile, shareText } from '../../services/device/sharing';
 import type { ListFormat } from '../../services/lists/textLists';

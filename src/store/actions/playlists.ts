@@ -1,6 +1,6 @@
 import { NEVER_CHANGED } from '../../content/purgeWording';
 import { shownTitle } from '../../dedupe/trackKinds';
-import { playlistNameProblem, type PlaylistItem } from '../../services/playlists';
+import { playlistNameProblem, type PlaylistItem } from '../../services/editing/playlists';
 import type { Playlist } from '../../types/records';
 import type { Track } from '../../types/track';
 import { pluralize } from '../../utils/wording';

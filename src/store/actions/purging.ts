@@ -1,5 +1,5 @@
 import { purgeOutcome, type TopicLine } from '../../content/purgeWording';
-import { topicScope } from '../../dedupe/groupView';
+import { topicScope } from '../../dedupe/views/groupView';
 import type { PreparedPurge } from '../../services/purging/purgeSummary';
 import { changeGroupView, useGroupView } from '../groupView';
 import { openOverlay, topOverlay } from '../overlays';

@@ -6,7 +6,7 @@ import {
     postNotification,
 } from '../../services/device/notifications';
 import type { Engine } from '../../services/engine';
-import type { Outcome } from '../../services/operations';
+import type { Outcome } from '../../services/operations/operations';
 import { LibraryDamaged } from '../../types/errors';
 import type { Operation } from '../../types/records';
 import { toAppError } from '../../utils/errors';

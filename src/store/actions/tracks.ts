@@ -1,7 +1,7 @@
 import { passedOverLines } from '../../content/operationWording';
-import { countLeaving } from '../../dedupe/pendingLists';
+import { countLeaving } from '../../dedupe/purging/pendingLists';
 import { isLost } from '../../dedupe/trackKinds';
-import type { Catalog } from '../../services/catalog';
+import type { Catalog } from '../../services/catalog/catalog';
 import type { Track } from '../../types/track';
 import { idOf } from '../../utils/ids';
 import { pluralize } from '../../utils/wording';

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
-import { aroundDifferences, findCaseDifferences } from '../../../src/dedupe/caseDifferences';
-import { findAnchor, layOutMatches } from '../../../src/dedupe/dupeRows';
-import { findMatches } from '../../../src/dedupe/findMatches';
-import { ALL_GROUPS, groupsInView, placesIn } from '../../../src/dedupe/groupView';
-import { IMPORT_ORDER, sortTracks } from '../../../src/dedupe/trackOrder';
+import { aroundDifferences, findCaseDifferences } from '../../../src/dedupe/matching/caseDifferences';
+import { findAnchor, layOutMatches } from '../../../src/dedupe/views/dupeRows';
+import { findMatches } from '../../../src/dedupe/matching/findMatches';
+import { ALL_GROUPS, groupsInView, placesIn } from '../../../src/dedupe/views/groupView';
+import { IMPORT_ORDER, sortTracks } from '../../../src/dedupe/views/trackOrder';
 import { DEFAULT_SEARCH } from '../../../src/types/search';
 import { sortInSteps } from '../../../src/utils/steps';
 import { SEED } from '../../support/arbitraries';

@@ -1,4 +1,4 @@
-import { createRanking, togglePick } from '../../../src/dedupe/keepers';
+import { createRanking, togglePick } from '../../../src/dedupe/judging/keepers';
 import { makeTracks } from '../../support/tracks';
 
 const keeperAmong = (list, rules, picks = [], queued = [], elsewhere = []) => {

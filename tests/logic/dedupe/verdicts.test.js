@@ -1,4 +1,4 @@
-import { isUnnamedTrack } from '../../../src/dedupe/standIns';
+import { isUnnamedTrack } from '../../../src/dedupe/judging/standIns';
 import { verdictOn, waiving } from '../../support/verdicts';
 
 const FOLDER = { status: 'local', rootId: 'folder' };

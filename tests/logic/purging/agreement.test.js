@@ -1,8 +1,8 @@
 // The rows, the confirm, every export and the purge name the same tracks, and no list to delete holds a whole song.
 import path from 'node:path';
-import { ALL_GROUPS, topicScope } from '../../../src/dedupe/groupView';
-import { pendingKeeperIds } from '../../../src/dedupe/pendingLists';
-import { planWaiver } from '../../../src/dedupe/verdicts';
+import { ALL_GROUPS, topicScope } from '../../../src/dedupe/views/groupView';
+import { pendingKeeperIds } from '../../../src/dedupe/purging/pendingLists';
+import { planWaiver } from '../../../src/dedupe/judging/verdicts';
 import { CRITERIA, RISKS, RULE_CHOICES } from '../../../src/types/search';
 import { mp3File } from '../../support/audioBytes';
 import { playStories, seldomMet } from '../../support/stories';

@@ -1,7 +1,7 @@
 // Keep too, Remove anyway and the stars, and the finer points of the fates that they act on.
-import { isDup } from '../../../src/dedupe/fates';
-import { togglePick } from '../../../src/dedupe/keepers';
-import { toggleFate } from '../../../src/dedupe/verdicts';
+import { isDup } from '../../../src/dedupe/judging/fates';
+import { togglePick } from '../../../src/dedupe/judging/keepers';
+import { toggleFate } from '../../../src/dedupe/judging/verdicts';
 import { makeTracks } from '../../support/tracks';
 import { verdictOn, waiving } from '../../support/verdicts';
 

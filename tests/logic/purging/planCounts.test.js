@@ -1,7 +1,7 @@
 import { makeTracks, finish, idsOf } from '../../support/tracks';
-import { findMatches } from '../../../src/dedupe/findMatches';
-import { planPurge } from '../../../src/dedupe/purgePlan';
-import { createJudge } from '../../../src/dedupe/verdicts';
+import { findMatches } from '../../../src/dedupe/matching/findMatches';
+import { planPurge } from '../../../src/dedupe/purging/purgePlan';
+import { createJudge } from '../../../src/dedupe/judging/verdicts';
 import { DEFAULT_SEARCH } from '../../../src/types/search';
 
 const local = (fields) => ({ status: 'local', source: 'file', rootId: 'folder', ...fields });

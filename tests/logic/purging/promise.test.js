@@ -2,7 +2,7 @@
 // recording that was whole stays whole, on the device if it was there, unless what remains is a sure match for it.
 import fs from 'node:fs';
 import path from 'node:path';
-import { isSureMatch } from '../../../src/dedupe/sureMatch';
+import { isSureMatch } from '../../../src/dedupe/purging/sureMatch';
 import { CRITERIA, DEFAULT_RULES } from '../../../src/types/search';
 import { mp3File, noise } from '../../support/audioBytes';
 import { readDisk } from '../../support/savedLibrary';

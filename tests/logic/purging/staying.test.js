@@ -2,7 +2,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { fileRefAt, folderAt } from '../../../scripts/node/nodeFiles';
-import { ALL_GROUPS } from '../../../src/dedupe/groupView';
+import { ALL_GROUPS } from '../../../src/dedupe/views/groupView';
 import { DEFAULT_RULES } from '../../../src/types/search';
 import { mp3File } from '../../support/audioBytes';
 import { entryMakers, TAGS } from '../../support/entries';

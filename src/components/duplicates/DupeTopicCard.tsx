@@ -1,0 +1,55 @@
+import { useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { topicText } from '../../content/purgeWording';
+import { planPurge, type Topic } from '../../dedupe/purging/purgePlan';
+import type { SearchResults } from '../../dedupe/judging/verdicts';
+import { useInSteps } from '../../hooks/useInSteps';
+import { removeAllAnyway } from '../../store/actions/searching';
+import { showAllGroups } from '../../store/groupView';
+import { GUTTER } from '../../theme/theme';
+import { RISKS } from '../../types/search';
+import { IconButton } from '../controls/IconButton';
+import { PillButton } from '../controls/PillButton';
+import { RowGroup } from '../display/RowGroup';
+
+interface DupeTopicCardProps extends SearchResults {
+    topic: Topic;
+    intentionalIds: ReadonlySet<string>;
+}
+
+/** Heads the groups that a line of the confirm opened, and keeps that line's count up to date. */
+export const DupeTopicCard = ({ topic, search, groups, judge, intentionalIds }: DupeTopicCardProps) => {
+    const plan = useInSteps(
+        useCallback(
+            () => planPurge({ search, groups, judge }, intentionalIds),
+            [search, groups, judge, intentionalIds],
+        ),
+    );
+    const count = plan?.counted[topic]?.length ?? 0;
+    const risk = RISKS.find((one) => one === topic);
+    return (
+        <View style={styles.card}>
+            <RowGroup>
+                <View style={styles.row}>
+                    <Text variant="bodyMedium" aria-live="polite" style={styles.text}>
+                        {count > 0 ? topicText(topic, count) : plan ? 'Nothing is left to review here.' : 'Counting'}
+                    </Text>
+                    <IconButton icon="close" label="Show all groups" onPress={showAllGroups} />
+                </View>
+                {risk && count > 0 && (
+                    <View style={styles.button}>
+                        <PillButton label="Remove all anyway" onPress={() => removeAllAnyway(risk)} />
+                    </View>
+                )}
+            </RowGroup>
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    card: { paddingHorizontal: GUTTER - 8, paddingBottom: 8 },
+    row: { flexDirection: 'row', alignItems: 'center', paddingLeft: 16, paddingRight: 4, paddingVertical: 4 },
+    text: { flex: 1 },
+    button: { paddingHorizontal: 10, paddingBottom: 8 },
+});

@@ -1,0 +1,49 @@
+import { useEffect, useState } from 'react';
+import { TextInput } from 'react-native-paper';
+import type { NameRequest } from '../../store/overlays';
+import { restartKeyListening } from '../../store/shortcuts';
+import { Caption } from '../display/Caption';
+import { CardFrame } from './CardFrame';
+import { PillButton } from '../controls/PillButton';
+
+interface NameCardProps {
+    request: NameRequest;
+    onSave: (name: string) => void;
+    onDismiss: () => void;
+}
+
+export const NameCard = ({ request, onSave, onDismiss }: NameCardProps) => {
+    const [name, setName] = useState(request.initial);
+    const [tried, setTried] = useState(false);
+    const problem = request.problemWith(name);
+    const save = () => (problem ? setTried(true) : onSave(name));
+    useEffect(() => restartKeyListening, []);
+    return (
+        <CardFrame
+            sticky
+            title={request.title}
+            onDismiss={onDismiss}
+            buttons={[
+                <PillButton key="no" label="Cancel" onPress={onDismiss} />,
+                <PillButton key="yes" tone="main" label="Save" onPress={save} />,
+            ]}
+        >
+            <TextInput
+                autoFocus
+                mode="outlined"
+                label="Name"
+                aria-label="Name"
+                value={name}
+                error={tried && !!problem}
+                returnKeyType="done"
+                onChangeText={setName}
+                onSubmitEditing={save}
+            />
+            {tried && problem && (
+                <Caption warning role="alert">
+                    {problem}
+                </Caption>
+            )}
+        </CardFrame>
+    );
+};

@@ -1,0 +1,101 @@
+import type { DupeGroup, FilterRule, Keeper, Search } from '../../types/search';
+import type { Track } from '../../types/track';
+import { capitalisationRanks } from './capitalisation';
+import { isLost, ownershipRank } from '../trackKinds';
+
+/** One of the values that a rule compares, in turn. */
+type Rank = (track: Track, members: readonly Track[]) => number | string;
+
+const ranksOf = (field: FilterRule['field'], criteria: Search['criteria'], library: readonly Track[]): Rank[] => {
+    switch (field) {
+        case 'ownership':
+            return [(track) => 2 * ownershipRank(track) + Number(track.status !== 'cloud')];
+        case 'use':
+            return [(track) => 2 * track.musicPlaylistIds.length + Number(track.rated), (track) => track.playCount];
+        case 'capitalisation':
+            return capitalisationRanks(criteria, library);
+        default:
+            // A missing value is the lowest of all: last for a "max" rule and first for a "min" rule.
+            return [(track) => track[field] ?? -Infinity];
+    }
+};
+
+interface Test {
+    rank: Rank;
+    highestWins: boolean;
+    chosenBy: Keeper['chosenBy'];
+}
+
+/** Damaged files compete only if nothing is whole, and lost tracks last. */
+const CONDITION: Test = {
+    rank: (track) => (isLost(track) ? 0 : track.damaged ? 1 : 2),
+    highestWins: true,
+    chosenBy: 'default',
+};
+
+/** The tracks that share the winning value, in their order. */
+const bestOf = (tracks: readonly Track[], { rank, highestWins }: Test, members: readonly Track[]): Track[] => {
+    let best = [tracks[0]];
+    let bestValue = rank(tracks[0], members);
+    for (let index = 1; index < tracks.length; index++) {
+        const value = rank(tracks[index], members);
+        if (value === bestValue) best.push(tracks[index]);
+        else if (value > bestValue === highestWins) {
+            best = [tracks[index]];
+            bestValue = value;
+        }
+    }
+    return best;
+};
+
+/** Keepers follow from a search's picks and rules, so regrouping never has to carry them over. */
+export const createRanking = (
+    { picks, rules, criteria }: Pick<Search, 'picks' | 'rules' | 'criteria'>,
+    queuedIds: ReadonlySet<string>,
+    library: readonly Track[],
+) => {
+    const pickedIds = new Set(picks);
+    const testsOf = (rule: FilterRule): Test[] =>
+        ranksOf(rule.field, criteria, library).map((rank) => ({
+            rank,
+            highestWins: rule.direction === 'max',
+            chosenBy: rule,
+        }));
+    const tests = [CONDITION, ...rules.flatMap(testsOf)];
+
+    const chooseKeeper = (members: readonly Track[]): Keeper => {
+        const picked = pickedIds.size > 0 ? members.filter(({ id }) => pickedIds.has(id)) : [];
+        if (picked.length === 1) return { track: picked[0], chosenBy: 'hand' };
+        if (picked.length > 1) return { track: null, chosenBy: 'rivals' };
+        if (rules.length === 0) return { track: null, chosenBy: 'nobody' };
+
+        let contenders = queuedIds.size > 0 ? members.filter(({ id }) => !queuedIds.has(id)) : members;
+        if (contenders.length === 0) return { track: null, chosenBy: 'allQueued' };
+        for (let index = 0; index < tests.length; index++) {
+            contenders = bestOf(contenders, tests[index], members);
+            if (contenders.length === 1) return { track: contenders[0], chosenBy: tests[index].chosenBy };
+        }
+        return { track: contenders[0], chosenBy: 'tie' };
+    };
+
+    /** Sorts some of a group's members, which are in import order, from the best keeper to the worst. */
+    const inFilterOrder = (tracks: readonly Track[], members: readonly Track[]): Track[] =>
+        tracks
+            .map((track) => ({ track, values: tests.map(({ rank }) => rank(track, members)) }))
+            .sort(({ values: a }, { values: b }) => {
+                let at = 0;
+                while (at < a.length && a[at] === b[at]) at++;
+                if (at === a.length) return 0;
+                return a[at] > b[at] === tests[at].highestWins ? -1 : 1;
+            })
+            .map(({ track }) => track);
+
+    return { chooseKeeper, inFilterOrder };
+};
+
+/** The picks after a tap on a star. It releases the group's only pick, or else picks the track and clears its rivals. */
+export const togglePick = (picks: readonly string[], { members }: DupeGroup, track: Track): string[] => {
+    const others = new Set(picks);
+    const picked = members.filter(({ id }) => others.delete(id));
+    return picked.length === 1 && picked[0].id === track.id ? [...others] : [...others, track.id];
+};

@@ -1,0 +1,52 @@
+import { MUSIC_ROOT } from '../../types/files';
+import type { Risk } from '../../types/search';
+import { isFromOlderFormat, type Track } from '../../types/track';
+import { doubtsAmong, doubtsBetween } from './doubts';
+import { haveSameDigest, isLost, ownershipRank } from '../trackKinds';
+
+const isInSamePlace = (copy: Track, keeper: Track): boolean =>
+    copy.status === 'local'
+        ? keeper.status === 'local'
+        : !copy.onComputer || (keeper.onComputer && keeper.libraryId === copy.libraryId);
+
+const awaitsImport = (track: Track): boolean => isFromOlderFormat(track) && track.source === 'export';
+
+/** The ids of the owner's playlists in Music that hold the copy and not the keeper. */
+export const playlistsLacking = (copy: Track, keeper: Track): string[] => {
+    const keepers = new Set(keeper.musicPlaylistIds);
+    return copy.musicPlaylistIds.filter((id) => !keepers.has(id));
+};
+
+/** What would be lost with the copy even if the keeper is the same recording. */
+const lossesWith = (copy: Track, keeper: Track): Risk[] => {
+    const losses: Risk[] = [];
+    if (!isInSamePlace(copy, keeper)) losses.push('otherPlace');
+    else if (copy.status === 'local' && copy.rootId !== MUSIC_ROOT && keeper.rootId === MUSIC_ROOT)
+        losses.push('keeperOnlyInApp');
+    if (keeper.damaged && !isLost(copy) && !haveSameDigest(copy, keeper) && !(copy.mayBeSilence && keeper.mayBeSilence))
+        losses.push('keeperDamaged');
+    if (copy.ownership !== keeper.ownership && ownershipRank(copy) > ownershipRank(keeper))
+        losses.push('keeperNotOwned');
+    if (copy.musicPlaylistIds.length > 0 && playlistsLacking(copy, keeper).length > 0) losses.push('inMusicPlaylist');
+    if (copy.rated && !keeper.rated) losses.push('rated');
+    // No import would refresh a lost track, and it has no file or place in Music to lose.
+    if ((awaitsImport(copy) || awaitsImport(keeper)) && !isLost(copy)) losses.push('awaitsImport');
+    return losses;
+};
+
+/** Every reason not to give up the copy for the keeper that the two records show by themselves. */
+export const risksBetween = (copy: Track, keeper: Track): Risk[] =>
+    haveSameDigest(copy, keeper)
+        ? lossesWith(copy, keeper)
+        : lossesWith(copy, keeper).concat(doubtsBetween(copy, keeper));
+
+/** As `risksBetween`, with the doubts that the group's other members raise. */
+export const risksWithin = (members: readonly Track[]): typeof risksBetween => {
+    if (members.length < 3) return risksBetween;
+    const doubtsFromOthers = doubtsAmong(members);
+    return (copy, keeper) => {
+        const risks = risksBetween(copy, keeper);
+        const doubts = doubtsFromOthers(copy, keeper);
+        return doubts.length === 0 || haveSameDigest(copy, keeper) ? risks : [...new Set([...risks, ...doubts])];
+    };
+};

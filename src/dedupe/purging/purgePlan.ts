@@ -1,0 +1,129 @@
+import { MUSIC_ROOT } from '../../types/files';
+import type { DupeGroup } from '../../types/search';
+import type { Track } from '../../types/track';
+import { countIn, type Tally } from '../../utils/collections';
+import { STEP_SIZE, type Steps } from '../../utils/steps';
+import { textFieldsOf } from '../matching/candidates';
+import { fieldInOtherCase } from '../matching/caseEffects';
+import type { StayReason } from '../judging/fates';
+import { sameText } from '../matching/matchText';
+import { isSureMatch } from './sureMatch';
+import { isLossless, isLost, kindOf, type TrackKind } from '../trackKinds';
+import type { SearchResults, Verdict } from '../judging/verdicts';
+
+/** Why a purge skipped a group when its turn came. */
+export type SkipReason =
+    'libraryChanged' | 'marked' | 'unfinishedMove' | 'keeperMissing' | 'keeperDamaged' | 'fileChanged' | 'unreadable';
+
+/** A copy that goes, and the track that takes its place. */
+export interface Purged {
+    track: Track;
+    keeper: Track;
+}
+
+export interface GroupPlan {
+    group: DupeGroup;
+    verdict: Verdict;
+    keeper: Track;
+    going: Purged[];
+}
+
+/** Counts of the tracks that go. */
+export interface Removed {
+    kinds: Tally<TrackKind>;
+    /** The size of the local files. */
+    bytes: number;
+    /** The local files that are the app's copies of chosen files. */
+    appCopies: number;
+}
+
+/** What the user should know about the copies that go. */
+export type Caution =
+    /** A copy goes for a keeper from another album. */
+    | 'fromOtherAlbum'
+    /** Any other copy goes without being a sure match for its keeper. */
+    | 'unsure'
+    /** A song that has a file now would be left with only a cloud copy. */
+    | 'cloudOnly'
+    /** A keeper has a lower bit rate than a copy that goes for it, or is lossy where that is lossless. */
+    | 'poorerKeeper'
+    /** A copy goes although it is marked intentional, since the search did not skip those. */
+    | 'intentional'
+    /** A copy goes that differs from its keeper in case. */
+    | 'otherCase';
+
+/** What one line of the confirm counts. */
+export type Topic = Caution | StayReason | 'queued';
+
+export interface PurgePlan {
+    /** The groups in which something goes. */
+    groups: GroupPlan[];
+    going: Removed;
+    /** The tracks counted under each topic. One member stands for a song, or for a group that is blocked. */
+    counted: Partial<Record<Topic, Track[]>>;
+}
+
+export const noneRemoved = (): Removed => ({ kinds: {}, bytes: 0, appCopies: 0 });
+
+export const countRemoved = (removed: Removed, track: Track): void => {
+    countIn(removed.kinds, kindOf(track));
+    if (track.status !== 'local') return;
+    removed.bytes += track.sizeBytes ?? 0;
+    if (track.rootId === MUSIC_ROOT) removed.appCopies++;
+};
+
+const isFile = ({ status, onComputer }: Track): boolean => status === 'local' || onComputer;
+
+const isBetterCopy = ({ track, keeper }: Purged): boolean =>
+    (!track.damaged || track.mayBeSilence) &&
+    ((track.bitRateKbps ?? 0) > (keeper.bitRateKbps ?? Infinity) ||
+        (isLossless(track) && keeper.format !== null && !isLossless(keeper)));
+
+/** Adds up the verdicts on the groups, for the confirm to show and the purge to carry out. */
+export function* planPurge(
+    { search, groups, judge }: SearchResults,
+    intentionalIds: ReadonlySet<string>,
+): Steps<PurgePlan> {
+    const plan: PurgePlan = { groups: [], going: noneRemoved(), counted: {} };
+    const count = (topic: Topic, track: Track) => (plan.counted[topic] ??= []).push(track);
+    const fields = textFieldsOf(search.criteria);
+    const poorerKeepers = new Set<Track>();
+    let seen = 0;
+    for (let index = 0; index < groups.length; index++) {
+        if (++seen % (STEP_SIZE / 4) === 0) yield;
+        const group = groups[index];
+        const verdict = judge(group);
+        const { track: keeper } = verdict.keeper;
+        if (verdict.block || !keeper) {
+            count(verdict.block ?? 'noKeeper', group.members[0]);
+            continue;
+        }
+        const going: Purged[] = [];
+        let fileGoes = false;
+        let fileRemains = false;
+        for (let at = 0; at < group.members.length; at++) {
+            if (++seen % (STEP_SIZE / 4) === 0) yield;
+            const track = group.members[at];
+            const fate = verdict.fateOf(track);
+            if (fate.outcome !== 'goes') {
+                fileRemains ||= isFile(track);
+                if (fate.outcome !== 'keeper') count(fate.outcome === 'stays' ? fate.reason : 'queued', track);
+                continue;
+            }
+            const purged = { track, keeper: fate.keeper };
+            going.push(purged);
+            countRemoved(plan.going, track);
+            fileGoes ||= isFile(track);
+            if (intentionalIds.size > 0 && intentionalIds.has(track.id)) count('intentional', track);
+            if (group.dependsOnCase && fieldInOtherCase(track, fate.keeper, fields)) count('otherCase', track);
+            if (isLost(track)) continue;
+            if (isBetterCopy(purged)) poorerKeepers.add(fate.keeper);
+            if (!isSureMatch(track, fate.keeper))
+                count(sameText(track.album, fate.keeper.album) ? 'unsure' : 'fromOtherAlbum', track);
+        }
+        if (going.length > 0) plan.groups.push({ group, verdict, keeper, going });
+        if (fileGoes && !fileRemains) count('cloudOnly', keeper);
+    }
+    if (poorerKeepers.size > 0) plan.counted.poorerKeeper = Array.from(poorerKeepers);
+    return plan;
+}

@@ -1,0 +1,92 @@
+import type { CaseScope, DupeGroup, Matches } from '../../types/search';
+import type { Track, TrackOrder } from '../../types/track';
+import { memoize, memoizeWeakly } from '../../utils/collections';
+import { idOf } from '../../utils/ids';
+import { underSetting } from '../matching/findMatches';
+import type { Topic } from '../purging/purgePlan';
+import { groupsHolding } from './textSearch';
+import { IMPORT_ORDER } from './trackOrder';
+
+/** The groups behind one line of the confirm. It names tracks, so a group stays in view while the user works on it. */
+export interface TopicScope {
+    topic: Topic;
+    trackIds: ReadonlySet<string>;
+    /** The setting under which they were counted. */
+    caseSensitive: boolean;
+}
+
+/** Which groups Duplicates shows, and so which ones Purge, Export and Filter's override cover. */
+export interface GroupView {
+    scope: CaseScope | TopicScope;
+    text: string;
+    /** Of the members within each group. */
+    order: TrackOrder;
+}
+
+export const ALL_GROUPS: GroupView = { scope: 'all', text: '', order: IMPORT_ORDER };
+
+export const topicScope = (topic: Topic, tracks: readonly Track[], caseSensitive: boolean): TopicScope => ({
+    topic,
+    trackIds: new Set(tracks.map(idOf)),
+    caseSensitive,
+});
+
+/** A number that rises down the list. */
+export type PlaceOf = (group: DupeGroup) => number;
+
+const ownPlace: PlaceOf = ({ members }) => members[0].importOrder;
+const counterpartsPlace: PlaceOf = (group) => ownPlace(group.counterparts[0] ?? group);
+
+/** Any view but that of all groups has one order under both settings, so the switch moves no song in it. */
+export const placesIn = (scope: GroupView['scope'], caseSensitive: boolean): PlaceOf =>
+    scope !== 'all' && caseSensitive ? counterpartsPlace : ownPlace;
+
+const inCounterpartsOrder = (groups: DupeGroup[]): DupeGroup[] =>
+    groups
+        .map((group) => ({ group, place: counterpartsPlace(group) }))
+        .sort((a, b) => a.place - b.place)
+        .map(({ group }) => group);
+
+const changedByRespecting = memoizeWeakly(({ ignoringCase, respectingCase }: Matches): DupeGroup[] => {
+    const leftOut = ignoringCase.groups.filter((group) => group.onlyIgnoringCase);
+    return inCounterpartsOrder(leftOut.concat(respectingCase.groups.filter((group) => group.dependsOnCase)));
+});
+
+const groupsInScope = (matches: Matches, caseSensitive: boolean, scope: GroupView['scope']): readonly DupeGroup[] => {
+    const { groups } = underSetting(matches, caseSensitive);
+    if (scope === 'all') return groups;
+    if (scope === 'dependent' && caseSensitive) return changedByRespecting(matches);
+    if (typeof scope === 'string') return groups.filter((group) => group.dependsOnCase === (scope === 'dependent'));
+    const holdsOne = ({ members }: DupeGroup): boolean => {
+        for (let index = 0; index < members.length; index++) if (scope.trackIds.has(members[index].id)) return true;
+        return false;
+    };
+    // The switch can take the counted copy out of its group, and what is left of that stays in view.
+    const heldOne = memoize(holdsOne);
+    const isSwitched = caseSensitive !== scope.caseSensitive;
+    const found = groups.filter((group) => holdsOne(group) || (isSwitched && group.counterparts.some(heldOne)));
+    return caseSensitive ? inCounterpartsOrder(found) : found;
+};
+
+/** Such a group is shown for what the switch hides. It is no part of the result, so it is never purged or exported. */
+export const isLeftOut = (group: DupeGroup, caseSensitive: boolean): boolean => caseSensitive && group.onlyIgnoringCase;
+
+/** `listed` are all that the view shows, and `covered` are those of them that are not left out. */
+export const groupsInView = (
+    matches: Matches,
+    caseSensitive: boolean,
+    { scope, text }: Pick<GroupView, 'scope' | 'text'>,
+): Record<'listed' | 'covered', readonly DupeGroup[]> => {
+    const listed = groupsHolding(groupsInScope(matches, caseSensitive, scope), text);
+    return {
+        listed,
+        covered: scope === 'dependent' ? listed.filter((group) => !isLeftOut(group, caseSensitive)) : listed,
+    };
+};
+
+export const picksAmong = (groups: readonly DupeGroup[], picks: readonly string[]): Set<string> => {
+    const [all, found] = [new Set(picks), new Set<string>()];
+    const note = ({ id }: Track) => all.has(id) && found.add(id);
+    for (let index = 0; index < groups.length && found.size < all.size; index++) groups[index].members.forEach(note);
+    return found;
+};
