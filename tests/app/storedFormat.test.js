@@ -110,6 +110,7 @@ const restoresAndFindsItsFiles = async () => {
 test.each([
     [1, expectedOfFormat1()],
     [2, expectedOfFormat2()],
+    [3, jsonOf(3, 'expected')],
 ])(
     'format %d opens with every key of every record and setting, before and after the first write',
     async (format, expected) => {
@@ -184,5 +185,13 @@ test('format 2 keeps its choices and its list for Music, finishes a removal, and
     await app.sees(/^1 track waiting/);
     await app.sees(/^1 copy on your computer/);
     await waitFor(() => expect([app.stored('removals'), app.stored('playlists')[0].trackIds.length]).toEqual([[], 2]));
+    await restoresAndFindsItsFiles();
+});
+
+test('format 3 keeps its lists, and its trash restores', async () => {
+    await install(3);
+    await app.launch();
+    await app.goTo('Playlists');
+    for (const text of [/^1 copy on your computer/, /^1 track waiting/]) await app.sees(text);
     await restoresAndFindsItsFiles();
 });
