@@ -1,5 +1,5 @@
 import type { IconName } from '../types/icons';
-import { MUSIC_STEPS, NOT_TRIED_IN_MUSIC } from './musicWording';
+import { CLOUD_STEPS, MUSIC_STEPS, NOT_TRIED_IN_MUSIC } from './musicWording';
 import { COMPUTER_EXPLAINED, LOST_EXPLAINED, NEVER_CHANGED } from './purgeWording';
 import { keysOf, SHORTCUTS } from './shortcutList';
 
@@ -24,7 +24,7 @@ export const HELP_TOPICS: HelpTopic[] = [
             ],
             [
                 'A folder',
-                'The files stay where they are, subfolders included, so a purge with trash on cleans your real files. The app reads mp3, m4a, aac, flac, wav and ogg. Other files count as failed, and hidden ones are ignored. Library lists what failed, and why. Importing a folder again brings its records up to date.',
+                'The files stay where they are, subfolders included, so a purge with trash on cleans your real files. The app reads mp3, m4a, aac, flac, wav and ogg. Other files and copy-protected ones count as failed, and Library lists them with the cause. Hidden files and recycle bins are ignored. Importing a folder again brings its records up to date.',
             ],
             [
                 'Chosen files',
@@ -55,11 +55,11 @@ export const HELP_TOPICS: HelpTopic[] = [
             ],
             [
                 'Switching during a search',
-                'The switch on the progress card and on Duplicates changes the search at once, and both counts stand beside it. A group depends on case when the other setting has no group with exactly its members. It is labelled, and any differing letters are underlined.',
+                'The switch on the progress card and on Duplicates changes the search at once, and says how many more copies ignoring case finds. A group that the switch would change says how, and any letters that differ are underlined.',
             ],
             [
                 'Acting on some groups',
-                'The button beside the text box shows only the groups that depend on case, or only the others. With the switch on, it can also show what the switch has left out. The text box narrows by title, artist or album. Purge and Export cover the groups shown, whole.',
+                'Choose Depends on case to see only the groups that the switch changes or leaves out, or Same either way for the rest. The text box finds a track that has every word you type. Put a name in quotes, as in "Queen", to match a whole title, artist or album. Purge and Export cover the groups shown, but never one that is left out.',
             ],
             [
                 'Duration',
@@ -84,16 +84,16 @@ export const HELP_TOPICS: HelpTopic[] = [
                 'Filter chooses keepers by up to three rules: the first decides, the others break ties, and then the first import wins. A missing bit rate or size counts as the lowest. A damaged file is chosen only if nothing is whole, a lost track last, and a queued cloud track never.',
             ],
             [
-                'Two more rules',
-                'Own file first prefers a file that you own, then a cloud track that you own, then an Apple Music item. Best capitalisation prefers the track with the most chosen fields in mixed case.',
+                'Three more rules',
+                'Own file first prefers what you own to what is protected or from Apple Music, and then a file to a cloud track. Most used prefers the copy in more of your playlists in Music, then a rated or loved one, then the most played. Best capitalisation prefers the spelling of artist and album that the rest of your library uses, and then the most capitalised words.',
             ],
             [
                 'By hand',
-                'Tap a star. Your pick lasts through the case switch, Filter and later searches, until you tap it again or apply Filter with Override manual keepers. If two picks meet in one group, it has no keeper until you pick again.',
+                'Tap a star. Your pick lasts through the case switch, Filter and later searches, until you tap it again or apply Filter with Override manual keepers while its group is shown. If two picks meet in one group, it has no keeper until you pick again.',
             ],
             [
                 'Goes or stays',
-                'Each other row says whether a purge would remove it. Keep too and Remove anyway turn that round for this search. Remove anyway holds only while the keeper is the same.',
+                "Each other row says whether a purge would remove it. Keep too spares a copy, in later searches as well, until you tap Undo keep. Remove anyway waives the one reason shown, for this search and this keeper. In the purge's confirm, tap a counted line to see its groups, where Remove all anyway waives that reason for all of them.",
             ],
         ],
     },
@@ -107,11 +107,11 @@ export const HELP_TOPICS: HelpTopic[] = [
             ],
             [
                 'Equal tags are not proof',
-                'A copy stays if it may be another recording: another disc or track number, a video, an explicit or clean version, a track of an unnamed CD, or a title that an old tag cut short. Files with the same bytes are exempt.',
+                'A copy stays if it may be another recording: another disc or track number, another version, a video, a voice memo, podcast or audiobook, or a title that names nothing, such as "Track 01". Files with the same bytes are exempt.',
             ],
             [
                 'When the keeper is not enough',
-                "A copy also stays if the keeper is damaged, needs an Apple Music subscription, is missing from one of your playlists in Music, or is not a file in the same place: this device, or the same computer. A file in your folder never goes for the app's own copy. A star waives none of this.",
+                'A copy also stays if the keeper is damaged, protected or from Apple Music, lacks its rating or its place in a playlist in Music, or is not a file in the same place: this device, or the same computer. A star waives none of this. Copies that stay are compared with each other, so each place ends with one.',
             ],
             [
                 'Checked once more',
@@ -123,7 +123,7 @@ export const HELP_TOPICS: HelpTopic[] = [
             ],
             [
                 'Freeing the space',
-                'Empty trash deletes each file whose keeper is here, whole and the same recording, and asks separately about the rest. After 30 days the first kind is deleted for you, and the rest is held. Uninstalling the app deletes its trash and its copies of chosen files.',
+                "Empty trash deletes each file that is a sure match for one that you keep: the same bytes, or the same title, artist and album, a length within a quarter of a second, and nothing else in doubt. After 30 days those are deleted for you. Any other file is held until you have seen the reason and said yes. The app can't hear, so two recordings whose tags and lengths all agree can still pass for copies. Uninstalling the app deletes its trash and its copies of chosen files.",
             ],
         ],
     },
@@ -138,7 +138,10 @@ export const HELP_TOPICS: HelpTopic[] = [
             ['The steps', [...MUSIC_STEPS, NOT_TRIED_IN_MUSIC].join('\n')],
             [
                 'Cloud tracks',
-                'A cloud track has no path, so a playlist can\'t name it. A purge puts such copies in a "Cloud purge" playlist here, and its detailed list tells them apart for you to delete in Music. Deleting that playlist removes them from this app. A track leaves it when you star it or mark it intentional, or when its keeper is gone.',
+                [
+                    'A cloud track has no path, so a playlist file can\'t name it. A purge puts such copies in a "Cloud purge" playlist here. One leaves it when you star it, keep it too or mark it intentional, or when its keeper is gone.',
+                    ...CLOUD_STEPS,
+                ].join('\n'),
             ],
         ],
     },
@@ -150,7 +153,7 @@ export const HELP_TOPICS: HelpTopic[] = [
             ['Lost', LOST_EXPLAINED],
             [
                 'Damaged',
-                'A damaged file holds less audio than it declares, as when a download was cut off. It is grouped with its whole twin, and is the one that goes.',
+                "Over a second of a damaged file's audio is missing or is junk. It loses to a whole copy in its group. A cut-off ogg or aac file usually just shows a shorter length, so search without Duration to find its twin.",
             ],
             [
                 'Checks',
