@@ -17,6 +17,7 @@ const poorControls = (page) =>
         .filter({ visible: true })
         .evaluateAll((controls) =>
             controls
+                .filter((one) => one.isConnected)
                 .filter((one) => {
                     const area = one.role === 'switch' ? one.closest('[tabindex="-1"]') : one;
                     return !(one.ariaLabel ?? one.textContent) || Math.min(area.offsetWidth, area.offsetHeight) < 44;

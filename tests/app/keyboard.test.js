@@ -46,7 +46,7 @@ test('the arrows move a visible selection, which Cmd+I and Space act on', async 
     await app.seesFact('Plays: 2');
     await app.tap('Back');
     await press('Space');
-    await app.sees('This track is only in the cloud.');
+    await app.sees('In the cloud');
 });
 
 test('Cmd+G, Cmd+F and Cmd+E get, filter and export, and Cmd+Delete only opens the confirm', async () => {
@@ -80,9 +80,9 @@ test('keys do nothing while a name is typed, and listening starts again after it
 test('a long press selects the row for Cmd+I and Space, and Escape closes a sheet', async () => {
     await app.select([/3 plays/]);
     await press('Space');
-    await app.sees('This track is only in the cloud.');
+    await app.sees('In the cloud');
     await press('Escape');
-    await app.seesNo('This track is only in the cloud.');
+    await app.seesNo('In the cloud');
     await press('Cmd+I');
     await app.seesFact('Plays: 3');
 });

@@ -71,8 +71,8 @@ test("the pausable sort equals the engine's stable sort", () => {
 test('a row keeps its place across the switch, or gives it to the next group', () => {
     const tracks = makeTracks(['a', 'A', 'b', 'b', 'c', 'C', 'd', 'd'].map((title) => ({ title })));
     const layout = finish(layOutMatches(finish(findMatches(tracks, DEFAULT_SEARCH, new Set())), IMPORT_ORDER));
-    const [ignoring, respecting] = [false, true].map(
-        (setting) => layout.rowsOf(groupsInView(layout.matches, setting, ALL_GROUPS).listed).rows,
+    const [ignoring, respecting] = [false, true].map((setting) =>
+        layout.rowsOf(groupsInView(layout.matches, setting, ALL_GROUPS).listed),
     );
     const placeOf = placesIn('all', true);
     const heldAt = (key) => {

@@ -209,7 +209,7 @@ test('a chosen file stays beside a played cloud twin, and as a leftover copy it 
     expect(await tallyOf(library.commands.trashLeftoverCopies())).toEqual({ trashed: 0 });
     const [file] = library.all('tracks');
     await library.turnRound(file.filePath);
-    expect((await library.plan()).cloudOnlySongs).toBe(1);
+    expect((await library.plan()).counted.cloudOnly).toHaveLength(1);
     await library.purge({ trash: false });
     await library.commands.trashLeftoverCopies();
     await library.launchAfter(31);
