@@ -1,11 +1,12 @@
 import { expiryOf } from '../../dedupe/purging/trashedCopies';
 import type { HoldReason, TrashEntry } from '../../types/records';
+import { isDiskFull } from '../../utils/errors';
 import { idOf } from '../../utils/ids';
 import type { Job } from '../operations/job';
 import type { LibraryContext } from '../catalog/libraryContext';
 import { recoverTrash } from './recoverTrash';
 import { DeletionCheck } from './safeToDelete';
-import { discardEntry } from './trashMove';
+import { trashRefOf } from './trashMove';
 
 export interface EmptyTally {
     deleted: number;
@@ -16,6 +17,10 @@ export interface EmptyTally {
 
 export const emptyTrashTally = (): EmptyTally => ({ deleted: 0, freedBytes: 0, held: [] });
 
+const ignoreFullDisk = (error: unknown): void => {
+    if (!isDiskFull(error)) throw error;
+};
+
 /** Deletes the entries for good: those that are safe to delete, or all once the user has seen why the rest are held. */
 export const deleteEntries = async (
     context: LibraryContext,
@@ -24,27 +29,36 @@ export const deleteEntries = async (
     ids: readonly string[],
     evenIfHeld = false,
 ): Promise<void> => {
-    const { catalog } = context;
+    const { catalog, files } = context;
     await recoverTrash(context);
     const check = new DeletionCheck(context, job);
+    // A full disk must not stop the deletions that would make room, so a record that can't be written waits.
+    const removedIds: string[] = [];
+    const dropRecords = async (): Promise<void> => {
+        await catalog.commit(() => ({ delete: { trash: removedIds } }));
+        removedIds.length = 0;
+    };
     job.begin('Deleting files', ids.length);
     for (const id of ids) {
         await job.reportProgress(tally.deleted, ids.length - tally.held.length);
         const entry = catalog.get('trash', id);
         if (entry?.state !== 'trashed') continue;
-        const heldFor = evenIfHeld ? null : await check.whyHeld(entry);
+        const isGone = (await files.sizeOf(trashRefOf(entry)).catch(() => undefined)) === null;
+        const heldFor = evenIfHeld || isGone ? null : await check.whyHeld(entry);
         if (heldFor) {
             const held = { ...entry, heldFor };
             tally.held.push(held);
-            // A full disk must not stop the deletions that would make room.
             if (heldFor !== entry.heldFor)
-                await catalog.commit(() => ({ put: { trash: [held] } })).catch(() => undefined);
+                await catalog.commit(() => ({ put: { trash: [held] } })).catch(ignoreFullDisk);
         } else {
-            await discardEntry(context, entry);
+            if (!isGone) await files.remove(trashRefOf(entry));
+            removedIds.push(id);
             tally.deleted++;
             tally.freedBytes += entry.track.sizeBytes ?? 0;
+            await dropRecords().catch(ignoreFullDisk);
         }
     }
+    await dropRecords();
 };
 
 /** The only deletion that the user doesn't ask for. */

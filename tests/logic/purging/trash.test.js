@@ -106,3 +106,12 @@ test("the app's own copies go to the trash and come back without being copied", 
     expect(await tallyOf(library.commands.restore(library.trashIds().slice(2)))).toMatchObject({ restored: 2 });
     expect(filesUnder(`${library.home}/music`)).toEqual(library.remains.records.slice(1));
 });
+
+test('on a disk that is slow to give the space back, Empty trash deletes every file, and a second try their entries', async () => {
+    const { exec } = library.sql;
+    library.sql.exec = (sql) => (sql === 'COMMIT' ? Promise.reject(new Error('ENOSPC')) : exec(sql));
+    await expect(library.emptyTrash()).rejects.toMatchObject({ title: 'Storage is full' });
+    expect(library.remains.trash).toBe(0);
+    library.sql.exec = exec;
+    expect([(await library.emptyTrash()).held, library.all('trash')]).toEqual([{}, []]);
+});
