@@ -83,3 +83,11 @@ export function* sortInSteps<T>(items: readonly T[], compare: (a: T, b: T) => nu
     }
     return merged.concat(left.slice(l), right.slice(r));
 }
+
+/** Runs work to its end without a pause. */
+export const runAtOnce = <T>(steps: Steps<T>): T => {
+    for (;;) {
+        const step = steps.next();
+        if (step.done) return step.value;
+    }
+};

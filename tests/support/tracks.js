@@ -18,10 +18,4 @@ export const makeTracks = (list) => list.map(makeTrack);
 
 export const idsOf = (tracks) => tracks.map((track) => track.id);
 
-/** Runs pausable work to its end. */
-export const finish = (steps) => {
-    for (;;) {
-        const { done, value } = steps.next();
-        if (done) return value;
-    }
-};
+export { runAtOnce as finish } from '../../src/utils/steps';

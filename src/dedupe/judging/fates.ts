@@ -1,6 +1,7 @@
 import type { Risk, Search } from '../../types/search';
 import type { Track } from '../../types/track';
 import { appendTo } from '../../utils/collections';
+import { forEachInSteps, runAtOnce, type Steps } from '../../utils/steps';
 import { aliasKey, pathKey } from './computerPaths';
 import { risksWithin } from './risks';
 import { secondKeeperFinder } from './secondKeepers';
@@ -36,7 +37,7 @@ export interface Circumstances {
     keptIds: ReadonlySet<string>;
     waivers: Search['waivers'];
     isUnreachable(track: Track): boolean;
-    inFilterOrder(tracks: Track[], members: readonly Track[]): Track[];
+    inFilterOrder(tracks: Track[], members: readonly Track[]): Steps<Track[]>;
 }
 
 const NONE: readonly Risk[] = [];
@@ -127,17 +128,22 @@ export class Fates {
     }
 
     private secondKeeperOf(copy: Track): Track | null {
+        if (this.members.length < 3) return null;
+        if (!this.secondKeepers) runAtOnce(this.prepare());
+        return this.secondKeepers?.(copy) ?? null;
+    }
+
+    /** The one part that has to look at every member. */
+    *prepare(): Steps<void> {
         const { members, keeper, given, risksOf } = this;
-        if (members.length < 3) return null;
-        const isAtRisk = (track: Track) =>
-            track !== keeper &&
-            risksOf(track, keeper).length > 0 &&
-            !given.queuedIds.has(track.id) &&
-            !given.isUnreachable(track);
+        const atRisk: Track[] = [];
+        yield* forEachInSteps(members, (track) => {
+            if (track === keeper || risksOf(track, keeper).length === 0) return;
+            if (!given.queuedIds.has(track.id) && !given.isUnreachable(track)) atRisk.push(track);
+        });
         this.secondKeepers ??= secondKeeperFinder(
-            given.inFilterOrder(members.filter(isAtRisk), members),
+            yield* given.inFilterOrder(atRisk, members),
             (track, other) => !given.keptIds.has(track.id) && risksOf(track, other).length === 0,
         );
-        return this.secondKeepers(copy);
     }
 }

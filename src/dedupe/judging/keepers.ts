@@ -1,5 +1,6 @@
 import type { DupeGroup, FilterRule, Keeper, Search } from '../../types/search';
 import type { Track } from '../../types/track';
+import { forEachInSteps, sortInSteps, type Steps } from '../../utils/steps';
 import { capitalisationRanks } from './capitalisation';
 import { isLost, ownershipRank } from '../trackKinds';
 
@@ -79,16 +80,19 @@ export const createRanking = (
     };
 
     /** Sorts some of a group's members, which are in import order, from the best keeper to the worst. */
-    const inFilterOrder = (tracks: readonly Track[], members: readonly Track[]): Track[] =>
-        tracks
-            .map((track) => ({ track, values: tests.map(({ rank }) => rank(track, members)) }))
-            .sort(({ values: a }, { values: b }) => {
-                let at = 0;
-                while (at < a.length && a[at] === b[at]) at++;
-                if (at === a.length) return 0;
-                return a[at] > b[at] === tests[at].highestWins ? -1 : 1;
-            })
-            .map(({ track }) => track);
+    function* inFilterOrder(tracks: readonly Track[], members: readonly Track[]): Steps<Track[]> {
+        const ranked: { track: Track; values: (number | string)[] }[] = [];
+        yield* forEachInSteps(tracks, (track) =>
+            ranked.push({ track, values: tests.map(({ rank }) => rank(track, members)) }),
+        );
+        const sorted = yield* sortInSteps(ranked, ({ values: a }, { values: b }) => {
+            let at = 0;
+            while (at < a.length && a[at] === b[at]) at++;
+            if (at === a.length) return 0;
+            return a[at] > b[at] === tests[at].highestWins ? -1 : 1;
+        });
+        return sorted.map(({ track }) => track);
+    }
 
     return { chooseKeeper, inFilterOrder };
 };

@@ -11,6 +11,8 @@ export interface Verdict {
     keeper: Keeper;
     block: GroupBlock | null;
     fateOf(member: Track): Fate;
+    /** Only a huge group has it. It does in steps what `fateOf` would otherwise do at once, when first needed. */
+    prepare?(): Steps<void>;
 }
 
 export type Judge = (group: DupeGroup) => Verdict;
@@ -65,7 +67,8 @@ export const createJudge = (
         if (!keeper.track) return blocked(keeper, 'noKeeper');
         if (given.isUnreachable(keeper.track)) return blocked(keeper, 'keeperUnreachable');
         const fates = new Fates(members, keeper.track, given);
-        return { keeper, block: null, fateOf: (track) => fates.of(track) };
+        const prepare = members.length > STEP_SIZE ? () => fates.prepare() : undefined;
+        return { keeper, block: null, fateOf: (track) => fates.of(track), prepare };
     });
 };
 
@@ -90,6 +93,7 @@ export function* planWaiver({ search, groups, judge }: SearchResults, risk: Risk
     let seen = 0;
     for (const group of groups) {
         const verdict = judge(group);
+        if (verdict.prepare) yield* verdict.prepare();
         const isMeant = (track: Track, fate: Fate) => (!only || track === only) && waivableRisk(fate) === risk;
         for (const track of group.members) {
             if (++seen % (STEP_SIZE / 8) === 0) yield;

@@ -98,6 +98,7 @@ export function* planPurge(
             count(verdict.block ?? 'noKeeper', group.members[0]);
             continue;
         }
+        if (verdict.prepare) yield* verdict.prepare();
         const going: Purged[] = [];
         let fileGoes = false;
         let fileRemains = false;

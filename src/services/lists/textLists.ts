@@ -4,7 +4,7 @@ import { isDup, stays, type Fate } from '../../dedupe/judging/fates';
 import { pendingKeeperIds } from '../../dedupe/purging/pendingLists';
 import { isWhole, shownTitle } from '../../dedupe/trackKinds';
 import { IMPORT_ORDER, sortTracks } from '../../dedupe/views/trackOrder';
-import type { SearchResults } from '../../dedupe/judging/verdicts';
+import type { SearchResults, Verdict } from '../../dedupe/judging/verdicts';
 import { DETAILS_HEADER, detailsLine, groupLine, joinLines, trackLine } from '../../formats/textExport';
 import type { Playlist } from '../../types/records';
 import type { Track, TrackOrder } from '../../types/track';
@@ -19,10 +19,9 @@ import type { LibraryContext } from '../catalog/libraryContext';
 /** The spec's tab-separated text, or the detailed CSV. */
 export type ListFormat = 'text' | 'details';
 
-interface ListedGroup {
+interface ListedGroup extends Pick<Verdict, 'fateOf' | 'prepare'> {
     members: readonly Track[];
     keeper: Track | null;
-    fateOf(track: Track): Fate;
 }
 
 const LABEL = 'Writing the list';
@@ -38,7 +37,8 @@ function* groupsText<T>(
     const parts = format === 'details' ? [DETAILS_HEADER] : [];
     const lines: string[] = [];
     for (const [index, group] of groups.entries()) {
-        const { members, keeper, fateOf } = describe(group);
+        const { members, keeper, fateOf, prepare } = describe(group);
+        if (prepare) yield* prepare();
         const sorted = yield* sortTracks(members, order);
         // Two copies can have one name, and a cloud track has none, so a second keeper is known by its line.
         const nameOf = memoize((copy: Track) =>
@@ -98,8 +98,8 @@ export const duplicatesList = async (
         const unchecked = (await job.run(filesRelied(context.catalog, results))).filter((id) => !checked.has(id));
         if (unchecked.length === 0) {
             const text = groupsText(context.catalog, format, order, results.groups, (group) => {
-                const { keeper, fateOf } = results.judge(group);
-                return { members: group.members, keeper: keeper.track, fateOf };
+                const { keeper, fateOf, prepare } = results.judge(group);
+                return { members: group.members, keeper: keeper.track, fateOf, prepare };
             });
             return job.inSteps(LABEL, text);
         }
