@@ -108,6 +108,8 @@ export interface Search extends SearchOptions {
 export interface DupeGroup {
     /** Two or more tracks, in import order. */
     members: readonly Track[];
+    /** That of the first member, by which groups are listed. */
+    importOrder: number;
     /** The other case setting has no group with exactly these members. */
     dependsOnCase: boolean;
     /** If it depends on case: the groups of the other setting that hold any of its members. */

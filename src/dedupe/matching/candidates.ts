@@ -26,6 +26,45 @@ export const whyLeftOut = (track: Track, fields: TextField[], timed: boolean): L
     return timed && track.durationMs <= 0 ? 'noLength' : null;
 };
 
+const NO_SLOT = -1;
+
+/**
+ * Marks each position whose fingerprint is also in its slot or an adjacent one. It is a pass of its own so that its table
+ * stays in the processor's cache, which reading the tracks would empty.
+ */
+function* findNeighbours(slots: Int32Array, fingerprints: Int32Array, mask: number): Steps<Uint8Array> {
+    // A hash table with a chain of positions for each slot. 0 ends a chain.
+    const heads = new Int32Array(mask + 1);
+    const links = new Int32Array(slots.length);
+    const hasNeighbour = new Uint8Array(slots.length);
+
+    /** Looks along a chain for the same fingerprint, and notes that the two are neighbours. */
+    const meets = (position: number, head: number): boolean => {
+        let other = head;
+        while (other !== 0 && fingerprints[other] !== fingerprints[position]) other = links[other];
+        if (other !== 0) hasNeighbour[position] = hasNeighbour[other] = 1;
+        return other !== 0;
+    };
+
+    for (let start = 0; start < slots.length; start += 8 * STEP_SIZE) {
+        yield;
+        for (let position = start, end = Math.min(slots.length, start + 8 * STEP_SIZE); position < end; position++) {
+            const slot = slots[position];
+            if (slot === NO_SLOT) continue;
+            const below = heads[(slot - 1) & mask];
+            const here = heads[slot];
+            const above = heads[(slot + 1) & mask];
+            if (below) meets(position, below);
+            if (above) meets(position, above);
+            // One track stands for its fingerprint in a slot, so a huge group makes no long chain.
+            if (here && meets(position, here)) continue;
+            links[position] = here;
+            heads[slot] = position;
+        }
+    }
+    return hasNeighbour;
+}
+
 /**
  * Sifts out the tracks that can't be in a group, so that few need a match key.
  *
@@ -55,22 +94,12 @@ export function* siftCandidates(
         return number;
     };
 
-    // A hash table with a chain for each slot. Tracks are known by their position, counted from 1, and 0 ends a chain.
+    // Tracks are known by their position, counted from 1.
     const count = tracks.length;
     const mask = 2 ** Math.min(20, Math.ceil(Math.log2(count + 1)) + 2) - 1;
-    const heads = new Int32Array(mask + 1);
-    const links = new Int32Array(count + 1);
+    const slots = new Int32Array(count + 1).fill(NO_SLOT);
     const fingerprints = new Int32Array(count + 1);
-    const hasNeighbour = new Uint8Array(count + 1);
     const { imul } = Math;
-
-    /** Looks along a chain for a track with the same fingerprint, and notes that the two are neighbours. */
-    const meets = (position: number, head: number): boolean => {
-        let other = head;
-        while (other !== 0 && fingerprints[other] !== fingerprints[position]) other = links[other];
-        if (other !== 0) hasNeighbour[position] = hasNeighbour[other] = 1;
-        return other !== 0;
-    };
 
     // This loop meets every track. It is written out because calls are dear without a JIT.
     for (let start = 0; start < count; start += 2 * STEP_SIZE) {
@@ -89,19 +118,11 @@ export function* siftCandidates(
                 }
             }
             const own = (fingerprints[position] = (number << FINGERPRINT_BITS) | ending);
-            const slot = ((imul(own, -0x61c8864f) >>> 10) + ((durationMs / unit) | 0)) & mask;
-            const below = heads[(slot - 1) & mask];
-            const here = heads[slot];
-            const above = heads[(slot + 1) & mask];
-            if (below) meets(position, below);
-            if (above) meets(position, above);
-            // One track stands for its fingerprint in a slot, so a huge group makes no long chain.
-            if (here && meets(position, here)) continue;
-            links[position] = here;
-            heads[slot] = position;
+            slots[position] = ((imul(own, -0x61c8864f) >>> 10) + ((durationMs / unit) | 0)) & mask;
         }
     }
 
+    const hasNeighbour = yield* findNeighbours(slots, fingerprints, mask);
     const candidates: Candidates = { tracks: [], fingerprints: [], leftOut, leftOutFiles };
     for (let position = hasNeighbour.indexOf(1, 1); position > 0; position = hasNeighbour.indexOf(1, position + 1)) {
         candidates.tracks.push(tracks[position - 1]);

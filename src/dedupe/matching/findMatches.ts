@@ -10,7 +10,7 @@ import { classifyByText, type TextClass } from './textClasses';
 
 const NO_GROUPS: readonly DupeGroup[] = [];
 
-const byFirstMember = (a: DupeGroup, b: DupeGroup): number => a.members[0].importOrder - b.members[0].importOrder;
+const byFirstMember = (a: DupeGroup, b: DupeGroup): number => a.importOrder - b.importOrder;
 
 const haveSameMembers = ({ members }: DupeGroup, other: DupeGroup): boolean =>
     members.length === other.members.length && members.every((track, index) => track === other.members[index]);
@@ -83,6 +83,7 @@ function* formGroups(
         // A group depends on case until `labelCommonGroups` finds it under both settings.
         const group = {
             members,
+            importOrder: members[0]?.importOrder,
             dependsOnCase: true,
             counterparts: NO_GROUPS,
             onlyIgnoringCase: false,

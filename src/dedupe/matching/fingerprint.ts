@@ -3,6 +3,7 @@ import { foldCase } from './matchText';
 const LETTER_BITS = 5;
 export const FINGERPRINT_BITS = 3 * LETTER_BITS;
 const MASK = (1 << FINGERPRINT_BITS) - 1;
+const SPACE = 0x20;
 const SKIPPED = /[\p{White_Space}\p{Default_Ignorable_Code_Point}\p{M}\p{Cs}]/u;
 
 /** For each code point, the packed codes of its base letters, and 1 more than their width in bits (0: not met yet). */
@@ -33,7 +34,8 @@ export const fingerprint = (text: string): number => {
     const end = text.length;
     const last = plainCodes[text.charCodeAt(end - 1)];
     const second = plainCodes[text.charCodeAt(end - 2)];
-    const third = plainCodes[text.charCodeAt(end - 3)];
+    const beforeThose = text.charCodeAt(end - 3);
+    const third = plainCodes[beforeThose === SPACE ? text.charCodeAt(end - 4) : beforeThose];
     if (last && second && third) return last | (second << LETTER_BITS) | (third << (2 * LETTER_BITS));
 
     let packed = 0;

@@ -34,7 +34,7 @@ export const topicScope = (topic: Topic, tracks: readonly Track[], caseSensitive
 /** A number that rises down the list. */
 export type PlaceOf = (group: DupeGroup) => number;
 
-const ownPlace: PlaceOf = ({ members }) => members[0].importOrder;
+const ownPlace: PlaceOf = ({ importOrder }) => importOrder;
 const counterpartsPlace: PlaceOf = (group) => ownPlace(group.counterparts[0] ?? group);
 
 /** Any view but that of all groups has one order under both settings, so the switch moves no song in it. */
