@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import type { Track } from '../types/track';
 
-export const PLAYLIST_TITLES = { toDelete: 'To delete', keepers: 'Keepers' };
+const PLAYLIST_TITLES = { toDelete: 'To delete', keepers: 'Keepers' };
 
 export type MusicPlaylistKind = keyof typeof PLAYLIST_TITLES;
 
