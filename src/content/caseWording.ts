@@ -2,8 +2,8 @@ import { aroundDifferences, findCaseDifferences, type TextRun } from '../dedupe/
 import { caseEffectOn } from '../dedupe/matching/caseEffects';
 import { isLeftOut } from '../dedupe/views/groupView';
 import type { DupeGroup, Matches, TextField } from '../types/search';
-import { pluralize } from '../utils/wording';
-import { copies, moreCopies } from './searchWording';
+import { copies, pluralize } from '../utils/wording';
+import { moreCopies } from './searchWording';
 
 /** What the switch changes, in copies: the number of groups can be the same while their members differ. */
 export const switchEffect = ({ ignoringCase, respectingCase, commonCount }: Matches): string => {

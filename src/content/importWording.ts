@@ -1,4 +1,4 @@
-import { pluralize } from '../utils/wording';
+import { copies } from '../utils/wording';
 
 /** By what became of the newer export. */
 export const OUTDATED_EXPORT = {
@@ -9,4 +9,4 @@ export const OUTDATED_EXPORT = {
 };
 
 export const returnedMessage = (count: number): string =>
-    `The export still holds ${pluralize(count, 'copy', 'copies')} from "To delete in Music", so ${count === 1 ? 'it is' : 'they are'} off that list and back in Library. Purge again for a new list.`;
+    `The export still holds ${copies(count)} from "To delete in Music", so ${count === 1 ? 'it is' : 'they are'} off that list and back in Library. Purge again for a new list.`;

@@ -15,8 +15,6 @@ import type {
 import { formatClockTime, pluralize, formatCount } from '../utils/wording';
 import { dotted } from './trackWording';
 
-export const copies = (count: number): string => pluralize(count, 'copy', 'copies');
-
 export const moreCopies = (count: number): string => pluralize(count, 'more copy', 'more copies');
 
 export const CRITERION_LABELS: Record<Criterion, string> = {

@@ -8,7 +8,7 @@ import { queuedIds } from '../dedupe/marks';
 import { useMusicLists } from '../hooks/useMusicLists';
 import { exportMusicPlaylist } from '../store/actions/exporting';
 import { useCatalog } from '../store/session';
-import { pluralize } from '../utils/wording';
+import { copies, pluralize } from '../utils/wording';
 
 interface MusicListsSheetProps {
     onClose: () => void;
@@ -38,7 +38,7 @@ export const MusicListsSheet = ({ onClose }: MusicListsSheetProps) => {
                         <OptionRow
                             icon="trash-outline"
                             title='Share "To delete"'
-                            detail={`${pluralize(toDelete.length, 'copy', 'copies')} that you purged here`}
+                            detail={`${copies(toDelete.length)} that you purged here`}
                             onPress={() => exportMusicPlaylist(libraryId, 'toDelete')}
                         />
                     )}

@@ -11,7 +11,7 @@ import { router } from '../store/router';
 import { useCatalog } from '../store/session';
 import type { Playlist } from '../types/records';
 import { idOf } from '../utils/ids';
-import { pluralize } from '../utils/wording';
+import { copies, pluralize } from '../utils/wording';
 
 const renderPlaylist: ListRenderItem<Playlist> = ({ item }) => (
     <OptionRow
@@ -37,7 +37,7 @@ export const PlaylistsPage = () => {
                         title="To delete in Music"
                         detail={
                             toDelete
-                                ? `${pluralize(toDelete, 'copy', 'copies')} on your computer, and the keepers to check`
+                                ? `${copies(toDelete)} on your computer, and the keepers to check`
                                 : 'The keepers to check before you delete cloud tracks'
                         }
                         onPress={openMusicLists}

@@ -9,6 +9,8 @@ export const formatCount = (count: number): string => String(count).replace(/\B(
 export const pluralize = (count: number, noun: string, plural = `${noun}s`): string =>
     `${formatCount(count)} ${count === 1 ? noun : plural}`;
 
+export const copies = (count: number): string => pluralize(count, 'copy', 'copies');
+
 export const baseName = (path: string): string => path.slice(path.lastIndexOf('/') + 1);
 
 export const messageOf = (error: unknown): string =>

@@ -135,6 +135,7 @@ export class Fates {
 
     /** The one part that has to look at every member. */
     *prepare(): Steps<void> {
+        if (this.secondKeepers) return;
         const { members, keeper, given, risksOf } = this;
         const atRisk: Track[] = [];
         yield* forEachInSteps(members, (track) => {

@@ -1,6 +1,5 @@
 import { MATCHED_FIELDS } from '../../dedupe/purging/pendingLists';
 import { fileNameOf } from '../../dedupe/trackKinds';
-import { UnreadableAudio } from '../../formats/audioTags/byteWindow';
 import { audioTypeOf, compareFileNames, safeFileName } from '../../formats/fileNames';
 import { AppError } from '../../types/errors';
 import { MUSIC_ROOT, type ChosenFile, type FileRef } from '../../types/files';
@@ -27,7 +26,7 @@ const whyUnsupported = (name: string): string =>
         : 'Only mp3, m4a, aac, flac, wav and ogg files are read. If it is music, convert it to one of these.';
 
 const causeOf = (error: unknown): string => {
-    if (error instanceof UnreadableAudio || error instanceof AppError) return error.message;
+    if (error instanceof AppError) return error.message;
     return `It couldn't be read (${messageOf(error)}). Check that it opens, and import it again.`;
 };
 

@@ -73,8 +73,10 @@ function* filesRelied(catalog: Catalog, { groups, judge }: SearchResults): Steps
     const pending = pendingKeeperIds(catalog.allLists());
     const ids = new Set<string>();
     for (const [index, group] of groups.entries()) {
+        const { fateOf, prepare } = judge(group);
+        if (prepare) yield* prepare();
         yield* forEachInSteps(group.members, (track) => {
-            const fate = judge(group).fateOf(track);
+            const fate = fateOf(track);
             const keeper = fate.outcome === 'goes' ? fate.keeper : catalog.get('tracks', pending.get(track.id));
             if (keeper?.status === 'local') ids.add(keeper.id);
         });

@@ -3,7 +3,6 @@ import type { FileRef } from '../../types/files';
 import type { HoldReason, TrashEntry } from '../../types/records';
 import { isFromOlderFormat, type Track } from '../../types/track';
 import { appendTo, memoize } from '../../utils/collections';
-import { idOf } from '../../utils/ids';
 import { forEachInSteps, nullUnlessCancelled, type Pacer } from '../../utils/steps';
 import { rereadRecord, verifyRecord } from '../files/fileRecords';
 import { audioDiffers, compareFiles, digestOf } from '../files/reading';
@@ -96,15 +95,13 @@ export class DeletionCheck {
             for (const { id } of identical.slice(0, MAX_COMPARED)) if (!(await this.whyNot(copy, id))) return null;
         }
         const sameSong = index.get(songKey(track)) ?? [];
-        const matching = mismatchBetween(track, { ...track, damaged: false })
-            ? []
-            : sameSong.filter((file) => !mismatchBetween(track, file));
+        // A copy that is in doubt by itself, such as a voice memo, matches none of what may be thousands of namesakes.
+        const canMatch = !mismatchBetween(track, { ...track, damaged: false });
+        const matching = canMatch ? sameSong.filter((file) => !mismatchBetween(track, file)) : [];
         // Those of its own format go first, since only they can show that its audio differs.
         const inOwnFormat = (file: Track) => Number(file.format === track.format);
-        for (const id of matching
-            .sort((a, b) => inOwnFormat(b) - inOwnFormat(a))
-            .slice(0, MAX_COMPARED)
-            .map(idOf)) {
+        matching.sort((a, b) => inOwnFormat(b) - inOwnFormat(a));
+        for (const { id } of matching.slice(0, MAX_COMPARED)) {
             const reason = await this.whyNot(copy, id);
             if (!reason || reason === 'otherAudio') return reason;
         }

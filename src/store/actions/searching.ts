@@ -1,4 +1,4 @@
-import { copies, groupCountLine, matchKeyOf } from '../../content/searchWording';
+import { groupCountLine, matchKeyOf } from '../../content/searchWording';
 import { waiverWarning } from '../../content/waiverWording';
 import { ALL_GROUPS } from '../../dedupe/views/groupView';
 import { planWaiver, type WaiverPlan } from '../../dedupe/judging/verdicts';
@@ -6,7 +6,7 @@ import type { IntentionalSet } from '../../types/records';
 import type { Criterion, DupeGroup, FilterRule, Risk, SearchOptions } from '../../types/search';
 import type { Track } from '../../types/track';
 import { Pacer } from '../../utils/steps';
-import { pluralize } from '../../utils/wording';
+import { copies, pluralize } from '../../utils/wording';
 import { ask } from '../dialogs';
 import { changeGroupView, useGroupView } from '../groupView';
 import { openOverlay, topOverlay } from '../overlays';

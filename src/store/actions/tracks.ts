@@ -4,7 +4,7 @@ import { isLost } from '../../dedupe/trackKinds';
 import type { Catalog } from '../../services/catalog/catalog';
 import type { Track } from '../../types/track';
 import { idOf } from '../../utils/ids';
-import { pluralize } from '../../utils/wording';
+import { copies, pluralize } from '../../utils/wording';
 import { useBrowsing } from '../browsing';
 import { ask } from '../dialogs';
 import { openOverlay } from '../overlays';
@@ -28,7 +28,7 @@ const confirmDelete = (catalog: Catalog, ids: readonly string[], what: string, e
     const leaving = countLeaving(catalog.state.getState(), ids);
     const message =
         leaving > 0
-            ? `${effect}\n\n${pluralize(leaving, 'copy', 'copies')} will leave "To delete in Music" or a cloud purge playlist.`
+            ? `${effect}\n\n${copies(leaving)} will leave "To delete in Music" or a cloud purge playlist.`
             : effect;
     return ask({ icon: 'trash-outline', title: `Delete ${what}?`, message, action: 'Delete' });
 };
