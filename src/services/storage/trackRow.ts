@@ -1,6 +1,6 @@
 import { isInBin } from '../../formats/fileNames';
 import { RECORDING_TAGS, withRecordingTags } from '../../types/recordingTags';
-import { OWNERSHIPS, STATUSES, TRACK_DEFAULTS, type Track } from '../../types/track';
+import { OWNERSHIPS, STATUSES, type Track } from '../../types/track';
 
 /** Tracks are nearly all of the data, and field names would be over half of what each launch reads. */
 export const encodeTrack = (track: Track) =>
@@ -87,26 +87,41 @@ const OLDER_FIELDS =
     rootId filePath cloudId lastCheckedAt format discNumber trackNumber advisory video titleMayBeCut damaged digest
     onComputer exactPath samePathIds appleMusic libraryId exportedAt musicPlaylistIds`.split(/\s+/);
 
-type OlderTrack = Partial<Track> & { titleMayBeCut?: boolean; samePathIds?: string[]; appleMusic?: boolean };
-
 /** A path in a folder that was forgotten is relative, and one from a computer is not. */
 const ABSOLUTE_PATH = /^(\/|[a-z]+:)/i;
 
-const upgraded = (data: unknown[] | OlderTrack): TrackRow => {
-    const old: OlderTrack = { ...TRACK_DEFAULTS, onComputer: undefined };
-    if (Array.isArray(data)) data.forEach((value, at) => ((old as Record<string, unknown>)[OLDER_FIELDS[at]] = value));
-    else Object.assign(old, data);
-    const isEntry = old.source === 'export';
-    old.onComputer ??=
-        isEntry && old.status === 'dead' && old.rootId === null && ABSOLUTE_PATH.test(old.filePath ?? '');
-    old.onComputer &&= !isInBin(old.filePath ?? null);
-    old.readByFormat = (isEntry ? old.libraryId : old.format) === null ? 1 : 2;
-    if (isEntry) old.libraryId ??= '';
-    old.video = !!old.video;
-    old.textMayBeCut = !!old.titleMayBeCut;
-    old.samePathCount = old.samePathIds?.length ?? 0;
-    old.ownership = old.appleMusic ? 'appleMusic' : 'owned';
-    return encodeTrack(old as Track);
+/** An export's entries come this way at every launch until their next import, so it builds no object on the way. */
+const upgraded = (data: unknown): TrackRow => {
+    const old: unknown[] = Array.isArray(data)
+        ? data
+        : OLDER_FIELDS.map((name) => (data as Record<string, unknown>)[name]);
+    const { 10: source, 11: status, 12: rootId, 16: format = null, 17: discNumber, 18: trackNumber } = old;
+    const { 19: advisory, 20: video, 21: titleMayBeCut, 22: damaged = 0, 23: digest = null, 24: onComputer } = old;
+    const { 25: exactPath = null, 26: samePathIds = NO_IDS, 27: appleMusic, 28: libraryId = null } = old;
+    const { 29: exportedAt = 0, 30: musicPlaylistIds = NO_IDS } = old;
+    const path = (old[13] ?? '') as string;
+    const isEntry = source === 'export';
+    const wasOnComputer = onComputer ?? (isEntry && status === 'dead' && rootId === null && ABSOLUTE_PATH.test(path));
+    const readByFormat = (isEntry ? libraryId : format) === null ? 1 : 2;
+    const row: readonly unknown[] = old.slice(0, 16).concat([
+        format,
+        [discNumber, trackNumber, advisory, !!video, !!titleMayBeCut],
+        Number(damaged),
+        digest,
+        Number(wasOnComputer && !isInBin(path)),
+        exactPath,
+        (samePathIds as string[]).length,
+        0, // aliasCount
+        NO_IDS, // pathUsedBy
+        appleMusic ? 'appleMusic' : 'owned',
+        0, // rated
+        libraryId ?? (isEntry ? '' : null),
+        exportedAt,
+        musicPlaylistIds,
+        readByFormat,
+        0, // mayBeSilence
+    ]);
+    return row as TrackRow;
 };
 
 export const isInstant = (text: string): boolean => !Number.isNaN(Date.parse(text));
@@ -128,7 +143,7 @@ const isSound = (track: Track): boolean =>
 /** Takes a track of any format, and throws if it is damaged. */
 export const decodeTrack = (data: unknown): Track => {
     const isCurrent = Array.isArray((data as unknown[])[17]);
-    const track = fromRow(isCurrent ? (data as TrackRow) : upgraded(data as OlderTrack));
+    const track = fromRow(isCurrent ? (data as TrackRow) : upgraded(data));
     if (!isSound(track)) throw new Error('The stored track is damaged.');
     return track;
 };
