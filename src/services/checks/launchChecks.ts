@@ -8,12 +8,13 @@ import type { LibraryContext } from '../catalog/libraryContext';
 
 /** What is checked at launch, and when a folder is picked again. */
 export const checkLibrary = async (context: LibraryContext, job: Job): Promise<void> => {
-    await checkFiles(context, job, 'quick');
-    await recoverTrashFiles(context, job);
-    await deleteExpiredEntries(context, job);
     // An import does this for the entries that it reads, unless it was killed or an older release ran it.
+    // It comes first, and can't be cancelled, so that no purge gets ahead of it.
     const isUnfinished = context.catalog.all('musicLibraries').some(({ unfinished }) => unfinished);
     if (isUnfinished || context.catalog.all('tracks').some((track) => track.onComputer && isFromOlderFormat(track))) {
         await countSharedFiles(context.catalog);
     }
+    await checkFiles(context, job, 'quick');
+    await recoverTrashFiles(context, job);
+    await deleteExpiredEntries(context, job);
 };

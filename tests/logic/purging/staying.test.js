@@ -140,6 +140,37 @@ describe('a file on a computer that something else needs', () => {
         expect(await fateOfY(library)).toBe('samePath');
     });
 
+    test('stays after a killed import, even from a purge that starts during the launch checks', async () => {
+        const library = await TestLibrary.with({ 'other.mp3': song({ title: 'Unrelated' }) });
+        await library.importExport([X, Y], whole('L'));
+        await library.importExport(
+            [{ ...Y, cloudId: 'Z', title: 'Other', filePath: Y.filePath.toUpperCase() }],
+            whole('M'),
+        );
+        await library.search();
+        await library.engine.catalog.commit(() => ({
+            put: {
+                tracks: library.all('tracks').map((track) => ({ ...track, samePathCount: 0 })),
+                musicLibraries: library.all('musicLibraries').map((record) => ({ ...record, unfinished: true })),
+            },
+        }));
+        expect((await library.fates()).Y).toBe('goes');
+
+        let [plan, purging] = [null, null];
+        const purgeMeanwhile = (files) => ({
+            ...files,
+            canRead: (uri) => {
+                if (plan) purging ??= library.purge({ plan });
+                return files.canRead(uri);
+            },
+        });
+        await library.open((adapter) => (adapter.canRead ? purgeMeanwhile(adapter) : adapter));
+        plan = await library.plan();
+        await library.commands.runLaunchChecks();
+        expect(await purging).toMatchObject({ state: 'done', removed: 0 });
+        expect(library.all('musicDeletions')).toEqual([]);
+    });
+
     test('can go once the other library no longer uses it', async () => {
         const library = await TestLibrary.with([]);
         await library.importExport([X, Y], whole('L'));
