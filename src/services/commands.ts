@@ -151,8 +151,8 @@ export const createCommands = (
             if (isQueued(track)) await change(unqueue)(track.id);
             await searching.togglePick(group, track);
         },
-        async toggleFate(group: DupeGroup, track: Track): Promise<void> {
-            await searching.toggleFate(group, track);
+        async toggleKept(group: DupeGroup, track: Track): Promise<void> {
+            await searching.toggleKept(group, track);
             if (isQueued(track)) await change(unqueue)(track.id);
         },
         markIntentional: change(markIntentional),

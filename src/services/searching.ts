@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { searchLibrary, underSetting } from '../dedupe/matching/findMatches';
 import { ALL_GROUPS, groupsInView, picksAmong, type GroupView } from '../dedupe/views/groupView';
 import { togglePick } from '../dedupe/judging/keepers';
-import { createJudge, toggleFate, type SearchResults } from '../dedupe/judging/verdicts';
+import { createJudge, toggleKept, type SearchResults } from '../dedupe/judging/verdicts';
 import type { AppError } from '../types/errors';
 import type { DupeGroup, FilterRule, Matches, Search, SearchOptions, Waiver } from '../types/search';
 import type { LibraryStore } from '../types/storage';
@@ -98,11 +98,11 @@ export class Searching {
         return this.revise({ picks: togglePick(this.state.getState().search?.picks ?? [], group, track) });
     }
 
-    /** "Keep too" for a track that goes, and "Remove anyway" for one that stays. */
-    async toggleFate(group: DupeGroup, track: Track): Promise<void> {
+    async toggleKept(group: DupeGroup, track: Track): Promise<void> {
         const { search } = this.state.getState();
-        if (search)
-            await this.revise(toggleFate(search, createJudge(search, this.catalog.state.getState())(group), track));
+        if (!search) return;
+        const verdict = createJudge(search, this.catalog.state.getState())(group);
+        await this.revise({ keptIds: toggleKept(search.keptIds, verdict, track) });
     }
 
     addWaivers(waivers: Search['waivers']): Promise<void> {

@@ -3,10 +3,13 @@ import path from 'node:path';
 import { exportXml } from '../../bench/exportXml';
 import { chosenFileAt, createNodeFiles, folderAt, fileRefAt } from '../../scripts/node/nodeFiles';
 import { openNodeSql } from '../../scripts/node/nodeSql';
+import { waivableRisk } from '../../src/dedupe/judging/fates';
+import { planWaiver } from '../../src/dedupe/judging/verdicts';
 import { ALL_GROUPS } from '../../src/dedupe/views/groupView';
 import { openEngine } from '../../src/services/engine';
 import { openSqliteStore } from '../../src/services/storage/sqliteStore';
 import { DEFAULT_SEARCH } from '../../src/types/search';
+import { runAtOnce } from '../../src/utils/steps';
 import { scratchFolder } from './scratch';
 import { filesUnder, SONG, SONG_TAGS } from './songs';
 import { makeTracks } from './tracks';
@@ -125,7 +128,13 @@ export class TestLibrary {
 
     star = (name) => this.inGroup(name, this.commands.togglePick);
     /** "Keep too" or "Remove anyway". */
-    turnRound = (name) => this.inGroup(name, this.commands.toggleFate);
+    turnRound = (name) =>
+        this.inGroup(name, async (group, track) => {
+            const results = await this.engine.searching.results();
+            const risk = waivableRisk(results.judge(group).fateOf(track));
+            if (!risk) return this.commands.toggleKept(group, track);
+            await this.engine.searching.addWaivers(runAtOnce(planWaiver(results, risk, track)).waivers);
+        });
 
     /** What each grouped track's row says, by name: `keeper`, `goes`, `queued` or the reason why it stays. */
     async fates() {

@@ -4,7 +4,7 @@ import { fateControl } from '../../content/fateWording';
 import type { DupeRow } from '../../dedupe/views/dupeRows';
 import { waivableRisk, type Fate } from '../../dedupe/judging/fates';
 import { shownTitle } from '../../dedupe/trackKinds';
-import { removeAnyway, toggleFate } from '../../store/actions/searching';
+import { removeAnyway, toggleKept } from '../../store/actions/searching';
 import { useAppTheme } from '../../theme/theme';
 import { Touchable } from '../controls/Touchable';
 
@@ -21,7 +21,7 @@ export const DupeFateControl = ({ row: { group, track }, fate }: DupeFateControl
     return (
         <Touchable
             aria-label={`${label}: ${shownTitle(track)}`}
-            onPress={() => (risk ? removeAnyway(group, track, risk) : toggleFate(group, track))}
+            onPress={() => (risk ? removeAnyway(group, track, risk) : toggleKept(group, track))}
             style={styles.control}
         >
             <Text

@@ -24,8 +24,6 @@ export interface SearchResults {
     judge: Judge;
 }
 
-export type Choices = Pick<Search, 'keptIds' | 'waivers'>;
-
 /** What a verdict rests on, besides the search and the members' records. */
 export interface JudgedLibrary {
     tracks: readonly Track[];
@@ -39,7 +37,7 @@ export interface JudgedLibrary {
  * purge all ask it, so they can't disagree.
  */
 export const createJudge = (
-    search: Choices & Pick<Search, 'picks' | 'rules' | 'criteria' | 'waivedSetIds'>,
+    search: Pick<Search, 'picks' | 'keptIds' | 'waivers' | 'rules' | 'criteria' | 'waivedSetIds'>,
     { tracks, playlists, intentionalSets, unreachableRootIds }: JudgedLibrary,
 ): Judge => {
     const marked = markedIds(intentionalSets, search.waivedSetIds);
@@ -72,13 +70,6 @@ export const createJudge = (
     });
 };
 
-/** The track's waiver after "Remove anyway", which adds only the reason that its row shows. Null if the row offers none. */
-const nextWaiver = (waivers: Search['waivers'], { keeper, fateOf }: Verdict, track: Track) => {
-    const [risk, keeperId, earlier] = [waivableRisk(fateOf(track)), keeper.track?.id, waivers[track.id]];
-    if (!risk || !keeperId) return null;
-    return { keeperId, risks: [...(earlier?.keeperId === keeperId ? earlier.risks : []), risk] };
-};
-
 export interface WaiverPlan {
     /** To add to the search's own. */
     waivers: Record<string, Waiver>;
@@ -87,20 +78,24 @@ export interface WaiverPlan {
     followers: number;
 }
 
-/** "Remove anyway" for every row in the groups that shows `risk`, or for `only` that one. */
+/** "Remove anyway" for every row in the groups that shows `risk`, or for `only` that one. It waives nothing else. */
 export function* planWaiver({ search, groups, judge }: SearchResults, risk: Risk, only?: Track): Steps<WaiverPlan> {
     const plan: WaiverPlan = { waivers: {}, count: 0, followers: 0 };
     let seen = 0;
     for (const group of groups) {
         const verdict = judge(group);
+        const keeperId = verdict.keeper.track?.id;
         if (verdict.prepare) yield* verdict.prepare();
         const isMeant = (track: Track, fate: Fate) => (!only || track === only) && waivableRisk(fate) === risk;
         for (const track of group.members) {
             if (++seen % (STEP_SIZE / 8) === 0) yield;
             const fate = verdict.fateOf(track);
-            const waiver = isMeant(track, fate) && nextWaiver(search.waivers, verdict, track);
-            if (waiver) {
-                plan.waivers[track.id] = waiver;
+            if (keeperId && isMeant(track, fate)) {
+                const earlier = search.waivers[track.id];
+                plan.waivers[track.id] = {
+                    keeperId,
+                    risks: [...(earlier?.keeperId === keeperId ? earlier.risks : []), risk],
+                };
                 plan.count++;
             } else if (fate.outcome === 'goes' && isMeant(fate.keeper, verdict.fateOf(fate.keeper))) plan.followers++;
         }
@@ -108,11 +103,6 @@ export function* planWaiver({ search, groups, judge }: SearchResults, risk: Risk
     return plan;
 }
 
-/** The search's choices after the control on a row has turned its fate round. */
-export const toggleFate = ({ keptIds, waivers }: Choices, verdict: Verdict, track: Track): Choices => {
-    const waiver = nextWaiver(waivers, verdict, track);
-    if (waiver) return { keptIds, waivers: { ...waivers, [track.id]: waiver } };
-
-    const fate = verdict.fateOf(track);
-    return { keptIds: isDup(fate) || keptIds.includes(track.id) ? toggled(keptIds, track.id) : keptIds, waivers };
-};
+/** The tracks that are kept too, after "Keep too" on a row or a second tap that undoes it. */
+export const toggleKept = (keptIds: Search['keptIds'], { fateOf }: Verdict, track: Track): Search['keptIds'] =>
+    isDup(fateOf(track)) || keptIds.includes(track.id) ? toggled(keptIds, track.id) : keptIds;

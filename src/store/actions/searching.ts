@@ -39,7 +39,7 @@ export const switchCase = action(({ searching }, caseSensitive: boolean) => {
 
 export const togglePick = action(({ commands }, group: DupeGroup, track: Track) => commands.togglePick(group, track));
 
-export const toggleFate = action(({ commands }, group: DupeGroup, track: Track) => commands.toggleFate(group, track));
+export const toggleKept = action(({ commands }, group: DupeGroup, track: Track) => commands.toggleKept(group, track));
 
 const askToRemove = (risk: Risk, { count, followers }: WaiverPlan): Promise<boolean> =>
     ask({

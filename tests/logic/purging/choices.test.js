@@ -1,27 +1,35 @@
 // Keep too, Remove anyway and the stars, and the finer points of the fates that they act on.
 import { isDup } from '../../../src/dedupe/judging/fates';
 import { togglePick } from '../../../src/dedupe/judging/keepers';
-import { toggleFate } from '../../../src/dedupe/judging/verdicts';
+import { planWaiver, toggleKept } from '../../../src/dedupe/judging/verdicts';
+import { runAtOnce } from '../../../src/utils/steps';
 import { makeTracks } from '../../support/tracks';
 import { verdictOn, waiving } from '../../support/verdicts';
 
 const COMPUTER = { onComputer: true, libraryId: 'L' };
 const APP = { status: 'local', rootId: 'music' };
 const CLOUD = { status: 'cloud' };
-const OTHER_WAIVER = { y: { keeperId: 'z', risks: ['rated'] } };
-const BOTH_WAIVERS = { waivers: { ...OTHER_WAIVER, ...waiving('otherPlace').waivers } };
 
 test.each([
-    ['goes', [CLOUD, CLOUD], {}, [], { keptIds: ['x', 't1'] }],
-    ['is queued', [CLOUD, CLOUD], {}, ['t1'], { keptIds: ['x', 't1'] }],
-    ['is kept too', [CLOUD, CLOUD], { keptIds: ['x', 't1'] }, [], {}],
-    ['stays for a reason', [CLOUD, APP], {}, [], BOTH_WAIVERS],
-    ['is removed anyway', [CLOUD, APP], BOTH_WAIVERS, [], { ...BOTH_WAIVERS, keptIds: ['x', 't1'] }],
-    ['stays for a lost keeper', [{}, CLOUD], { picks: ['t0'] }, [], {}],
-])('turning round a track that %s changes its own choice and no other', (_, list, choices, queued, changed) => {
-    const others = { keptIds: ['x'], waivers: OTHER_WAIVER };
-    const { members, search, verdict } = verdictOn(list, { ...others, ...choices }, queued);
-    expect(toggleFate(search, verdict, members[1])).toEqual({ ...others, ...changed });
+    ['goes', [CLOUD, CLOUD], {}, [], ['x', 't1']],
+    ['is queued', [CLOUD, CLOUD], {}, ['t1'], ['x', 't1']],
+    ['is kept too', [CLOUD, CLOUD], { keptIds: ['x', 't1'] }, [], ['x']],
+    ['stays for a reason', [CLOUD, APP], {}, [], ['x']],
+    ['is removed anyway', [CLOUD, APP], waiving('otherPlace'), [], ['x', 't1']],
+    ['stays for a lost keeper', [{}, CLOUD], { picks: ['t0'] }, [], ['x']],
+])('Keep too on a track that %s changes at most its own choice', (_, list, choices, queued, keptIds) => {
+    const { members, search, verdict } = verdictOn(list, { keptIds: ['x'], ...choices }, queued);
+    expect(toggleKept(search.keptIds, verdict, members[1])).toEqual(keptIds);
+});
+
+test.each([
+    ['no waiver', {}, ['otherPlace']],
+    ['one for this keeper', waiving('rated').waivers, ['rated', 'otherPlace']],
+    ['one for another keeper', { t1: { keeperId: 'z', risks: ['rated'] } }, ['otherPlace']],
+])('Remove anyway on a track with %s adds only the reason shown, and only for that track', (_, waivers, risks) => {
+    const { members, search, verdict } = verdictOn([CLOUD, APP, COMPUTER], { waivers });
+    const results = { search, groups: [{ members }], judge: () => verdict };
+    expect(runAtOnce(planWaiver(results, 'otherPlace', members[1])).waivers).toEqual({ t1: { keeperId: 't0', risks } });
 });
 
 test('a star moves within its group, is released by a second tap, and leaves other groups alone', () => {
