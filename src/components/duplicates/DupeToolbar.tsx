@@ -33,7 +33,7 @@ export const DupeToolbar = ({ handlers }: DupeToolbarProps) => {
             {shown.map((name) => (
                 <Touchable key={name} disabled={!handlers[name]} onPress={() => handlers[name]?.()} style={styles.item}>
                     <Icon name={TOOLBAR_ITEMS[name].icon} size={22} />
-                    <Text variant="labelSmall" maxFontSizeMultiplier={1.3} style={styles.label}>
+                    <Text variant="labelSmall" numberOfLines={1} maxFontSizeMultiplier={1.3}>
                         {TOOLBAR_ITEMS[name].label}
                     </Text>
                 </Touchable>
@@ -50,8 +50,7 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         gap: 3,
         paddingVertical: 9,
-        paddingHorizontal: 6,
+        paddingHorizontal: 2,
         borderRadius: 16,
     },
-    label: { textAlign: 'center' },
 });
