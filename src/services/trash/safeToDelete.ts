@@ -101,12 +101,12 @@ export class DeletionCheck {
         // Those of its own format go first, since only they can show that its audio differs.
         const inOwnFormat = (file: Track) => Number(file.format === track.format);
         matching.sort((a, b) => inOwnFormat(b) - inOwnFormat(a));
+        let reason: HoldReason | null = (sameSong[0] && mismatchBetween(track, sameSong[0])) ?? 'noCopy';
         for (const { id } of matching.slice(0, MAX_COMPARED)) {
-            const reason = await this.whyNot(copy, id);
-            if (!reason || reason === 'otherAudio') return reason;
+            reason = await this.whyNot(copy, id);
+            if (!reason || reason === 'otherAudio') break;
         }
-        if (matching.length > 0) return 'keeperUnreadable';
-        return (sameSong[0] && mismatchBetween(track, sameSong[0])) ?? 'noCopy';
+        return reason;
     }
 
     private async indexFiles(): Promise<Map<string | number | null, Track[]>> {

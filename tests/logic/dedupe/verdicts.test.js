@@ -63,6 +63,9 @@ test.each([
     ['otherAdvisory', { ...CLOUD, advisory: 'clean' }, { ...CLOUD, advisory: 'explicit' }],
     ['unnamed', { ...CLOUD, title: 'Track 1', album: '' }, { ...CLOUD, title: 'Track 1' }],
     ['textCut', { ...FOLDER, textMayBeCut: true }, FOLDER],
+    ['otherAdvisory', { ...CLOUD, advisory: 'clean' }, { ...CLOUD, advisory: 'explicit', album: 'Hits' }],
+    ['unnamed', CLOUD, { ...CLOUD, title: 'Track 1' }],
+    ['unnamed', { ...CLOUD, title: '07' }, { ...CLOUD, title: '07', album: '' }],
 ])('%s: beside the keeper %j, %j', (fate, keeper, other) => {
     expect(fatesOf([keeper, other])).toEqual([fate]);
     expect(fatesOf([keeper, other], waiving(fate))).toEqual(['goes']);
@@ -107,6 +110,15 @@ test.each([
         'goes',
     ]);
     expect(fatesOf([CLOUD, { ...CLOUD, [field]: a }, { ...CLOUD, [field]: a }])).toEqual(['goes', 'goes']);
+});
+
+test('an explicit and a clean copy on other albums both stay beside a keeper that is neither', () => {
+    const copies = [
+        { ...CLOUD, advisory: 'explicit', album: 'Hits' },
+        { ...CLOUD, advisory: 'clean', album: 'Radio' },
+    ];
+    expect(fatesOf([CLOUD, ...copies])).toEqual(['otherAdvisory', 'otherAdvisory']);
+    expect(fatesOf([{ ...CLOUD, advisory: 'clean' }, ...copies])).toEqual(['otherAdvisory', 'goes']);
 });
 
 test('two tracks of one album both stay when the keeper is from another', () => {
@@ -157,6 +169,7 @@ test('Remove anyway waives only the reason shown, and the next then shows', () =
 
 test.each([
     ['goes', 'Talk.mp3', { filePath: '/b/TALK 2.mp3' }],
+    ['goes', 'Talk.mp3', { filePath: '/b/Talk.mp3' }],
     ['goes', 'Talk (1).mp3', { filePath: '/b/Talk.mp3' }],
     ['speech', 'Talk 1.mp3', { filePath: '/b/Talk 2.mp3' }],
     ['speech', 'Talk.mp3', { filePath: '/b/Talk.m4a' }],

@@ -32,6 +32,12 @@ test.each([
     expect(runAtOnce(planWaiver(results, 'otherPlace', members[1])).waivers).toEqual({ t1: { keeperId: 't0', risks } });
 });
 
+test('Remove all anyway takes only the rows that show its reason, and counts the copies that go with them', () => {
+    const { members, search, verdict } = verdictOn([CLOUD, APP, APP, { ...CLOUD, rated: true }, CLOUD]);
+    const results = { search, groups: [{ members }], judge: () => verdict };
+    expect(runAtOnce(planWaiver(results, 'otherPlace'))).toEqual({ ...waiving('otherPlace'), count: 1, followers: 1 });
+});
+
 test('a star moves within its group, is released by a second tap, and leaves other groups alone', () => {
     const members = makeTracks([CLOUD, CLOUD]);
     expect(members.map((track) => togglePick(['x', 't0'], { members }, track))).toEqual([['x'], ['x', 't1']]);

@@ -171,6 +171,35 @@ describe('a file on a computer that something else needs', () => {
         expect(library.all('musicDeletions')).toEqual([]);
     });
 
+    test.each([
+        ['/Volumes/NAS/Band/First/Tide.mp3', 9, 'otherVolume'],
+        ['/Volumes/NAS/Band/First/Tide.mp3', 10, 'goes'],
+        ['/Volumes/Disk/Old/Band/First/Tide.mp3', 9, 'goes'],
+    ])('beside an entry at %s of %s bytes: %s', async (filePath, sizeBytes, fate) => {
+        const library = await TestLibrary.with([]);
+        const copy = { ...Y, filePath: '/Volumes/Disk/Band/First/Tide.mp3', sizeBytes: 9 };
+        await library.importEntries(X, copy, entry('Z', { title: 'Other', filePath, sizeBytes }));
+        expect(await fateOfY(library)).toBe(fate);
+    });
+
+    test('stays while one of two other libraries still uses it', async () => {
+        const library = await TestLibrary.with([]);
+        await library.importExport([X, Y], whole('L'));
+        for (const id of ['M', 'N']) await library.importExport([{ ...Y, cloudId: id }], whole(id));
+        await library.importExport([], whole('M'));
+        expect(await fateOfY(library)).toBe('samePath');
+    });
+
+    test('leaves the list to delete when a new entry has its path, even at another size', async () => {
+        const library = await TestLibrary.with([]);
+        await library.importEntries(X, Y);
+        await library.search();
+        await library.purge();
+        expect(await library.musicPaths('toDelete')).toEqual([Y.filePath]);
+        await library.importEntries({ ...Y, cloudId: 'Z', title: 'Other', sizeBytes: 77 });
+        expect(await library.musicPaths('toDelete')).toEqual([]);
+    });
+
     test('can go once the other library no longer uses it', async () => {
         const library = await TestLibrary.with([]);
         await library.importExport([X, Y], whole('L'));

@@ -1,10 +1,12 @@
 // A purge follows the search, but the trash deletes a file without asking only for a sure match.
 import fs from 'node:fs';
 import { openNodeSql } from '../../../scripts/node/nodeSql';
+import { mismatchBetween } from '../../../src/dedupe/purging/sureMatch';
 import { DEFAULT_RULES } from '../../../src/types/search';
 import * as make from '../../support/audioBytes';
 import { TAGS } from '../../support/entries';
 import { tallyOf, TestLibrary } from '../../support/testLibrary';
+import { makeTracks } from '../../support/tracks';
 
 const song = (fields) => make.mp3File({ ...TAGS, seconds: 30, ...fields });
 const ID3 = make.id3v2(3, { TIT2: '\0Tide', TPE1: '\0Band', TALB: '\0First' });
@@ -68,6 +70,17 @@ test.each([
     ).toEqual(held);
 });
 
+test.each([
+    [{ durationMs: 1000 }, { durationMs: 1250 }, null],
+    [{ durationMs: 1000 }, { durationMs: 1251 }, 'otherLength'],
+    [{ durationMs: 0 }, { durationMs: 0 }, 'otherLength'],
+    [{ durationMs: 0 }, { durationMs: 100 }, 'otherLength'],
+    [{ title: '' }, { title: '' }, 'unnamed'],
+])('%j and %j, either way round, differ by %s', (a, b, mismatch) => {
+    const [one, other] = makeTracks([a, b]);
+    expect([mismatchBetween(one, other), mismatchBetween(other, one)]).toEqual([mismatch, mismatch]);
+});
+
 describe.each(Object.entries(FORMATS))('%s', (format, fileWith) => {
     const [a, b] = [`a.${format}`, `b.${format}`];
 
@@ -107,6 +120,55 @@ test('a file whose audio differed stays held when its keeper goes for another en
     await library.importFolder();
     await library.purge();
     expect(await heldIn(library)).toEqual({ 'b.mp3': 'otherAudio' });
+});
+
+describe('a poorer encoding in the trash', () => {
+    const POOR = song({ kbps: 64 });
+    const JUNK = overwritten(song(), make.noise(170_000), 170_000);
+    const withTrashed = () => purged({ 'a.mp3': song(), 'b.mp3': POOR });
+
+    test('is held if its keeper has filled with junk since the purge', async () => {
+        const library = await withTrashed();
+        library.write('a.mp3', JUNK);
+        expect((await library.emptyTrash()).held).toEqual({ 'b.mp3': 'keeperDamaged' });
+    });
+
+    test('follows a keeper that is purged in its turn, so no other file stands in for that one', async () => {
+        const library = await withTrashed();
+        library.write('live.mp3', song({ album: 'Live', kbps: 320 }));
+        await library.importFolder();
+        await library.search({ criteria: ['title'] }, DEFAULT_RULES);
+        await library.purge();
+        library.write('c.mp3', song({ kbps: 32 }));
+        await library.importFolder();
+        expect(await heldIn(library)).toEqual({ 'a.mp3': 'otherAlbum', 'b.mp3': 'otherAlbum' });
+    });
+
+    test.each([
+        ['a file of junk', { 'c.mp3': JUNK }, { 'b.mp3': 'keeperDamaged' }],
+        ['a file of junk and a whole one', { 'c.mp3': JUNK, 'd.flac': FORMATS.flac() }, {}],
+        [
+            'another format, and other audio of its own size',
+            { 'c.flac': FORMATS.flac(), 'd.mp3': song({ kbps: 64, recording: 1 }) },
+            { 'b.mp3': 'otherAudio' },
+        ],
+    ])('whose keeper is gone is compared with %s', async (_, files, held) => {
+        const library = await withTrashed();
+        fs.rmSync(library.at('a.mp3'));
+        for (const [name, content] of Object.entries(files)) library.write(name, content === JUNK ? song() : content);
+        await library.importFolder();
+        for (const [name, content] of Object.entries(files)) library.write(name, content);
+        expect((await library.emptyTrash()).held).toEqual(held);
+    });
+});
+
+test('a trashed file that cannot be read is held', async () => {
+    const library = await purged({ 'a.mp3': song(), 'b.mp3': song() });
+    const { reading } = library.engine.files;
+    jest.spyOn(library.engine.files, 'reading').mockImplementation((ref, read) =>
+        ref.path === 'a.mp3' ? reading(ref, read) : Promise.reject(new Error('I/O error')),
+    );
+    expect((await library.emptyTrash()).held).toEqual({ 'b.mp3': 'unreadable' });
 });
 
 test('a keeper in a folder that cannot be read is not gone, so no other file stands in for it', async () => {
