@@ -5,7 +5,7 @@ import type { FilterRule, Keeper } from '../types/search';
 import type { Track } from '../types/track';
 import { memoizeWeakly } from '../utils/collections';
 import { formatBytes, pluralize } from '../utils/wording';
-import { bitRateOf, dayOf, dotted, formatOf, lengthOf, OWNERSHIP_LABELS, statusOf } from './trackWording';
+import { bitRateOf, dayOf, dotted, formatOf, lengthOf, OWNERSHIP_LABELS, ratingOf, statusOf } from './trackWording';
 
 /** What can tell one copy from another, the most telling first. */
 const factsOf = memoizeWeakly((track: Track) => ({
@@ -20,7 +20,7 @@ const factsOf = memoizeWeakly((track: Track) => ({
     track: track.trackNumber ? `track ${track.trackNumber}` : '',
     durationMs: lengthOf(track),
     playlists: pluralize(track.musicPlaylistIds.length, 'playlist'),
-    rated: track.rated ? 'rated' : 'not rated',
+    rating: ratingOf(track) || 'not rated',
     playCount: pluralize(track.playCount, 'play'),
     location: track.filePath ?? '',
     dateAdded: dayOf(track.dateAdded),
@@ -38,7 +38,7 @@ const EXACT: Partial<Record<Fact, (track: Track) => string>> = {
 
 const factsBehind = (field: FilterRule['field']): Fact[] => {
     if (field === 'ownership') return ['ownership', 'status'];
-    if (field === 'use') return ['playlists', 'rated', 'playCount'];
+    if (field === 'use') return ['playlists', 'rating', 'playCount'];
     return field === 'capitalisation' ? [] : [field];
 };
 

@@ -58,6 +58,12 @@ export const dotted = (parts: (string | number | boolean | null)[]): string => p
 
 export const bitRateOf = ({ bitRateKbps }: Track): string => (bitRateKbps ? `${bitRateKbps} kbps` : '');
 
+/** Empty for a track with neither stars nor love. */
+export const ratingOf = ({ stars, loved }: Track): string =>
+    [stars > 0 && pluralize(stars, 'star'), loved === null ? 'rated or loved' : loved && 'loved']
+        .filter(Boolean)
+        .join(', ');
+
 export const factsOf = (track: Track): string =>
     dotted([pluralize(track.playCount, 'play'), bitRateOf(track), dayOf(track.dateAdded)]);
 
@@ -73,6 +79,7 @@ export const copyFactsOf = (track: Track): string => {
         track.advisory,
         track.video && 'video',
         OWNERSHIP_LABELS[track.ownership],
+        ratingOf(track),
         track.source === 'export' && pluralize(track.playCount, 'play'),
         track.source === 'export' && !track.filePath && dayOf(track.dateAdded),
     ]);

@@ -17,6 +17,8 @@ export const isWhole = (track: Track): boolean => !isLost(track) && !track.damag
 
 export const ownershipRank = ({ ownership }: Track): number => OWNERSHIPS.indexOf(ownership);
 
+export const isRated = ({ stars, loved }: Track): boolean => stars > 0 || loved !== false;
+
 export const isLossless = ({ format }: Track): boolean =>
     format === 'alac' || format === 'flac' || format === 'wav' || format === 'aiff';
 

@@ -11,6 +11,7 @@ import {
     momentOf,
     OWNERSHIP_LABELS,
     playlistNamesOf,
+    ratingOf,
     statusOf,
 } from '../content/trackWording';
 import { useShortcuts } from '../hooks/useShortcuts';
@@ -45,7 +46,6 @@ const notesOn = (track: Track): string =>
         track.video && 'video',
         track.speech && 'speech',
         OWNERSHIP_LABELS[track.ownership],
-        track.rated && 'rated or loved',
         track.textMayBeCut && 'title or album may be cut short',
     ]
         .filter(Boolean)
@@ -92,6 +92,7 @@ export const TrackInfoPage = ({ route, navigation }: PageProps<'TrackInfo'>) => 
                     ['Track', String(track.trackNumber ?? NOT_SET)],
                     ['Duration', lengthOf(track)],
                     ['Plays', formatCount(track.playCount)],
+                    ['Rating', ratingOf(track) || NOT_SET],
                     ['Added', dayOf(track.dateAdded)],
                 ]}
             />

@@ -13,7 +13,7 @@ export interface RecordingTag<T = string | number | boolean> {
     none: null | false;
     /**
      * When two tracks are in doubt:
-     * - `differsOnAlbum`: they name the same album, and each has a value, and those differ;
+     * - `differsOnAlbum`: they name the same album or none, and each has a value, and those differ;
      * - `conflicts`: each has a value, and those differ;
      * - `differs`: that, or only one has a value;
      * - `isSet`: either has a value.
@@ -131,6 +131,10 @@ const TABLE = {
         when: 'isSet',
         doubt: 'speech',
     },
+    /** The recording's own code. */
+    isrc: { inFile: { isrc: plain }, inExport: {}, none: null, when: 'conflicts', doubt: 'otherIsrc' },
+    /** More than two channels, which a file's own stream says. */
+    surround: { inFile: {}, inExport: {}, none: false, when: 'differs', doubt: 'surround' },
 } as const satisfies Record<string, RecordingTag>;
 
 export type RecordingTagName = keyof typeof TABLE;

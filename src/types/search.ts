@@ -53,7 +53,17 @@ export const DEFAULT_RULES: readonly FilterRule[] = [
 ];
 
 /** Why two tracks with matching tags may still be different recordings. Identical bytes remove any doubt. */
-const DOUBTS = ['otherTrack', 'otherAdvisory', 'otherVersion', 'video', 'textCut', 'speech', 'unnamed'] as const;
+const DOUBTS = [
+    'otherTrack',
+    'otherAdvisory',
+    'otherVersion',
+    'otherIsrc',
+    'video',
+    'surround',
+    'textCut',
+    'speech',
+    'unnamed',
+] as const;
 export type Doubt = (typeof DOUBTS)[number];
 
 /** What could be lost with a copy even if its keeper is the same recording. */

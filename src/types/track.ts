@@ -8,7 +8,7 @@ export const OWNERSHIPS = ['notInLibrary', 'appleMusic', 'protected', 'owned'] a
 export type Ownership = (typeof OWNERSHIPS)[number];
 
 /** The stored format whose readers fill in every field of a track. */
-const TRACK_FORMAT = 3;
+const TRACK_FORMAT = 4;
 
 export type AudioFormat = 'mp3' | 'aac' | 'vorbis' | 'opus' | 'alac' | 'flac' | 'wav' | 'aiff' | 'other';
 
@@ -22,6 +22,8 @@ export interface Tags extends RecordingTags {
     bitRateKbps: number | null;
     /** Null when unknown. */
     format: AudioFormat | null;
+    /** Given by hand, out of 5. 0 when there are none. */
+    stars: number;
 }
 
 export interface FileTags extends Tags {
@@ -29,6 +31,8 @@ export interface FileTags extends Tags {
     damaged: boolean;
     /** A wav that is called damaged only for its zeros. */
     mayBeSilence: boolean;
+    /** An mp3 whose bit rate follows the sound. False for every other format. */
+    variableBitRate: boolean;
 }
 
 export interface Track extends FileTags {
@@ -58,20 +62,23 @@ export interface Track extends FileTags {
     /** The ids of the libraries in which an entry that has no record here needs the same file. */
     pathUsedBy: readonly string[];
     ownership: Ownership;
-    /** Loved, a favourite or rated by hand, in Music. */
-    rated: boolean;
+    /** Loved or a favourite, in Music. Null where format 3 stored only that the entry was loved or had stars. */
+    loved: boolean | null;
     /** The export's Library Persistent ID, or empty if it has none. Null for a file. */
     libraryId: string | null;
     /** The Date of the export that the record was last read from, in seconds since 1970. 0 if there is none. */
     exportedAt: number;
     /** The owner's own playlists in Music that hold the entry. */
     musicPlaylistIds: readonly string[];
-    /** The stored format of the release that last read the file or the entry. Ask `isFromOlderFormat`. */
+    /** The stored format of the release that last read the file or the entry. */
     readByFormat: number;
 }
 
 /** Such a record holds defaults for what that format's readers passed over, until its file or its export is read again. */
 export const isFromOlderFormat = (track: Track): boolean => track.readByFormat < TRACK_FORMAT;
+
+/** An export's entry whose rating, ownership and speech flags are unknown: formats 1 and 2 did not read them. */
+export const isPartialEntry = (track: Track): boolean => track.readByFormat < 3 && track.source === 'export';
 
 export type SortField =
     'title' | 'artist' | 'album' | 'durationMs' | 'bitRateKbps' | 'playCount' | 'dateAdded' | 'status' | 'importOrder';
@@ -85,9 +92,11 @@ export interface TrackOrder {
 export const TRACK_DEFAULTS = {
     bitRateKbps: null,
     format: null,
+    stars: 0,
     ...withRecordingTags({}, () => null),
     damaged: false,
     mayBeSilence: false,
+    variableBitRate: false,
     sizeBytes: null,
     playCount: 0,
     rootId: null,
@@ -101,7 +110,7 @@ export const TRACK_DEFAULTS = {
     aliasCount: 0,
     pathUsedBy: [],
     ownership: 'owned',
-    rated: false,
+    loved: false,
     libraryId: null,
     exportedAt: 0,
     musicPlaylistIds: [],

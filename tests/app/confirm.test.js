@@ -44,7 +44,7 @@ test('Remove all anyway asks first, waives only its own reason, and the next one
         { title, bitRateKbps: 320 },
         { title, musicPlaylistIds: ['A'], ...fields },
     ];
-    await app.importTracks([...pair('Tide'), ...pair('Ebb', { rated: true })], { libraryId: 'L', whole: true });
+    await app.importTracks([...pair('Tide'), ...pair('Ebb', { loved: true })], { libraryId: 'L', whole: true });
     await openConfirm();
     await app.tap(/^2 tracks stay: in a playlist in Music/);
     await app.sees('In "Playlist A" in Music, and the keeper is not');
@@ -60,7 +60,7 @@ test('Remove all anyway asks first, waives only its own reason, and the next one
     await app.seesNo('Remove all anyway');
     await app.tap('Purge');
     await app.seesFact('Cloud, to a new playlist: 1');
-    await app.sees(/^1 track stays: rated or loved/);
+    await app.sees(/^1 track stays: more stars/);
 });
 
 test('a copy names the second keeper that it goes for, and Remove anyway on that one says that both go', async () => {

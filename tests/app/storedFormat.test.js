@@ -27,14 +27,16 @@ const TRACK_SINCE_2 = {
     ...{ version: null, subtitle: null, speech: false, mayBeSilence: false },
     ...{ rated: false, aliasCount: 0, pathUsedBy: [] },
 };
+const TRACK_SINCE_3 = { stars: 0, variableBitRate: false, isrc: null, surround: false };
 const RISKS_OF_FORMAT_2 = [
     ...['otherPlace', 'keeperOnlyInApp', 'keeperDamaged', 'keeperNotOwned', 'inMusicPlaylist'],
     ...['otherTrack', 'otherAdvisory', 'video', 'textCut', 'unnamed'],
 ];
 
+const fromFormat3 = ({ rated, ...track }) => ({ ...track, ...TRACK_SINCE_3, loved: rated ? null : false });
+
 const fromFormat2 = ({ titleMayBeCut = false, samePathIds = [], appleMusic, ...track }) => ({
-    ...track,
-    ...TRACK_SINCE_2,
+    ...fromFormat3({ ...track, ...TRACK_SINCE_2 }),
     textMayBeCut: titleMayBeCut,
     samePathCount: samePathIds.length,
     ownership: appleMusic ? 'appleMusic' : 'owned',
@@ -80,6 +82,16 @@ const expectedOfFormat2 = () => {
     };
 };
 
+const expectedOfFormat3 = () => {
+    const stored = jsonOf(3, 'expected');
+    return {
+        ...stored,
+        tracks: stored.tracks.map(fromFormat3),
+        trash: stored.trash.map((entry) => ({ ...entry, track: fromFormat3(entry.track) })),
+        musicDeletions: stored.musicDeletions.map((deletion) => ({ ...deletion, track: fromFormat3(deletion.track) })),
+    };
+};
+
 const install = async (format) => {
     // The clock runs on from the day of the fixture, so that its trash is never old.
     const [now, shift] = [Date.now, Date.now() - Date.parse(jsonOf(format, 'expected').trash[0].trashedAt)];
@@ -110,7 +122,7 @@ const restoresAndFindsItsFiles = async () => {
 test.each([
     [1, expectedOfFormat1()],
     [2, expectedOfFormat2()],
-    [3, jsonOf(3, 'expected')],
+    [3, expectedOfFormat3()],
 ])(
     'format %d opens with every key of every record and setting, before and after the first write',
     async (format, expected) => {

@@ -3,7 +3,7 @@ import { RECORDING_TAGS, type NamedTag, type RecordingValue } from '../../types/
 import type { Doubt } from '../../types/search';
 import type { Track } from '../../types/track';
 import { memoize } from '../../utils/collections';
-import { caselessKey, isBlank, sameText } from '../matching/matchText';
+import { caselessKey, sameText } from '../matching/matchText';
 import { isUnnamedTrack } from './standIns';
 import { fileNameOf } from '../trackKinds';
 
@@ -13,8 +13,6 @@ const areEqual = (a: RecordingValue, b: RecordingValue): boolean =>
 const conflict = (a: RecordingValue, b: RecordingValue): boolean => !!a && !!b && !areEqual(a, b);
 
 const valueOf = (track: Track, { name, assumed }: NamedTag): RecordingValue => track[name] ?? assumed ?? null;
-
-const onSameAlbum = (a: Track, b: Track): boolean => sameText(a.album, b.album) && !isBlank(a.album);
 
 const COPY_NUMBER = / (?:\d{1,2}|\(\d{1,2}\))$/;
 
@@ -35,7 +33,9 @@ const raisesDoubt = (tag: NamedTag, a: Track, b: Track): boolean => {
         case 'differs':
             return !areEqual(a[tag.name], b[tag.name]);
         default:
-            return conflict(valueOf(a, tag), valueOf(b, tag)) && (tag.when === 'conflicts' || onSameAlbum(a, b));
+            return (
+                conflict(valueOf(a, tag), valueOf(b, tag)) && (tag.when === 'conflicts' || sameText(a.album, b.album))
+            );
     }
 };
 
@@ -54,7 +54,7 @@ export const doubtsBetween = (a: Track, b: Track): Doubt[] => {
 
 const DISPUTABLE = RECORDING_TAGS.filter(({ when }) => when === 'conflicts' || when === 'differsOnAlbum');
 
-/** Tells whether another of `members` contradicts a track's value: for a number, another on its own album. */
+/** Tells whether another of `members` contradicts a track's value: for a number, another on its album, or like it on none. */
 const contradictionsAmong = (members: readonly Track[], tag: NamedTag): ((track: Track) => boolean) => {
     const albumKey = memoize(caselessKey);
     const scopeOf = (track: Track): string => (tag.when === 'conflicts' ? 'any album' : albumKey(track.album));
@@ -62,8 +62,8 @@ const contradictionsAmong = (members: readonly Track[], tag: NamedTag): ((track:
     const disputed = new Set<string>();
     for (const track of members) {
         const value = valueOf(track, tag);
-        const scope = value ? scopeOf(track) : '';
-        if (!scope) continue;
+        if (!value) continue;
+        const scope = scopeOf(track);
         if (conflict(values.get(scope) ?? null, value)) disputed.add(scope);
         values.set(scope, value);
     }

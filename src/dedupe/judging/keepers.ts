@@ -7,12 +7,20 @@ import { isLost, ownershipRank } from '../trackKinds';
 /** One of the values that a rule compares, in turn. */
 type Rank = (track: Track, members: readonly Track[]) => number | string;
 
+/** An entry that is only known to be loved or to have stars ranks between the two. */
+const loveRank: Rank = ({ loved }) => (loved === null ? 0.5 : Number(loved));
+
 const ranksOf = (field: FilterRule['field'], criteria: Search['criteria'], library: readonly Track[]): Rank[] => {
     switch (field) {
         case 'ownership':
             return [(track) => 2 * ownershipRank(track) + Number(track.status !== 'cloud')];
         case 'use':
-            return [(track) => 2 * track.musicPlaylistIds.length + Number(track.rated), (track) => track.playCount];
+            return [
+                (track) => track.musicPlaylistIds.length,
+                loveRank,
+                (track) => track.stars,
+                (track) => track.playCount,
+            ];
         case 'capitalisation':
             return capitalisationRanks(criteria, library);
         default:

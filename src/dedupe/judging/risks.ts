@@ -1,15 +1,20 @@
 import { MUSIC_ROOT } from '../../types/files';
 import type { Risk } from '../../types/search';
-import { isFromOlderFormat, type Track } from '../../types/track';
+import { isPartialEntry, type Track } from '../../types/track';
 import { doubtsAmong, doubtsBetween } from './doubts';
-import { haveSameDigest, isLost, ownershipRank } from '../trackKinds';
+import { haveSameDigest, isLost, isRated, ownershipRank } from '../trackKinds';
 
 const isInSamePlace = (copy: Track, keeper: Track): boolean =>
     copy.status === 'local'
         ? keeper.status === 'local'
         : !copy.onComputer || (keeper.onComputer && keeper.libraryId === copy.libraryId);
 
-const awaitsImport = (track: Track): boolean => isFromOlderFormat(track) && track.source === 'export';
+/** For a copy that has stars or is loved. Format 3 did not store which, so two such entries can't be compared. */
+const ratingLoss = (copy: Track, keeper: Track): Risk | null => {
+    if (!isRated(keeper)) return 'rated';
+    if (copy.loved === null || keeper.loved === null) return 'awaitsImport';
+    return copy.stars > keeper.stars || (copy.loved && !keeper.loved) ? 'rated' : null;
+};
 
 /** The ids of the owner's playlists in Music that hold the copy and not the keeper. */
 export const playlistsLacking = (copy: Track, keeper: Track): string[] => {
@@ -28,9 +33,11 @@ const lossesWith = (copy: Track, keeper: Track): Risk[] => {
     if (copy.ownership !== keeper.ownership && ownershipRank(copy) > ownershipRank(keeper))
         losses.push('keeperNotOwned');
     if (copy.musicPlaylistIds.length > 0 && playlistsLacking(copy, keeper).length > 0) losses.push('inMusicPlaylist');
-    if (copy.rated && !keeper.rated) losses.push('rated');
+    const rating = isRated(copy) ? ratingLoss(copy, keeper) : null;
+    if (rating === 'rated') losses.push(rating);
     // No import would refresh a lost track, and it has no file or place in Music to lose.
-    if ((awaitsImport(copy) || awaitsImport(keeper)) && !isLost(copy)) losses.push('awaitsImport');
+    if ((rating === 'awaitsImport' || isPartialEntry(copy) || isPartialEntry(keeper)) && !isLost(copy))
+        losses.push('awaitsImport');
     return losses;
 };
 

@@ -1,5 +1,5 @@
 import type { MusicDeletion, Playlist } from '../../types/records';
-import { isFromOlderFormat, type Track } from '../../types/track';
+import { isPartialEntry, type Track } from '../../types/track';
 import { forEachInSteps, type Steps } from '../../utils/steps';
 import type { Purged } from './purgePlan';
 import { playlistsLacking, risksBetween } from '../judging/risks';
@@ -44,7 +44,7 @@ export const staysListed = (before: Purged, after: Purged): boolean => {
         (field) => before.track[field] === after.track[field] && before.keeper[field] === after.keeper[field],
     );
     // A risk that was there before was waived, unless the release that listed the copy may not have known of it.
-    const waived = isFromOlderFormat(before.track) && !isFromOlderFormat(after.track) ? [] : listRisks(before);
+    const waived = isPartialEntry(before.track) && !isPartialEntry(after.track) ? [] : listRisks(before);
     return (
         isWithin(listRisks(after), waived) &&
         isWithin(playlistsLacking(after.track, after.keeper), playlistsLacking(before.track, before.keeper)) &&

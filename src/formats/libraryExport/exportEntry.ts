@@ -8,7 +8,7 @@ import { timestamp, trimmed, wholeNumber, type PlistValues } from './plistValues
 export interface ExportEntry
     extends
         Tags,
-        Pick<Track, 'sizeBytes' | 'playCount' | 'cloudId' | 'ownership' | 'rated' | 'musicPlaylistIds' | 'exactPath'> {
+        Pick<Track, 'sizeBytes' | 'playCount' | 'cloudId' | 'ownership' | 'loved' | 'musicPlaylistIds' | 'exactPath'> {
     dateAdded: string | null;
     inCloud: boolean;
     location: string | null;
@@ -135,7 +135,9 @@ export const toEntry = (values: PlistValues, listedAs: string): ExportEntry | Ex
         cloudId,
         inCloud: type === 'remote' || type === 'url',
         ownership: ownershipOf(values, type, kind, path),
-        rated: LOVE_KEYS.some(isSet) || (!!rating && !isSet('Rating Computed')),
+        // Rating is out of 100, and Music can give half stars.
+        stars: rating && !isSet('Rating Computed') ? Math.min(5, Math.ceil(rating / 10) / 2) : 0,
+        loved: LOVE_KEYS.some(isSet),
         location: location || null,
         exactPath: path === location ? null : path,
         musicPlaylistIds: TRACK_DEFAULTS.musicPlaylistIds,

@@ -1,4 +1,4 @@
-import { isFromOlderFormat } from '../../types/track';
+import { isPartialEntry } from '../../types/track';
 import { checkFiles } from './deadCheck';
 import { countSharedFiles } from '../importing/sharedFiles';
 import type { Job } from '../operations/job';
@@ -11,7 +11,7 @@ export const checkLibrary = async (context: LibraryContext, job: Job): Promise<v
     // An import does this for the entries that it reads, unless it was killed or an older release ran it.
     // It comes first, and can't be cancelled, so that no purge gets ahead of it.
     const isUnfinished = context.catalog.all('musicLibraries').some(({ unfinished }) => unfinished);
-    if (isUnfinished || context.catalog.all('tracks').some((track) => track.onComputer && isFromOlderFormat(track))) {
+    if (isUnfinished || context.catalog.all('tracks').some((track) => track.onComputer && isPartialEntry(track))) {
         await countSharedFiles(context.catalog);
     }
     await checkFiles(context, job, 'quick');

@@ -5,7 +5,7 @@ import { UnreadableAudio } from '../../formats/audioTags/byteWindow';
 import { isInBin } from '../../formats/fileNames';
 import type { FileRef } from '../../types/files';
 import { withRecordingTags } from '../../types/recordingTags';
-import { TRACK_DEFAULTS, type FileTags, type Track } from '../../types/track';
+import { isPartialEntry, TRACK_DEFAULTS, type FileTags, type Track } from '../../types/track';
 import { nullUnlessCancelled } from '../../utils/steps';
 import { refreshOf } from '../catalog/recordRefresh';
 import type { LibraryContext } from '../catalog/libraryContext';
@@ -32,7 +32,7 @@ export const readFileFacts = (
 /** Music keeps tags that a file can't hold, so an export's entry keeps its own text where the file has none. */
 export const withFacts = <T extends FileTags & Pick<Track, 'source'>>(track: T, facts: FileFacts): T & FileFacts => {
     if (track.source === 'file') return { ...track, ...facts };
-    const read = { ...facts };
+    const read = { ...facts, stars: Math.max(facts.stars, track.stars) };
     for (const field of ['title', 'artist', 'album'] as const) if (isBlank(facts[field])) read[field] = track[field];
     return { ...track, ...withRecordingTags(read, ({ name }) => facts[name] || track[name]) };
 };
@@ -60,8 +60,8 @@ export const rereadRecord = async (
                 throw error;
             },
         );
-        // An export's entry also needs its export to be read again.
-        if (track.source === 'file') read.readByFormat = TRACK_DEFAULTS.readByFormat;
+        // Such an entry also needs its export to be read again.
+        if (!isPartialEntry(track)) read.readByFormat = TRACK_DEFAULTS.readByFormat;
     }
     return shallow(read, track) ? track : { ...read, digest: null };
 };

@@ -2,7 +2,7 @@ import { sameText } from '../../dedupe/matching/matchText';
 import { isLost } from '../../dedupe/trackKinds';
 import type { ExportEntry } from '../../formats/libraryExport/exportEntry';
 import type { LibraryExport } from '../../formats/libraryExport/readLibraryExport';
-import { isFromOlderFormat, TRACK_DEFAULTS, type Track } from '../../types/track';
+import { isPartialEntry, TRACK_DEFAULTS, type Track } from '../../types/track';
 import { forEachInSteps, type Steps } from '../../utils/steps';
 import type { ExportHeader } from './exportRecords';
 
@@ -26,7 +26,7 @@ export function* matchEntries(tracks: readonly Track[], { entries, libraryId }: 
     yield* forEachInSteps(tracks, (track) => {
         if (track.cloudId) byId.set(track.cloudId, track);
         if (!track.filePath || track.rootId || track.source !== 'export') return;
-        const isOurs = track.libraryId === libraryId || isLost(track) || (!track.libraryId && isFromOlderFormat(track));
+        const isOurs = track.libraryId === libraryId || isLost(track) || (!track.libraryId && isPartialEntry(track));
         (isOurs ? byPath : ofOtherLibraries).set(track.filePath, track);
     });
 
@@ -54,7 +54,8 @@ export function* matchEntries(tracks: readonly Track[], { entries, libraryId }: 
         skipped.add(entry);
         if (isElsewhere || (holder && !sameText(holder.title, entry.title))) neededPaths.add(entry.location);
         if (!holder) return;
-        holder.rated ||= entry.rated;
+        holder.stars = Math.max(holder.stars, entry.stars);
+        holder.loved ||= entry.loved;
         holder.musicPlaylistIds = [...new Set(holder.musicPlaylistIds.concat(entry.musicPlaylistIds))];
     });
     return matches;

@@ -35,11 +35,22 @@ const SEARCH = {
 };
 
 /** In format 2, "Remove anyway" waived every risk that the app then knew. */
-const NEWER_RISKS: Risk[] = ['rated', 'otherVolume', 'awaitsImport', 'otherVersion', 'speech'];
-const waiversOf = (overrides: Record<string, string>) => {
-    const risks = RISKS.filter((risk) => !NEWER_RISKS.includes(risk));
-    return Object.fromEntries(Object.entries(overrides).map(([trackId, keeperId]) => [trackId, { keeperId, risks }]));
-};
+const RISKS_OF_FORMAT_2: Risk[] = [
+    'otherPlace',
+    'keeperOnlyInApp',
+    'keeperDamaged',
+    'keeperNotOwned',
+    'inMusicPlaylist',
+    'otherTrack',
+    'otherAdvisory',
+    'video',
+    'textCut',
+    'unnamed',
+];
+const waiversOf = (overrides: Record<string, string>) =>
+    Object.fromEntries(
+        Object.entries(overrides).map(([trackId, keeperId]) => [trackId, { keeperId, risks: RISKS_OF_FORMAT_2 }]),
+    );
 
 const asObject = <T>(
     schema: v.GenericSchema<unknown, NoInfer<T>>,

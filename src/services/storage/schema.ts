@@ -6,6 +6,7 @@ const TABLES = [
     ['tracks', 'searches', 'playlists', 'intentionalSets', 'operations', 'folders', 'trash'],
     ['removals', 'musicDeletions', 'musicLibraries', 'importFailures', 'damagedRows'],
     ['unfinishedWork'],
+    [],
 ];
 
 export const CURRENT_FORMAT = TABLES.length;

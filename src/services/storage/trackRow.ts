@@ -2,6 +2,9 @@ import { isInBin } from '../../formats/fileNames';
 import { RECORDING_TAGS, withRecordingTags } from '../../types/recordingTags';
 import { OWNERSHIPS, STATUSES, type Track } from '../../types/track';
 
+/** By stored number. Format 3 wrote 1 for an entry that was loved or had stars. */
+const LOVE_CODES = [false, null, true];
+
 /** Tracks are nearly all of the data, and field names would be over half of what each launch reads. */
 export const encodeTrack = (track: Track) =>
     [
@@ -31,12 +34,14 @@ export const encodeTrack = (track: Track) =>
         track.aliasCount,
         track.pathUsedBy,
         track.ownership,
-        Number(track.rated),
+        LOVE_CODES.indexOf(track.loved),
         track.libraryId,
         track.exportedAt,
         track.musicPlaylistIds,
         track.readByFormat,
         Number(track.mayBeSilence),
+        track.stars,
+        Number(track.variableBitRate),
     ] as const;
 
 type TrackRow = ReturnType<typeof encodeTrack>;
@@ -65,6 +70,7 @@ const fromRow = (row: TrackRow): Track =>
             format: row[16],
             damaged: row[18] === 1,
             mayBeSilence: row[31] === 1,
+            variableBitRate: row[33] === 1,
             digest: row[19],
             onComputer: row[20] === 1,
             exactPath: row[21],
@@ -72,7 +78,8 @@ const fromRow = (row: TrackRow): Track =>
             aliasCount: row[23],
             pathUsedBy: row[24].length > 0 ? row[24] : NO_IDS,
             ownership: row[25],
-            rated: row[26] === 1,
+            stars: row[32] ?? 0,
+            loved: LOVE_CODES[row[26]],
             libraryId: row[27],
             exportedAt: row[28],
             musicPlaylistIds: row[29].length > 0 ? row[29] : NO_IDS,
@@ -114,7 +121,7 @@ const upgraded = (data: unknown): TrackRow => {
         0, // aliasCount
         NO_IDS, // pathUsedBy
         appleMusic ? 'appleMusic' : 'owned',
-        0, // rated
+        0, // loved
         libraryId ?? (isEntry ? '' : null),
         exportedAt,
         musicPlaylistIds,
@@ -133,7 +140,8 @@ const isSound = (track: Track): boolean =>
     typeof track.artist === 'string' &&
     typeof track.album === 'string' &&
     (track.filePath === null || typeof track.filePath === 'string') &&
-    Number.isFinite(track.durationMs + track.playCount + track.importOrder + track.readByFormat) &&
+    Number.isFinite(track.durationMs + track.playCount + track.importOrder + track.readByFormat + track.stars) &&
+    track.loved !== undefined &&
     (track.source === 'export' || track.source === 'file') &&
     STATUSES.includes(track.status) &&
     OWNERSHIPS.includes(track.ownership) &&

@@ -87,7 +87,7 @@ test('Best capitalisation follows the rest of the library for an artist, and not
 
 test.each([
     ['ownership', [{ ownership: 'notInLibrary' }, { ownership: 'appleMusic' }, { ownership: 'protected' }, {}]],
-    ['use', [{}, { playCount: 9 }, { rated: true }, { musicPlaylistIds: ['a'] }, { musicPlaylistIds: ['a', 'b'] }]],
+    ['use', [{}, { playCount: 9 }, { loved: true }, { musicPlaylistIds: ['a'] }, { musicPlaylistIds: ['a', 'b'] }]],
 ])('by %s each of %j beats those before it', (field, list) => {
     for (let last = 1; last < list.length; last++)
         expect(keeperAmong(list.slice(0, last + 1), [`${field}:max`])).toBe(`t${last} by ${field}`);

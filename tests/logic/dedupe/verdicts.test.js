@@ -30,18 +30,18 @@ test.each([
     ['goes', { ...CLOUD, ownership: 'appleMusic' }, { ...CLOUD, ownership: 'appleMusic' }],
     ['goes', { ...CLOUD, musicPlaylistIds: ['a', 'b'] }, { ...CLOUD, musicPlaylistIds: ['b'] }],
     ['goes', { ...CLOUD, trackNumber: 1 }, { ...CLOUD, trackNumber: 4, album: 'Hits' }],
-    ['goes', { ...CLOUD, trackNumber: 1, album: '' }, { ...CLOUD, trackNumber: 4, album: '' }],
+    ['otherTrack', { ...CLOUD, trackNumber: 1, album: '' }, { ...CLOUD, trackNumber: 4, album: '' }],
     ['goes', CLOUD, { ...CLOUD, trackNumber: 4, advisory: 'clean' }],
     ['goes', CLOUD, { ...CLOUD, discNumber: 1 }],
     ['goes', { ...CLOUD, trackNumber: 'a1', version: 'LIVE' }, { ...CLOUD, trackNumber: 'A1', version: 'Live' }],
     ['goes', { ...FOLDER, damaged: true, mayBeSilence: true }, { ...FOLDER, damaged: true, mayBeSilence: true }],
-    ['goes', { ...CLOUD, rated: true }, { ...CLOUD, rated: true, ownership: 'protected' }],
+    ['goes', { ...CLOUD, loved: true }, { ...CLOUD, loved: true, ownership: 'protected' }],
     ['goes', { ...FOLDER, source: 'file', readByFormat: 2 }, FOLDER],
     ['goes', CLOUD, { readByFormat: 2 }],
     ['keeperDamaged', { ...FOLDER, damaged: true, mayBeSilence: true }, { ...FOLDER, damaged: true }],
     ['keeperNotOwned', { ...COMPUTER, ownership: 'protected' }, COMPUTER],
     ['keeperNotOwned', { ...CLOUD, ownership: 'notInLibrary' }, { ...CLOUD, ownership: 'appleMusic' }],
-    ['rated', CLOUD, { ...CLOUD, rated: true }],
+    ['rated', CLOUD, { ...CLOUD, loved: true }],
     ['awaitsImport', { ...CLOUD, readByFormat: 2 }, CLOUD],
     ['awaitsImport', CLOUD, { ...CLOUD, readByFormat: 1 }],
     ['otherVolume', COMPUTER, { ...COMPUTER, aliasCount: 1 }],
@@ -162,7 +162,7 @@ test.each(['07', '1-03', 'Title', 'Spur'])('%s names nothing, unless its album i
 });
 
 test('Remove anyway waives only the reason shown, and the next then shows', () => {
-    const list = [CLOUD, { ...COMPUTER, rated: true }];
+    const list = [CLOUD, { ...COMPUTER, loved: true }];
     const fates = [[], ['otherPlace'], ['otherPlace', 'rated']].flatMap((risks) => fatesOf(list, waiving(...risks)));
     expect(fates).toEqual(['otherPlace', 'rated', 'goes']);
 });
@@ -220,7 +220,7 @@ describe('copies that stay are compared with each other', () => {
     ])('%s', (_, list, choices, fates) => expect(fatesOf([CLOUD, ...list], choices)).toEqual(fates));
 
     test('but not with a queued one', () => {
-        const loved = { ...CLOUD, rated: true };
+        const loved = { ...CLOUD, loved: true };
         expect(fatesOf([CLOUD, loved, loved], {}, ['t1'])).toEqual(['queued', 'rated']);
     });
 
@@ -239,7 +239,7 @@ describe('copies that stay are compared with each other', () => {
 
         const { members, verdict } = verdictOn(many((index) => ({ ...FOLDER, trackNumber: index + 1 })));
         let reads = 0;
-        for (const track of members) Object.defineProperty(track, 'rated', { get: () => !++reads });
+        for (const track of members) Object.defineProperty(track, 'loved', { get: () => !++reads });
         expect(members.filter((track) => verdict.fateOf(track).outcome === 'goes')).toEqual([]);
         expect(reads).toBeLessThan(40 * members.length);
     });

@@ -8,7 +8,7 @@ import { OWNERSHIPS } from '../../../src/types/track';
 import { makeTracks } from '../../support/tracks';
 
 const MB = 2 ** 20;
-const NOT_IN_EXPORTS = { textMayBeCut: false, version: null, subtitle: null };
+const NOT_IN_EXPORTS = { textMayBeCut: false, version: null, subtitle: null, isrc: null, surround: false };
 const XML = exportXml(makeTracks([{ title: 'Salt & Été', filePath: '/Music/a+b c.mp3' }]));
 
 const read = (content, onProgress = async () => undefined) => {
@@ -63,7 +63,10 @@ describe('entries', () => {
             cloudId: null,
             inCloud: true,
             ownership: 'notInLibrary',
-            rated: false,
+            stars: 0,
+            loved: false,
+            isrc: null,
+            surround: false,
             ...NOT_IN_EXPORTS,
             speech: false,
             location: null,
@@ -167,9 +170,13 @@ describe('entries', () => {
             { Kind: 'Purchased AAC audio file', Genre: 'Rock' },
             { ownership: 'owned', speech: false },
         ],
-        [{ Rating: 60 }, { rated: true }],
-        [{ Favorited: true }, { rated: true }],
-        [{ Rating: 60, 'Rating Computed': true, 'Album Loved': true }, { rated: false }],
+        [{ Rating: 60 }, { stars: 3, loved: false }],
+        [{ Rating: 70 }, { stars: 3.5 }],
+        [{ Favorited: true }, { stars: 0, loved: true }],
+        [
+            { Rating: 60, 'Rating Computed': true, 'Album Loved': true },
+            { stars: 0, loved: false },
+        ],
         [{ Genre: 'Voice Memo' }, { speech: true }],
         [{ Kind: 'Audible file' }, { speech: true }],
         [{ 'Track Number': 'B1' }, { trackNumber: 'B1' }],
@@ -334,7 +341,8 @@ describe('any export', () => {
         playCount: fc.nat(),
         cloudId: orNull(count.map(String)),
         ownership: fc.constantFrom(...OWNERSHIPS),
-        rated: fc.boolean(),
+        stars: fc.integer({ min: 0, max: 5 }),
+        loved: fc.boolean(),
         speech: fc.boolean(),
         musicPlaylistIds: fc.subarray(['P1', 'P2', 'P3']),
         inCloud: fc.boolean(),

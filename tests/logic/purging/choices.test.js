@@ -33,7 +33,7 @@ test.each([
 });
 
 test('Remove all anyway takes only the rows that show its reason, and counts the copies that go with them', () => {
-    const { members, search, verdict } = verdictOn([CLOUD, APP, APP, { ...CLOUD, rated: true }, CLOUD]);
+    const { members, search, verdict } = verdictOn([CLOUD, APP, APP, { ...CLOUD, loved: true }, CLOUD]);
     const results = { search, groups: [{ members }], judge: () => verdict };
     expect(runAtOnce(planWaiver(results, 'otherPlace'))).toEqual({ ...waiving('otherPlace'), count: 1, followers: 1 });
 });

@@ -213,7 +213,7 @@ describe('a file on a computer that something else needs', () => {
     test.each([
         [{ title: 'Hidden track' }, 'samePath'],
         [{ musicPlaylistIds: ['P'] }, 'inMusicPlaylist'],
-        [{ rated: true }, 'rated'],
+        [{ loved: true }, 'rated'],
         [{ title: 'TIDE' }, 'goes'],
     ])('with a second entry for its path that has %j: %s', async (fields, fate) => {
         const library = await TestLibrary.with([]);
@@ -298,7 +298,7 @@ describe('a cloud copy that was queued despite a playlist', () => {
         [1, { trackNumber: 4 }, 3],
         [1, { title: 'TIDE' }, 3],
         [0, { durationMs: 4000 }, 3],
-        [0, { rated: true }, 3],
+        [0, { loved: true }, 3],
         [0, { musicPlaylistIds: ['P', 'Q'] }, 3],
         [0, {}, 2],
     ])(
