@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { Job } from '../../src/services/operations/job';
 import { openedEngine } from '../../src/store/session';
@@ -15,8 +15,6 @@ test('the switch on Duplicates re-forms the groups, states its effect and is ann
     await app.importTracks(LIBRARY);
     await app.search();
     await app.sees('Ignoring case finds 1 more copy');
-    // Until it has faded out, the progress card's own switch announces too.
-    await waitFor(() => expect(screen.queryAllByTestId('overlay', { includeHiddenElements: true })).toHaveLength(0));
     await app.flip('Case-sensitive');
     expect(app.titles()).toEqual(['Tide', 'Tide']);
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Now respecting case: 1 group');

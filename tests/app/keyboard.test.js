@@ -1,5 +1,5 @@
 // The other suites run without this native module, as Expo Go does.
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { requireNativeModule } from 'expo';
 import * as app from '../support/renderedApp';
 
@@ -73,8 +73,7 @@ test('keys do nothing while a name is typed, and listening starts again after it
     await press('Cmd+G');
     keys.startListening.mockClear();
     await app.saveName('Mix');
-    // Once the card has faded out.
-    await waitFor(() => expect(keys.startListening).toHaveBeenCalledTimes(1));
+    expect(keys.startListening).toHaveBeenCalledTimes(1);
     expect(screen.queryByText('Match on')).toBeNull();
 });
 

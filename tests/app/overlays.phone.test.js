@@ -1,5 +1,5 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { Animated, Dimensions, Keyboard, StyleSheet, TextInput } from 'react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions, Keyboard, StyleSheet, TextInput } from 'react-native';
 import { Job } from '../../src/services/operations/job';
 import { openOverlay } from '../../src/store/overlays';
 import * as app from '../support/renderedApp';
@@ -13,15 +13,20 @@ const viewsAround = (element) =>
 beforeEach(app.launch);
 
 describe('a sheet or card', () => {
+    test('is gone at once in every test that does not hold its animation', async () => {
+        await app.tap('Import audio files');
+        fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+        expect(screen.queryByTestId('overlay', EVEN_HIDDEN)).toBeNull();
+    });
+
     test('stays while it leaves, out of reach of fingers and screen readers', async () => {
         await app.tap('Import audio files');
-        let finish;
-        app.spyOn(Animated, 'timing').mockReturnValue({ start: (then) => (finish = then), stop: () => undefined });
+        const finish = app.holdAnimations();
         await app.tap('Close');
         expect(screen.getByTestId('overlay', EVEN_HIDDEN)).toHaveStyle({ pointerEvents: 'none' });
         expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
         await app.sees('Your library is empty');
-        await app.doing(() => finish({ finished: true }));
+        await finish();
         expect(screen.queryByTestId('overlay', EVEN_HIDDEN)).toBeNull();
     });
 

@@ -1,5 +1,5 @@
 import { act, cleanupAsync, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
+import { Animated, StyleSheet } from 'react-native';
 import { App } from '../../App';
 import { exportXml } from '../../bench/exportXml';
 import { closeLibrary } from '../../src/store/actions/launch';
@@ -197,5 +197,19 @@ export const holdAtCall = (object, method, nth) => {
         await waitFor(() => expect(resume).not.toBeNull());
         await meanwhile();
         await doing(resume);
+    };
+};
+
+/** Animations that start from now on stay where they began. The result lets them end, and makes later ones instant again. */
+export const holdAnimations = () => {
+    const { timing } = Animated;
+    const held = new Map();
+    const spy = spyOn(Animated, 'timing').mockImplementation((value, config) => ({
+        start: (onEnd) => held.set(value, () => timing(value, config).start(onEnd)),
+        stop: () => held.delete(value),
+    }));
+    return () => {
+        spy.mockImplementation(timing);
+        return doing(() => held.forEach((finish) => finish()));
     };
 };

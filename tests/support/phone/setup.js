@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
 import { resetPhone, wipeDisk } from './phone';
 
 jest.mock('../../../node_modules/expo-sqlite/build/ExpoSQLite', () => require('./sqlite').nativeSqlite);
@@ -40,6 +41,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
         measureItemLayout: box(72),
     };
 });
+
+// React Native's own switch: every animation ends as it starts. A test of one holds it with `holdAnimations`.
+Platform.constants.isDisableAnimations = true;
 
 // A phone has no Buffer. Where @exodus/bytes sees one as it loads, it takes Expo's UTF-8-only TextDecoder for Node's.
 const nodeBuffer = globalThis.Buffer;
