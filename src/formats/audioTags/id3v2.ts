@@ -1,7 +1,7 @@
 import { MAX_ITEMS } from './audioInfo';
 import type { Bytes, ByteWindow } from './byteWindow';
 import { addValues, isWanted, userFieldNamed, type Tag } from './tagFields';
-import { latin1, utf16, utf8 } from './tagText';
+import { beforeNul, latin1, utf16, utf8 } from './tagText';
 import { decodedWindow, undoUnsync } from './unsync';
 
 /** Frames whose text is a description and then a value, and where that text starts. Comments name a language first. */
@@ -38,10 +38,19 @@ const utf16Values = (data: Uint8Array, littleEndian: boolean): string[] => {
 };
 
 /** The frame's first byte names its encoding. */
-const frameValues = (data: Uint8Array, textAt: number): string[] => {
+const textValues = (data: Uint8Array, textAt: number): string[] => {
     const text = data.subarray(textAt);
     if (data[0] === 1 || data[0] === 2) return utf16Values(text, data[0] === 1);
     return (data[0] === 3 ? utf8(text) : latin1(text)).split('\0');
+};
+
+/** `textAt` is where a text frame's text starts. */
+const frameValues = (id: string, data: Uint8Array, textAt: number): string[] => {
+    // The rating is the byte after an email address.
+    if (id === 'POPM' || id === 'POP') return [String(data[beforeNul(data).length + 1] ?? 0)];
+    // This frame marks a podcast by being there. Its bytes are usually zeros.
+    if (id === 'PCST' || id === 'PCS') return ['1'];
+    return textValues(data, textAt);
 };
 
 /** Null when the frame is compressed or encrypted. */
@@ -86,7 +95,7 @@ const readFrames = async (file: ByteWindow, start: number, end: number, tagHeade
         if (!isWanted(id) && !describedAt) continue;
         const bytes = await file.at(body, describedAt ? Math.min(size, DESCRIBED_BYTES) : size);
         const data = frameBody(bytes, version, version === 2 ? 0 : header.u8(9), (tagFlags & 0x80) !== 0);
-        const values = data ? frameValues(data, describedAt ?? 1) : [];
+        const values = data ? frameValues(id, data, describedAt ?? 1) : [];
         const field = describedAt ? userFieldNamed(values.shift() ?? '') : id;
         if (field) for (const value of values) addValues(tag, field, value);
     }

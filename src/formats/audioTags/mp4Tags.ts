@@ -6,6 +6,7 @@ import { beforeNul, utf16, utf8 } from './tagText';
 const [FREEFORM, MEDIA_KIND] = ['----', 'stik'];
 const MUSIC_VIDEO = '6';
 const [UTF8_DATA, UTF16_DATA] = [1, 2];
+const INTEGER_DATA = [21, 22];
 /** A data box starts with its kind of data and a locale. */
 const VALUE_AT = 8;
 
@@ -13,7 +14,9 @@ const valueText = (itemType: string, data: Bytes): string => {
     const value = data.data.subarray(VALUE_AT);
     if (value.length === 0) return '';
     if (data.u32(0) === UTF16_DATA) return utf16(value, false);
-    if (data.u32(0) === UTF8_DATA || itemType.startsWith('©')) return utf8(value);
+    // Some taggers mark a rating or an ISRC as data of another kind, though they write it as text.
+    const looksLikeText = !INTEGER_DATA.includes(data.u32(0)) && /^(\d|\w\w)/.test(data.code(VALUE_AT, 2));
+    if (data.u32(0) === UTF8_DATA || itemType.startsWith('©') || looksLikeText) return utf8(value);
     // A disc or track number is the second of three or four 16-bit numbers.
     const number = itemType === 'disk' || itemType === 'trkn' ? value.subarray(2, 4) : value;
     return String(number.reduce((sum, byte) => sum * 256 + byte, 0));

@@ -64,7 +64,6 @@ export const tagReader: TagReader = {
             video: audio.video ?? false,
             durationMs: wholeOrZero(audio.seconds * 1000),
             bitRateKbps: wholeOrZero(audio.bitsPerSecond / 1000) || null,
-            stars: 0,
             variableBitRate: false,
             damaged,
             mayBeSilence: damaged && (await mayBeSilence(file, audio, thorough)),

@@ -4,6 +4,7 @@ import { readId3v2 } from './id3v2';
 import { addValues, type Tag, type TagField } from './tagFields';
 import { beforeNul, undeclaredText } from './tagText';
 
+/** ISRC is not among these: here it names the source, not the recording. */
 const INFO_FIELDS: Partial<Record<string, TagField>> = {
     INAM: 'title',
     IART: 'artist',
@@ -11,6 +12,7 @@ const INFO_FIELDS: Partial<Record<string, TagField>> = {
     ITRK: 'track',
     IPRT: 'track',
     IGNR: 'genre',
+    IRTD: 'rating',
 };
 const PCM_CODECS = [1, 3];
 /** Stands for the codec that is named later in the header. */

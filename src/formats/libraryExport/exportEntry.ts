@@ -2,6 +2,8 @@ import type { ImportFailure } from '../../types/errors';
 import { RECORDING_TAGS, withRecordingTags, type RecordingValue } from '../../types/recordingTags';
 import { TRACK_DEFAULTS, type Ownership, type Tags, type Track } from '../../types/track';
 import { baseName } from '../../utils/wording';
+import { starsOutOf100 } from '../stars';
+import { TAG_PARSERS } from '../tagParsers';
 import { entryFormat } from './entryFormat';
 import { timestamp, trimmed, wholeNumber, type PlistValues } from './plistValues';
 
@@ -30,7 +32,8 @@ const MAIN_KEYS = [
     'Track Type',
     'Location',
 ];
-const RECORDING_KEYS = RECORDING_TAGS.map(({ inExport }) => Object.keys(inExport));
+const RECORDING_PARSERS = RECORDING_TAGS.map(({ name }) => TAG_PARSERS[name].inExport);
+const RECORDING_KEYS = RECORDING_PARSERS.map((parsers) => Object.keys(parsers));
 const LOVE_KEYS = ['Loved', 'Favorited'];
 
 export const ENTRY_KEYS: ReadonlySet<string> = new Set([
@@ -75,7 +78,7 @@ const recordingValueOf = (values: PlistValues, index: number): RecordingValue =>
     const keys = RECORDING_KEYS[index];
     for (let at = 0; at < keys.length; at++) {
         const text = values.get(keys[at]);
-        const value = text && RECORDING_TAGS[index].inExport[keys[at]](text);
+        const value = text && RECORDING_PARSERS[index][keys[at]](text);
         if (value) return value;
     }
     return null;
@@ -135,8 +138,7 @@ export const toEntry = (values: PlistValues, listedAs: string): ExportEntry | Ex
         cloudId,
         inCloud: type === 'remote' || type === 'url',
         ownership: ownershipOf(values, type, kind, path),
-        // Rating is out of 100, and Music can give half stars.
-        stars: rating && !isSet('Rating Computed') ? Math.min(5, Math.ceil(rating / 10) / 2) : 0,
+        stars: rating && !isSet('Rating Computed') ? starsOutOf100(rating) : 0,
         loved: LOVE_KEYS.some(isSet),
         location: location || null,
         exactPath: path === location ? null : path,

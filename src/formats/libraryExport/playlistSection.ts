@@ -9,6 +9,7 @@ const AUTOMATIC_KEYS = [
     'Distinguished Kind',
     'Smart Info',
     'Folder',
+    'Genius Track ID',
     // Old versions of iTunes mark a built-in playlist with one of these alone.
     'Party Shuffle',
     'Music',

@@ -18,12 +18,21 @@ const DAY = /\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])/.source;
 const CLOCK = /(?:[01]\d|2[0-3]):[0-5]\d/.source;
 const ISO_DATE = new RegExp(`^(${DAY})(?:[T ](${CLOCK}(?::[0-5]\\d(?:\\.\\d+)?)?)(Z|[+-]${CLOCK})?)?$`);
 
+/** Engines roll 31 February over into March. */
+const isInItsMonth = (date: string): boolean => {
+    const day = Number(date.slice(8));
+    return (
+        day <= 28 ||
+        new Date(Date.UTC(Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1, day)).getUTCDate() === day
+    );
+};
+
 /** Milliseconds since 1970; null when absent, NaN when unreadable. Property lists keep time in UTC, zone or no zone. */
 export const timestamp = (value?: PlistValue): number | null => {
     const text = trimmed(value);
     if (!text) return null;
     const parts = ISO_DATE.exec(text);
-    return parts ? Date.parse(`${parts[1]}T${parts[2] ?? '00:00'}${parts[3] ?? 'Z'}`) : NaN;
+    return parts && isInItsMonth(parts[1]) ? Date.parse(`${parts[1]}T${parts[2] ?? '00:00'}${parts[3] ?? 'Z'}`) : NaN;
 };
 
 /** A slice of a string can keep the whole string alive. Keeping a copy instead lets the file's text go. */

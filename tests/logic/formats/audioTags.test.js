@@ -212,7 +212,78 @@ const m4aWith = (type, ...parts) => make.m4aFile({ seconds: 1, items: [make.box(
 const freeform = (name, text) => m4aWith('----', make.box('name', make.zeros(4), name), make.mp4Data(text));
 const withId3v1 = (album, genre) => make.join(make.mp3File(), make.id3v1('Tide', 'Band', album).fill(genre, 127));
 
+const mp3With = (version, ...frames) => join(make.id3v2(version, frames), FRAMES);
+const wavWith = (id, text) =>
+    make.wavFile({ audio: filler(100), before: riffChunk('LIST', join('INFO', riffChunk(id, text))) });
+const popm = (rating, email = 'a@b') => ['POPM', join(email, [0, rating], zeros(4))];
+const dataOfKind = (kind, value) => box('data', make.be32(kind), zeros(4), value);
+
 test.each([
+    [0, [0]],
+    [1, [1, 31]],
+    [2, [32, 95]],
+    [3, [96, 159]],
+    [4, [160, 223]],
+    [5, [224, 255]],
+])('POPM gives %d stars for %j', async (stars, ratings) => {
+    for (const rating of ratings) expect(await tagsOf(mp3With(3, popm(rating)))).toMatchObject({ stars });
+});
+
+test.each([
+    ['RATING=4', 4],
+    ['RATING=1', 1],
+    ['RATING=3.5', 3.5],
+    ['RATING=10', 0.5],
+    ['RATING=80', 4],
+    ['RATING=100', 5],
+    ['RATING=196', 4],
+    ['RATING=0.8', 4],
+    ['RATING=1.0', 5],
+    ['RATING=0', 0],
+    ['RATING=PG-13', 0],
+    ['RATE=44100', 0],
+    ['FMPS_RATING=1', 5],
+    ['FMPS_RATING=0.600000024', 3],
+    ['FMPS_Rating=0,7', 3.5],
+    ['FMPS_RATING=-1', 0],
+    ['RATING:someone.with.a.long.name@example.org=0.4', 2],
+])('%s gives %d stars', async (comment, stars) => expect(await tagsOf(flacWith(comment))).toMatchObject({ stars }));
+
+test.each([
+    ['POP', mp3With(2, ['POP', join([0, 196])])],
+    ['TXXX', mp3With(4, ['TXXX', '\0FMPS_Rating\x000.8'])],
+    ['APE', join(FRAMES, make.apeTag({ Rating: '80' }))],
+    ['Ogg', make.opusFile({ seconds: 1, comments: ['RATING:BANSHEE=0.8'] })],
+    ['IRTD', wavWith('IRTD', '80\0')],
+    ['rate as text', m4aWith('rate', mp4Data('80'))],
+    ['rate as text of no kind', m4aWith('rate', dataOfKind(0, '80'))],
+    ['rate as a byte of no kind', m4aWith('rate', dataOfKind(0, [80]))],
+    ['rate as an integer', m4aWith('rate', dataOfKind(21, [80]))],
+    ['a freeform item', freeform('FMPS_Rating', '0.8')],
+    ['the highest of several frames', mp3With(3, popm(1), popm(196, 'c@d'), popm(64, ''))],
+    ['the highest of several tags', join(mp3With(3, popm(1)), make.apeTag({ Rating: '4' }))],
+])('%s gives the stars', async (_, file) => expect(await tagsOf(file)).toMatchObject({ stars: 4 }));
+
+test.each([
+    ['TSRC', mp3With(3, ['TSRC', '\0GBAAA2700001'])],
+    ['TRC', mp3With(2, ['TRC', '\0GB-AAA-27-00001'])],
+    ['TXXX', mp3With(4, ['TSRC', '\0unknown'], ['TXXX', '\0ISRC\0gbaaa2700001'])],
+    ['APE', join(FRAMES, make.apeTag({ ISRC: 'GBAAA2700001' }))],
+    ['a comment that is written twice', flacWith('ISRC=gb-aaa-27-00001', 'ISRC=GBAAA2700001')],
+    ['a freeform item', freeform('ISRC', 'GBAAA2700001')],
+    ['a freeform item of its own kind', m4aWith('----', box('name', zeros(4), 'ISRC'), dataOfKind(9, 'GBAAA2700001'))],
+])('%s gives the ISRC', async (_, file) => expect(await tagsOf(file)).toMatchObject({ isrc: 'GBAAA2700001' }));
+
+test.each([
+    [{ isrc: null }, flacWith('ISRC=GBAAA270001')],
+    [{ isrc: null }, wavWith('ISRC', 'Compact-Discs')],
+    [{ isrc: 'GBAAA2700001; GBAAA2700002' }, flacWith('ISRC=GBAAA2700002', 'ISRC=GBAAA2700001')],
+    [{ trackNumber: 1, discNumber: 2 }, flacWith('TRACKNUMBER=1', 'TRACKNUMBER=01/12', 'DISCNUMBER=2;02')],
+    [{ trackNumber: '1; 2' }, flacWith('TRACKNUMBER=01', 'TRACKNUMBER=2')],
+    [{ advisory: 'explicit', stars: 4 }, flacWith('RATING=80', 'RATING=Explicit')],
+    [{ advisory: 'explicit', stars: 0 }, m4aWith('rtng', mp4Data([4]))],
+    [{ speech: true }, mp3With(3, ['PCST', zeros(4)])],
+    [{ speech: true }, mp3With(2, ['PCS', zeros(4)])],
     [{ version: 'Live', subtitle: 'Part 2' }, flacWith('Version=Live', 'SUBTITLE=Part 2')],
     [{ subtitle: 'Demo' }, make.mp3File({ subtitle: 'Demo' })],
     [{ version: 'Demo' }, make.join(make.id3v2(3, { TXXX: '\0VERSION\0Demo' }), make.mp3File())],

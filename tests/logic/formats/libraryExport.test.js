@@ -153,12 +153,19 @@ describe('entries', () => {
     test.each([
         '2020-13-01',
         '2020-01-32',
+        '2020-02-31T10:00:00Z',
+        '2021-02-29',
+        '2020-04-31',
         '2020-01-01T25:00:00Z',
         '2020-01-01T10:60:00Z',
         '2020-01-01T10:00:00+25:00',
     ])('%s is no date, even where the engine would roll it over', async (date) => {
         const parse = jest.spyOn(Date, 'parse').mockReturnValue(0);
         expect(await entryOf({ 'Date Added': date }).finally(() => parse.mockRestore())).toBeUndefined();
+    });
+
+    test.each(['2020-02-29T23:00:00.000Z', '2020-12-31T00:00:00.000Z'])('%s is a date', async (date) => {
+        expect(await entryOf({ 'Date Added': date })).toMatchObject({ dateAdded: date });
     });
 
     test.each([
@@ -215,6 +222,7 @@ describe('the library and its playlists', () => {
         { 'Distinguished Kind': 4 },
         { 'Smart Info': '' },
         { Folder: true },
+        { 'Genius Track ID': 2 },
         { 'Party Shuffle': true },
         { Music: true },
         { 'Purchased Music': true },
