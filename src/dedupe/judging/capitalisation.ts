@@ -2,48 +2,73 @@ import type { Criterion, TextField } from '../../types/search';
 import type { Track } from '../../types/track';
 import { memoize, memoizeWeakly } from '../../utils/collections';
 import { normalizeText } from '../matching/matchText';
+import { createTitleCaseScore } from './titleCase';
 
-/** It starts with a capital and has a small letter. Not ß, which stays small in many a text typed in capitals. */
-const CAPITALISED = /^\P{L}*[\p{Lu}\p{Lt}].*(?!ß)\p{Ll}/u;
+type Rank = (track: Track, members: readonly Track[]) => number;
 
-const capitalisedWords = (text: string): number =>
-    normalizeText(text)
-        .split(' ')
-        .filter((word) => CAPITALISED.test(word)).length;
+/** How many of the tracks have each spelling of a field. A blank is not a spelling. */
+const countSpellings = (tracks: readonly Track[], field: TextField): Map<string, number> => {
+    const counts = new Map<string, number>();
+    // An album's tracks mostly lie together, so each run of one text is counted at once.
+    for (let start = 0, end = 0; start < tracks.length; start = end) {
+        const text = tracks[start][field];
+        while (end < tracks.length && tracks[end][field] === text) end++;
+        counts.set(text, (counts.get(text) ?? 0) + end - start);
+    }
+    counts.forEach((count, text) => {
+        const spelling = normalizeText(text);
+        if (spelling !== text) counts.set(spelling, (counts.get(spelling) ?? 0) + count);
+    });
+    counts.delete('');
+    return counts;
+};
 
-/** How many of the tracks have each spelling of a field. */
-const spellingsIn = memoizeWeakly((tracks: readonly Track[]) =>
-    memoize((field: TextField) => {
-        const asTyped = new Map<string, { count: number }>();
-        for (let index = 0; index < tracks.length; index++) {
-            const seen = asTyped.get(tracks[index][field]);
-            if (seen) seen.count++;
-            else asTyped.set(tracks[index][field], { count: 1 });
-        }
-        const counts = new Map<string, number>();
-        asTyped.forEach(({ count }, text) => {
-            const spelling = normalizeText(text);
-            counts.set(spelling, (counts.get(spelling) ?? 0) + count);
-        });
-        return counts;
-    }),
+const spellingsIn = memoizeWeakly((library: readonly Track[]) =>
+    memoize((field: TextField) => countSpellings(library, field)),
 );
 
+const spellAlike = (members: readonly Track[], field: TextField): boolean => {
+    const first = members[0][field];
+    for (let index = 1; index < members.length; index++) {
+        const text = members[index][field];
+        if (text !== first && normalizeText(text) !== normalizeText(first)) return false;
+    }
+    return true;
+};
+
+/** Remembers the answer for the latest group, whose members are ranked one after another. */
+const perGroup = <T>(compute: (members: readonly Track[]) => T): ((members: readonly Track[]) => T) => {
+    let latest: readonly Track[] | undefined;
+    let answer: T;
+    return (members) => {
+        if (members !== latest) answer = compute((latest = members));
+        return answer;
+    };
+};
+
 /**
- * What Best capitalisation ranks by, in order. The rest of the library knows that it is "AC/DC", so for an artist or an
- * album its commonest spelling comes before the count of capitalised words.
+ * What Best capitalisation ranks by, in order; the highest value wins. The rest of the library knows that it is "ABBA",
+ * so for an artist or an album its commonest spelling comes before title case.
  */
-export const capitalisationRanks = (criteria: readonly Criterion[], library: readonly Track[]) => {
-    const wordsIn = memoize(capitalisedWords);
+export const capitalisationRanks = (criteria: readonly Criterion[], library: readonly Track[]): Rank[] => {
+    const titleCaseScore = createTitleCaseScore();
+    const scoreOf = memoize((text: string) => {
+        const spelling = normalizeText(text);
+        return spelling === '' ? -Infinity : titleCaseScore(spelling);
+    });
     return (['artist', 'album', 'title'] as const)
         .filter((field) => criteria.includes(field))
         .flatMap((field) => {
-            const words = (track: Track): number => wordsIn(track[field]);
-            const usesElsewhere = (track: Track, members: readonly Track[]): number => {
-                const [inGroup, spelling] = [spellingsIn(members)(field), normalizeText(track[field])];
-                if (inGroup.size === 1) return 0;
-                return (spellingsIn(library)(field).get(spelling) ?? 0) - (inGroup.get(spelling) ?? 0);
+            const isAlike = perGroup((members) => spellAlike(members, field));
+            const spellingsInGroup = perGroup((members) => countSpellings(members, field));
+            const usesElsewhere: Rank = (track, members) => {
+                if (isAlike(members)) return 0;
+                const spelling = normalizeText(track[field]);
+                return (
+                    (spellingsIn(library)(field).get(spelling) ?? 0) - (spellingsInGroup(members).get(spelling) ?? 0)
+                );
             };
-            return field === 'title' ? [words] : [usesElsewhere, words];
+            const titleCase: Rank = (track, members) => (isAlike(members) ? 0 : scoreOf(track[field]));
+            return field === 'title' ? [titleCase] : [usesElsewhere, titleCase];
         });
 };
