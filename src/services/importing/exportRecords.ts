@@ -10,13 +10,21 @@ export type ExportHeader = Pick<LibraryExport, 'libraryId' | 'exportedAt' | 'isW
 /** Whether the export shows all that a known library holds. */
 export const isComplete = ({ isWhole, libraryId }: ExportHeader): boolean => isWhole && libraryId !== '';
 
+export const isOnComputer = ({ inCloud, location }: ExportEntry): boolean =>
+    !inCloud && location !== null && !isInBin(location);
+
+export type SharerCounts = Pick<Track, 'samePathCount' | 'aliasCount'>;
+
 /** `pathUsedBy` is as in `Track`. */
 export const draftOf = (
     entry: ExportEntry,
     { libraryId, exportedAt }: ExportHeader,
     pathUsedBy: readonly string[],
-): TrackDraft =>
-    withRecordingTags(
+    countsOf: (file: Pick<Track, 'filePath' | 'sizeBytes'>) => SharerCounts,
+): TrackDraft => {
+    const onComputer = isOnComputer(entry);
+    const counts = onComputer ? countsOf({ filePath: entry.location, sizeBytes: entry.sizeBytes }) : TRACK_DEFAULTS;
+    return withRecordingTags(
         {
             title: entry.title,
             artist: entry.artist,
@@ -36,7 +44,9 @@ export const draftOf = (
             rootId: null,
             filePath: entry.location,
             exactPath: entry.exactPath,
-            onComputer: !entry.inCloud && entry.location !== null && !isInBin(entry.location),
+            onComputer,
+            samePathCount: counts.samePathCount,
+            aliasCount: counts.aliasCount,
             pathUsedBy,
             ownership: entry.ownership,
             stars: entry.stars,
@@ -48,6 +58,7 @@ export const draftOf = (
         },
         ({ name }) => entry[name],
     );
+};
 
 const isSameValue = (a: unknown, b: unknown): boolean =>
     a === b || (Array.isArray(a) && Array.isArray(b) && a.length === b.length && a.every((item, at) => item === b[at]));

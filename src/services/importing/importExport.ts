@@ -9,10 +9,10 @@ import { indexFileUsers } from '../files/fileUsers';
 import type { Job } from '../operations/job';
 import type { LibraryContext } from '../catalog/libraryContext';
 import { matchEntries, otherPathUsers, pathUsersAfter, type EntryMatches } from './entryMatching';
-import { noteCautions } from './exportCautions';
 import { draftOf, isComplete, isNewerThan, nowInSeconds, refreshedFrom, trustedDate } from './exportRecords';
 import { chosenFileId, noteTaken } from './importFailures';
-import { countSharedFiles } from './sharedFiles';
+import { writeSafeguards } from './safeguards';
+import { lowerCounts, raiseCounts, type CountsOf } from './sharedFiles';
 import { withBatchedInsert, type TrackDraft, type ImportTally } from './trackWriter';
 
 /** An export's path is trusted only when it leads to an audio file that really lies inside a picked music folder. */
@@ -50,6 +50,7 @@ const addAndRefresh = async (
     tally: ImportTally,
     { entries, ...header }: LibraryExport,
     { known, skipped, neededPaths }: EntryMatches,
+    countsOf: CountsOf,
 ): Promise<void> => {
     const { catalog } = context;
     job.begin('Adding tracks', entries.length);
@@ -70,7 +71,7 @@ const addAndRefresh = async (
                 continue;
             }
             const usedBy = track?.filePath === location ? otherPathUsers(track, header) : undefined;
-            let draft = draftOf(entry, header, pathUsersAfter(header, neededPaths.has(location), usedBy));
+            let draft = draftOf(entry, header, pathUsersAfter(header, neededPaths.has(location), usedBy), countsOf);
             if (found && (!track || track.rootId)) draft = await asFolderTrack(context, draft, found.rootId, found.ref);
             if (!track) {
                 await add(draft);
@@ -113,11 +114,13 @@ export const importLibraryExport = async (
     }));
 
     const matches = await job.run(matchEntries(catalog.all('tracks'), library));
-    await noteCautions(context, job, tally, library, matches);
+    const countsOf = await raiseCounts(catalog, job, library, matches);
+    await writeSafeguards(context, job, tally, library, matches);
     const record = (fields: Partial<MusicLibrary>) =>
         catalog.commit(() => ({ put: { musicLibraries: [{ ...earlier, ...fields }] } }));
     const playlistNames = { ...earlier.playlistNames, ...library.playlistNames };
     await record(isComplete(library) ? { playlistNames, exportedAt, unfinished: true } : { playlistNames });
-    await addAndRefresh(context, job, tally, library, matches).finally(() => countSharedFiles(catalog));
+    await addAndRefresh(context, job, tally, library, matches, countsOf);
+    await lowerCounts(catalog, job);
     if (isComplete(library)) await record({ playlistNames: library.playlistNames, exportedAt, unfinished: false });
 };

@@ -32,10 +32,9 @@ export const emptyTally = (): ImportTally => ({
 });
 
 /** What a file or an export's entry must supply. It has every field but the app's own, so none can be forgotten. */
-export type TrackDraft = Omit<
-    Track,
-    'id' | 'importOrder' | 'dateAdded' | 'lastCheckedAt' | 'digest' | 'samePathCount' | 'aliasCount'
-> & { dateAdded: string | null };
+export type TrackDraft = Omit<Track, 'id' | 'importOrder' | 'dateAdded' | 'lastCheckedAt' | 'digest'> & {
+    dateAdded: string | null;
+};
 
 export const fileDraft = (facts: Partial<FileFacts>, rootId: string, filePath: string): TrackDraft => ({
     ...TRACK_DEFAULTS,
@@ -78,8 +77,8 @@ export const trackFactory = (catalog: Catalog): ((draft: TrackDraft) => Track) =
                 digest: null,
                 onComputer: draft.onComputer,
                 exactPath: draft.exactPath,
-                samePathCount: 0,
-                aliasCount: 0,
+                samePathCount: draft.samePathCount,
+                aliasCount: draft.aliasCount,
                 pathUsedBy: draft.pathUsedBy,
                 ownership: draft.ownership,
                 stars: draft.stars,

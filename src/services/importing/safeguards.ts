@@ -56,7 +56,7 @@ function* findUnlisted(catalog: Catalog, library: LibraryExport, { known }: Entr
 }
 
 /** Writes what makes a purge more careful. That comes first, so an import that is cut short errs on the safe side. */
-export const noteCautions = async (
+export const writeSafeguards = async (
     { catalog }: LibraryContext,
     job: Job,
     tally: ImportTally,
