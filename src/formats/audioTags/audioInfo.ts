@@ -19,6 +19,8 @@ export interface Measurement {
     truncated: boolean;
     /** Where the audio lies, in rising order, without the tags and padding around it. */
     ranges: ByteRange[];
+    /** For MPEG audio: its frames differ in bit rate. */
+    variableRate?: boolean;
 }
 
 /** What a format's reader finds. */
@@ -26,6 +28,8 @@ export interface AudioInfo extends Measurement {
     format: AudioFormat;
     /** The best tag first. */
     tags: Tag[];
+    /** The most that any of its streams has. Absent or 0 where it isn't known. */
+    channels?: number;
     video?: boolean;
     /** Plain samples, whose silence is zeros. */
     uncompressed?: boolean;

@@ -57,5 +57,5 @@ export const readFlac = async (file: ByteWindow, start: number): Promise<AudioIn
     const audio = await measure(file, { start: Math.min(audioStart, trailer.start), end: trailer.start }, info);
     const total = Math.round(audio.seconds * info.sampleRate);
     const gapSeconds = async () => (await countMissingSamples(file, audio.ranges[0], info, total)) / info.sampleRate;
-    return { ...audio, gapSeconds, format: 'flac', tags: [tag, ...trailer.tags] };
+    return { ...audio, gapSeconds, format: 'flac', channels: info.channels, tags: [tag, ...trailer.tags] };
 };

@@ -22,6 +22,9 @@ interface Part {
     isBroken: boolean;
     /** What it has lost holds a long run of one byte. */
     isFilled: boolean;
+    /** The bit rate of its first frame of audio, and whether any other differs. */
+    kbps: number;
+    variableRate: boolean;
 }
 
 const partAt = (start: number, declared: XingHeader | null): Part => ({
@@ -33,6 +36,8 @@ const partAt = (start: number, declared: XingHeader | null): Part => ({
     lost: 0,
     isBroken: false,
     isFilled: false,
+    kbps: 0,
+    variableRate: false,
 });
 
 const missingSeconds = ({ declared, seconds }: Part): number => (declared ? declared.seconds - seconds : 0);
@@ -56,7 +61,10 @@ const findParts = async (file: ByteWindow, first: FoundFrame, end: number): Prom
             if (frame.xing || !part) parts.push((part = partAt(at + offset, frame.xing)));
             if (frame.format !== first.format) part.lost += frame.length;
             else {
-                if (!frame.xing) part.seconds += frame.samples / frame.sampleRate;
+                if (!frame.xing) {
+                    part.seconds += frame.samples / frame.sampleRate;
+                    if (frame.kbps !== (part.kbps ||= frame.kbps)) part.variableRate = true;
+                }
                 // As other readers do, an average rate counts the header's own frame, and a constant rate doesn't.
                 if (!frame.xing?.isConstant) part.bytes += frame.length;
             }
@@ -130,6 +138,7 @@ export const countFrames = async (file: ByteWindow, first: FoundFrame, end: numb
         seconds,
         bitsPerSecond: (bytes * 8) / seconds,
         truncated,
+        variableRate: parts.some(({ variableRate, declared }) => variableRate && !declared?.isConstant),
         ranges: parts.map(({ start, end }) => ({ start, end })),
     };
 };

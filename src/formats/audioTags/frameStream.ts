@@ -1,10 +1,11 @@
 import { MAX_MISSING_SECONDS, type AudioInfo } from './audioInfo';
 import { fillStart, hasRun, RUN_BYTES } from './byteRuns';
 import { MAX_READ, UnreadableAudio, type ByteRange, type ByteWindow } from './byteWindow';
+import { adtsChannels } from './channelCounts';
 import { readEndTags } from './endTags';
 import { countFrames, frameGapSeconds } from './frameCount';
 import { MAX_FRAME_BYTES, needsEarlierFrames, parseFrame } from './frameHeader';
-import { findFrame } from './frameSync';
+import { findFrame, isFreeFormat } from './frameSync';
 import { measureMpeg } from './mpeg';
 
 /** A file with no frame in this many bytes is not audio. */
@@ -37,6 +38,12 @@ export const readFrameStream = async (file: ByteWindow, { tagsEnd, dataStart }: 
     });
 
     if (!first) {
+        if (isFreeFormat((await file.at(dataStart, MAX_READ)).data)) {
+            throw new UnreadableAudio(
+                'The file is a free-format mp3, whose bit rate is not a standard one and which few players can play.',
+                'Convert it to a standard mp3, m4a, flac or wav, and import that.',
+            );
+        }
         // The tag shows that this was an audio file, and an ID3v2 tag most likely an MP3.
         const isEmptied = (dataStart >= end && tagsEnd !== end) || end - dataEnd >= RUN_BYTES;
         if (tagsEnd === 0 || !isEmptied) throw new UnreadableAudio('No audio was found in the file.');
@@ -47,6 +54,7 @@ export const readFrameStream = async (file: ByteWindow, { tagsEnd, dataStart }: 
     const measured = quick ?? (await countFrames(file, first, end));
     const audio = {
         format: first.format,
+        channels: first.format === 'aac' ? adtsChannels((await file.at(first.at, first.length)).data) : undefined,
         tags,
         ...measured,
         ownBytes: () => withoutXingFrames(file, measured.ranges),

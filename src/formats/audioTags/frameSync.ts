@@ -3,6 +3,7 @@ import { isSameStream, parseFrame, type Frame } from './frameHeader';
 import { id3v2Length } from './id3v2';
 
 const CONFIRMING_FRAMES = 4;
+const MIN_FRAME_BYTES = 24;
 /** Enough to find and prove an MP3 frame in the middle of the audio. */
 export const SYNC_BYTES = 8 * 1024;
 /** Blocks overlap, so that frames near the end of one are proved in the next. */
@@ -62,4 +63,17 @@ export const findFrame = async (
         if (frame || isLastBlock) return { frame: frame && { ...frame, at: at + frame.at }, tagAt };
         at += Math.max(0, length - OVERLAP_BYTES);
     }
+};
+
+/** Whether `data` holds free-format MPEG audio, whose headers name no bit rate and so only stand at even steps. */
+export const isFreeFormat = (data: Uint8Array): boolean => {
+    let [last, step, count] = [0, 0, 0];
+    for (let at = data.indexOf(0xff); at >= 0 && count < CONFIRMING_FRAMES; at = data.indexOf(0xff, at + 1)) {
+        const hasLayer = data[at + 1] >= 0xe0 && (data[at + 1] & 0x06) !== 0;
+        if (!hasLayer || data[at + 2] >= 0x0c) continue;
+        // A frame can have one byte of padding.
+        count = at - last >= MIN_FRAME_BYTES && Math.abs(at - last - step) <= 1 ? count + 1 : 0;
+        [last, step] = [at, at - last];
+    }
+    return count === CONFIRMING_FRAMES;
 };

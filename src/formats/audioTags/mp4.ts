@@ -2,10 +2,11 @@ import { MAX_MISSING_SECONDS, UNWRITTEN_BYTES, type AudioInfo } from './audioInf
 import { fillStart } from './byteRuns';
 import { UnreadableAudio, type ByteRange, type ByteWindow } from './byteWindow';
 import { boxesOfType, boxOfType, childrenOf, readBoxes, type Box } from './mp4Boxes';
+import { readChannels, readCodec } from './mp4Codec';
 import { measureFragmented, readFragmentChunks } from './mp4Fragments';
 import { junkShare } from './mp4Samples';
 import { readMp4Tags } from './mp4Tags';
-import { readChunks, readCodec, readTiming, readTrack, type Chunk, type Mp4Track } from './mp4Tracks';
+import { readChunks, readTiming, readTrack, type Chunk, type Mp4Track } from './mp4Tracks';
 
 /** A fragmented file has two boxes at the top for each fragment, far apart. */
 const TOP_LEVEL = { limit: 1_000_000, readAhead: 0 };
@@ -89,15 +90,19 @@ export const readMp4 = async (file: ByteWindow, start: number): Promise<AudioInf
     if (movie.length === 0) throw new UnreadableAudio();
     const tracks: Mp4Track[] = [];
     for (const trak of boxesOfType(movie, 'trak').slice(0, MAX_TRACKS)) tracks.push(await readTrack(file, trak));
-    const track = tracks.find(({ handler }) => handler === 'soun');
+    const soundTracks = tracks.filter(({ handler }) => handler === 'soun');
+    const track: Mp4Track | undefined = soundTracks[0];
     if (!track) throw new UnreadableAudio('The file has no audio track.');
 
     const codec = await readCodec(file, track);
+    let channels = 0;
+    for (const each of soundTracks) channels = Math.max(channels, await readChannels(file, each));
     const { tag, isMusicVideo } = await readMp4Tags(file, movie);
     const isFragmented = boxOfType(movie, 'mvex') !== undefined;
     const video = hasVideo(tracks, isFragmented);
     const common = {
         format: codec.format,
+        channels,
         uncompressed: codec.uncompressed,
         // Video at a constant rate is padded with 0xFF.
         blankBytes: video ? [0] : codec.uncompressed ? UNWRITTEN_BYTES : undefined,

@@ -72,7 +72,10 @@ const measureByRate = async (file: ByteWindow, { first, dataEnd, end }: MpegStre
 };
 
 /** Measures MPEG audio without reading it through. Null when its frames have to be counted. */
-export const measureMpeg = (file: ByteWindow, stream: MpegStream): Promise<Measurement | null> => {
+export const measureMpeg = async (file: ByteWindow, stream: MpegStream): Promise<Measurement | null> => {
     const { xing, length } = stream.first;
-    return xing?.seconds && xing.bytes > length ? measureByHeader(file, stream, xing) : measureByRate(file, stream);
+    if (!xing?.seconds || xing.bytes <= length) return measureByRate(file, stream);
+    const measured = await measureByHeader(file, stream, xing);
+    // Some encoders write a Xing or VBRI header for a constant rate too.
+    return measured && { ...measured, variableRate: !xing.isConstant && !(await measureByRate(file, stream)) };
 };

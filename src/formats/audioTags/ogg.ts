@@ -25,6 +25,7 @@ const MAX_PAGE_SAMPLES = 255 * 8192;
 interface Codec {
     format: AudioFormat;
     sampleRate: number;
+    channels: number;
     /** The length of the comment packet's own signature. */
     commentsAt: number;
     /** Samples at the start that are not played. */
@@ -50,13 +51,13 @@ interface Link {
 const parseCodec = (id: Bytes): Codec | null => {
     if (id.has(0, '\x01vorbis')) {
         const nominalRate = Math.max(0, id.u32(20, true) | 0);
-        return { format: 'vorbis', sampleRate: id.u32(12, true), commentsAt: 7, nominalRate };
+        return { format: 'vorbis', sampleRate: id.u32(12, true), channels: id.u8(11), commentsAt: 7, nominalRate };
     }
     if (id.has(0, 'OpusHead'))
-        return { format: 'opus', sampleRate: OPUS_RATE, commentsAt: 8, preSkip: id.u16(10, true) };
+        return { format: 'opus', sampleRate: OPUS_RATE, channels: id.u8(9), commentsAt: 8, preSkip: id.u16(10, true) };
     if (!id.has(0, '\x7fFLAC')) return null;
-    const { sampleRate, samples } = parseStreamInfo(id, 17);
-    return { format: 'flac', sampleRate, commentsAt: 4, declaredSamples: samples };
+    const { sampleRate, channels, samples } = parseStreamInfo(id, 17);
+    return { format: 'flac', sampleRate, channels, commentsAt: 4, declaredSamples: samples };
 };
 
 /** Reads the header pages from `start`. Null if they name no audio that this can read. */
@@ -168,6 +169,7 @@ export const readOgg = async (file: ByteWindow, start: number): Promise<AudioInf
     return {
         format: first.codec.format,
         tags: [tag],
+        channels: Math.max(...links.map(([{ codec }]) => codec.channels)),
         video: first.video,
         seconds,
         bitsPerSecond: seconds

@@ -62,9 +62,10 @@ export const tagReader: TagReader = {
             ...mergeTags(audio.tags),
             format: audio.format,
             video: audio.video ?? false,
+            surround: (audio.channels ?? 0) > 2,
             durationMs: wholeOrZero(audio.seconds * 1000),
             bitRateKbps: wholeOrZero(audio.bitsPerSecond / 1000) || null,
-            variableBitRate: false,
+            variableBitRate: audio.format === 'mp3' && !!audio.variableRate,
             damaged,
             mayBeSilence: damaged && (await mayBeSilence(file, audio, thorough)),
         };

@@ -87,6 +87,7 @@ export const readWav = async (file: ByteWindow, start: number): Promise<AudioInf
     return {
         format: 'wav',
         tags: [...(id3 ? (await readId3v2(file, id3.body)).tags : []), await readInfo(file, chunks)],
+        channels: header.u16(2, true),
         seconds,
         bitsPerSecond: (data.declaredSize * 8) / seconds,
         truncated: seconds * (1 - data.size / data.declaredSize) > MAX_MISSING_SECONDS,

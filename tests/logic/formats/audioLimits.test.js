@@ -23,6 +23,7 @@ const unsupported = (name) => new RegExp(`^The file is ${name}.* not a supported
 test.each([
     ['nothing', '', NO_AUDIO],
     ['text', 'Not audio, though it is named .mp3', NO_AUDIO],
+    ['noise', noise(200_000), NO_AUDIO],
     ['only zeros', zeros(50_000), NO_AUDIO],
     ['a tag alone', make.id3v2(3, { TIT2: join('\0A') }), NO_AUDIO],
     [
@@ -35,6 +36,11 @@ test.each([
         make.m4aFile({ seconds: 1, entry: make.aacEntry(2, type) }),
         ENCRYPTED,
     ]),
+    [
+        'free-format mp3 frames',
+        join(make.id3v2(3, {}), ...[0, 1, 2, 3, 4, 5].map((seed) => join([0xff, 0xfb, 0x04, 0], noise(1200, seed)))),
+        /^The file is a free-format mp3.* Convert it/,
+    ],
     ['WebM', join([0x1a, 0x45, 0xdf, 0xa3], noise(5000)), unsupported('WebM')],
     ['WMA', join([0x30, 0x26, 0xb2, 0x75, 0x8e, 0x66, 0xcf, 0x11], noise(5000)), unsupported('Windows Media')],
     ['AIFF after a tag', join(make.id3v2(3, {}), 'FORM', zeros(4), 'AIFF', noise(5000)), unsupported('AIFF')],

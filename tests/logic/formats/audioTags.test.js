@@ -24,7 +24,7 @@ test.each([
         ...SONG_TAGS,
         ...{ format, discNumber: null, trackNumber: null, advisory: null },
         ...{ video: false, textMayBeCut: false, damaged: false, mayBeSilence: false },
-        ...{ stars: 0, variableBitRate: false, isrc: null, surround: false },
+        ...{ stars: 0, variableBitRate: name.startsWith('xing'), isrc: null, surround: false },
         ...{ version: null, subtitle: null, speech: false },
     });
     expect(Math.abs(durationMs - 2000)).toBeLessThan(200);
