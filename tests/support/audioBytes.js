@@ -34,28 +34,31 @@ export const apeTag = (items) => {
     return join(body, 'APETAGEX', le32(2000), le32(body.length + 32), le32(entries.length), zeros(12));
 };
 
-/** Pages of one Ogg stream that hold one packet. Checksums are left at zero. */
-export const oggPages = (packet, { first = false, last = false, granule = 0, serial = 7, sequence = 0 } = {}) => {
+const OGG_CRC = Int32Array.from({ length: 256 }, (_, byte) => {
+    let value = byte << 24;
+    for (let bit = 0; bit < 8; bit++) value = (value << 1) ^ (value < 0 ? 0x04c11db7 : 0);
+    return value;
+});
+
+const segmentsOf = ({ length }) => [...Array(Math.floor(length / 255)).fill(255), length % 255];
+
+/** Pages of one Ogg stream that hold a packet, or a list of packets that fit on one page. */
+export const oggPages = (packets, { first = false, last = false, granule = 0, serial = 7, sequence = 0 } = {}) => {
+    const [data, segments] = [Buffer.concat([packets].flat()), [packets].flat().flatMap(segmentsOf)];
     const pages = [];
-    for (let at = 0; at <= packet.length; at += 255 * 255) {
-        const body = packet.subarray(at, at + 255 * 255);
-        const sizes = [...Array(Math.floor(body.length / 255)).fill(255), body.length % 255].slice(0, 255);
-        const endsPacket = body.length < 255 * 255;
-        const flags = (first ? 2 : 0) | (last && endsPacket ? 4 : 0);
+    for (let index = 0; index * 255 < segments.length; index++) {
+        const sizes = segments.slice(index * 255, (index + 1) * 255);
+        const endsPacket = sizes.at(-1) < 255;
+        const flags = (index > 0 ? 1 : 0) | (first ? 2 : 0) | (last && endsPacket ? 4 : 0);
         const position = endsPacket ? join(le32(granule), zeros(4)) : Buffer.alloc(8, 0xff);
-        pages.push(
-            join(
-                'OggS',
-                [0, flags],
-                position,
-                le32(serial),
-                le32(sequence + pages.length),
-                zeros(4),
-                [sizes.length],
-                sizes,
-                body,
-            ),
-        );
+        const header = join('OggS', [0, flags], position, le32(serial), le32(sequence + index), zeros(4), [
+            sizes.length,
+        ]);
+        const page = join(header, sizes, data.subarray(index * 255 * 255, (index + 1) * 255 * 255));
+        let checksum = 0;
+        for (let at = 0; at < page.length; at++) checksum = (checksum << 8) ^ OGG_CRC[(checksum >>> 24) ^ page[at]];
+        page.writeInt32LE(checksum, 22);
+        pages.push(page);
     }
     return join(...pages);
 };
@@ -141,16 +144,20 @@ export const flacFile = ({ seconds, frameBytes = 1600, blocks = [], declaresLeng
     return join('fLaC', flacBlock(0, info), ...blocks, flacBlock(0x81, zeros(10)), Buffer.concat(frames));
 };
 
-/** Opus in Ogg, with a page for each second. */
-export const opusFile = ({ seconds, pageBytes = 16_000, comments = [], serial, content = filler }) => {
+/** Opus packets of 100 ms that take `length` bytes in all. */
+export const opusPackets = (seconds, length, content = filler) =>
+    Array(seconds * 10).fill(join([0xfb, 5], content(length / (seconds * 10) - 2)));
+
+/** Opus in Ogg, with a page for each second. With `from`, it is a piece that was cut out at that second. */
+export const opusFile = ({ seconds, pageBytes = 16_000, comments = [], serial, content = filler, from = 0 }) => {
     const tags = join('OpusTags', vorbisComments(...comments));
     const headerPages = 2 + Math.floor(tags.length / (255 * 255));
     return Buffer.concat([
         oggPages(join('OpusHead', [1, 2], zeros(9)), { first: true, serial }),
         oggPages(tags, { serial, sequence: 1 }),
         ...Array.from({ length: seconds }, (_, index) =>
-            oggPages(content(pageBytes), {
-                granule: (index + 1) * 48_000,
+            oggPages(index === 0 ? opusPackets(1, pageBytes, content) : content(pageBytes), {
+                granule: (from + index + 1) * 48_000,
                 last: index === seconds - 1,
                 serial,
                 sequence: headerPages + index,
@@ -185,6 +192,7 @@ export const m4aFile = ({ seconds, sampleBytes = 1600, items = [], padding = '',
     const count = seconds * 10;
     const tables = (offset) => [
         box('stsd', zeros(4), be32(1), entry ?? aacEntry()),
+        box('stts', zeros(4), be32(1), be32(count), be32(4096)),
         box('stsc', zeros(4), be32(1), be32(1), be32(count), be32(1)),
         box('stsz', zeros(8), be32(count), Buffer.alloc(4 * count, join(be32(sampleBytes)))),
         box('stco', zeros(4), be32(1), be32(offset)),

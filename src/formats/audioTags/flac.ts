@@ -2,7 +2,14 @@ import { MAX_ITEMS, MAX_MISSING_SECONDS, type AudioInfo, type Measurement } from
 import { hasRun, fillStart } from './byteRuns';
 import { UnreadableAudio, type ByteRange, type ByteWindow } from './byteWindow';
 import { readEndTags } from './endTags';
-import { countMissingSamples, findLastFrame, isWholeFrame, parseStreamInfo, type StreamInfo } from './flacFrames';
+import {
+    countMissingSamples,
+    findLastFrame,
+    isWholeFrame,
+    parseStreamInfo,
+    sampleNumberAt,
+    type StreamInfo,
+} from './flacFrames';
 import type { Tag } from './tagFields';
 import { readVorbisComments } from './vorbisComment';
 
@@ -29,9 +36,10 @@ const readMetadata = async (file: ByteWindow, start: number) => {
 const measure = async (file: ByteWindow, { start, end }: ByteRange, info: StreamInfo): Promise<Measurement> => {
     const dataEnd = await fillStart(file, { start, end });
     const last = await findLastFrame(file, { start, end: dataEnd }, info);
-    const held = last ? (last.firstSample + last.samples) / info.sampleRate : 0;
+    const beforeLast = last ? last.firstSample - (await sampleNumberAt(file, start, info)) : 0;
+    const held = last ? (beforeLast + last.samples) / info.sampleRate : 0;
     const declared = info.samples / info.sampleRate;
-    const heldRate = last?.firstSample ? ((last.at - start) * info.sampleRate) / last.firstSample : 0;
+    const heldRate = last && beforeLast > 0 ? ((last.at - start) * info.sampleRate) / beforeLast : 0;
 
     const isFilled = await hasRun(file, [{ start: last?.at ?? start, end }]);
     // Fill after the last declared frame is padding.

@@ -71,6 +71,10 @@ const parseHeader = (data: Uint8Array, at: number, info: StreamInfo): FlacFrame 
     return samples > info.blockSize ? null : { at, firstSample, samples };
 };
 
+/** The number of the sample at `start`. A piece that was cut from a longer file keeps that file's numbers. */
+export const sampleNumberAt = async (file: ByteWindow, start: number, info: StreamInfo): Promise<number> =>
+    parseHeader((await file.at(start, LONGEST_HEADER)).data, 0, info)?.firstSample ?? 0;
+
 /** The last frame that starts in a range, which tells how much audio comes before it. */
 export const findLastFrame = async (file: ByteWindow, range: ByteRange, info: StreamInfo) => {
     const limit = Math.max(range.start, range.end - MAX_SEARCH_BYTES);
@@ -87,19 +91,18 @@ export const findLastFrame = async (file: ByteWindow, range: ByteRange, info: St
 };
 
 /**
- * Reads a range through, and counts the samples up to `total` that no frame is numbered for. A frame doesn't give its
+ * Reads a range through, and counts the samples out of `total` that no frame is numbered for. A frame doesn't give its
  * length, so each is searched for. Bytes that only look like a header repeat a number or pass the last, and add nothing.
  */
 export const countMissingSamples = async (file: ByteWindow, range: ByteRange, info: StreamInfo, total: number) => {
     const samplesFrom = new Map<number, number>();
+    const first = await sampleNumberAt(file, range.start, info);
     // Encoders differ on what the numbers count when blocks vary in size.
-    const limit = info.hasOneBlockSize ? total : Infinity;
+    const limit = info.hasOneBlockSize ? first + total : Infinity;
     let missing = total;
-    await file.scan(range, 0xff, LONGEST_HEADER, (data, at, position) => {
+    await file.scan(range, 0xff, LONGEST_HEADER, (data, at) => {
         const frame = parseHeader(data, at, info);
-        if (!frame || frame.firstSample >= limit) return 1;
-        // A piece that was split from a longer file keeps that file's numbers.
-        if (position === range.start) missing -= frame.firstSample;
+        if (!frame || frame.firstSample < first || frame.firstSample >= limit) return 1;
         const gain = frame.samples - (samplesFrom.get(frame.firstSample) ?? 0);
         if (gain > 0) {
             missing -= gain;

@@ -4,7 +4,7 @@ import { UnreadableAudio, type ByteRange, type ByteWindow } from './byteWindow';
 import { boxesOfType, boxOfType, childrenOf, readBoxes, type Box } from './mp4Boxes';
 import { readChannels, readCodec } from './mp4Codec';
 import { measureFragmented, readFragmentChunks } from './mp4Fragments';
-import { junkShare } from './mp4Samples';
+import { lostShare, lostShareOfFragments, type SampleLayout } from './mp4Samples';
 import { readMp4Tags } from './mp4Tags';
 import { readChunks, readTiming, readTrack, type Chunk, type Mp4Track } from './mp4Tracks';
 
@@ -48,8 +48,11 @@ const missingShare = (chunks: Chunk[], dataEnd: number): number => {
 
 type Codec = Awaited<ReturnType<typeof readCodec>>;
 
-const gapReader = (file: ByteWindow, codec: Codec, seconds: number, chunks: () => Promise<Chunk[]>) =>
-    codec.hasElements ? async () => seconds * (await junkShare(file, await chunks())) : undefined;
+const layoutOf = (chunks: Chunk[], boxes: Box[], { hasElements }: Codec): SampleLayout => ({
+    chunks,
+    mediaStart: boxOfType(boxes, 'mdat')?.body ?? 0,
+    hasElements,
+});
 
 /** Measures a file whose moov box lists all its samples. */
 const measurePlain = async (file: ByteWindow, boxes: Box[], track: Mp4Track, codec: Codec, isAlone: boolean) => {
@@ -80,7 +83,7 @@ const measurePlain = async (file: ByteWindow, boxes: Box[], track: Mp4Track, cod
         ranges,
         exactRanges,
         ownBytes: track.sampleCount > 0 ? chunks : undefined,
-        gapSeconds: gapReader(file, codec, track.seconds, chunks),
+        gapSeconds: async () => track.seconds * (await lostShare(file, layoutOf(await chunks(), boxes, codec), track)),
     };
 };
 
@@ -122,7 +125,8 @@ export const readMp4 = async (file: ByteWindow, start: number): Promise<AudioInf
             ...audio,
             bitsPerSecond,
             ownBytes,
-            gapSeconds: gapReader(file, codec, audio.seconds, chunks),
+            gapSeconds: async () =>
+                audio.seconds * (await lostShareOfFragments(file, layoutOf(await chunks(), boxes, codec))),
             silentFrameBytes: codec.silentFrameBytesAt(bitsPerSecond),
         };
     }

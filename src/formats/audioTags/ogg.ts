@@ -1,9 +1,9 @@
-import type { AudioFormat } from '../../types/track';
 import { MAX_ITEMS, MAX_MISSING_SECONDS, type AudioInfo, type Measurement } from './audioInfo';
 import { hasRun, fillStart } from './byteRuns';
-import type { Bytes, ByteWindow } from './byteWindow';
+import type { ByteWindow } from './byteWindow';
 import { readEndTags } from './endTags';
-import { parseStreamInfo } from './flacFrames';
+import { parseCodec, type OggCodec } from './oggCodecs';
+import { hasSoundHeaders, samplesBefore } from './oggPackets';
 import {
     bodyReader,
     countLostSamples,
@@ -18,21 +18,6 @@ import { unsupportedFormat } from './otherFormats';
 import { readVorbisComments } from './vorbisComment';
 
 const MAX_HEADER_PAGES = 16_384;
-const OPUS_RATE = 48_000;
-/** A first page that counts more samples than it can hold is from the middle of a broadcast. */
-const MAX_PAGE_SAMPLES = 255 * 8192;
-
-interface Codec {
-    format: AudioFormat;
-    sampleRate: number;
-    channels: number;
-    /** The length of the comment packet's own signature. */
-    commentsAt: number;
-    /** Samples at the start that are not played. */
-    preSkip?: number;
-    nominalRate?: number;
-    declaredSamples?: number;
-}
 
 /** Streams that play together. A chained file has several links, one after another. */
 interface Link {
@@ -40,36 +25,28 @@ interface Link {
     video: boolean;
     /** The first audio stream. */
     serial: number;
-    codec: Codec;
+    codec: OggCodec;
+    /** That stream's first page, which names the codec. */
+    firstPage: Page;
+    /** Its pages after that, up to the first of audio. */
     headerPages: Page[];
     /** The last page of that stream before its audio. */
     lastHeader: Page;
     audioStart: number;
+    /** The count of samples at which playing starts. */
     firstGranule: number;
 }
-
-const parseCodec = (id: Bytes): Codec | null => {
-    if (id.has(0, '\x01vorbis')) {
-        const nominalRate = Math.max(0, id.u32(20, true) | 0);
-        return { format: 'vorbis', sampleRate: id.u32(12, true), channels: id.u8(11), commentsAt: 7, nominalRate };
-    }
-    if (id.has(0, 'OpusHead'))
-        return { format: 'opus', sampleRate: OPUS_RATE, channels: id.u8(9), commentsAt: 8, preSkip: id.u16(10, true) };
-    if (!id.has(0, '\x7fFLAC')) return null;
-    const { sampleRate, channels, samples } = parseStreamInfo(id, 17);
-    return { format: 'flac', sampleRate, channels, commentsAt: 4, declaredSamples: samples };
-};
 
 /** Reads the header pages from `start`. Null if they name no audio that this can read. */
 const readLink = async (file: ByteWindow, start: number): Promise<Link | null> => {
     const serials = new Set<number>();
-    let audio: Pick<Link, 'serial' | 'codec' | 'lastHeader'> | null = null;
+    let audio: Pick<Link, 'serial' | 'codec' | 'firstPage' | 'lastHeader'> | null = null;
     let [video, audioStart] = [false, start];
     let page = await pageAt(file, start);
     for (; page?.startsStream && serials.size < MAX_ITEMS; page = await pageAfter(file, page)) {
         const id = await file.at(page.body, 64, 0);
         const codec = parseCodec(id);
-        if (codec) audio ??= { serial: page.serial, codec, lastHeader: page };
+        if (codec) audio ??= { serial: page.serial, codec, firstPage: page, lastHeader: page };
         video ||= id.has(0, '\x80theora');
         serials.add(page.serial);
         audioStart = page.end;
@@ -84,7 +61,7 @@ const readLink = async (file: ByteWindow, start: number): Promise<Link | null> =
         if (page.granule > 0) break;
         if (page.granule === 0) [audioStart, audio.lastHeader] = [page.end, page];
     }
-    const firstGranule = page && page.granule > MAX_PAGE_SAMPLES ? page.granule : (audio.codec.preSkip ?? 0);
+    const firstGranule = (page ? await samplesBefore(file, page, audio.codec) : 0) + (audio.codec.preSkip ?? 0);
     return { ...audio, serials, video, headerPages, audioStart, firstGranule };
 };
 
@@ -179,6 +156,9 @@ export const readOgg = async (file: ByteWindow, start: number): Promise<AudioInf
         ranges: parts.flatMap((part) => part.ranges),
         ownBytes: async () => (await mapLinkPages(file, links, packetRanges)).flat(),
         gapSeconds: async () => {
+            for (const [{ firstPage, headerPages, codec }] of links) {
+                if (!(await hasSoundHeaders(file, [firstPage, ...headerPages], codec))) return Infinity;
+            }
             const lost = await mapLinkPages(file, links, countLostSamples);
             return links.reduce((sum, [{ codec }], index) => sum + lost[index] / codec.sampleRate, 0);
         },

@@ -1,8 +1,8 @@
 import { Bytes, MAX_READ, type ByteRange, type ByteWindow } from './byteWindow';
 import type { RangeReader } from './vorbisComment';
 
-const HEADER = 27;
-const LONGEST_HEADER = HEADER + 255;
+export const PAGE_HEADER = 27;
+const LONGEST_HEADER = PAGE_HEADER + 255;
 const FIRST_SEARCH_BYTES = 8 * 1024;
 const MAX_SEARCH_BYTES = 4 * 1024 * 1024;
 const LETTER_O = 0x4f;
@@ -25,10 +25,10 @@ const u32 = (data: Uint8Array, at: number): number =>
 
 /** The page whose header is at `at` in `data`, and at `start` in the file. Null where there is none. */
 const parsePage = (data: Uint8Array, at: number, start: number): Page | null => {
-    if (at + HEADER > data.length || u32(data, at) !== SIGNATURE || data[at + 4] !== 0) return null;
-    const headerLength = HEADER + data[at + 26];
+    if (at + PAGE_HEADER > data.length || u32(data, at) !== SIGNATURE || data[at + 4] !== 0) return null;
+    const headerLength = PAGE_HEADER + data[at + 26];
     let end = start + headerLength;
-    for (let size = Math.min(at + headerLength, data.length) - 1; size >= at + HEADER; size--) end += data[size];
+    for (let size = Math.min(at + headerLength, data.length) - 1; size >= at + PAGE_HEADER; size--) end += data[size];
     return {
         serial: u32(data, at + 14),
         sequence: u32(data, at + 18),
@@ -43,8 +43,8 @@ const parsePage = (data: Uint8Array, at: number, start: number): Page | null => 
 
 /** Reads the header alone. Null where there is no page. Pages tend to have as long a header as the one before. */
 export const pageAt = async (file: ByteWindow, start: number, before?: Page): Promise<Page | null> => {
-    const { data } = await file.at(start, HEADER, before ? before.body - before.start : HEADER);
-    return parsePage(data, 0, start) && parsePage((await file.at(start, HEADER + data[26], 0)).data, 0, start);
+    const { data } = await file.at(start, PAGE_HEADER, before ? before.body - before.start : PAGE_HEADER);
+    return parsePage(data, 0, start) && parsePage((await file.at(start, PAGE_HEADER + data[26], 0)).data, 0, start);
 };
 
 export const pageAfter = (file: ByteWindow, page: Page): Promise<Page | null> => pageAt(file, page.end, page);
@@ -88,12 +88,12 @@ export const packetRanges = (before: Page, pages: Page[], end: number): ByteRang
     let last = before;
     for (const page of pages) {
         const lost = page.sequence - last.sequence - 1;
-        if (lost >= 0) ranges.push({ start: last.end + lost * HEADER, end: page.start });
+        if (lost >= 0) ranges.push({ start: last.end + lost * PAGE_HEADER, end: page.start });
         ranges.push({ start: page.body, end: page.end });
         last = page;
     }
-    if (!last.endsStream) ranges.push({ start: last.end + HEADER, end });
-    return ranges.concat(pages.map(({ start, body }) => ({ start: start + HEADER, end: body })));
+    if (!last.endsStream) ranges.push({ start: last.end + PAGE_HEADER, end });
+    return ranges.concat(pages.map(({ start, body }) => ({ start: start + PAGE_HEADER, end: body })));
 };
 
 /** The last page that starts in a range and that `matches`. */

@@ -156,6 +156,76 @@ test('junk in the samples of a fragmented m4a is found though its boxes are soun
     expect(await damagedBothWays(file)).toEqual([false, true]);
 });
 
+describe('an m4a', () => {
+    const FILES = {
+        AAC: fs.readFileSync('tests/fixtures/audio-long/song.m4a'),
+        'another codec': make.m4aFile({ seconds: 60, entry: box('ac-3', zeros(28)) }),
+    };
+    const PARTS = {
+        'whole table': (start, end) => [start, end],
+        body: (start, end) => [start + 8, end],
+        rows: (start, end, type) => [start + (type === 'stsz' ? 20 : 16), end],
+    };
+
+    describe.each(Object.keys(FILES))('of %s', (codec) => {
+        const file = FILES[codec];
+
+        test('is whole', async () => expect(await damagedBothWays(file)).toEqual([false, false]));
+
+        test.each(['stsz', 'stco', 'stsc', 'stts'])('is damaged by junk or zeros in its %s', async (type) => {
+            const start = file.indexOf(type) - 4;
+            for (const [part, rangeIn] of Object.entries(PARTS)) {
+                for (const junk of [noise(999), 'Text', 0]) {
+                    const broken = filled(file, junk, ...rangeIn(start, start + file.readUInt32BE(start), type));
+                    expect([part, (await damagedBothWays(broken))[1]]).toEqual([part, true]);
+                }
+            }
+        });
+
+        test('is damaged by one size that leads out of the file', async () => {
+            const at = file.indexOf('stsz') + 60;
+            expect((await damagedBothWays(filled(file, 0x7f, at, at + 4)))[1]).toBe(true);
+        });
+    });
+});
+
+test.each(['vorbis.ogg', 'opus.ogg', 'flac.ogg'])('a bad byte in the header pages of %s is damage', async (name) => {
+    const file = fs.readFileSync(`tests/fixtures/audio/${name}`);
+    const second = file.indexOf('OggS', 1);
+    const audioStart = file.indexOf('OggS', second + 1);
+    // The signature, flags, position, serial number, sequence number, checksum and segments of a page, and its body.
+    const places = [0, 5, 6, 14, 18, 22, 26, 27].map((at) => second + at).concat(second - 1, audioStart - 1);
+    for (const at of places) {
+        const { tags } = await inspect(filled(file, file[at] ^ 0x41, at, at + 1), { thorough: true });
+        expect([at, tags.damaged]).toEqual([at, true]);
+    }
+});
+
+describe('a file that holds only the last 20 s of 60', () => {
+    const flacTail = (declaredSeconds) => {
+        const file = BUILDERS.flac(60);
+        file.writeUInt32BE(declaredSeconds * 48_000, 22);
+        return join(file.subarray(0, -600 * 1600), file.subarray(-200 * 1600));
+    };
+    const oggTail = (codec) => fs.readFileSync(`tests/fixtures/audio-kinds/tail-${codec}.ogg`);
+
+    test.each([
+        ['Vorbis', oggTail('vorbis'), 20, false],
+        ['Opus', oggTail('opus'), 20, false],
+        ['flac in ogg that declares 60 s', oggTail('flac'), 60, true],
+        ['flac that declares 60 s', flacTail(60), 60, true],
+        ['flac that declares 20 s', flacTail(20), 20, false],
+        ['flac that declares no length', flacTail(0), 20, false],
+    ])('in %s', async (_, file, seconds, damaged) => {
+        expect((await tagsOf(file)).durationMs / 1000).toBeCloseTo(seconds, 0);
+        expect(await damagedBothWays(file)).toEqual([damaged, damaged]);
+    });
+});
+
+test.each([1, 40, 4000])('an ogg that was cut out at second %d has its own length', async (from) => {
+    expect(await tagsOf(make.opusFile({ seconds: 20, from }))).toMatchObject({ durationMs: 20_000, damaged: false });
+});
+
 test('one zero fewer than 16 KB is not damage', async () => {
     const file = BUILDERS.m4a(24);
     expect(await damagedBothWays(zeroed(file, 100_000, 100_000 + RUN - 1))).toEqual([false, false]);
@@ -178,7 +248,7 @@ test('a joined mp3 is damaged when any part is cut', async () => {
 });
 
 test('an Ogg file that ends within a page of several seconds is damaged', async () => {
-    const file = join(make.opusFile({ seconds: 0 }), make.oggPages(filler(9000), { granule: 48_000 * 5 }));
+    const file = join(make.opusFile({ seconds: 0 }), make.oggPages(make.opusPackets(5, 9000), { granule: 48_000 * 5 }));
     expect(await tagsOf(file.subarray(0, 5000))).toMatchObject({ damaged: true, durationMs: 5000 });
 });
 
@@ -250,7 +320,7 @@ describe('a whole file is not damaged by', () => {
             'a tag after an Ogg stream with no last page',
             join(
                 make.opusFile({ seconds: 0 }),
-                make.oggPages(filler(9000), { granule: 240_000 }),
+                make.oggPages(make.opusPackets(5, 9000), { granule: 240_000 }),
                 make.apeTag({ Art: noise(50_000) }),
             ),
         ],
