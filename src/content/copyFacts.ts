@@ -5,19 +5,30 @@ import type { FilterRule, Keeper } from '../types/search';
 import type { Track } from '../types/track';
 import { memoizeWeakly } from '../utils/collections';
 import { formatBytes, pluralize } from '../utils/wording';
-import { bitRateOf, dayOf, dotted, formatOf, lengthOf, OWNERSHIP_LABELS, ratingOf, statusOf } from './trackWording';
+import {
+    bitRateOf,
+    dayOf,
+    dotted,
+    editionOf,
+    formatOf,
+    lengthOf,
+    OWNERSHIP_LABELS,
+    ratingOf,
+    recordingLabel,
+    statusOf,
+} from './trackWording';
 
 /** What can tell one copy from another, the most telling first. */
 const factsOf = memoizeWeakly((track: Track) => ({
     artist: track.artist || 'no artist',
     album: track.album || 'no album',
-    edition: dotted([track.version, track.subtitle, track.advisory, track.video && 'video']),
+    edition: dotted(editionOf(track)),
     status: statusOf(track),
     ownership: OWNERSHIP_LABELS[track.ownership] || 'owned',
     format: formatOf(track),
     bitRateKbps: bitRateOf(track),
     disc: `disc ${track.discNumber ?? 1}`,
-    track: track.trackNumber ? `track ${track.trackNumber}` : '',
+    track: recordingLabel(track, 'trackNumber'),
     durationMs: lengthOf(track),
     playlists: pluralize(track.musicPlaylistIds.length, 'playlist'),
     rating: ratingOf(track) || 'not rated',
@@ -42,7 +53,7 @@ const factsBehind = (field: FilterRule['field']): Fact[] => {
     return field === 'capitalisation' ? [] : [field];
 };
 
-/** More would not fit on the line. */
+/** A row shows more only if it would otherwise read as another does. */
 const MAX_FACTS = 3;
 
 interface Comparison {
@@ -55,7 +66,7 @@ interface Comparison {
     mayBeNamed: boolean;
 }
 
-/** A member's one line: what differs in its group, starting with the fact that chose the keeper. */
+/** What differs in its group, starting with the fact that chose the keeper. */
 export const differingFacts = (track: Track, { others, keeper, location, mayBeNamed }: Comparison): string => {
     const facts = factsOf(track);
     const deciding = typeof keeper?.chosenBy === 'object' ? factsBehind(keeper.chosenBy.field) : [];
@@ -78,9 +89,12 @@ export const differingFacts = (track: Track, { others, keeper, location, mayBeNa
     if (mayBeNamed) names.add(location ? 'location' : 'dateAdded');
     for (const name of Object.keys(facts)) names.add(name as Fact);
     const texts: string[] = [];
+    let alike = others;
     for (const name of names) {
-        const text = texts.length < MAX_FACTS ? textOf(name) : null;
+        const stillAlike = alike.filter((one) => !differs(one, track, name));
+        const text = texts.length < MAX_FACTS || stillAlike.length < alike.length ? textOf(name) : null;
         if (text !== null) texts.push(text);
+        alike = stillAlike;
     }
     return dotted(texts) || dotted([facts.durationMs, facts.status]);
 };

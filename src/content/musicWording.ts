@@ -1,11 +1,14 @@
+import { pluralize } from '../utils/wording';
+import { differenceItems, type Difference } from './differenceWording';
+
 const numbered = (steps: string[]): string[] => steps.map((step, index) => `${index + 1}. ${step}`);
 
 export const MUSIC_STEPS = numbered([
     'Back up your library and its files. In the settings of Music or iTunes, switch off "Copy files to Media folder".',
     'Send both playlists to the computer without renaming them, and choose File > Library > Import Playlist for each.',
     'Count the songs in "Keepers". If there are fewer than this app says, or one won\'t play, delete nothing.',
-    'Select all in "To delete", and choose Delete from Library. A playlist\'s own delete leaves them in the library.',
-    'Remove both playlists, and never use these files again: iTunes may rename a keeper, such as "Song 1.mp3", to the name that was freed.',
+    'Select all in "To delete", and choose Delete from Library. When Music asks about the files, choose Move to Trash: Keep Files frees no space.',
+    'Delete both playlists and their .m3u8 files. Imported again later, "To delete" could list a keeper.',
     'Export the library again and import it here. Any copy that is still there comes back, for the next purge.',
 ]);
 
@@ -16,3 +19,10 @@ export const CLOUD_STEPS = numbered([
 ]);
 
 export const NOT_TRIED_IN_MUSIC = 'These steps have not been tried in Music or iTunes.';
+
+export const unsureQuestion = (unsure: readonly Difference[]) => ({
+    title: pluralize(unsure.length, 'copy may be another recording', 'copies may be other recordings'),
+    message: 'Listen to each in Music, and take it out of "To delete" if it is.',
+    items: differenceItems(unsure),
+    action: 'Share',
+});

@@ -48,6 +48,8 @@ const CAUTIONS: Record<Caution, (count: number) => string> = {
     cloudOnly: (n) => `${pluralize(n, 'song')} would be left with only a cloud copy.`,
     poorerKeeper: (n) => `${pluralize(n, 'keeper is', 'keepers are')} of lower quality than a copy that goes.`,
     intentional: (n) => `${going(n, 'is', 'are')} marked intentional.`,
+    leavesList: (n) =>
+        `${pluralize(n, 'copy leaves', 'copies leave')} an earlier list to delete: the new keeper is no match.`,
     otherCase: (n) => `${going(n, 'differs', 'differ')} from the keeper in case.`,
 };
 
@@ -73,7 +75,7 @@ export const topicLines = ({ counted }: PurgePlan): TopicLine[] =>
     (Object.keys({ ...CAUTIONS, ...counted }) as Topic[]).flatMap((topic) => {
         const tracks = counted[topic];
         const warning = isCaution(topic) && topic !== 'otherCase';
-        return tracks ? { topic, tracks, text: topicText(topic, tracks.length), warning } : [];
+        return tracks?.length ? { topic, tracks, text: topicText(topic, tracks.length), warning } : [];
     });
 
 export const stayLines = (plan: PurgePlan): string[] =>

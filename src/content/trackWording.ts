@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 import { fileNameOf, shownTitle } from '../dedupe/trackKinds';
 import { computerPathOf } from '../formats/m3u';
 import { MUSIC_ROOT } from '../types/files';
+import { RECORDING_TAGS, type RecordingTagName, type RecordingValue } from '../types/recordingTags';
 import type { Folder, MusicLibrary, TrashEntry } from '../types/records';
 import type { AudioFormat, Ownership, SortField, Track } from '../types/track';
 import { formatClockTime, pluralize, formatBytes } from '../utils/wording';
@@ -26,6 +27,27 @@ export const OWNERSHIP_LABELS: Record<Ownership, string> = {
     appleMusic: 'from Apple Music',
     notInLibrary: 'only a playlist item or a stream',
 };
+
+const RECORDING_LABELS: Record<RecordingTagName, (value: RecordingValue) => string> = {
+    discNumber: (disc) => `disc ${disc}`,
+    trackNumber: (number) => `track ${number}`,
+    advisory: String,
+    video: () => 'video',
+    textMayBeCut: () => 'title or album may be cut short',
+    version: String,
+    subtitle: String,
+    speech: () => 'speech',
+    isrc: (code) => `ISRC ${code}`,
+    surround: () => 'surround',
+};
+
+/** Empty if the track lacks the tag. */
+export const recordingLabel = (track: Track, name: RecordingTagName): string =>
+    track[name] ? RECORDING_LABELS[name](track[name]) : '';
+
+/** What the tags say of which recording it is, its place on the album aside. */
+export const editionOf = (track: Track): string[] =>
+    RECORDING_TAGS.flatMap(({ name, when }) => (when !== 'differsOnAlbum' && recordingLabel(track, name)) || []);
 
 /** Leaves out the playlists whose names no import has stored yet. */
 export const playlistNamesOf = (
@@ -69,15 +91,14 @@ export const factsOf = (track: Track): string =>
 
 /** What tells one copy of a song from another. An audio file has no plays or date of its own. */
 export const copyFactsOf = (track: Track): string => {
-    const { discNumber, trackNumber, sizeBytes } = track;
+    const { discNumber, sizeBytes } = track;
     return dotted([
         formatOf(track),
         bitRateOf(track),
         sizeBytes && formatBytes(sizeBytes),
-        trackNumber && `track ${trackNumber}`,
-        discNumber !== 1 && discNumber && `disc ${discNumber}`,
-        track.advisory,
-        track.video && 'video',
+        recordingLabel(track, 'trackNumber'),
+        discNumber !== 1 && recordingLabel(track, 'discNumber'),
+        ...editionOf(track),
         OWNERSHIP_LABELS[track.ownership],
         ratingOf(track),
         track.source === 'export' && pluralize(track.playCount, 'play'),

@@ -22,6 +22,12 @@ export const isRated = ({ stars, loved }: Track): boolean => stars > 0 || loved 
 export const isLossless = ({ format }: Track): boolean =>
     format === 'alac' || format === 'flac' || format === 'wav' || format === 'aiff';
 
+/** Whether `track` has a lower bit rate than `other`, or is lossy where that is lossless. A damaged file is never the better. */
+export const isPoorer = (track: Track, other: Track): boolean =>
+    (!other.damaged || other.mayBeSilence) &&
+    ((other.bitRateKbps ?? 0) > (track.bitRateKbps ?? Infinity) ||
+        (isLossless(other) && track.format !== null && !isLossless(track)));
+
 export const haveSameDigest = (a: Track, b: Track): boolean =>
     a.digest !== null && a.digest === b.digest && a.status === 'local' && b.status === 'local';
 

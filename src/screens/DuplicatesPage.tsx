@@ -97,7 +97,6 @@ const Results = ({ search, matches }: ResultsProps) => {
                                     search={search}
                                     groups={shown.covered}
                                     judge={judge}
-                                    intentionalIds={intentionalIds}
                                 />
                             )}
                             {typeof scope === 'string' && counts.listed > 0 && search.rules.length === 0 && (

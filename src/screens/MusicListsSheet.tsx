@@ -44,7 +44,7 @@ export const MusicListsSheet = ({ onClose }: MusicListsSheetProps) => {
                     )}
                 </RowGroup>
             ))}
-            {(hasFiles || hasCloud) && <NoteLines warning lines={[NOT_TRIED_IN_MUSIC]} />}
+            {(hasFiles || hasCloud) && <NoteLines lines={[NOT_TRIED_IN_MUSIC]} />}
             {hasFiles && <NoteLines lines={['For files on your computer:', ...MUSIC_STEPS]} />}
             {hasCloud && <NoteLines lines={['For cloud tracks:', ...CLOUD_STEPS]} />}
         </SheetFrame>

@@ -5,6 +5,7 @@ import { PillButton } from '../components/controls/PillButton';
 import { ButtonRow } from '../components/controls/ButtonRow';
 import {
     dayOf,
+    editionOf,
     formatOf,
     lengthOf,
     locationOf,
@@ -39,17 +40,7 @@ const playlistsOf = (track: Track, libraries: readonly MusicLibrary[]): string =
 };
 
 const notesOn = (track: Track): string =>
-    [
-        track.version,
-        track.subtitle,
-        track.advisory,
-        track.video && 'video',
-        track.speech && 'speech',
-        OWNERSHIP_LABELS[track.ownership],
-        track.textMayBeCut && 'title or album may be cut short',
-    ]
-        .filter(Boolean)
-        .join(', ');
+    [...editionOf(track), OWNERSHIP_LABELS[track.ownership]].filter(Boolean).join(', ');
 
 export const TrackInfoPage = ({ route, navigation }: PageProps<'TrackInfo'>) => {
     const { position } = route.params;

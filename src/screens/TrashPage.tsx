@@ -5,8 +5,11 @@ import { NoteLines } from '../components/display/NoteLines';
 import { PageFrame } from '../components/display/PageFrame';
 import { PillButton } from '../components/controls/PillButton';
 import { PurgeHeading } from '../components/library/PurgeHeading';
-import { TrashRow } from '../components/library/TrashRow';
+import { TrashRow, type TrashRowProps } from '../components/library/TrashRow';
+import { sizeOfDoubt } from '../content/differenceWording';
 import { sizeOfEntries } from '../content/trackWording';
+import { differenceOf, type TrackLookup } from '../content/trashWording';
+import { useTrackLookup } from '../hooks/useTracks';
 import { deleteEntriesForGood } from '../store/actions/trash';
 import { useCatalog } from '../store/session';
 import type { TrashEntry } from '../types/records';
@@ -16,22 +19,31 @@ const RULE =
     'The space comes back when you empty the trash, or after 30 days. A file that may be the last copy of its song is held until you delete it.';
 
 /** An entry, or the heading over the entries of one purge. */
-type Row = TrashEntry | TrashEntry[];
+type Row = TrashRowProps | TrashEntry[];
 
-const rowsOf = (entries: readonly TrashEntry[]): Row[] => {
-    const purges = new Map<string, TrashEntry[]>();
-    for (const entry of entries) appendTo(purges, entry.purgeId, entry);
-    return [...purges.values()].reverse().flatMap((purge): Row[] => [purge, ...purge]);
+/** The largest doubts come first, within each purge and among them, and otherwise the latest purge. */
+const rowsOf = (entries: readonly TrashEntry[], trackWith: TrackLookup): Row[] => {
+    const purges = new Map<string, (TrashRowProps & { doubt: number })[]>();
+    for (const entry of entries) {
+        const difference = differenceOf(entry, trackWith);
+        appendTo(purges, entry.purgeId, { entry, difference, doubt: sizeOfDoubt(difference) });
+    }
+    return [...purges.values()]
+        .reverse()
+        .map((rows) => ({ heading: rows.map(({ entry }) => entry), rows: rows.sort((a, b) => b.doubt - a.doubt) }))
+        .sort((a, b) => b.rows[0].doubt - a.rows[0].doubt)
+        .flatMap(({ heading, rows }): Row[] => [heading, ...rows]);
 };
 
 const renderRow: ListRenderItem<Row> = ({ item }) =>
-    Array.isArray(item) ? <PurgeHeading entries={item} /> : <TrashRow entry={item} />;
-const keyOf = (row: Row) => (Array.isArray(row) ? `${row[0].purgeId}/purge` : row.id);
+    Array.isArray(item) ? <PurgeHeading entries={item} /> : <TrashRow {...item} />;
+const keyOf = (row: Row) => (Array.isArray(row) ? `${row[0].purgeId}/purge` : row.entry.id);
 const typeOf = (row: Row) => (Array.isArray(row) ? 'heading' : 'entry');
 
 export const TrashPage = () => {
     const entries = useCatalog((state) => state.trash);
-    const rows = useMemo(() => rowsOf(entries), [entries]);
+    const trackWith = useTrackLookup();
+    const rows = useMemo(() => rowsOf(entries, trackWith), [entries, trackWith]);
     return (
         <PageFrame
             stacked

@@ -1,5 +1,5 @@
 import type { GroupView } from '../dedupe/views/groupView';
-import { markedIds, queuedIds } from '../dedupe/marks';
+import { queuedIds } from '../dedupe/marks';
 import { planPurge } from '../dedupe/purging/purgePlan';
 import { AppError } from '../types/errors';
 import type { OperationName } from '../types/records';
@@ -164,7 +164,7 @@ export const createCommands = (
             await checkFolders(context);
             const results = await searching.results(view);
             if (!results) return null;
-            const plan = await new Pacer().run(planPurge(results, markedIds(catalog.all('intentionalSets'))));
+            const plan = await new Pacer().run(planPurge(results));
             return { ...plan, search: results.search, shownCount: results.groups.length };
         },
         purge: operation('purge', emptySummary, async (_, job, summary, plan: PreparedPurge, trashFiles: boolean) => {

@@ -125,7 +125,8 @@ export class Searching {
         if (failure) throw failure;
         if (!search || !matches) return null;
         const groups = groupsInView(matches, search.caseSensitive, view).covered;
-        return { search, groups, judge: createJudge(search, this.catalog.state.getState()) };
+        const library = this.catalog.state.getState();
+        return { search, groups, judge: createJudge(search, library), library };
     }
 
     /** Waits for the regrouping that is under way, and for any that replaces it meanwhile. */

@@ -10,7 +10,7 @@ export interface Question {
     title: string;
     message: string;
     /** What the question is about, to look through first. */
-    items?: readonly { title: string; detail: string }[];
+    items?: readonly { title: string; note: string; detail: string }[];
     /** The label of the button that says yes. Without one the card only informs. */
     action?: string;
     /** Saying yes loses nothing, so the button is not red. */

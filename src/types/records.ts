@@ -1,5 +1,5 @@
 import type { ImportFailure } from './errors';
-import { MISMATCHES, type Search } from './search';
+import { MISMATCHES, type Doubt, type Search } from './search';
 import type { Track } from './track';
 
 export const MAX_PLAYLIST_NAME = 100;
@@ -12,6 +12,8 @@ export interface Playlist {
     createdAt: string;
     /** For a cloud purge: the id of each queued track's keeper. */
     keeperIds: Readonly<Record<string, string>>;
+    /** For a cloud purge: by track id, the doubt that the user waived to queue it. */
+    waivedDoubts: Readonly<Partial<Record<string, Doubt>>>;
     /** For a cloud purge: the intentional sets that its search ignored, which therefore don't release its tracks. */
     waivedSetIds: readonly string[];
 }
@@ -57,7 +59,15 @@ export interface Folder {
 }
 
 /** Why a trashed file is held: it is never deleted without a question. */
-export const HOLD_REASONS = [...MISMATCHES, 'otherAudio', 'keeperUnreadable', 'unreadable', 'noCopy'] as const;
+export const HOLD_REASONS = [
+    ...MISMATCHES,
+    'otherAudio',
+    'rivalCopy',
+    'poorerFile',
+    'keeperUnreadable',
+    'unreadable',
+    'noCopy',
+] as const;
 export type HoldReason = (typeof HOLD_REASONS)[number];
 
 export interface TrashEntry {
@@ -70,14 +80,18 @@ export interface TrashEntry {
     trashedAt: string;
     /** Shared by the entries of one purge. */
     purgeId: string;
-    /** Null for a leftover copy. It names no track once the keeper has been deleted. */
+    /** Null for a leftover copy. It names no track once the keeper is gone. */
     keeperId: string | null;
+    /** The doubt that the user waived to purge it, which holds it for good. */
+    waivedDoubt: Doubt | null;
     /** Tracks whose files must outlive the move, or it is undone. */
     witnessIds: readonly string[];
     /** Where the file is going, while it is being restored. */
     restoreTo: Pick<Track, 'rootId' | 'filePath'> | null;
     /** What stopped the last attempt to delete it. */
     heldFor: HoldReason | null;
+    /** The track that it was then compared with. */
+    heldBesideId: string | null;
 }
 
 /** A computer entry that a purge removed here, and that the user has yet to delete in Music. It has its track's id. */
@@ -85,6 +99,8 @@ export interface MusicDeletion {
     id: string;
     track: Track;
     keeperId: string;
+    /** The doubt that the user waived to purge it. */
+    waivedDoubt: Doubt | null;
 }
 
 /** A library on a computer, by its Library Persistent ID. */
@@ -105,6 +121,8 @@ export type Replacement = readonly [trackId: string, keeperId: string | null];
 export interface Removal {
     id: string;
     replacements: readonly Replacement[];
+    /** The records of those that were whole files here and have a successor, since other copies may have gone for them. */
+    files: readonly Track[];
 }
 
 /** A note that lasts until its work has run to the end, so that a cancel or a kill doesn't lose it. */

@@ -53,7 +53,7 @@ export const DEFAULT_RULES: readonly FilterRule[] = [
 ];
 
 /** Why two tracks with matching tags may still be different recordings. Identical bytes remove any doubt. */
-const DOUBTS = [
+export const DOUBTS = [
     'otherTrack',
     'otherAdvisory',
     'otherVersion',

@@ -56,7 +56,7 @@ test('Remove all anyway asks first, waives only its own reason, and the next one
     await app.tap('Remove all anyway');
     await app.tap('Remove');
     await app.sees(/^Goes by your choice/);
-    await app.sees('Rated or loved in Music, and the keeper is not');
+    await app.sees('More stars than the keeper, or loved');
     await app.seesNo('Remove all anyway');
     await app.tap('Purge');
     await app.seesFact('Cloud, to a new playlist: 1');

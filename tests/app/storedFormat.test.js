@@ -50,6 +50,17 @@ const fromFormat1 = (track) => ({
     readByFormat: 1,
 });
 
+const ENTRY_SINCE_3 = { waivedDoubt: null, heldBesideId: null };
+
+/** Adds what format 4 added to the records that are not tracks. */
+const sinceFormat3 = ({ trash, musicDeletions, playlists, removals, ...unchanged }) => ({
+    ...unchanged,
+    trash: trash.map((entry) => ({ ...entry, ...ENTRY_SINCE_3 })),
+    musicDeletions: musicDeletions.map((deletion) => ({ ...deletion, waivedDoubt: null })),
+    playlists: playlists.map((playlist) => ({ ...playlist, waivedDoubts: {} })),
+    removals: removals.map((removal) => ({ ...removal, files: [] })),
+});
+
 const expectedOfFormat1 = () => {
     const { search, tracks, trash, ...unchanged } = jsonOf(1, 'expected');
     return {
@@ -120,9 +131,9 @@ const restoresAndFindsItsFiles = async () => {
 };
 
 test.each([
-    [1, expectedOfFormat1()],
-    [2, expectedOfFormat2()],
-    [3, expectedOfFormat3()],
+    [1, sinceFormat3(expectedOfFormat1())],
+    [2, sinceFormat3(expectedOfFormat2())],
+    [3, sinceFormat3(expectedOfFormat3())],
 ])(
     'format %d opens with every key of every record and setting, before and after the first write',
     async (format, expected) => {

@@ -4,7 +4,7 @@ import { exportXml } from '../../bench/exportXml';
 import { chosenFileAt, createNodeFiles, folderAt, fileRefAt } from '../../scripts/node/nodeFiles';
 import { openNodeSql } from '../../scripts/node/nodeSql';
 import { waivableRisk } from '../../src/dedupe/judging/fates';
-import { planWaiver } from '../../src/dedupe/judging/verdicts';
+import { planWaiver } from '../../src/dedupe/judging/waivers';
 import { ALL_GROUPS } from '../../src/dedupe/views/groupView';
 import { openEngine } from '../../src/services/engine';
 import { openSqliteStore } from '../../src/services/storage/sqliteStore';

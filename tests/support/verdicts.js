@@ -14,7 +14,7 @@ export const verdictOn = (list, choices, queued = []) => {
         intentionalSets: [{ id: 'set', trackIds: ['other'] }],
         unreachableRootIds: new Set(['card']),
     };
-    return { members, search, verdict: createJudge(search, library)({ members }) };
+    return { members, search, library, verdict: createJudge(search, library)({ members }) };
 };
 
 /** The choice of "Remove anyway" for t1, beside t0. */

@@ -7,24 +7,22 @@ import type { SearchResults } from '../../dedupe/judging/verdicts';
 import { useInSteps } from '../../hooks/useInSteps';
 import { removeAllAnyway } from '../../store/actions/searching';
 import { showAllGroups } from '../../store/groupView';
+import { useCatalog } from '../../store/session';
 import { GUTTER } from '../../theme/theme';
 import { RISKS } from '../../types/search';
 import { IconButton } from '../controls/IconButton';
 import { PillButton } from '../controls/PillButton';
 import { RowGroup } from '../display/RowGroup';
 
-interface DupeTopicCardProps extends SearchResults {
+interface DupeTopicCardProps extends Omit<SearchResults, 'library'> {
     topic: Topic;
-    intentionalIds: ReadonlySet<string>;
 }
 
 /** Heads the groups that a line of the confirm opened, and keeps that line's count up to date. */
-export const DupeTopicCard = ({ topic, search, groups, judge, intentionalIds }: DupeTopicCardProps) => {
+export const DupeTopicCard = ({ topic, search, groups, judge }: DupeTopicCardProps) => {
+    const library = useCatalog((state) => state);
     const plan = useInSteps(
-        useCallback(
-            () => planPurge({ search, groups, judge }, intentionalIds),
-            [search, groups, judge, intentionalIds],
-        ),
+        useCallback(() => planPurge({ search, groups, judge, library }), [search, groups, judge, library]),
     );
     const count = plan?.counted[topic]?.length ?? 0;
     const risk = RISKS.find((one) => one === topic);

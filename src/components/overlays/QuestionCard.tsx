@@ -1,14 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
 import type { Question } from '../../store/overlays';
 import { Caption } from '../display/Caption';
 import { CardFrame } from './CardFrame';
-import { OptionRow } from '../controls/OptionRow';
 import { PillButton } from '../controls/PillButton';
 import { RowGroup } from '../display/RowGroup';
 
-const ITEM_HEIGHT = 96;
-const MAX_LIST_HEIGHT = 260;
+const ITEM_HEIGHT = 64;
+const MAX_LIST_HEIGHT = 340;
 
 interface QuestionCardProps {
     question: Question;
@@ -26,7 +26,7 @@ export const QuestionCard = ({ question, onYes, onDismiss }: QuestionCardProps) 
         : [<PillButton key="ok" tone="main" label="OK" onPress={onDismiss} />];
     return (
         <CardFrame
-            icon={icon}
+            icon={items ? undefined : icon}
             title={title}
             destructive={!!action && !harmless}
             onDismiss={onDismiss}
@@ -41,7 +41,14 @@ export const QuestionCard = ({ question, onYes, onDismiss }: QuestionCardProps) 
                         <FlashList
                             nestedScrollEnabled
                             data={items}
-                            renderItem={({ item }) => <OptionRow {...item} />}
+                            renderItem={({ item }) => (
+                                <View accessible style={styles.item}>
+                                    <Text variant="titleSmall" numberOfLines={1}>
+                                        {item.title} <Caption>{item.note}</Caption>
+                                    </Text>
+                                    <Text variant="bodySmall">{item.detail}</Text>
+                                </View>
+                            )}
                         />
                     </View>
                 </RowGroup>
@@ -52,4 +59,5 @@ export const QuestionCard = ({ question, onYes, onDismiss }: QuestionCardProps) 
 
 const styles = StyleSheet.create({
     message: { textAlign: 'center' },
+    item: { paddingHorizontal: 16, paddingVertical: 6 },
 });

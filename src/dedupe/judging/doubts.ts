@@ -39,14 +39,20 @@ const raisesDoubt = (tag: NamedTag, a: Track, b: Track): boolean => {
     }
 };
 
-export const doubtsBetween = (a: Track, b: Track): Doubt[] => {
-    const doubts: Doubt[] = [];
+/** The tags by which two tracks may be two recordings. */
+export const tagsInDoubt = (a: Track, b: Track): NamedTag[] => {
+    const tags: NamedTag[] = [];
     for (let index = 0; index < RECORDING_TAGS.length; index++) {
         const tag = RECORDING_TAGS[index];
         const value = a[tag.name];
-        if (value === b[tag.name] && !(value && tag.when === 'isSet')) continue;
-        if (!doubts.includes(tag.doubt) && raisesDoubt(tag, a, b)) doubts.push(tag.doubt);
+        if ((value !== b[tag.name] || (value && tag.when === 'isSet')) && raisesDoubt(tag, a, b)) tags.push(tag);
     }
+    return tags;
+};
+
+export const doubtsBetween = (a: Track, b: Track): Doubt[] => {
+    const tags = tagsInDoubt(a, b);
+    const doubts = tags.length > 0 ? [...new Set(tags.map(({ doubt }) => doubt))] : [];
     if (isUnnamedTrack(b) || ((a.title !== b.title || a.album !== b.album) && isUnnamedTrack(a)))
         doubts.push('unnamed');
     return doubts;

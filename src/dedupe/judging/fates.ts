@@ -1,10 +1,11 @@
-import type { Risk, Search } from '../../types/search';
+import { DOUBTS, type Risk, type Search } from '../../types/search';
 import type { Track } from '../../types/track';
 import { appendTo } from '../../utils/collections';
 import { forEachInSteps, runAtOnce, type Steps } from '../../utils/steps';
 import { aliasKey, pathKey } from './computerPaths';
 import { risksWithin } from './risks';
 import { secondKeeperFinder } from './secondKeepers';
+import type { Purged } from '../purging/sureMatch';
 import { isLost } from '../trackKinds';
 
 /** Why a purge leaves a whole group alone. */
@@ -30,6 +31,12 @@ export const isDup = ({ outcome }: Fate): boolean => outcome === 'goes' || outco
 /** The reason that "Remove anyway" would waive, if the row offers that. */
 export const waivableRisk = (fate: Fate): Risk | null =>
     fate.outcome === 'stays' && fate.canOverride && fate.reason !== 'keptToo' ? (fate.reason as Risk) : null;
+
+export const purgedBy = (track: Track, { keeper, despite }: Fate & { outcome: 'goes' }): Purged => ({
+    track,
+    keeper,
+    waivedDoubt: despite.length > 0 ? (DOUBTS.find((doubt) => despite.includes(doubt)) ?? null) : null,
+});
 
 /** What fates rest on, besides the members' records. */
 export interface Circumstances {
@@ -116,8 +123,7 @@ export class Fates {
             return { outcome: 'goes', keeper: second, despite: NONE };
         // A playlist would release it at once, so there is nothing to waive.
         if (keeper.damaged && track.status === 'cloud') return stays('keeperDamaged');
-        // What is waived for a second keeper is waived for the copies that it stood for.
-        const waived = second ? [...this.waived(track), ...this.waived(second)] : this.waived(track);
+        const waived = this.waived(track);
         const risk = risks.find((one) => !waived.includes(one));
         return risk ? stays(risk, true) : { outcome: 'goes', keeper, despite: risks };
     }

@@ -1,10 +1,11 @@
 import type { IntentionalSet, Playlist } from '../../types/records';
-import type { DupeGroup, Keeper, Risk, Search, Waiver } from '../../types/search';
+import type { DupeGroup, Keeper, Search } from '../../types/search';
 import type { Track } from '../../types/track';
 import { memoizeWeakly, toggled } from '../../utils/collections';
 import { STEP_SIZE, type Steps } from '../../utils/steps';
-import { Fates, isDup, stays, waivableRisk, type Circumstances, type Fate, type GroupBlock } from './fates';
+import { Fates, isDup, stays, type Circumstances, type Fate, type GroupBlock } from './fates';
 import { createRanking } from './keepers';
+import type { PendingLists } from '../purging/pendingLists';
 import { markedIds, queuedIds } from '../marks';
 
 export interface Verdict {
@@ -22,6 +23,7 @@ export interface SearchResults {
     /** Those that the view covers. */
     groups: readonly DupeGroup[];
     judge: Judge;
+    library: JudgedLibrary & PendingLists;
 }
 
 /** What a verdict rests on, besides the search and the members' records. */
@@ -69,39 +71,6 @@ export const createJudge = (
         return { keeper, block: null, fateOf: (track) => fates.of(track), prepare };
     });
 };
-
-export interface WaiverPlan {
-    /** To add to the search's own. */
-    waivers: Record<string, Waiver>;
-    count: number;
-    /** How many other copies go for those, as their second keepers, and would be removed with them. */
-    followers: number;
-}
-
-/** "Remove anyway" for every row in the groups that shows `risk`, or for `only` that one. It waives nothing else. */
-export function* planWaiver({ search, groups, judge }: SearchResults, risk: Risk, only?: Track): Steps<WaiverPlan> {
-    const plan: WaiverPlan = { waivers: {}, count: 0, followers: 0 };
-    let seen = 0;
-    for (const group of groups) {
-        const verdict = judge(group);
-        const keeperId = verdict.keeper.track?.id;
-        if (verdict.prepare) yield* verdict.prepare();
-        const isMeant = (track: Track, fate: Fate) => (!only || track === only) && waivableRisk(fate) === risk;
-        for (const track of group.members) {
-            if (++seen % (STEP_SIZE / 8) === 0) yield;
-            const fate = verdict.fateOf(track);
-            if (keeperId && isMeant(track, fate)) {
-                const earlier = search.waivers[track.id];
-                plan.waivers[track.id] = {
-                    keeperId,
-                    risks: [...(earlier?.keeperId === keeperId ? earlier.risks : []), risk],
-                };
-                plan.count++;
-            } else if (fate.outcome === 'goes' && isMeant(fate.keeper, verdict.fateOf(fate.keeper))) plan.followers++;
-        }
-    }
-    return plan;
-}
 
 /** The tracks that are kept too, after "Keep too" on a row or a second tap that undoes it. */
 export const toggleKept = (keptIds: Search['keptIds'], { fateOf }: Verdict, track: Track): Search['keptIds'] =>

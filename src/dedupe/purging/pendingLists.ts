@@ -1,9 +1,11 @@
 import type { MusicDeletion, Playlist } from '../../types/records';
-import { isPartialEntry, type Track } from '../../types/track';
+import { isFromOlderFormat, isPartialEntry, type Track } from '../../types/track';
+import { appendTo } from '../../utils/collections';
 import { forEachInSteps, type Steps } from '../../utils/steps';
-import type { Purged } from './purgePlan';
 import { playlistsLacking, risksBetween } from '../judging/risks';
-import { isSureMatch } from './sureMatch';
+import { isBlank } from '../matching/matchText';
+import { isWhole } from '../trackKinds';
+import { mismatchOf, type Purged } from './sureMatch';
 
 /** The lists of copies that wait to be deleted elsewhere: the one for Music, and the cloud purge playlists. */
 export interface PendingLists {
@@ -27,29 +29,64 @@ export const countLeaving = (lists: PendingLists, trackIds: readonly string[]): 
     return [...pendingKeeperIds(lists)].filter(([id, keeperId]) => going.has(id) || going.has(keeperId)).length;
 };
 
+/** A copy on a pending list. */
+export type Listed = Omit<Purged, 'keeper'>;
+
+/** The copies on the pending lists, by their keeper's id. */
+export function* listedByKeeper(
+    { musicDeletions, playlists }: PendingLists,
+    tracks: readonly Track[],
+): Steps<Map<string, Listed[]>> {
+    const listed = new Map<string, Listed[]>();
+    yield* forEachInSteps(musicDeletions, (deletion) => appendTo(listed, deletion.keeperId, deletion));
+    const playlistOf = new Map<string, Playlist>();
+    for (const playlist of playlists)
+        if (playlist.kind === 'cloudPurge')
+            yield* forEachInSteps(playlist.trackIds, (id) => playlistOf.set(id, playlist));
+    if (playlistOf.size === 0) return listed;
+    yield* forEachInSteps(tracks, (track) => {
+        const playlist = track.status === 'cloud' && playlistOf.get(track.id);
+        if (playlist) appendTo(listed, playlist.keeperIds[track.id], queuedIn(playlist, track));
+    });
+    return listed;
+}
+
+export const queuedIn = ({ waivedDoubts }: Playlist, track: Track): Listed => ({
+    track,
+    waivedDoubt: waivedDoubts[track.id] ?? null,
+});
+
 /** A list that an older release made is kept. */
 const listRisks = ({ track, keeper }: Purged) => risksBetween(track, keeper).filter((risk) => risk !== 'awaitsImport');
 
-/** Whether a listed copy may follow its keeper's successor, beside which the user has never seen it. */
-export const canFollow = (pair: Purged): boolean =>
-    listRisks(pair).length === 0 && isSureMatch(pair.track, pair.keeper);
-
-export const MATCHED_FIELDS = ['title', 'artist', 'album', 'durationMs'] as const;
+/** A risk that a listed copy had was waived, unless the release that listed it did not know of that risk. */
+const waivedRisks = (before: Purged, after: Purged) => {
+    const risks = listRisks(before);
+    if (!isFromOlderFormat(before.track) || isFromOlderFormat(after.track)) return risks;
+    if (isPartialEntry(before.track)) return [];
+    return risks.filter((risk) => risk !== 'otherTrack' || !isBlank(before.track.album));
+};
 
 const isWithin = <T>(items: T[], others: T[]): boolean => items.every((item) => others.includes(item));
+
+const addsNoRisk = (before: Purged, after: Purged): boolean =>
+    isWithin(listRisks(after), waivedRisks(before, after)) &&
+    isWithin(playlistsLacking(after.track, after.keeper), playlistsLacking(before.track, before.keeper));
+
+/** Whether a listed copy follows its keeper's successor. The user accepted that for the keeper, and so for its sure match. */
+export const canFollow = (before: Purged, successor: Track): boolean => {
+    const after = { ...before, keeper: successor };
+    return isWhole(successor) && addsNoRisk(before, after) && !(mismatchOf(before) && mismatchOf(after));
+};
+
+export const MATCHED_FIELDS = ['title', 'artist', 'album', 'durationMs'] as const;
 
 /** Whether a copy stays listed after it or its keeper was read anew. */
 export const staysListed = (before: Purged, after: Purged): boolean => {
     const isAsMatched = MATCHED_FIELDS.every(
         (field) => before.track[field] === after.track[field] && before.keeper[field] === after.keeper[field],
     );
-    // A risk that was there before was waived, unless the release that listed the copy may not have known of it.
-    const waived = isPartialEntry(before.track) && !isPartialEntry(after.track) ? [] : listRisks(before);
-    return (
-        isWithin(listRisks(after), waived) &&
-        isWithin(playlistsLacking(after.track, after.keeper), playlistsLacking(before.track, before.keeper)) &&
-        (isAsMatched || isSureMatch(after.track, after.keeper))
-    );
+    return addsNoRisk(before, after) && (isAsMatched || !mismatchOf(after));
 };
 
 /** What the user has to do in one library on a computer. */

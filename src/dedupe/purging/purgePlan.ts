@@ -5,21 +5,17 @@ import { countIn, type Tally } from '../../utils/collections';
 import { STEP_SIZE, type Steps } from '../../utils/steps';
 import { textFieldsOf } from '../matching/candidates';
 import { fieldInOtherCase } from '../matching/caseEffects';
-import type { StayReason } from '../judging/fates';
+import { purgedBy, type StayReason } from '../judging/fates';
 import { sameText } from '../matching/matchText';
-import { isSureMatch } from './sureMatch';
-import { isLossless, isLost, kindOf, type TrackKind } from '../trackKinds';
+import { markedIds } from '../marks';
+import { canFollow, listedByKeeper } from './pendingLists';
+import { mismatchOf, type Purged } from './sureMatch';
+import { isLost, isPoorer, kindOf, type TrackKind } from '../trackKinds';
 import type { SearchResults, Verdict } from '../judging/verdicts';
 
 /** Why a purge skipped a group when its turn came. */
 export type SkipReason =
     'libraryChanged' | 'marked' | 'unfinishedMove' | 'keeperMissing' | 'keeperDamaged' | 'fileChanged' | 'unreadable';
-
-/** A copy that goes, and the track that takes its place. */
-export interface Purged {
-    track: Track;
-    keeper: Track;
-}
 
 export interface GroupPlan {
     group: DupeGroup;
@@ -49,6 +45,8 @@ export type Caution =
     | 'poorerKeeper'
     /** A copy goes although it is marked intentional, since the search did not skip those. */
     | 'intentional'
+    /** A copy leaves an earlier list to delete, since its keeper goes for one that it can't follow. */
+    | 'leavesList'
     /** A copy goes that differs from its keeper in case. */
     | 'otherCase';
 
@@ -59,7 +57,7 @@ export interface PurgePlan {
     /** The groups in which something goes. */
     groups: GroupPlan[];
     going: Removed;
-    /** The tracks counted under each topic. One member stands for a song, or for a group that is blocked. */
+    /** The tracks counted under each topic. One member stands for a song, a blocked group or a listed copy. */
     counted: Partial<Record<Topic, Track[]>>;
 }
 
@@ -74,20 +72,14 @@ export const countRemoved = (removed: Removed, track: Track): void => {
 
 const isFile = ({ status, onComputer }: Track): boolean => status === 'local' || onComputer;
 
-const isBetterCopy = ({ track, keeper }: Purged): boolean =>
-    (!track.damaged || track.mayBeSilence) &&
-    ((track.bitRateKbps ?? 0) > (keeper.bitRateKbps ?? Infinity) ||
-        (isLossless(track) && keeper.format !== null && !isLossless(keeper)));
-
 /** Adds up the verdicts on the groups, for the confirm to show and the purge to carry out. */
-export function* planPurge(
-    { search, groups, judge }: SearchResults,
-    intentionalIds: ReadonlySet<string>,
-): Steps<PurgePlan> {
+export function* planPurge({ search, groups, judge, library }: SearchResults): Steps<PurgePlan> {
     const plan: PurgePlan = { groups: [], going: noneRemoved(), counted: {} };
     const count = (topic: Topic, track: Track) => (plan.counted[topic] ??= []).push(track);
     const fields = textFieldsOf(search.criteria);
-    const poorerKeepers = new Set<Track>();
+    const intentionalIds = markedIds(library.intentionalSets);
+    const listedFor = yield* listedByKeeper(library, library.tracks);
+    const [poorerKeepers, leaving] = [new Set<Track>(), new Set<Track>()];
     let seen = 0;
     for (let index = 0; index < groups.length; index++) {
         if (++seen % (STEP_SIZE / 4) === 0) yield;
@@ -111,20 +103,29 @@ export function* planPurge(
                 if (fate.outcome !== 'keeper') count(fate.outcome === 'stays' ? fate.reason : 'queued', track);
                 continue;
             }
-            const purged = { track, keeper: fate.keeper };
+            const purged = purgedBy(track, fate);
             going.push(purged);
             countRemoved(plan.going, track);
             fileGoes ||= isFile(track);
             if (intentionalIds.size > 0 && intentionalIds.has(track.id)) count('intentional', track);
             if (group.dependsOnCase && fieldInOtherCase(track, fate.keeper, fields)) count('otherCase', track);
+            if (listedFor.size > 0) {
+                for (const listed of listedFor.get(track.id) ?? []) {
+                    if (++seen % (STEP_SIZE / 4) === 0) yield;
+                    if (canFollow({ ...listed, keeper: track }, fate.keeper)) continue;
+                    count('leavesList', track);
+                    leaving.add(listed.track);
+                }
+            }
             if (isLost(track)) continue;
-            if (isBetterCopy(purged)) poorerKeepers.add(fate.keeper);
-            if (!isSureMatch(track, fate.keeper))
+            if (isPoorer(fate.keeper, track)) poorerKeepers.add(fate.keeper);
+            if (mismatchOf(purged))
                 count(sameText(track.album, fate.keeper.album) ? 'unsure' : 'fromOtherAlbum', track);
         }
         if (going.length > 0) plan.groups.push({ group, verdict, keeper, going });
         if (fileGoes && !fileRemains) count('cloudOnly', keeper);
     }
     if (poorerKeepers.size > 0) plan.counted.poorerKeeper = Array.from(poorerKeepers);
+    if (leaving.size > 0) plan.counted.queued &&= plan.counted.queued.filter((track) => !leaving.has(track));
     return plan;
 }

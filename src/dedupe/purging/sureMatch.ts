@@ -1,8 +1,16 @@
-import type { Mismatch } from '../../types/search';
+import type { Doubt, Mismatch } from '../../types/search';
 import type { Track } from '../../types/track';
 import { doubtsBetween } from '../judging/doubts';
 import { caselessKey, isBlank, sameText } from '../matching/matchText';
-import { haveSameDigest } from '../trackKinds';
+import { haveSameDigest, isLossless } from '../trackKinds';
+
+/** A copy that goes, and the track that takes its place. */
+export interface Purged {
+    track: Track;
+    keeper: Track;
+    /** The doubt that the user waived. The two records may not show it, since a third member can raise one. */
+    waivedDoubt: Doubt | null;
+}
 
 /** Two encodings of one recording nearly always differ by less, and two takes nearly always by more. */
 const MAX_LENGTH_GAP_MS = 250;
@@ -10,19 +18,37 @@ const MAX_LENGTH_GAP_MS = 250;
 /** Equal for tracks with the same title, artist and album. */
 export const songKey = ({ title, artist, album }: Track): string => [title, artist, album].map(caselessKey).join('\n');
 
-/** A purge follows the user's search, since it can be undone. Whatever can't be undone asks this: null means sure. */
+export const haveSameLength = (a: Track, b: Track): boolean =>
+    a.durationMs > 0 && b.durationMs > 0 && Math.abs(a.durationMs - b.durationMs) <= MAX_LENGTH_GAP_MS;
+
+/** What the two records show, without a look at their bytes. */
 export const mismatchBetween = (copy: Track, keeper: Track): Mismatch | null => {
     if (keeper.damaged) return 'keeperDamaged';
     if (!sameText(copy.title, keeper.title) || !sameText(copy.artist, keeper.artist)) return 'otherSong';
     if (!sameText(copy.album, keeper.album)) return 'otherAlbum';
     if (isBlank(copy.title)) return 'unnamed';
-    const gapMs =
-        copy.durationMs > 0 && keeper.durationMs > 0 ? Math.abs(copy.durationMs - keeper.durationMs) : Infinity;
-    if (gapMs > MAX_LENGTH_GAP_MS) return 'otherLength';
+    if (!haveSameLength(copy, keeper)) return 'otherLength';
     if (copy.mayBeSilence) return 'mayBeSilence';
     return doubtsBetween(copy, keeper)[0] ?? null;
 };
 
-/** As far as the records show. Before a file is deleted for good, its bytes are compared too. */
-export const isSureMatch = (copy: Track, keeper: Track): boolean =>
-    haveSameDigest(copy, keeper) || !mismatchBetween(copy, keeper);
+/**
+ * A purge follows the user's search. Whatever deletes for good asks this as well, and null means a sure match. Before a
+ * trashed file is deleted, its audio is compared too.
+ */
+export const mismatchOf = ({ track, keeper, waivedDoubt }: Purged): Mismatch | null =>
+    waivedDoubt ?? (haveSameDigest(track, keeper) ? null : mismatchBetween(track, keeper));
+
+const followsTheSound = ({ format, variableBitRate }: Track): boolean =>
+    variableBitRate || format === 'vorbis' || format === 'opus';
+
+/**
+ * Whether two files would differ in their audio bytes even as one recording: one was converted from the other. A bit rate
+ * that follows the sound differs between two recordings at one setting, so it must differ by more.
+ */
+export const areOtherEncodings = (a: Track, b: Track): boolean => {
+    if (a.format !== b.format) return true;
+    if (isLossless(a) || !a.bitRateKbps || !b.bitRateKbps) return false;
+    const percent = followsTheSound(a) && followsTheSound(b) ? 150 : 120;
+    return 100 * Math.max(a.bitRateKbps, b.bitRateKbps) >= percent * Math.min(a.bitRateKbps, b.bitRateKbps);
+};

@@ -1,5 +1,5 @@
 import { shallow } from 'zustand/vanilla/shallow';
-import { MATCHED_FIELDS, staysListed } from '../../dedupe/purging/pendingLists';
+import { MATCHED_FIELDS, queuedIn, staysListed, type Listed } from '../../dedupe/purging/pendingLists';
 import { RECORDING_TAGS } from '../../types/recordingTags';
 import type { Change } from '../../types/storage';
 import type { Track } from '../../types/track';
@@ -33,22 +33,25 @@ export const refreshOf = (catalog: Catalog, tracks: readonly Track[]): Change =>
     }
     if (changed.size === 0) return { put: { tracks } };
 
-    const mustLeave = (id: string, keeperId: string, removed?: Track): boolean => {
-        if (!changed.has(id) && !changed.has(keeperId)) return false;
-        const [track, keeper] = [removed ?? catalog.get('tracks', id), catalog.get('tracks', keeperId)];
-        if (!track || !keeper) return true;
+    const mustLeave = ({ track, waivedDoubt }: Listed, keeperId: string): boolean => {
+        if (!changed.has(track.id) && !changed.has(keeperId)) return false;
+        const keeper = catalog.get('tracks', keeperId);
+        if (!keeper) return true;
         return !staysListed(
-            { track, keeper },
-            { track: changed.get(id) ?? track, keeper: changed.get(keeperId) ?? keeper },
+            { track, keeper, waivedDoubt },
+            { track: changed.get(track.id) ?? track, keeper: changed.get(keeperId) ?? keeper, waivedDoubt },
         );
     };
     const playlists = catalog.all('playlists').flatMap((playlist) => {
         if (playlist.kind !== 'cloudPurge') return [];
-        const trackIds = playlist.trackIds.filter((id) => !mustLeave(id, playlist.keeperIds[id]));
+        const trackIds = catalog
+            .tracksOf(playlist.trackIds)
+            .filter((track) => !mustLeave(queuedIn(playlist, track), playlist.keeperIds[track.id]))
+            .map(idOf);
         if (trackIds.length === playlist.trackIds.length) return [];
         const keeperIds = Object.fromEntries(trackIds.map((id) => [id, playlist.keeperIds[id]]));
         return { ...playlist, trackIds, keeperIds };
     });
-    const leaving = catalog.all('musicDeletions').filter(({ id, keeperId, track }) => mustLeave(id, keeperId, track));
+    const leaving = catalog.all('musicDeletions').filter((deletion) => mustLeave(deletion, deletion.keeperId));
     return { put: { tracks, playlists }, delete: { musicDeletions: leaving.map(idOf) } };
 };

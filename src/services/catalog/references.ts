@@ -1,5 +1,5 @@
 import { markedIds } from '../../dedupe/marks';
-import { canFollow } from '../../dedupe/purging/pendingLists';
+import { canFollow, queuedIn, type Listed } from '../../dedupe/purging/pendingLists';
 import { isWhole } from '../../dedupe/trackKinds';
 import type { IntentionalSet, MusicDeletion, Playlist, TrashEntry } from '../../types/records';
 import type { Change } from '../../types/storage';
@@ -27,6 +27,10 @@ class ReferenceUpdate {
     /** A keeper also has a successor once it is queued in a cloud purge playlist, though its record is still here. */
     private readonly keeperSuccessors: Successors = new Map();
 
+    /** The records of the whole files that have been purged, and their successors. */
+    private readonly purgedFiles = new Map<string, Track>();
+    private readonly fileSuccessors: Successors = new Map();
+
     constructor(
         private readonly catalog: Catalog,
         private readonly sparedIds: ReadonlySet<string>,
@@ -41,11 +45,15 @@ class ReferenceUpdate {
                 if (!isReleased(id)) this.keeperSuccessors.set(id, playlist.keeperIds[id]);
             });
         }
-        for (const { replacements } of catalog.all('removals')) {
+        for (const { replacements, files } of catalog.all('removals')) {
             yield* forEachInSteps(replacements, ([id, keeperId]) => {
                 this.removed.set(id, keeperId);
                 this.keeperSuccessors.set(id, keeperId);
             });
+            for (const file of files) {
+                this.purgedFiles.set(file.id, file);
+                this.fileSuccessors.set(file.id, this.removed.get(file.id) ?? null);
+            }
             yield;
         }
 
@@ -78,10 +86,16 @@ class ReferenceUpdate {
     }
 
     /** The keeper that a track on a list to delete has now. Null if the track must leave the list. */
-    private keeperFor(track: Track | undefined, keeperId: string): string | null {
-        const keeper = this.catalog.get('tracks', follow(this.keeperSuccessors, keeperId));
-        if (!track || !keeper || !isWhole(keeper)) return null;
-        return keeper.id === keeperId || canFollow({ track, keeper }) ? keeper.id : null;
+    private keeperFor(listed: Listed, keeperId: string): string | null {
+        const { catalog } = this;
+        const keeper = catalog.get('tracks', follow(this.keeperSuccessors, keeperId));
+        if (!keeper || !isWhole(keeper)) return null;
+        if (keeper.id === keeperId) return keeperId;
+        const former =
+            catalog.get('tracks', keeperId) ??
+            catalog.get('musicDeletions', keeperId)?.track ??
+            this.purgedFiles.get(keeperId);
+        return former && canFollow({ ...listed, keeper: former }, keeper) ? keeper.id : null;
     }
 
     private *userPlaylist(playlist: Playlist): Steps<Playlist | null> {
@@ -102,7 +116,7 @@ class ReferenceUpdate {
         yield* forEachInSteps(playlist.trackIds, (id) => {
             const track = this.catalog.get('tracks', id);
             const isQueued = track?.status === 'cloud' && !isReleased(id);
-            const keeperId = isQueued ? this.keeperFor(track, playlist.keeperIds[id]) : null;
+            const keeperId = isQueued ? this.keeperFor(queuedIn(playlist, track), playlist.keeperIds[id]) : null;
             changed ||= keeperId !== playlist.keeperIds[id];
             if (!keeperId) return;
             updated.trackIds.push(id);
@@ -114,7 +128,7 @@ class ReferenceUpdate {
     private *musicDeletions(): Steps<{ leaving: string[]; following: MusicDeletion[] }> {
         const changes = { leaving: [] as string[], following: [] as MusicDeletion[] };
         yield* forEachInSteps(this.catalog.all('musicDeletions'), (deletion) => {
-            const keeperId = this.keeperFor(deletion.track, deletion.keeperId);
+            const keeperId = this.keeperFor(deletion, deletion.keeperId);
             if (!keeperId) changes.leaving.push(deletion.id);
             else if (keeperId !== deletion.keeperId) changes.following.push({ ...deletion, keeperId });
         });
@@ -126,9 +140,9 @@ class ReferenceUpdate {
         return trackIds.length < set.trackIds.length ? { ...set, trackIds } : null;
     }
 
-    /** An entry whose keeper was deleted keeps that id, since one without a keeper would pass for a leftover copy. */
+    /** An entry follows only a keeper that was a whole file: what takes the place of any other may be far poorer than it. */
     private trashEntry(entry: TrashEntry): TrashEntry | null {
-        const keeperId = entry.keeperId && entry.state !== 'moving' && follow(this.keeperSuccessors, entry.keeperId);
+        const keeperId = entry.keeperId && entry.state !== 'moving' && follow(this.fileSuccessors, entry.keeperId);
         return keeperId && keeperId !== entry.keeperId ? { ...entry, keeperId } : null;
     }
 }

@@ -1,6 +1,8 @@
 import type { MusicDeletion, Replacement } from '../../types/records';
+import type { Doubt } from '../../types/search';
 import type { Change } from '../../types/storage';
-import { newId } from '../../utils/ids';
+import type { Track } from '../../types/track';
+import { idOf, newId } from '../../utils/ids';
 import { inBatches } from '../operations/batches';
 import type { Catalog } from './catalog';
 import type { Job } from '../operations/job';
@@ -10,23 +12,31 @@ export interface DeleteTally {
     deleted: number;
 }
 
-/** A computer entry that goes in favour of a keeper. */
-const musicDeletionOf = (catalog: Catalog, [id, keeperId]: Replacement): MusicDeletion | [] => {
-    const track = catalog.get('tracks', id);
-    return keeperId && track?.onComputer ? { id, track, keeperId } : [];
-};
+/** A track that leaves the library, with the keeper that takes its place, if any does. */
+export interface Leaving {
+    id: string;
+    keeperId: string | null;
+    waivedDoubt?: Doubt | null;
+}
 
 /**
  * The one way a track leaves the library. The same transaction records who takes its place, and `updateReferences`
  * later rewrites every mention of it, once for a whole operation.
  */
-export const removalOf = (catalog: Catalog, replacements: readonly Replacement[]): Required<Change> => ({
-    delete: { tracks: replacements.map(([id]) => id) },
-    put: {
-        removals: [{ id: newId(), replacements }],
-        musicDeletions: replacements.flatMap((replacement) => musicDeletionOf(catalog, replacement)),
-    },
-});
+export const removalOf = (catalog: Catalog, leaving: readonly Leaving[]): Required<Change> => {
+    const [files, musicDeletions]: [Track[], MusicDeletion[]] = [[], []];
+    for (const { id, keeperId, waivedDoubt = null } of leaving) {
+        const track = catalog.get('tracks', id);
+        if (!keeperId || !track) continue;
+        if (track.onComputer) musicDeletions.push({ id, track, keeperId, waivedDoubt });
+        else if (track.status === 'local' && !track.damaged) files.push(track);
+    }
+    const replacements = leaving.map(({ id, keeperId }): Replacement => [id, keeperId]);
+    return {
+        delete: { tracks: leaving.map(idOf) },
+        put: { removals: [{ id: newId(), replacements, files }], musicDeletions },
+    };
+};
 
 /** Removes records only. No file is touched. */
 export const deleteTracks = (
@@ -39,7 +49,7 @@ export const deleteTracks = (
         await catalog.commit(() =>
             removalOf(
                 catalog,
-                batch.map((id) => [id, null]),
+                batch.map((id) => ({ id, keeperId: null })),
             ),
         );
         tally.deleted += batch.length;

@@ -37,6 +37,7 @@ export const newPlaylist = (name: string, trackIds: readonly string[]): Playlist
     kind: 'user',
     createdAt: new Date().toISOString(),
     keeperIds: {},
+    waivedDoubts: {},
     waivedSetIds: [],
 });
 

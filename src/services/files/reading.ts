@@ -81,34 +81,40 @@ const audioOf = async (tags: TagReader, file: ByteSource): Promise<ByteSource> =
     return { size, read };
 };
 
-/** Whether two files hold the same number of audio bytes, tags aside, but not the same bytes. */
-export const audioDiffers = (
-    { files, tags }: { files: FileAccess; tags: TagReader },
-    a: FileRef,
-    b: FileRef,
+interface AudioAccess {
+    files: FileAccess;
+    tags: TagReader;
+}
+
+const readingAudio = <T>(
+    { files, tags }: AudioAccess,
+    file: FileRef,
     onBlock: OnBlock,
-): Promise<boolean> =>
-    files.reading(a, (first) =>
-        files.reading(b, async (second) => {
-            const [mine, theirs] = [
-                await audioOf(tags, paced(first, onBlock)),
-                await audioOf(tags, paced(second, onBlock)),
-            ];
-            // In files of one size, less audio means junk at one end.
-            return mine.size === theirs.size ? !(await beginsWith(theirs, mine)) : first.size === second.size;
-        }),
+    work: (audio: ByteSource) => Promise<T>,
+) => files.reading(file, async (source) => work(await audioOf(tags, paced(source, onBlock))));
+
+/** Whether two files hold the same audio bytes, tags aside. */
+export const haveSameAudio = (access: AudioAccess, a: FileRef, b: FileRef, onBlock: OnBlock): Promise<boolean> =>
+    readingAudio(access, a, onBlock, (mine) =>
+        readingAudio(access, b, onBlock, async (theirs) => mine.size === theirs.size && beginsWith(theirs, mine)),
     );
+
+const hashOf = async (source: ByteSource): Promise<string> => {
+    const { imul } = Math;
+    let hash = 0;
+    for (let offset = 0; offset < source.size; offset += BLOCK_BYTES) {
+        const words = await readWords(source, offset, source.size);
+        for (let index = 0, { length } = words; index < length; index++) {
+            hash = imul(hash ^ (hash >>> 15) ^ words[index], -0x61c8864f) + 1;
+        }
+    }
+    return `${source.size}:${(hash >>> 0).toString(36)}`;
+};
 
 /** The size and a 32-bit hash of all the bytes. It only finds candidates: a purge compares them in full. */
 export const digestOf = (files: FileAccess, file: FileRef, onBlock: OnBlock): Promise<string> =>
-    files.reading(file, async (source) => {
-        const { imul } = Math;
-        let hash = 0;
-        for (let offset = 0; offset < source.size; offset += BLOCK_BYTES) {
-            const words = await readWords(paced(source, onBlock), offset, source.size);
-            for (let index = 0, { length } = words; index < length; index++) {
-                hash = imul(hash ^ (hash >>> 15) ^ words[index], -0x61c8864f) + 1;
-            }
-        }
-        return `${source.size}:${(hash >>> 0).toString(36)}`;
-    });
+    files.reading(file, (source) => hashOf(paced(source, onBlock)));
+
+/** As `digestOf`, of the audio alone. */
+export const audioDigestOf = (access: AudioAccess, file: FileRef, onBlock: OnBlock): Promise<string> =>
+    readingAudio(access, file, onBlock, hashOf);

@@ -1,7 +1,8 @@
+import { mismatchText } from '../../content/differenceWording';
 import { fateReason } from '../../content/fateWording';
 import { locationOf } from '../../content/trackWording';
 import { isDup, stays, type Fate } from '../../dedupe/judging/fates';
-import { pendingKeeperIds } from '../../dedupe/purging/pendingLists';
+import { pendingKeeperIds, queuedIn } from '../../dedupe/purging/pendingLists';
 import { isWhole, shownTitle } from '../../dedupe/trackKinds';
 import { IMPORT_ORDER, sortTracks } from '../../dedupe/views/trackOrder';
 import type { SearchResults, Verdict } from '../../dedupe/judging/verdicts';
@@ -22,6 +23,8 @@ export type ListFormat = 'text' | 'details';
 interface ListedGroup extends Pick<Verdict, 'fateOf' | 'prepare'> {
     members: readonly Track[];
     keeper: Track | null;
+    /** What to add to a member's reason. */
+    noteOn?(track: Track): string;
 }
 
 const LABEL = 'Writing the list';
@@ -37,7 +40,7 @@ function* groupsText<T>(
     const parts = format === 'details' ? [DETAILS_HEADER] : [];
     const lines: string[] = [];
     for (const [index, group] of groups.entries()) {
-        const { members, keeper, fateOf, prepare } = describe(group);
+        const { members, keeper, fateOf, prepare, noteOn } = describe(group);
         if (prepare) yield* prepare();
         const sorted = yield* sortTracks(members, order);
         // Two copies can have one name, and a cloud track has none, so a second keeper is known by its line.
@@ -52,7 +55,7 @@ function* groupsText<T>(
                     ? groupLine(listed)
                     : detailsLine({
                           ...listed,
-                          reason: fateReason(fate, { track, keeper, libraries, nameOf }),
+                          reason: fateReason(fate, { track, keeper, libraries, nameOf }) + (noteOn?.(track) ?? ''),
                           location: locationOf(track, folders),
                       }),
             );
@@ -147,14 +150,21 @@ export const purgedList = async (
 };
 
 /** A cloud purge playlist in groups, each of a keeper and the tracks queued for it. */
-function* queuedDetails(catalog: Catalog, { trackIds, keeperIds }: Playlist): Steps<string> {
+function* queuedDetails(catalog: Catalog, playlist: Playlist): Steps<string> {
     const byKeeper = new Map<string, string[]>();
-    yield* forEachInSteps(trackIds, (id) => appendTo(byKeeper, keeperIds[id], id));
-    return yield* groupsText(catalog, 'details', IMPORT_ORDER, [...byKeeper], ([keeperId, ids]) => ({
-        members: catalog.tracksOf([keeperId].concat(ids)),
-        keeper: catalog.get('tracks', keeperId) ?? null,
-        fateOf: ({ id }): Fate => ({ outcome: id === keeperId ? 'keeper' : 'queued' }),
-    }));
+    yield* forEachInSteps(playlist.trackIds, (id) => appendTo(byKeeper, playlist.keeperIds[id], id));
+    return yield* groupsText(catalog, 'details', IMPORT_ORDER, [...byKeeper], ([keeperId, ids]) => {
+        const keeper = catalog.get('tracks', keeperId) ?? null;
+        return {
+            members: catalog.tracksOf([keeperId].concat(ids)),
+            keeper,
+            fateOf: (track): Fate => ({ outcome: track === keeper ? 'keeper' : 'queued' }),
+            noteOn: (track) => {
+                const text = keeper && track !== keeper && mismatchText({ ...queuedIn(playlist, track), keeper });
+                return text ? `. Not a sure match: ${text}` : '';
+            },
+        };
+    });
 }
 
 /** Only a cloud purge playlist has a detailed list. */

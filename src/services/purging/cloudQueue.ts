@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import type { Purged } from '../../dedupe/purging/sureMatch';
 import type { Playlist } from '../../types/records';
 import { freeName } from '../../utils/wording';
 import type { Catalog } from '../catalog/catalog';
@@ -16,18 +17,24 @@ export interface CloudTally {
     spared: number;
 }
 
-/** Makes the playlist of one purge, from each queued track's keeper. Returns its name. */
+/** Makes the playlist of one purge. Returns its name. */
 export const queueCloudTracks = async (
     catalog: Catalog,
-    keeperIds: ReadonlyMap<string, string>,
+    queued: readonly Purged[],
     waivedSetIds: readonly string[],
 ): Promise<string> => {
     const base = `Cloud purge ${format(new Date(), 'yyyy-MM-dd HH:mm')}`;
     const name = await freeName(base, (wanted) => playlistNameProblem(catalog, wanted) !== null);
     const playlist: Playlist = {
-        ...newPlaylist(name, [...keeperIds.keys()]),
+        ...newPlaylist(
+            name,
+            queued.map(({ track }) => track.id),
+        ),
         kind: 'cloudPurge',
-        keeperIds: Object.fromEntries(keeperIds),
+        keeperIds: Object.fromEntries(queued.map(({ track, keeper }) => [track.id, keeper.id])),
+        waivedDoubts: Object.fromEntries(
+            queued.flatMap(({ track, waivedDoubt }) => (waivedDoubt ? [[track.id, waivedDoubt]] : [])),
+        ),
         waivedSetIds,
     };
     await catalog.commit(() => ({ put: { playlists: [playlist] } }));
@@ -75,7 +82,7 @@ export const deleteCloudPlaylist = async (
     await catalog.commit(() => {
         const removal = removalOf(
             catalog,
-            trackIds.map((trackId) => [trackId, keeperIds[trackId]]),
+            trackIds.map((trackId) => ({ id: trackId, keeperId: keeperIds[trackId] })),
         );
         return { ...removal, delete: { ...removal.delete, playlists: [id] } };
     });

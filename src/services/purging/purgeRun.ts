@@ -1,4 +1,5 @@
-import { countRemoved, type GroupPlan, type Purged } from '../../dedupe/purging/purgePlan';
+import { countRemoved, type GroupPlan } from '../../dedupe/purging/purgePlan';
+import type { Purged } from '../../dedupe/purging/sureMatch';
 import type { Track } from '../../types/track';
 import { appendTo } from '../../utils/collections';
 import { isDiskFull } from '../../utils/errors';
@@ -109,24 +110,21 @@ export class PurgeRun {
         (purged.track.status === 'cloud' ? this.toQueue : this.toRemove).push(purged);
     }
 
-    private async trash(
-        { track, keeper }: Purged,
-        usersOf: Awaited<ReturnType<typeof indexFileUsers>>,
-        twins: Track[],
-    ) {
+    private async trash(purged: Purged, usersOf: Awaited<ReturnType<typeof indexFileUsers>>, twins: Track[]) {
         const { context, summary } = this;
+        const { track, keeper } = purged;
         try {
             const ref = context.catalog.fileRefOf(track);
             const users = ref ? await usersOf(ref) : { certain: [], possible: [] };
             const shared = users.certain.some(({ id }) => id !== track.id);
-            if (!shared && (await this.move({ track, keeper }, [...users.possible, ...twins])) === 'trashed') {
+            if (!shared && (await this.move(purged, [...users.possible, ...twins])) === 'trashed') {
                 summary.trashed++;
                 summary.trashedBytes += track.sizeBytes ?? 0;
                 this.count(track);
             } else if (isLocal(keeper) && !(await hasRecordedSize(context, keeper))) {
                 summary.failed++;
             } else {
-                await this.removeRecords([{ track, keeper }]);
+                await this.removeRecords([purged]);
                 summary.sharedFiles++;
             }
         } catch (error) {
@@ -135,13 +133,13 @@ export class PurgeRun {
         }
     }
 
-    private async move({ track, keeper }: Purged, possibleUsers: Track[]) {
+    private async move({ track, keeper, waivedDoubt }: Purged, possibleUsers: Track[]) {
         const witnessIds = isLocal(keeper) ? [keeper.id] : [];
         for (const user of this.context.catalog.tracksOf(possibleUsers.map(idOf))) {
             const isNew = user.id !== track.id && !witnessIds.includes(user.id);
             if (isNew && (await hasRecordedSize(this.context, user))) witnessIds.push(user.id);
         }
-        return moveToTrash(this.context, { track, purgeId: this.id, keeperId: keeper.id, witnessIds });
+        return moveToTrash(this.context, { track, purgeId: this.id, keeperId: keeper.id, waivedDoubt, witnessIds });
     }
 
     private count(track: Track): void {
@@ -154,7 +152,7 @@ export class PurgeRun {
         await catalog.commit(() =>
             removalOf(
                 catalog,
-                batch.map(({ track, keeper }) => [track.id, keeper.id]),
+                batch.map(({ track, keeper, waivedDoubt }) => ({ id: track.id, keeperId: keeper.id, waivedDoubt })),
             ),
         );
         for (const { track } of batch) this.count(track);
@@ -170,10 +168,9 @@ export class PurgeRun {
 
     private async writeQueue(): Promise<void> {
         if (this.toQueue.length === 0) return;
-        const keeperIds = new Map(this.toQueue.map(({ track, keeper }) => [track.id, keeper.id]));
         this.summary.cloudPlaylist = await queueCloudTracks(
             this.context.catalog,
-            keeperIds,
+            this.toQueue,
             this.plan.search.waivedSetIds,
         );
         for (const { track } of this.toQueue) this.count(track);

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { HOLD_REASONS, OPERATION_KINDS, type Collection, type OperationName, type Records } from '../../types/records';
-import { CRITERIA, MAX_TOLERANCE_SEC, RISKS, RULE_FIELDS, type Risk } from '../../types/search';
+import { CRITERIA, DOUBTS, MAX_TOLERANCE_SEC, RISKS, RULE_FIELDS, type Risk } from '../../types/search';
 import { decodeTrack, encodeTrack, isInstant } from './trackRow';
 
 /** How a record is written as the JSON in its row. `decode` takes the rows of every format, and throws on damage. */
@@ -14,6 +14,7 @@ const [id, text, number] = [v.string(), v.string(), v.number()];
 const ids = v.array(id);
 const instant = v.pipe(v.string(), v.check(isInstant));
 const track = v.pipe(v.unknown(), v.transform(decodeTrack));
+const waivedDoubt = v.nullish(v.picklist(DOUBTS), null);
 /** Its keys come from an export, and `v.record` would drop some, such as "constructor". */
 const names = v.custom<Record<string, string>>((data) =>
     Object.values(data as object).every((name) => typeof name === 'string'),
@@ -65,11 +66,16 @@ export const ROW_CODECS: { [C in Collection]: RowCodec<Records[C]> } = {
     tracks: { idPath: '$[0]', encode: encodeTrack, decode: decodeTrack },
     musicDeletions: {
         idPath: '$[0][0]',
-        encode: (deletion) => [encodeTrack(deletion.track), deletion.keeperId],
+        encode: (deletion) => [encodeTrack(deletion.track), deletion.keeperId, deletion.waivedDoubt],
         decode: v.parser(
             v.pipe(
-                v.tuple([track, id]),
-                v.transform(([removed, keeperId]) => ({ id: removed.id, track: removed, keeperId })),
+                v.tuple([track, id, waivedDoubt]),
+                v.transform(([removed, keeperId, doubt]) => ({
+                    id: removed.id,
+                    track: removed,
+                    keeperId,
+                    waivedDoubt: doubt,
+                })),
             ),
         ),
     },
@@ -110,9 +116,11 @@ export const ROW_CODECS: { [C in Collection]: RowCodec<Records[C]> } = {
                 trashedAt: instant,
                 purgeId: v.optional(id),
                 keeperId: v.nullable(id),
+                waivedDoubt,
                 witnessIds: ids,
                 restoreTo: v.nullable(v.object({ rootId: v.nullable(id), filePath: v.nullable(text) })),
                 heldFor: v.nullish(v.picklist(HOLD_REASONS), null),
+                heldBesideId: v.nullish(id, null),
             }),
             // Format 1 did not record purges, so the entries of one day count as one.
             v.transform((entry) => ({ ...entry, purgeId: entry.purgeId ?? entry.trashedAt.slice(0, 10) })),
@@ -127,12 +135,16 @@ export const ROW_CODECS: { [C in Collection]: RowCodec<Records[C]> } = {
             kind: v.picklist(['user', 'cloudPurge']),
             createdAt: instant,
             keeperIds: v.record(id, id),
+            waivedDoubts: v.optional(v.record(id, v.picklist(DOUBTS)), {}),
             waivedSetIds: ids,
         }),
     ),
     intentionalSets: asObject(v.object({ id, trackIds: ids, note: v.nullable(text) })),
     folders: asObject(v.object({ id, name: text, uri: text })),
-    removals: asObject(v.object({ id, replacements: v.array(v.tuple([id, v.nullable(id)])) })),
+    removals: asObject(
+        v.object({ id, replacements: v.array(v.tuple([id, v.nullable(id)])), files: v.optional(v.array(track), []) }),
+        (removal) => ({ ...removal, files: removal.files.map(encodeTrack) }),
+    ),
     musicLibraries: asObject(
         v.strictObject({
             id,

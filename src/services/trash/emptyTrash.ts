@@ -1,18 +1,19 @@
+import { shallow } from 'zustand/vanilla/shallow';
 import { expiryOf } from '../../dedupe/purging/trashedCopies';
-import type { HoldReason, TrashEntry } from '../../types/records';
+import type { TrashEntry } from '../../types/records';
 import { isDiskFull } from '../../utils/errors';
 import { idOf } from '../../utils/ids';
 import type { Job } from '../operations/job';
 import type { LibraryContext } from '../catalog/libraryContext';
 import { recoverTrash } from './recoverTrash';
-import { DeletionCheck } from './safeToDelete';
+import { DeletionCheck, type Hold } from './safeToDelete';
 import { trashRefOf } from './trashMove';
 
 export interface EmptyTally {
     deleted: number;
     freedBytes: number;
     /** The entries that are not safe to delete. */
-    held: (TrashEntry & { heldFor: HoldReason })[];
+    held: (TrashEntry & Hold)[];
 }
 
 export const emptyTrashTally = (): EmptyTally => ({ deleted: 0, freedBytes: 0, held: [] });
@@ -31,7 +32,8 @@ export const deleteEntries = async (
 ): Promise<void> => {
     const { catalog, files } = context;
     await recoverTrash(context);
-    const check = new DeletionCheck(context, job);
+    const note = (trash: TrashEntry[]) => catalog.commit(() => ({ put: { trash } })).catch(ignoreFullDisk);
+    const check = new DeletionCheck(context, job, note);
     // A full disk must not stop the deletions that would make room, so a record that can't be written waits.
     const removedIds: string[] = [];
     const dropRecords = async (): Promise<void> => {
@@ -44,12 +46,11 @@ export const deleteEntries = async (
         const entry = catalog.get('trash', id);
         if (entry?.state !== 'trashed') continue;
         const isGone = (await files.sizeOf(trashRefOf(entry)).catch(() => undefined)) === null;
-        const heldFor = evenIfHeld || isGone ? null : await check.whyHeld(entry);
-        if (heldFor) {
-            const held = { ...entry, heldFor };
+        const hold = evenIfHeld || isGone ? null : await check.whyHeld(entry);
+        if (hold) {
+            const held = { ...entry, ...hold };
             tally.held.push(held);
-            if (heldFor !== entry.heldFor)
-                await catalog.commit(() => ({ put: { trash: [held] } })).catch(ignoreFullDisk);
+            if (!shallow(held, catalog.get('trash', id))) await note([held]);
         } else {
             if (!isGone) await files.remove(trashRefOf(entry));
             removedIds.push(id);

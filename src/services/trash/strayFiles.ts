@@ -59,6 +59,7 @@ export const trashLeftoverCopies = async (
             track: await recordOf({ root: MUSIC_ROOT, path }),
             purgeId,
             keeperId: null,
+            waivedDoubt: null,
             witnessIds: [],
         });
         tally.trashed++;
@@ -106,9 +107,11 @@ export const recoverTrashFiles = async (context: LibraryContext, job: Job): Prom
             trashedAt,
             purgeId,
             keeperId: null,
+            waivedDoubt: null,
             witnessIds: [],
             restoreTo: null,
             heldFor: null,
+            heldBesideId: null,
         };
         await catalog.commit(() => ({ put: { trash: [entry] } }));
     }

@@ -51,7 +51,7 @@ const finished = (entry: TrashEntry): TrashEntry => ({
 
 const commitMove = ({ catalog }: LibraryContext, entry: TrashEntry): Promise<void> =>
     catalog.commit(() => {
-        const removal = removalOf(catalog, [[entry.track.id, entry.keeperId]]);
+        const removal = removalOf(catalog, [{ id: entry.track.id, keeperId: entry.keeperId }]);
         return { ...removal, put: { ...removal.put, trash: [finished(entry)] } };
     });
 
@@ -123,7 +123,7 @@ export const finishMove = async (context: LibraryContext, entry: TrashEntry): Pr
 /** Records the intent, copies, checks the size, removes the source and commits. Throws if the move failed. */
 export const moveToTrash = async (
     context: LibraryContext,
-    move: Pick<TrashEntry, 'track' | 'purgeId' | 'keeperId' | 'witnessIds'>,
+    move: Pick<TrashEntry, 'track' | 'purgeId' | 'keeperId' | 'waivedDoubt' | 'witnessIds'>,
 ): Promise<'trashed' | 'undone'> => {
     const { catalog, files } = context;
     const home = catalog.fileRefOf(move.track);
@@ -135,6 +135,7 @@ export const moveToTrash = async (
         trashedAt: new Date().toISOString(),
         restoreTo: null,
         heldFor: null,
+        heldBesideId: null,
     };
     await catalog.commit(() => ({ put: { trash: [entry] } }));
 

@@ -1,6 +1,7 @@
+import type { Difference } from '../../content/differenceWording';
+import { unsureQuestion } from '../../content/musicWording';
 import { coverage } from '../../content/searchWording';
-import { heldItem } from '../../content/trashWording';
-import { mismatchBetween } from '../../dedupe/purging/sureMatch';
+import { mismatchOf } from '../../dedupe/purging/sureMatch';
 import { fileNameOf } from '../../dedupe/trackKinds';
 import { safeFileName } from '../../formats/fileNames';
 import { ourPlaylistName, type MusicPlaylistKind } from '../../formats/m3u';
@@ -11,7 +12,6 @@ import type { ListFormat } from '../../services/lists/textLists';
 import type { Playlist } from '../../types/records';
 import type { Track } from '../../types/track';
 import { forEachInSteps, Pacer } from '../../utils/steps';
-import { pluralize } from '../../utils/wording';
 import { ask } from '../dialogs';
 import { useGroupView } from '../groupView';
 import type { FinishedPurge } from '../overlays';
@@ -59,17 +59,15 @@ export const exportPlaylist = action(({ commands }, { id, name }: Playlist, form
 
 /** A deletion in Music may be for good, so the user first sees the copies that are not sure matches. */
 const confirmUnsureCopies = async (catalog: Catalog, libraryId: string): Promise<boolean> => {
-    const items: ReturnType<typeof heldItem>[] = [];
+    const unsure: Difference[] = [];
     await new Pacer().run(
-        forEachInSteps(catalog.all('musicDeletions'), ({ track, keeperId }) => {
+        forEachInSteps(catalog.all('musicDeletions'), ({ track, keeperId, waivedDoubt }) => {
             const keeper = track.libraryId === libraryId && catalog.get('tracks', keeperId);
-            const mismatch = keeper && mismatchBetween(track, keeper);
-            if (mismatch) items.push(heldItem(track, mismatch));
+            const reason = keeper && mismatchOf({ track, keeper, waivedDoubt });
+            if (reason) unsure.push({ track, keeper, reason });
         }),
     );
-    const title = pluralize(items.length, 'copy may be another recording', 'copies may be other recordings');
-    const message = 'Listen to each in Music, and take it out of "To delete" if it is.';
-    return items.length === 0 || ask({ icon: 'ear-outline', title, message, items, action: 'Share', harmless: true });
+    return unsure.length === 0 || ask({ icon: 'ear-outline', ...unsureQuestion(unsure), harmless: true });
 };
 
 export const exportMusicPlaylist = action(async ({ catalog, commands }, libraryId: string, kind: MusicPlaylistKind) => {

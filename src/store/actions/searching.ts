@@ -1,7 +1,7 @@
 import { groupCountLine, matchKeyOf } from '../../content/searchWording';
 import { waiverWarning } from '../../content/waiverWording';
 import { ALL_GROUPS } from '../../dedupe/views/groupView';
-import { planWaiver, type WaiverPlan } from '../../dedupe/judging/verdicts';
+import { planWaiver, type WaiverPlan } from '../../dedupe/judging/waivers';
 import type { IntentionalSet } from '../../types/records';
 import type { Criterion, DupeGroup, FilterRule, Risk, SearchOptions } from '../../types/search';
 import type { Track } from '../../types/track';

@@ -2,7 +2,7 @@
 import path from 'node:path';
 import { ALL_GROUPS, topicScope } from '../../../src/dedupe/views/groupView';
 import { pendingKeeperIds } from '../../../src/dedupe/purging/pendingLists';
-import { planWaiver } from '../../../src/dedupe/judging/verdicts';
+import { planWaiver } from '../../../src/dedupe/judging/waivers';
 import { CRITERIA, RISKS, RULE_CHOICES } from '../../../src/types/search';
 import { mp3File } from '../../support/audioBytes';
 import { playStories, seldomMet } from '../../support/stories';

@@ -1,7 +1,8 @@
 // Keep too, Remove anyway and the stars, and the finer points of the fates that they act on.
 import { isDup } from '../../../src/dedupe/judging/fates';
 import { togglePick } from '../../../src/dedupe/judging/keepers';
-import { planWaiver, toggleKept } from '../../../src/dedupe/judging/verdicts';
+import { toggleKept } from '../../../src/dedupe/judging/verdicts';
+import { planWaiver } from '../../../src/dedupe/judging/waivers';
 import { runAtOnce } from '../../../src/utils/steps';
 import { makeTracks } from '../../support/tracks';
 import { verdictOn, waiving } from '../../support/verdicts';
@@ -35,7 +36,35 @@ test.each([
 test('Remove all anyway takes only the rows that show its reason, and counts the copies that go with them', () => {
     const { members, search, verdict } = verdictOn([CLOUD, APP, APP, { ...CLOUD, loved: true }, CLOUD]);
     const results = { search, groups: [{ members }], judge: () => verdict };
-    expect(runAtOnce(planWaiver(results, 'otherPlace'))).toEqual({ ...waiving('otherPlace'), count: 1, followers: 1 });
+    const waiver = { keeperId: 't0', risks: ['otherPlace'] };
+    expect(runAtOnce(planWaiver(results, 'otherPlace'))).toEqual({
+        waivers: { t1: waiver, t2: waiver },
+        count: 1,
+        followers: 1,
+    });
+});
+
+test('Remove all anyway frees no copy that it did not count', () => {
+    const alias = (volume) => ({
+        ...COMPUTER,
+        loved: true,
+        aliasCount: 1,
+        sizeBytes: 9,
+        filePath: `/Volumes/${volume}/a/b/c.mp3`,
+    });
+    const goingAfterWaiver = (list) => {
+        const { members, search, verdict, library } = verdictOn(list);
+        const { waivers, count, followers } = runAtOnce(
+            planWaiver({ search, groups: [{ members }], judge: () => verdict, library }, 'rated'),
+        );
+        const after = verdictOn(list, { waivers });
+        return {
+            counted: count + followers,
+            going: after.members.filter((track) => isDup(after.verdict.fateOf(track))).length,
+        };
+    };
+    expect(goingAfterWaiver([COMPUTER, alias('A'), alias('B')])).toEqual({ counted: 1, going: 0 });
+    expect(goingAfterWaiver([COMPUTER, alias('A'), { ...alias('B'), loved: false }])).toEqual({ counted: 2, going: 2 });
 });
 
 test('a star moves within its group, is released by a second tap, and leaves other groups alone', () => {

@@ -199,6 +199,18 @@ test.each([
     expect(library.remains.trash).toBe(1);
 });
 
+test('a copy that the case switch brings into a group does not go by the waiver of another', async () => {
+    const library = await TestLibrary.with({
+        'a.mp3': song({ track: 1 }),
+        'b.mp3': song({ track: 2 }),
+        'c.mp3': song({ track: 2, title: 'TIDE' }),
+    });
+    await library.search({ caseSensitive: true });
+    await library.turnRound('b.mp3');
+    await library.engine.searching.setCaseSensitive(false);
+    expect(await library.fates()).toEqual({ 'a.mp3': 'keeper', 'b.mp3': 'goes', 'c.mp3': 'otherTrack' });
+});
+
 test('a chosen file stays beside a played cloud twin, and as a leftover copy it is held', async () => {
     const library = await TestLibrary.with([]);
     library.write('a.mp3', song());

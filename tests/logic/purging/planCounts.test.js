@@ -19,11 +19,19 @@ const countedFor = (list, { marked = [], ...choices } = {}) => {
         rules: [],
         keptIds: [],
         waivers: {},
+        waivedSetIds: ['set'],
         ...choices,
     };
-    const judge = createJudge(search, { tracks, playlists: [], intentionalSets: [], unreachableRootIds: new Set() });
+    const library = {
+        tracks,
+        playlists: [],
+        musicDeletions: [],
+        intentionalSets: [{ id: 'set', trackIds: marked }],
+        unreachableRootIds: new Set(),
+    };
+    const judge = createJudge(search, library);
     const { groups } = finish(findMatches(tracks, search, new Set())).ignoringCase;
-    const { counted } = finish(planPurge({ search, groups, judge }, new Set(marked)));
+    const { counted } = finish(planPurge({ search, groups, judge, library }));
     return Object.fromEntries(Object.entries(counted).map(([topic, all]) => [topic, idsOf(all)]));
 };
 
@@ -59,7 +67,7 @@ test.each([
         {},
         { otherPlace: ['t1'], poorerKeeper: ['t1'] },
     ],
-    ['a song left only in the cloud', [cloud(), local(), local()], waiving('otherPlace'), { cloudOnly: ['t0'] }],
+    ['a song left only in the cloud', [cloud(), local()], waiving('otherPlace'), { cloudOnly: ['t0'] }],
     ['a song that was only in the cloud before', [cloud(), cloud()], {}, {}],
     [
         'a song of which another file remains',
@@ -72,6 +80,12 @@ test.each([
         [local(), local({ album: 'Live', durationMs: 1 }), local({ durationMs: 201_000 })],
         {},
         { fromOtherAlbum: ['t1'], unsure: ['t2'] },
+    ],
+    [
+        'a waived doubt that only a third member raises',
+        [local(), local({ advisory: 'explicit' }), local({ advisory: 'clean' })],
+        waiving('otherAdvisory'),
+        { unsure: ['t1'], otherAdvisory: ['t2'] },
     ],
     ['a copy marked intentional', [local(), local(), local()], { marked: ['t0', 't1'] }, { intentional: ['t1'] }],
     [

@@ -2,9 +2,9 @@
 // recording that was whole stays whole, on the device if it was there, unless what remains is a sure match for it.
 import fs from 'node:fs';
 import path from 'node:path';
-import { isSureMatch } from '../../../src/dedupe/purging/sureMatch';
-import { CRITERIA, DEFAULT_RULES } from '../../../src/types/search';
-import { mp3File, noise } from '../../support/audioBytes';
+import { mismatchOf } from '../../../src/dedupe/purging/sureMatch';
+import { CRITERIA, DEFAULT_RULES, DOUBTS } from '../../../src/types/search';
+import { id3v2, join, mp3File, noise, opusFile } from '../../support/audioBytes';
 import { readDisk } from '../../support/savedLibrary';
 import { playStories, seldomMet } from '../../support/stories';
 import { rulesOf, tallyOf } from '../../support/testLibrary';
@@ -20,14 +20,29 @@ const SHARED = [
     { subtitle: 'Live' },
     { track: 'A1' },
     { advisory: 'clean' },
+    { album: '', track: '1' },
 ];
 /** What sets the second apart. Often it is nothing but its sound. */
 const DIFFERENCES = [
-    ...[{}, {}, { seconds: 6.1 }, { seconds: 7 }, { seconds: 18 }],
+    ...[{}, {}, { seconds: 6.1 }, { seconds: 6.1 }, { seconds: 7 }, { seconds: 18 }],
     ...[{ album: 'Live' }, { artist: 'Other' }, { title: 'Ebbs' }],
     ...[{ track: 'B1' }, { disc: 2 }, { advisory: 'explicit' }, { subtitle: 'Demo' }],
 ];
 const RULES = [DEFAULT_RULES, rulesOf('playCount:max'), rulesOf('bitRateKbps:min'), rulesOf('durationMs:max')];
+
+/** `vbr` declares a variable bit rate, and `stars` is 3 or 5. */
+const fileOf = ({ vbr, stars, ...copy }) => {
+    const bytes = mp3File(copy);
+    if (vbr) bytes.write('Xing', bytes.indexOf('Info'));
+    return stars ? join(id3v2(4, { POPM: join('a', [0, stars === 5 ? 255 : 128]) }), bytes) : bytes;
+};
+
+const isExplained = (a, b) => Math.max(a.kbps, b.kbps) / Math.min(a.kbps, b.kbps) >= (a.vbr && b.vbr ? 1.5 : 1.2);
+
+const haveSameTags = (a, b) =>
+    a.title.toLowerCase() === b.title.toLowerCase() &&
+    ['artist', 'album'].every((field) => a[field] === b[field]) &&
+    Math.abs(a.seconds - b.seconds) <= 0.25;
 
 /** A sure match, from the truth about both copies and without the app's code. An export has no subtitles. */
 const standsFor = (other, copy) => {
@@ -35,14 +50,12 @@ const standsFor = (other, copy) => {
     const hasOtherAudio = other.recording !== copy.recording || other.hasHole;
     const subtitleOf = ({ subtitle, inMusic }) => (inMusic ? undefined : subtitle);
     return (
-        other.title.toLowerCase() === copy.title.toLowerCase() &&
-        ['artist', 'album'].every((field) => other[field] === copy[field]) &&
-        Math.abs(other.seconds - copy.seconds) <= 0.25 &&
+        haveSameTags(other, copy) &&
         ![other, copy].some(({ title, genre }) => /track/i.test(title) || genre) &&
         (other.disc ?? 1) === (copy.disc ?? 1) &&
         subtitleOf(other) === subtitleOf(copy) &&
         ['track', 'advisory'].every((field) => !other[field] || !copy[field] || other[field] === copy[field]) &&
-        !(areFiles && other.kbps === copy.kbps && other.seconds === copy.seconds && hasOtherAudio)
+        !(areFiles && hasOtherAudio && !isExplained(other, copy))
     );
 };
 
@@ -61,11 +74,16 @@ class Owner {
     /** Each file's tags and recording, by its bytes, if it is whole or its hole is too small to be called damage. */
     wholeFiles = new Map();
     inMusic = new Map();
+    /** The tracks that last went by a waived doubt. */
+    waivedIds = new Set();
     serial = 0;
 
     constructor(story) {
         const first = { ...BASE, ...story.pick(SHARED) };
-        Object.assign(this, story, { recordings: [first, { ...first, ...story.pick(DIFFERENCES) }] });
+        Object.assign(this, story, {
+            vbr: story.chance(3),
+            recordings: [first, { ...first, ...story.pick(DIFFERENCES) }],
+        });
     }
 
     get wholeCopies() {
@@ -82,19 +100,22 @@ class Owner {
             ? { ...this.recordings[0], seconds: this.recordings[recording].seconds }
             : this.recordings[recording];
         const title = this.chance(5) ? tags.title.toUpperCase() : tags.title;
-        return { ...tags, title, recording, kbps: this.pick([32, 48]), playCount: this.pick([0, 1, 2]) };
+        const [kbps, stars] = [this.pick([32, 48, 48, 56, 64]), this.chance(8) ? this.pick([3, 5]) : 0];
+        return { ...tags, title, recording, kbps, vbr: this.vbr, stars, playCount: this.pick([0, 1, 2]) };
     }
 
-    corrected = ({ recording, kbps, playCount, inCloud }) => ({
+    corrected = ({ recording, kbps, vbr, stars, playCount, inCloud }) => ({
         ...this.recordings[recording],
         recording,
         kbps,
+        vbr,
+        stars,
         playCount,
         inCloud,
     });
 
     bytesOf(copy) {
-        const bytes = mp3File(copy);
+        const bytes = fileOf(copy);
         this.wholeFiles.set(bytes.toString('latin1'), copy);
         return bytes;
     }
@@ -118,6 +139,20 @@ class Owner {
             .filter(({ copy }) => copy);
     }
 
+    /** The whole files in the trash. */
+    get trashed() {
+        const disk = readDisk(this.library.home, ['trash']);
+        return this.library.all('trash').flatMap(({ id, keeperId, track }) => {
+            const copy = this.wholeFiles.get(disk.get(`trash/${id}`)?.toString('latin1'));
+            return copy && !copy.hasHole ? { id, keeperId, copy, isWaived: this.waivedIds.has(track.id) } : [];
+        });
+    }
+
+    /** The true stars of a track. Undefined for a file that is broken or gone. */
+    starsOf({ cloudId, filePath }) {
+        return (this.inMusic.get(cloudId) ?? this.files.find(({ file }) => file.endsWith(`/${filePath}`))?.copy)?.stars;
+    }
+
     withSomeFile(change) {
         const chosen = this.pick(this.files);
         if (chosen) change(chosen);
@@ -126,11 +161,11 @@ class Owner {
     /** Imports a newer export: of the whole library, or else of a playlist that holds just these entries. */
     exportMusic(only) {
         const entries = (only ?? [...this.inMusic.keys()]).map((cloudId) => {
-            const { title, artist, album, seconds, disc, track, advisory, genre, kbps, playCount, inCloud } =
+            const { title, artist, album, seconds, disc, track, advisory, genre, kbps, stars, playCount, inCloud } =
                 this.inMusic.get(cloudId);
             const place = inCloud ? { status: 'cloud' } : { filePath: `/Music/${cloudId}.mp3` };
             const numbers = { durationMs: seconds * 1000, discNumber: disc, trackNumber: track, bitRateKbps: kbps };
-            return { cloudId, title, artist, album, advisory, speech: !!genre, playCount, ...numbers, ...place };
+            return { cloudId, title, artist, album, advisory, speech: !!genre, stars, playCount, ...numbers, ...place };
         });
         const date = new Date(Date.UTC(2026, 0, ++this.serial)).toISOString();
         return this.library.importExport(entries, { libraryId: 'L', whole: !only, date });
@@ -142,6 +177,12 @@ const EVENTS = {
     async addFile(owner) {
         const bytes = owner.bytesOf(owner.newCopy());
         owner.library.write(`${++owner.serial}.mp3`, owner.chance(5) ? owner.broken(bytes) : bytes);
+        await owner.library.importFolder();
+    },
+    /** Equal parts: both recordings at one bit rate. */
+    async addBoth(owner) {
+        for (const recording of [0, 1])
+            owner.library.write(`${++owner.serial}.mp3`, owner.bytesOf({ ...owner.newCopy(recording), kbps: 32 }));
         await owner.library.importFolder();
     },
     async chooseFile(owner) {
@@ -195,14 +236,23 @@ const ACTIONS = {
         const group = pick((await library.engine.searching.results()).groups);
         if (group) await library.commands.togglePick(group, pick(group.members));
     },
-    async purge({ library, chance, meet }) {
+    async waiveDoubt({ library, pick }) {
+        const [name] = pick(Object.entries(await library.fates()).filter(([, fate]) => DOUBTS.includes(fate))) ?? [];
+        if (name) await library.turnRound(name);
+    },
+    async purge(owner) {
+        const { library, chance, meet, waivedIds } = owner;
         const plan = await library.plan();
         for (const fate of new Set(Object.values(await library.fates()))) meet(fate);
         // A user who is warned of an unsure match goes on only where the trash can give it back.
         const going = plan.groups.flatMap((group) => group.going);
-        if (going.some(({ track, keeper }) => track.source === 'export' && !isSureMatch(track, keeper))) return;
-        const { skipped, failure } = await library.purge({ plan, trash: !chance(3) });
-        expect(failure).toBeNull();
+        if (going.some((purged) => purged.track.source === 'export' && mismatchOf(purged))) return;
+        const betterRated = going.filter(({ track, keeper }) => owner.starsOf(track) > owner.starsOf(keeper));
+        const { skipped, failure, purgedIds } = await library.purge({ plan, trash: !chance(3) });
+        expect([failure, betterRated.filter(({ track }) => purgedIds.has(track.id))]).toEqual([null, []]);
+        for (const { verdict, going: purged } of plan.groups)
+            for (const { track } of purged.filter((one) => purgedIds.has(one.track.id)))
+                waivedIds[verdict.fateOf(track).despite.length > 0 ? 'add' : 'delete'](track.id);
         for (const reason of skipped) meet(`skipped: ${reason}`);
     },
     async emptyTrash({ library, meet }) {
@@ -247,19 +297,40 @@ const ACTIONS = {
 const perform = async (owner, name) => {
     owner.note(name);
     if (EVENTS[name]) return EVENTS[name](owner);
-    const before = owner.wholeCopies;
+    const [before, trashed] = [owner.wholeCopies, owner.trashed];
     await ACTIONS[name](owner);
     const after = owner.wholeCopies;
     const lost = [...lostBetween(before, after), ...lostBetween(before.filter(isOnDevice), after.filter(isOnDevice))];
     expect({ lost, after }).toEqual({ lost: [], after });
+    if (name !== 'emptyTrash' && name !== 'wait31Days') return;
+
+    // A keeper can't stand for two recordings, nor for a copy that went by a waived doubt.
+    const hasRival = ({ keeperId, copy }) =>
+        !after.some((other) => isOnDevice(other) && other.recording === copy.recording) &&
+        trashed.some(
+            (other) =>
+                other.keeperId === keeperId &&
+                other.copy.recording !== copy.recording &&
+                haveSameTags(other.copy, copy) &&
+                !standsFor(other.copy, copy),
+        );
+    const mustBeHeld = trashed.filter((entry) => entry.isWaived || hasRival(entry));
+    expect(mustBeHeld.filter(({ id }) => !owner.library.trashIds().includes(id))).toEqual([]);
+    for (const { isWaived } of mustBeHeld) owner.meet(isWaived ? 'waived and held' : 'rival held');
 };
 
-const ARRIVALS = [['addFile'], ['addFile', 'chooseFile'], ['addInMusic'], ['addFile', 'addInMusic']];
+const ARRIVALS = [
+    ['addFile'],
+    ['addFile', 'addFile', 'addBoth'],
+    ['addFile', 'chooseFile'],
+    ['addInMusic'],
+    ['addFile', 'addInMusic'],
+];
 const MISHAPS = ['damageFile', 'makeSmallHole', 'deleteFile', 'correctTags', 'correctTags', 'deleteInMusic'];
 const DELETIONS = ['trashLeftovers', 'emptyTrash', 'wait31Days', 'deleteCloudTracks', 'deleteListedInMusic'];
 
 test('no recording is lost, whatever is damaged, retagged, purged or deleted', async () => {
-    const met = await playStories(110, async (story) => {
+    const met = await playStories(180, async (story) => {
         const { pick, chance } = story;
         const owner = new Owner(story);
         const arrivals = pick(ARRIVALS);
@@ -268,6 +339,7 @@ test('no recording is lost, whatever is damaged, retagged, purged or deleted', a
             ...Array.from({ length: first ? 3 : 1 }, () => pick(arrivals)),
             ...(first ? ['search'] : maybe(2, ['search'])),
             ...maybe(2, ['star']),
+            ...maybe(2, ['waiveDoubt']),
             ...maybe(2, MISHAPS),
             'purge',
             ...maybe(1, MISHAPS),
@@ -277,10 +349,10 @@ test('no recording is lost, whatever is damaged, retagged, purged or deleted', a
         for (const name of [...round(true), ...round(), ...round(), ...DELETIONS]) await perform(owner, name);
     });
     const cases = [
-        ...['otherTrack', 'otherVersion', 'speech', 'unnamed', 'otherPlace', 'keeperDamaged'],
+        ...['otherTrack', 'otherVersion', 'speech', 'unnamed', 'otherPlace', 'keeperDamaged', 'rated'],
         ...['keeperMissing', 'keeperDamaged', 'fileChanged'].map((reason) => `skipped: ${reason}`),
         ...['otherAudio', 'otherLength', 'keeperDamaged', 'noCopy'].map((reason) => `held: ${reason}`),
-        ...['leftover trashed', 'emptied', 'expired'],
+        ...['leftover trashed', 'emptied', 'expired', 'waived and held', 'rival held'],
         ...['deleted in the cloud', 'deleted in Music'],
     ];
     expect(seldomMet(met, 2, cases)).toEqual([]);
@@ -295,10 +367,25 @@ test('plain copies end as one for each place, and their space is freed', async (
                     ...make(chance(3) ? title.toUpperCase() : title, `${title} ${index}`),
                 })),
             );
-        const files = copies((title, name) => ({
-            name: `${name}.mp3`,
-            bytes: mp3File({ ...BASE, title, kbps: pick([32, 48]) }),
-        }));
+        // Identical, retagged, at another bit rate, or in another format.
+        const vbr = chance(2);
+        const files = copies((title, name) =>
+            chance(4)
+                ? {
+                      name: `${name}.ogg`,
+                      bytes: opusFile({ seconds: 6, comments: [`TITLE=${title}`, 'ARTIST=Band', 'ALBUM=First'] }),
+                  }
+                : {
+                      name: `${name}.mp3`,
+                      bytes: fileOf({
+                          ...BASE,
+                          title,
+                          vbr,
+                          kbps: pick(vbr ? [32, 56] : [32, 40, 56]),
+                          genre: pick(['', 'Folk']),
+                      }),
+                  },
+        );
         for (const { name, bytes } of files) library.write(name, bytes);
         if (files.length > 0) await library.importFolder();
         const places = { device: files };

@@ -92,12 +92,64 @@ test.each([
     expect(library.remains.records).toEqual(['a.mp3', 'C']);
 });
 
-test('tracks do not follow their keeper to a different song that a loose search gave it up for', async () => {
-    const library = await purgedForK();
-    await library.importEntries(entry('LONG', { durationMs: 60_000, playCount: 9 }));
-    await library.search({ criteria: ['title'] });
+describe('when a looser search gives their keeper up', () => {
+    const purgeFor = async (library, successor) => {
+        await library.importEntries(entry('NEW', { album: 'Best of', playCount: 9, ...successor }));
+        await library.search({ criteria: ['title'] });
+        const { counted } = await library.plan();
+        await library.purge();
+        return {
+            leaving: counted.leavesList?.length ?? 0,
+            queued: counted.queued.map(nameOf),
+            listed: listed(library),
+        };
+    };
+
+    test('its sure matches follow it', async () => {
+        const library = await purgedForK();
+        expect(await purgeFor(library)).toEqual({ leaving: 0, queued: ['C', 'D'], listed: ['C', 'D', 'Y', 'Z', 'K'] });
+        expect(await library.musicPaths('keepers')).toEqual(['/Music/NEW.mp3', '/Music/E.mp3']);
+    });
+
+    test.each([
+        ['are a sure match for neither', { durationMs: 4000 }, {}],
+        ['the new keeper raises a doubt about', { advisory: 'clean' }, { advisory: 'explicit' }],
+    ])('copies that %s leave, and the confirm counts them', async (_, fields, successor) => {
+        const library = await purgedForK(fields);
+        const { leaving, queued, listed: after } = await purgeFor(library, successor);
+        expect([leaving, queued, after]).toEqual([2, ['D'], ['D', 'Z', 'K']]);
+    });
+
+    test('a queued track follows a file whose record is gone', async () => {
+        const library = await TestLibrary.with({ 'a.mp3': mp3File(TAGS) });
+        await library.importEntries(cloud('C'));
+        await library.search();
+        await library.purge();
+        library.write('b.mp3', mp3File({ ...TAGS, album: 'Best of' }));
+        await library.importFolder();
+        await library.search({ criteria: ['title'] });
+        await library.star('b.mp3');
+        await library.purge({ trash: false });
+        expect([library.remains.records, listed(library)]).toEqual([['C', 'b.mp3'], ['C']]);
+    });
+});
+
+test("a cloud playlist's detailed list says which copies are not sure matches, waived ones too", async () => {
+    const library = await TestLibrary.with([]);
+    const copies = [{}, {}, { durationMs: 2100 }, { advisory: 'explicit' }, { advisory: 'clean' }];
+    await library.importEntries(...copies.map((fields, at) => cloud(`C${at}`, fields)));
+    await library.search();
+    await library.turnRound('C3');
     await library.purge();
-    expect(listed(library)).toEqual(['D', 'Z', 'K']);
+    await library.launch();
+    const { tally } = await library.commands.exportPlaylist('details', library.all('playlists')[0].id);
+    expect(
+        tally.text
+            .trim()
+            .split('\n')
+            .slice(1)
+            .map((line) => /Not a sure match: ([^,"]*)/.exec(line)?.[1]),
+    ).toEqual([undefined, undefined, '0.9 s shorter than the keeper', 'explicit and clean versions']);
 });
 
 test("Remove anyway for a keeper does not take the computer's other copy with it", async () => {

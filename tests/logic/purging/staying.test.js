@@ -32,10 +32,9 @@ const searchedSample = async (name) => {
         for (const [name, { mustStay }] of Object.entries(expected)) {
             const library = await searchedSample(`must-stay/${name}`);
             const fates = await library.fates();
-            expect([name, mustStay.filter((one) => library.track(one) && fates[one] !== 'goes')]).toEqual([
-                name,
-                mustStay,
-            ]);
+            const stays = (one) =>
+                library.remains.records.some((record) => `/${record}`.endsWith(one) && fates[record] !== 'goes');
+            expect([name, mustStay.filter(stays)]).toEqual([name, mustStay]);
         }
     });
 

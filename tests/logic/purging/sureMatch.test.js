@@ -1,11 +1,11 @@
 // A purge follows the search, but the trash deletes a file without asking only for a sure match.
 import fs from 'node:fs';
 import { openNodeSql } from '../../../scripts/node/nodeSql';
-import { mismatchBetween } from '../../../src/dedupe/purging/sureMatch';
+import { areOtherEncodings, mismatchBetween } from '../../../src/dedupe/purging/sureMatch';
 import { DEFAULT_RULES } from '../../../src/types/search';
 import * as make from '../../support/audioBytes';
 import { TAGS } from '../../support/entries';
-import { tallyOf, TestLibrary } from '../../support/testLibrary';
+import { rulesOf, tallyOf, TestLibrary } from '../../support/testLibrary';
 import { makeTracks } from '../../support/tracks';
 
 const song = (fields) => make.mp3File({ ...TAGS, seconds: 30, ...fields });
@@ -46,6 +46,8 @@ test.each([
     ['a take 1 s longer', 'otherLength', song(), song({ seconds: 31, recording: 1 })],
     ['an equal part of one book', 'otherAudio', song(), song({ recording: 1 })],
     ['such a part with longer tags', 'otherAudio', song(), song({ recording: 1, genre: 'Folk' })],
+    ['a part 0.1 s longer', 'otherAudio', song(), song({ seconds: 30.1, recording: 1 })],
+    ['a part at nearly the same bit rate', 'otherAudio', song(), song({ kbps: 112, recording: 1 })],
     ['a live take', 'otherAlbum', song(), song({ album: 'Live', kbps: 64 }), ['title', 'artist', 'duration']],
     ['a cover', 'otherSong', song(), song({ artist: 'Other', kbps: 64 }), ['title']],
     [
@@ -79,6 +81,43 @@ test.each([
 ])('%j and %j, either way round, differ by %s', (a, b, mismatch) => {
     const [one, other] = makeTracks([a, b]);
     expect([mismatchBetween(one, other), mismatchBetween(other, one)]).toEqual([mismatch, mismatch]);
+});
+
+const VBR = { format: 'mp3', variableBitRate: true };
+
+test.each([
+    [{ format: 'mp3' }, 160, { format: 'mp3' }, 192, true],
+    [{ format: 'mp3' }, 161, { format: 'mp3' }, 192, false],
+    [{ format: 'aac' }, 100, { format: 'aac' }, 120, true],
+    [VBR, 100, { format: 'mp3' }, 120, true],
+    [VBR, 100, VBR, 149, false],
+    [VBR, 100, VBR, 150, true],
+    [{ format: 'vorbis' }, 100, { format: 'vorbis' }, 149, false],
+    [{ format: 'opus' }, 100, { format: 'opus' }, 149, false],
+    [{ format: 'flac' }, 300, { format: 'flac' }, 900, false],
+    [{ format: 'mp3' }, null, { format: 'mp3' }, 320, false],
+    [{ format: 'mp3' }, 128, { format: 'aac' }, 128, true],
+])('%j at %s kbps and %j at %s explain a difference in audio: %s', (a, rateA, b, rateB, explains) => {
+    const [one, other] = makeTracks([
+        { ...a, bitRateKbps: rateA },
+        { ...b, bitRateKbps: rateB },
+    ]);
+    expect([areOtherEncodings(one, other), areOtherEncodings(other, one)]).toEqual([explains, explains]);
+});
+
+test.each([
+    ['m4a', (sampleBytes) => make.m4aFile({ seconds: 30, sampleBytes, items: ITEMS })],
+    [
+        'flac',
+        (frameBytes) =>
+            make.flacFile({ seconds: 30, frameBytes, blocks: [make.flacBlock(4, make.vorbisComments(...COMMENTS))] }),
+    ],
+    ['ogg', (bytes) => make.opusFile({ seconds: 30, pageBytes: 10 * bytes, comments: COMMENTS })],
+])('equal parts of a recording in %s, each of its own size, are held', async (format, part) => {
+    const library = await purged(
+        Object.fromEntries([1700, 1600, 1500].map((size) => [`${size}.${format}`, part(size)])),
+    );
+    expect(await heldIn(library)).toEqual({ [`1600.${format}`]: 'otherAudio', [`1500.${format}`]: 'otherAudio' });
 });
 
 describe.each(Object.entries(FORMATS))('%s', (format, fileWith) => {
@@ -119,7 +158,115 @@ test('a file whose audio differed stays held when its keeper goes for another en
     library.write('c.mp3', song({ kbps: 320 }));
     await library.importFolder();
     await library.purge();
-    expect(await heldIn(library)).toEqual({ 'b.mp3': 'otherAudio' });
+    expect(await heldIn(library)).toEqual({ 'a.mp3': 'rivalCopy', 'b.mp3': 'otherAudio' });
+});
+
+describe('a keeper that cannot be both of two copies', () => {
+    const [VOCAL, INSTRUMENTAL] = [song({ kbps: 64 }), song({ kbps: 64, recording: 1 })];
+    const [EXPLICIT, CLEAN] = [song({ kbps: 64, advisory: 'explicit' }), song({ kbps: 32, advisory: 'clean' })];
+    const BOTH = { 'b.mp3': 'rivalCopy', 'c.mp3': 'rivalCopy' };
+
+    test('holds a vocal and an instrumental, and frees its own twin and a third encoding', async () => {
+        const others = { 'd.mp3': song({ genre: 'Folk' }), 'e.mp3': song({ kbps: 32 }) };
+        const library = await purged({ 'a.mp3': song(), 'b.mp3': VOCAL, 'c.mp3': INSTRUMENTAL, ...others });
+        expect(await heldIn(library)).toEqual(BOTH);
+    });
+
+    test('still holds one after the other was deleted anyway', async () => {
+        const library = await purged({ 'a.mp3': song(), 'b.mp3': VOCAL, 'c.mp3': INSTRUMENTAL });
+        const [first] = library.trashIds();
+        await library.commands.deleteTrashEntries([first]);
+        await library.commands.deleteTrashEntries([first], true);
+        expect(await heldIn(library)).toEqual({ 'c.mp3': 'rivalCopy' });
+    });
+
+    test('holds both as leftovers too', async () => {
+        const library = await purged({ 'a.mp3': song(), 'b.mp3': VOCAL, 'c.mp3': INSTRUMENTAL });
+        await library.commands.deleteTracks(library.idsOf('a.mp3'));
+        await library.importFolder();
+        expect(await heldIn(library)).toEqual(BOTH);
+    });
+
+    test.each([[['b.mp3']], [['b.mp3', 'c.mp3']]])(
+        'holds %j after Remove anyway, which the confirm counts',
+        async (names) => {
+            const library = await TestLibrary.with({ 'a.mp3': song(), 'b.mp3': EXPLICIT, 'c.mp3': CLEAN });
+            await library.search({}, DEFAULT_RULES);
+            for (const name of names) await library.turnRound(name);
+            expect((await library.plan()).counted.unsure).toHaveLength(names.length);
+            await library.purge();
+            await library.commands.deleteTracks(
+                library
+                    .all('tracks')
+                    .slice(1)
+                    .map(({ id }) => id),
+            );
+            expect(await heldIn(library)).toEqual(Object.fromEntries(names.map((name) => [name, 'otherAdvisory'])));
+        },
+    );
+
+    test.each([
+        [true, BOTH],
+        [false, { 'b.mp3': 'otherAdvisory' }],
+    ])('holds an explicit copy when a clean one comes later (purged too: %s)', async (purgesAgain, held) => {
+        const library = await purged({ 'a.mp3': song(), 'b.mp3': EXPLICIT });
+        library.write('c.mp3', CLEAN);
+        await library.importFolder();
+        if (purgesAgain) await library.purge();
+        expect(await heldIn(library)).toEqual(held);
+    });
+
+    test("frees a copy that has the keeper's audio, but only after it has been compared", async () => {
+        const library = await purged({ 'a.mp3': song(), 'b.mp3': song({ advisory: 'explicit' }) });
+        library.write('c.mp3', CLEAN);
+        await library.importFolder();
+        await library.purge();
+        expect(await heldIn(library)).toEqual({ 'c.mp3': 'rivalCopy' });
+    });
+
+    test('frees the copies of two keepers, and those of another length or damaged are no rivals', async () => {
+        const library = await purged({
+            ...{ 'a.mp3': song({ advisory: 'explicit' }), 'b.mp3': EXPLICIT },
+            ...{ 'c.mp3': song({ advisory: 'clean', kbps: 96 }), 'd.mp3': CLEAN },
+            'e.mp3': song({ advisory: 'explicit', kbps: 64, recording: 1, seconds: 31 }),
+            'f.mp3': EXPLICIT.subarray(0, 50_000),
+        });
+        expect(await heldIn(library)).toEqual({ 'e.mp3': 'otherLength' });
+    });
+
+    test('holds a copy among more distinct ones than are compared', async () => {
+        const takes = Array.from({ length: 16 }, (_, at) => [
+            `${at}.mp3`,
+            song({ kbps: 32, seconds: 31, recording: at }),
+        ]);
+        const library = await purged({ 'a.mp3': song(), 'b.mp3': VOCAL, ...Object.fromEntries(takes) });
+        expect((await heldIn(library))['b.mp3']).toBe('rivalCopy');
+    });
+});
+
+describe('a trashed flac, with only a poor mp3 left', () => {
+    const withPoorMp3 = async (mishap, rules = DEFAULT_RULES) => {
+        const library = await purged({ 'a.flac': FORMATS.flac(), 'b.flac': FORMATS.flac() });
+        mishap(library);
+        library.write('c.mp3', song({ kbps: 32 }));
+        await library.importFolder();
+        await library.commands.recheck();
+        await library.search({}, rules);
+        await library.purge();
+        expect(library.remains.records).toEqual(['c.mp3']);
+        return heldIn(library);
+    };
+
+    test.each([
+        ['deleted', (library) => fs.rmSync(library.at('a.flac'))],
+        ['cut', (library) => library.write('a.flac', FORMATS.flac().subarray(0, 50_000))],
+    ])('is held if its keeper was %s', async (_, mishap) => {
+        expect(await withPoorMp3(mishap)).toEqual({ 'b.flac': 'poorerFile' });
+    });
+
+    test('follows a whole keeper that the user gave up for it', async () => {
+        expect(await withPoorMp3(() => undefined, rulesOf('bitRateKbps:min'))).toEqual({});
+    });
 });
 
 describe('a poorer encoding in the trash', () => {
@@ -186,7 +333,8 @@ describe.each([
     ['a live take', song({ album: 'Live', kbps: 64 }), ['noCopy']],
     ['a longer take', song({ seconds: 31 }), ['otherLength']],
     ['other audio of its size', song({ recording: 1 }), ['otherAudio']],
-    ['another encoding', song({ kbps: 64 }), []],
+    ['a poorer encoding', song({ kbps: 64 }), ['poorerFile']],
+    ['a better encoding', song({ kbps: 192 }), []],
 ])('with only %s in the library, the studio take', (_, other, reasons) => {
     const withLeftover = async () => {
         const library = await TestLibrary.with([]);
@@ -222,6 +370,6 @@ test.each([{}, TAGS])(
         await library.launch();
         const reading = jest.spyOn(library.engine.files, 'reading');
         expect((await library.emptyTrash()).deleted).toBe(50);
-        expect(reading.mock.calls.length).toBeLessThan(600);
+        expect(reading.mock.calls.length).toBeLessThan(800);
     },
 );

@@ -11,7 +11,7 @@ const filled = async () => {
     await library.commands.createPlaylist('Mix', library.idsOf('X'));
     await library.commands.markIntentional({ members: library.all('tracks') });
     await library.engine.catalog.commit(() => ({
-        put: { removals: [{ id: 'r', replacements: [] }], unfinishedWork: [{ id: 'purgeToTrash' }] },
+        put: { removals: [{ id: 'r', replacements: [], files: [] }], unfinishedWork: [{ id: 'purgeToTrash' }] },
     }));
     await library.engine.searching.regrouped();
     return library;
