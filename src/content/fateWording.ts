@@ -1,12 +1,13 @@
-import type { Fate, StayReason } from '../dedupe/judging/fates';
+import type { Fate } from '../dedupe/judging/fates';
 import { playlistsLacking } from '../dedupe/judging/risks';
+import type { StayReason } from '../types/reasons';
 import type { MusicLibrary } from '../types/records';
 import type { Track } from '../types/track';
-import { namedList } from '../utils/wording';
+import { capitalised, namedList } from '../utils/wording';
 import { OWNERSHIP_LABELS, playlistNamesOf } from './trackWording';
 
 /** Each reads after "Stays: " and after "3 tracks stay: ". */
-export const STAY_REASONS: Record<StayReason | 'queued', string> = {
+export const STAY_REASONS: Record<StayReason, string> = {
     otherPlace: 'the keeper is not a file in the same place',
     keeperOnlyInApp: "the keeper is only the app's copy",
     keeperDamaged: 'the keeper is damaged',
@@ -33,7 +34,6 @@ export const STAY_REASONS: Record<StayReason | 'queued', string> = {
     noKeeper: 'no keeper yet',
     notPurged: 'the purge did not remove it',
     unlisted: 'no longer on a list to delete',
-    queued: 'already in a cloud purge playlist',
 };
 
 /** A member of a group, with what is needed to name its playlists and a second keeper. */
@@ -66,7 +66,7 @@ export const fateReason = (fate: Fate, member: Member): string => {
 
 /** What a row says besides the one word for its fate. Empty if that word says it all. */
 export const fateNote = (fate: Fate, member: Member): string => {
-    if (fate.outcome === 'stays') return reasonFor(fate.reason, member).replace(/^./, (first) => first.toUpperCase());
+    if (fate.outcome === 'stays') return capitalised(reasonFor(fate.reason, member));
     const isPlain = fate.outcome !== 'goes' || (fate.despite.length === 0 && fate.keeper === member.keeper);
     return isPlain ? '' : fateReason(fate, member);
 };

@@ -20,6 +20,7 @@ export const passedOverLines = (unreachable: readonly Folder[]): string[] =>
 
 const DAMAGED_RECORDS: Record<Collection, string> = {
     searches: 'the last search and its picks',
+    views: 'the narrowing of Duplicates, which now shows all groups',
     operations: 'the note of the last operation',
     tracks: 'a track, which an import brings back',
     playlists: 'a playlist',

@@ -1,6 +1,6 @@
-import type { GroupBlock } from '../dedupe/judging/fates';
-import type { Caution, PurgePlan, Removed, SkipReason, Topic } from '../dedupe/purging/purgePlan';
+import type { PurgePlan, Removed, SkipReason } from '../dedupe/purging/purgePlan';
 import { shownTitle } from '../dedupe/trackKinds';
+import type { Caution, GroupBlock, Topic } from '../types/reasons';
 import type { SearchOptions } from '../types/search';
 import type { Track } from '../types/track';
 import { appendTo } from '../utils/collections';
@@ -27,9 +27,12 @@ const SKIPS: Record<SkipReason, string> = {
     unfinishedMove: 'an earlier move to the trash is not finished',
     keeperMissing: "the keeper's file is missing",
     keeperDamaged: "the keeper's file proved to be damaged",
-    fileChanged: 'a file has changed, so its record was brought up to date',
+    fileChanged: 'a file has changed',
     unreadable: "a file couldn't be read",
 };
+
+/** The check that failed also corrected the records, so the next plan is right. */
+const WORTH_RETRYING: SkipReason[] = ['keeperMissing', 'keeperDamaged', 'fileChanged'];
 
 /** How many of the groups skipped for one reason are named. */
 const MAX_NAMED = 20;
@@ -43,14 +46,15 @@ const going = (count: number, one: string, many: string): string =>
 
 /** The gravest first. */
 const CAUTIONS: Record<Caution, (count: number) => string> = {
-    fromOtherAlbum: (n) => `${going(n, 'is', 'are')} from another album than the keeper.`,
-    unsure: (n) => `${going(n, 'is not a sure match', 'are not sure matches')}, and may be another recording.`,
+    fromOtherAlbum: (n) => `${going(n, 'is', 'are')} from another album.`,
+    unsure: (n) => `${going(n, 'is not a sure match', 'are not sure matches')}.`,
     cloudOnly: (n) => `${pluralize(n, 'song')} would be left with only a cloud copy.`,
     poorerKeeper: (n) => `${pluralize(n, 'keeper is', 'keepers are')} of lower quality than a copy that goes.`,
     intentional: (n) => `${going(n, 'is', 'are')} marked intentional.`,
     leavesList: (n) =>
         `${pluralize(n, 'copy leaves', 'copies leave')} an earlier list to delete: the new keeper is no match.`,
-    otherCase: (n) => `${going(n, 'differs', 'differ')} from the keeper in case.`,
+    betterSpelled: (n) =>
+        `${going(n, 'may be better spelled than its keeper', 'may be better spelled than their keepers')}.`,
 };
 
 const isCaution = (topic: Topic): topic is Caution => topic in CAUTIONS;
@@ -59,6 +63,7 @@ const isBlock = (topic: Topic): topic is GroupBlock => topic in BLOCKS;
 export const topicText = (topic: Topic, count: number): string => {
     if (isCaution(topic)) return CAUTIONS[topic](count);
     if (isBlock(topic)) return `${pluralize(count, 'group')} skipped: ${BLOCKS[topic]}.`;
+    if (topic === 'queued') return `${pluralize(count, 'track is', 'tracks are')} already queued for deletion.`;
     return `${pluralize(count, 'track stays', 'tracks stay')}: ${STAY_REASONS[topic]}.`;
 };
 
@@ -74,7 +79,7 @@ export interface TopicLine {
 export const topicLines = ({ counted }: PurgePlan): TopicLine[] =>
     (Object.keys({ ...CAUTIONS, ...counted }) as Topic[]).flatMap((topic) => {
         const tracks = counted[topic];
-        const warning = isCaution(topic) && topic !== 'otherCase';
+        const warning = isCaution(topic) && topic !== 'betterSpelled';
         return tracks?.length ? { topic, tracks, text: topicText(topic, tracks.length), warning } : [];
     });
 
@@ -86,7 +91,7 @@ export const skipLines = (skipped: readonly { group: { keeper: Track }; reason: 
     for (const { group, reason } of skipped) appendTo(titles, reason, shownTitle(group.keeper));
     return [...titles].map(
         ([reason, all]) =>
-            `${pluralize(all.length, 'group')} skipped: ${SKIPS[reason]} (${namedList(all, MAX_NAMED)}).`,
+            `${pluralize(all.length, 'group')} skipped: ${SKIPS[reason]} (${namedList(all, MAX_NAMED)}).${WORTH_RETRYING.includes(reason) ? ' Purge again.' : ''}`,
     );
 };
 
@@ -134,27 +139,20 @@ export const unfinishedLines = ({ going: planned }: PurgePlan, dealtWith: number
         ],
     ]);
 
-/** What the removal of these tracks leaves untouched. It reads right before a purge and after it. */
-export const reachLines = ({ kinds: { computer = 0, cloud = 0 }, appCopies }: Removed): string[] =>
-    countedLines([
-        [
-            computer + cloud,
-            () => 'Nothing has changed in Music yet: a purge only makes the lists for you to delete there.',
-        ],
-        [appCopies, () => "For chosen files, only the app's copies are affected. Your originals stay where they are."],
-    ]);
+export const musicNote = ({ kinds: { computer = 0, cloud = 0 } }: Removed): string[] =>
+    countedLines([[computer + cloud, () => 'You delete these in Music afterwards, from a list.']]);
 
-/** What becomes of the files that a plan moves to the trash. */
-export const trashOutlook = ({ counted: { unsure = [], fromOtherAlbum = [] } }: PurgePlan, bytes: number): string =>
-    `${formatBytes(bytes)} comes back when you empty the trash. Sure matches are deleted after 30 days` +
-    (unsure.concat(fromOtherAlbum).some(({ status }) => status === 'local')
-        ? '. The others are held, and never deleted without a question.'
-        : '.');
+/** It reads right before a purge and after it. */
+export const originalsNote = ({ appCopies }: Removed): string[] =>
+    countedLines([[appCopies, () => 'The originals of chosen files are untouched.']]);
 
-export const trashChoiceDetail = (plan: PurgePlan, trash: boolean): string => {
-    const { kinds, bytes } = plan.going;
+/** What becomes of files that move to the trash. */
+export const trashOutlook = (bytes: number): string =>
+    `Emptying it frees ${formatBytes(bytes)}. After 30 days only sure matches are deleted.`;
+
+export const trashChoiceDetail = ({ kinds, bytes }: Removed, trash: boolean): string => {
     if (!kinds.local) return 'No file on this device goes';
-    return trash ? trashOutlook(plan, bytes) : `Off: no file is touched, so ${formatBytes(bytes)} stays in use`;
+    return trash ? trashOutlook(bytes) : `Off: ${formatBytes(bytes)} stays in use`;
 };
 
 /** For the files whose records went with the trash switch off. */

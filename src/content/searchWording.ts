@@ -1,15 +1,19 @@
+import type { PreferencePlan } from '../dedupe/purging/preferences';
 import { underSetting } from '../dedupe/matching/findMatches';
 import { isLeftOut } from '../dedupe/views/groupView';
 import { normalizeText, sameText } from '../dedupe/matching/matchText';
+import type { CaseScope } from '../types/groupView';
 import { MAX_TOLERANCE_SEC } from '../types/search';
 import type {
-    CaseScope,
     Criterion,
+    DirectionOf,
     DupeGroup,
     Keeper,
     LeftOutReason,
     Matches,
     RuleChoice,
+    RuleField,
+    Search,
     SearchOptions,
 } from '../types/search';
 import { formatClockTime, pluralize, formatCount } from '../utils/wording';
@@ -24,7 +28,7 @@ export const CRITERION_LABELS: Record<Criterion, string> = {
     duration: 'Duration',
 };
 
-const RULE_LABELS: Record<RuleChoice['field'], { max: string; min?: string }> = {
+const RULE_LABELS: { [Field in RuleField]: Record<DirectionOf<Field>, string> } = {
     playCount: { max: 'Most played', min: 'Least played' },
     dateAdded: { min: 'Oldest added', max: 'Newest added' },
     bitRateKbps: { max: 'Highest bit rate', min: 'Lowest bit rate' },
@@ -35,12 +39,17 @@ const RULE_LABELS: Record<RuleChoice['field'], { max: string; min?: string }> = 
     capitalisation: { max: 'Best capitalisation' },
 };
 
-export const ruleLabel = ({ field, direction }: RuleChoice): string => RULE_LABELS[field][direction] ?? '';
+export const ruleLabel = ({ field, direction }: RuleChoice): string => {
+    const labels: Partial<Record<RuleChoice['direction'], string>> = RULE_LABELS[field];
+    return labels[direction] ?? '';
+};
 
 const KEEPER_NOTES: Record<Extract<Keeper['chosenBy'], string>, string> = {
     hand: 'keeper picked by hand',
     tie: 'a tie: first import kept',
-    default: 'only one can be keeper',
+    preference: 'keeper by your choice',
+    // The rows say why the others don't compete.
+    default: '',
     nobody: 'no keeper yet',
     allQueued: 'all queued',
     rivals: 'your picks met here: tap a star to choose one',
@@ -151,3 +160,24 @@ export const searchNotes = (search: SearchOptions, matches: Matches): string[] =
 };
 
 export const NO_CRITERIA = 'Choose at least one field to match on.';
+
+export const CHOOSE_A_GROUP = "Tap a group's heading to choose it first.";
+
+export const markQuestion = (group: DupeGroup, criteria: readonly Criterion[]) => ({
+    title: 'Mark this group intentional?',
+    message: `${matchKeyOf(group, criteria)}\nSearches will pass over these ${pluralize(group.members.length, 'track')}.`,
+    action: 'Mark',
+});
+
+export const markedLine = (count: number): string => `${pluralize(count, 'track')} marked intentional`;
+
+export const unmarkedLine = (count: number): string => `${pluralize(count, 'track')} unmarked`;
+
+export const searchOutcome = ({ groupCount, caseSensitive }: Search, trackCount: number): string =>
+    trackCount === 0 ? 'the library is empty' : groupCountLine(groupCount, caseSensitive);
+
+/** What "Keep these instead" did. */
+export const preferenceOutcome = ({ changed, poorer }: PreferencePlan): string => {
+    if (changed === 0) return 'No keeper changed: each is starred, or has something that its copy lacks.';
+    return `${pluralize(changed, 'keeper')} changed${poorer > 0 ? `, ${formatCount(poorer)} to a copy of lower quality` : ''}`;
+};

@@ -1,5 +1,6 @@
+import type { WaiverPlan } from '../dedupe/judging/waivers';
 import type { Risk } from '../types/search';
-import { pluralize } from '../utils/wording';
+import { baseName, copies, formatCount, pluralize } from '../utils/wording';
 
 /** What "Remove anyway" puts at stake. Each reads right for one copy and for many. */
 const AT_STAKE: Record<Risk, string> = {
@@ -9,7 +10,7 @@ const AT_STAKE: Record<Risk, string> = {
     keeperNotOwned: "You would lose the song when the keeper's licence, subscription or stream ends.",
     inMusicPlaylist: 'Deleting such a copy in Music takes the song out of the playlists that lack the keeper.',
     rated: 'Deleting such a copy loses its stars or love.',
-    otherVolume: 'If the two entries are one file, deleting it in Music leaves the other without the song.',
+    otherVolume: 'If both paths lead to one file, deleting it in Music loses the song.',
     awaitsImport: 'Until the export is imported again, a playlist, a rating or another recording could be lost unseen.',
     otherTrack: 'You could lose another track of the album that has the same title.',
     otherAdvisory: 'You could lose the explicit or the clean version.',
@@ -22,13 +23,24 @@ const AT_STAKE: Record<Risk, string> = {
     unnamed: 'You could lose another recording that has the same stand-in title.',
 };
 
-/** `followers` is the number of copies that go for the ones in question. */
-export const waiverWarning = (risk: Risk, followers: number): string =>
-    [
-        AT_STAKE[risk],
-        followers > 0 &&
-            `This includes ${pluralize(followers, 'other copy that goes', 'other copies that go')} only because what you now remove was to stay.`,
-        'Nothing goes until you purge. Any other reason to stay still holds.',
-    ]
-        .filter(Boolean)
-        .join('\n\n');
+const followersLine = (count: number): string =>
+    count > 0 ? `\n\nThis includes ${pluralize(count, 'other copy', 'other copies')} that would go along.` : '';
+
+export const waiverQuestion = (risk: Risk, { count, followers }: WaiverPlan) => ({
+    title: `Remove ${copies(count + followers)} anyway?`,
+    message: `${AT_STAKE[risk]}${followersLine(followers)}\n\nNothing goes until you purge.`,
+    action: 'Remove',
+});
+
+/** A share keeps its server's name, since two servers often have a share of one name. */
+const driveName = (volume: string): string =>
+    volume ? `"${volume.startsWith('//') ? volume : baseName(volume)}"` : "the computer's own disk";
+
+export const drivesQuestion = ({ count, followers }: WaiverPlan, volumes: readonly string[]) => {
+    const names = volumes.map(driveName);
+    return {
+        title: 'Is one of these drives a separate copy?',
+        message: `The same files are listed on ${names.slice(0, -1).join(', ')} and ${names.at(-1)}. ${AT_STAKE.otherVolume}${followersLine(followers)}`,
+        action: `Yes, remove ${formatCount(count + followers)}`,
+    };
+};

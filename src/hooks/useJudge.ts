@@ -4,7 +4,7 @@ import { useCatalog } from '../store/session';
 import type { Search } from '../types/search';
 
 /** The verdicts on a search's groups, as the confirm, the exports and the purge would reach them now. */
-export const useJudge = ({ picks, rules, criteria, keptIds, waivers, waivedSetIds }: Search): Judge => {
+export const useJudge = ({ picks, preferredIds, rules, criteria, keptIds, waivers, waivedSetIds }: Search): Judge => {
     const tracks = useCatalog((state) => state.tracks);
     const playlists = useCatalog((state) => state.playlists);
     const intentionalSets = useCatalog((state) => state.intentionalSets);
@@ -13,11 +13,12 @@ export const useJudge = ({ picks, rules, criteria, keptIds, waivers, waivedSetId
     return useMemo(
         () =>
             createJudge(
-                { picks, rules, criteria, keptIds, waivers, waivedSetIds },
+                { picks, preferredIds, rules, criteria, keptIds, waivers, waivedSetIds },
                 { tracks, playlists, intentionalSets, unreachableRootIds },
             ),
         [
             picks,
+            preferredIds,
             rules,
             criteria,
             keptIds,

@@ -26,7 +26,7 @@ import { openPurgeConfirm } from '../store/actions/purging';
 import { markGroup, openFilter, openGetDuplicates } from '../store/actions/searching';
 import { chooseOrder } from '../store/actions/sorting';
 import { choose } from '../store/dialogs';
-import { changeGroupView, useGroupView } from '../store/groupView';
+import { sortWithinGroups, useGroupView } from '../store/groupView';
 import { useCatalog, useSearchState } from '../store/session';
 import { GUTTER } from '../theme/theme';
 import type { Matches, Search } from '../types/search';
@@ -37,7 +37,7 @@ const ON_GROUPS = { filter: openFilter, purge: openPurgeConfirm, export: () => e
 const offerMore = async (order: TrackOrder): Promise<void> => {
     const chosen = await choose('More', [SORT_WITHIN_GROUPS, DETAILED_LIST]);
     if (chosen === DETAILED_LIST) exportDuplicates('details');
-    else if (chosen) await chooseOrder(chosen.label, order, (wanted) => changeGroupView({ order: wanted }));
+    else if (chosen) await chooseOrder(chosen.label, order, sortWithinGroups);
 };
 
 interface ResultsProps {
@@ -90,10 +90,10 @@ const Results = ({ search, matches }: ResultsProps) => {
                     header={
                         <>
                             <DupeControls matches={matches} caseSensitive={caseSensitive} {...view} />
-                            {typeof scope === 'object' && canAct && (
+                            {typeof scope === 'object' && (
                                 <DupeTopicCard
                                     key={scope.topic}
-                                    topic={scope.topic}
+                                    scope={scope}
                                     search={search}
                                     groups={shown.covered}
                                     judge={judge}

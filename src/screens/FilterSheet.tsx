@@ -6,32 +6,24 @@ import { RowGroup } from '../components/display/RowGroup';
 import { SheetFrame } from '../components/overlays/SheetFrame';
 import { SwitchRow } from '../components/controls/SwitchRow';
 import { ruleLabel } from '../content/searchWording';
-import { textFieldsOf } from '../dedupe/matching/candidates';
-import { differsInCase } from '../dedupe/matching/caseEffects';
-import { groupsInView, picksAmong } from '../dedupe/views/groupView';
+import { groupsInView, idsAmong } from '../dedupe/views/groupView';
 import { applyFilter } from '../store/actions/searching';
 import { choose } from '../store/dialogs';
 import { useGroupView } from '../store/groupView';
 import { useSearchState } from '../store/session';
 import { useSettings } from '../store/settings';
-import { MAX_RULES, RULE_CHOICES, type FilterRule } from '../types/search';
+import { MAX_RULES, RULE_CHOICES } from '../types/search';
 import { swapped } from '../utils/collections';
 import { pluralize } from '../utils/wording';
 
-const BY_CAPITALISATION: FilterRule = { position: 1, field: 'capitalisation', direction: 'max' };
-
-/** What the sheet says of the groups shown. */
-const useShownGroups = () => {
+/** How many picks and preferences the groups shown hold. */
+const useChoiceCount = (): number => {
     const { search, matches } = useSearchState((state) => state);
     const view = useGroupView();
     return useMemo(() => {
-        if (!search || !matches) return { pickCount: 0, haveCaseDifferences: false };
+        if (!search || !matches) return 0;
         const { covered } = groupsInView(matches, search.caseSensitive, view);
-        const fields = textFieldsOf(search.criteria);
-        return {
-            pickCount: picksAmong(covered, search.picks).size,
-            haveCaseDifferences: !search.caseSensitive && covered.some((group) => differsInCase(group, fields)),
-        };
+        return idsAmong(covered, search.picks.concat(search.preferredIds)).size;
     }, [search, matches, view]);
 };
 
@@ -42,9 +34,7 @@ interface FilterSheetProps {
 export const FilterSheet = ({ onClose }: FilterSheetProps) => {
     const [rules, setRules] = useState(useSettings((settings) => settings.filterRules));
     const [override, setOverride] = useState(false);
-    const { pickCount, haveCaseDifferences } = useShownGroups();
-    const capitalisationFirst = [BY_CAPITALISATION, ...rules.filter(({ field }) => field !== 'capitalisation')];
-    const displaced = capitalisationFirst.at(MAX_RULES);
+    const choiceCount = useChoiceCount();
 
     const chooseRule = async (index: number): Promise<void> => {
         // A second rule on one field could never break a tie.
@@ -104,19 +94,11 @@ export const FilterSheet = ({ onClose }: FilterSheetProps) => {
                 )}
             </RowGroup>
             <RowGroup>
-                {haveCaseDifferences && rules[0].field !== 'capitalisation' && (
-                    <OptionRow
-                        icon="text"
-                        title="Put Best capitalisation first"
-                        detail={`Copies shown differ in case.${displaced ? ` ${ruleLabel(displaced)} makes way.` : ''}`}
-                        onPress={() => setRules(capitalisationFirst.slice(0, MAX_RULES))}
-                    />
-                )}
                 <SwitchRow
                     title="Override manual keepers"
                     detail={
-                        pickCount > 0
-                            ? `Releases ${pluralize(pickCount, 'pick')} in the groups shown`
+                        choiceCount > 0
+                            ? `Releases ${pluralize(choiceCount, 'choice')} in the groups shown`
                             : 'None in the groups shown'
                     }
                     value={override}

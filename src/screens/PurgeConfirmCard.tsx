@@ -8,23 +8,30 @@ import { PillButton } from '../components/controls/PillButton';
 import { RowGroup } from '../components/display/RowGroup';
 import { SwitchRow } from '../components/controls/SwitchRow';
 import { TopicRows } from '../components/duplicates/TopicRows';
-import { criteriaWarnings, planFacts, reachLines, topicLines, trashChoiceDetail } from '../content/purgeWording';
+import {
+    criteriaWarnings,
+    musicNote,
+    originalsNote,
+    planFacts,
+    topicLines,
+    trashChoiceDetail,
+} from '../content/purgeWording';
 import { caseSetting, coverage } from '../content/searchWording';
 import type { PreparedPurge } from '../services/purging/purgeSummary';
 import { confirmPurge, planShownPurge, showTopic } from '../store/actions/purging';
 import { showFailure } from '../store/actions/running';
 import { openFilter } from '../store/actions/searching';
-import { useCatalog, useSearchState } from '../store/session';
+import { useGroupView } from '../store/groupView';
+import { useSearchState } from '../store/session';
 
 interface PurgeConfirmCardProps {
     onClose: () => void;
 }
 
 export const PurgeConfirmCard = ({ onClose }: PurgeConfirmCardProps) => {
-    const wasTrashing = useCatalog((state) => state.unfinishedWork.some(({ id }) => id === 'purgeToTrash'));
-    const [wantsTrash, setWantsTrash] = useState(wasTrashing);
-    const [plan, setPlan] = useState<PreparedPurge | null>(null);
     const search = useSearchState((state) => state.search);
+    const [wantsTrash, setWantsTrash] = useState(useGroupView((view) => view.trashingUnder === search?.caseSensitive));
+    const [plan, setPlan] = useState<PreparedPurge | null>(null);
 
     useEffect(() => {
         let current = true;
@@ -47,7 +54,7 @@ export const PurgeConfirmCard = ({ onClose }: PurgeConfirmCardProps) => {
         <RowGroup>
             <SwitchRow
                 title="Also move local files to trash"
-                detail={trashChoiceDetail(plan, trashFiles)}
+                detail={trashChoiceDetail(plan.going, trashFiles)}
                 value={trashFiles}
                 disabled={!filesGo}
                 onChange={setWantsTrash}
@@ -96,7 +103,7 @@ export const PurgeConfirmCard = ({ onClose }: PurgeConfirmCardProps) => {
                             onPress={openFilter}
                         />
                     )}
-                    <NoteLines lines={reachLines(plan.going)} />
+                    <NoteLines lines={[...musicNote(plan.going), ...originalsNote(plan.going)]} />
                     {!filesGo && trashSwitch}
                 </>
             )}

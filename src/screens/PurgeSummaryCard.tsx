@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { CardFrame } from '../components/overlays/CardFrame';
 import { FactRows } from '../components/display/FactRows';
 import { NoteLines } from '../components/display/NoteLines';
@@ -6,32 +7,42 @@ import { PillButton } from '../components/controls/PillButton';
 import { RowGroup } from '../components/display/RowGroup';
 import {
     stayLines,
-    reachLines,
+    originalsNote,
     skipLines,
     spaceLines,
     summaryFacts,
     trashOutlook,
     unfinishedLines,
 } from '../content/purgeWording';
-import { useMusicLists } from '../hooks/useMusicLists';
+import { queuedIds } from '../dedupe/marks';
 import { exportPurged } from '../store/actions/exporting';
 import { openMusicLists } from '../store/actions/purging';
 import { endingOf } from '../store/actions/running';
 import type { FinishedPurge } from '../store/overlays';
 import { router } from '../store/router';
 import { useCatalog } from '../store/session';
-import { pluralize } from '../utils/wording';
+import { idOf } from '../utils/ids';
+import { formatCount, pluralize } from '../utils/wording';
 
 interface PurgeSummaryCardProps {
     purge: FinishedPurge;
     onClose: () => void;
 }
 
+/** How many of the purged tracks wait to be deleted in Music. */
+const useListedCount = (purgedIds: ReadonlySet<string>): number => {
+    const musicDeletions = useCatalog((state) => state.musicDeletions);
+    const queued = useCatalog((state) => queuedIds(state.playlists));
+    return useMemo(
+        () => [...musicDeletions.map(idOf), ...queued].filter((id) => purgedIds.has(id)).length,
+        [musicDeletions, queued, purgedIds],
+    );
+};
+
 export const PurgeSummaryCard = ({ purge, onClose }: PurgeSummaryCardProps) => {
     const { plan, trashFiles, result } = purge;
     const { removed, trashed, trashedBytes, failed, sharedFiles, cloudPlaylist, skipped, purgedIds } = result.tally;
-    const { cloud: queued = 0, computer = 0 } = removed.kinds;
-    const hasMusicLists = !!useMusicLists()?.length && computer + queued > 0;
+    const listedCount = useListedCount(purgedIds);
     const playlist = useCatalog((state) => state.playlists.find(({ name }) => name === cloudPlaylist));
     const dealtWith = skipped.reduce((count, { group }) => count + group.going.length, purgedIds.size);
     const problems = [
@@ -52,51 +63,59 @@ export const PurgeSummaryCard = ({ purge, onClose }: PurgeSummaryCardProps) => {
         onClose();
         router.navigate('Playlist', { id });
     };
+    const isDone = result.state === 'done';
+    const hasSteps = listedCount > 0;
+    const exportText = () => exportPurged(purge, 'text');
     return (
         <CardFrame
             sticky
-            icon={result.state === 'done' && problems.length === 0 ? 'checkmark-done-outline' : 'alert-circle-outline'}
-            title={endingOf(result)}
+            icon={
+                !isDone || problems.length > 0
+                    ? 'alert-circle-outline'
+                    : hasSteps
+                      ? 'laptop-outline'
+                      : 'checkmark-done-outline'
+            }
+            title={isDone && hasSteps ? `${formatCount(listedCount)} to delete in Music` : endingOf(result)}
             onDismiss={onClose}
-            buttons={[
-                <PillButton
-                    key="export"
-                    label="Export"
-                    disabled={purgedIds.size === 0}
-                    onPress={() => exportPurged(purge, 'text')}
-                />,
-                <PillButton key="done" tone="main" label="Done" onPress={onClose} />,
-            ]}
+            buttons={
+                hasSteps
+                    ? [
+                          <PillButton key="done" label="Done" onPress={onClose} />,
+                          <PillButton key="steps" tone="main" label="Show steps" onPress={openMusicLists} />,
+                      ]
+                    : [
+                          <PillButton
+                              key="export"
+                              label="Export"
+                              disabled={purgedIds.size === 0}
+                              onPress={exportText}
+                          />,
+                          <PillButton key="done" tone="main" label="Done" onPress={onClose} />,
+                      ]
+            }
         >
             <FactRows facts={summaryFacts(removed, trashed, failed)} />
             <NoteLines warning lines={problems} />
-            <NoteLines lines={[...reachLines(removed), ...(trashFiles ? shared : spaceLines(removed))]} />
+            <NoteLines lines={[...originalsNote(removed), ...(trashFiles ? shared : spaceLines(removed))]} />
             {purgedIds.size > 0 && (
                 <RowGroup>
                     {trashed > 0 && (
                         <OptionRow
                             icon="trash-outline"
                             title="Open the trash"
-                            detail={trashOutlook(plan, trashedBytes)}
+                            detail={trashOutlook(trashedBytes)}
                             onPress={openTrash}
-                        />
-                    )}
-                    {hasMusicLists && (
-                        <OptionRow
-                            icon="laptop-outline"
-                            title="To delete in Music"
-                            detail="Playlists for your computer"
-                            onPress={openMusicLists}
                         />
                     )}
                     {playlist && (
                         <OptionRow
                             icon="cloud-offline-outline"
                             title={playlist.name}
-                            detail={`Holds ${pluralize(queued, 'cloud track')}. Deleting the playlist removes ${queued === 1 ? 'it' : 'them'} here.`}
                             onPress={() => openPlaylist(playlist.id)}
                         />
                     )}
+                    {hasSteps && <OptionRow icon="share-outline" title="Export" onPress={exportText} />}
                     <OptionRow
                         icon="document-text-outline"
                         title="Detailed list"

@@ -1,7 +1,7 @@
-import type { GroupView } from '../dedupe/views/groupView';
 import { queuedIds } from '../dedupe/marks';
 import { planPurge } from '../dedupe/purging/purgePlan';
 import { AppError } from '../types/errors';
+import type { GroupView } from '../types/groupView';
 import type { OperationName } from '../types/records';
 import type { DupeGroup, SearchOptions } from '../types/search';
 import type { Track } from '../types/track';

@@ -1,9 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 import { searchLibrary, underSetting } from '../dedupe/matching/findMatches';
-import { ALL_GROUPS, groupsInView, picksAmong, type GroupView } from '../dedupe/views/groupView';
+import { ALL_GROUPS, groupsInView, idsAmong, narrowingOf } from '../dedupe/views/groupView';
 import { togglePick } from '../dedupe/judging/keepers';
 import { createJudge, toggleKept, type SearchResults } from '../dedupe/judging/verdicts';
 import type { AppError } from '../types/errors';
+import type { GroupView, Narrowing } from '../types/groupView';
 import type { DupeGroup, FilterRule, Matches, Search, SearchOptions, Waiver } from '../types/search';
 import type { LibraryStore } from '../types/storage';
 import type { Track } from '../types/track';
@@ -37,6 +38,8 @@ export class Searching {
         failure: null,
         runningCaseSensitive: null,
     }));
+    /** What the stored search was showing. */
+    viewAtLaunch: Narrowing = ALL_GROUPS;
     private readonly saves = createQueue();
     private saved: Search | null = null;
     private grouping: { inputs: Inputs; pacer: Pacer; finished: Promise<unknown> } | null = null;
@@ -48,6 +51,8 @@ export class Searching {
 
     async restore(): Promise<void> {
         this.saved = (await this.store.query('searches')).at(-1) ?? null;
+        const [stored] = await this.store.query('views');
+        if (stored && stored.searchId === this.saved?.id) this.viewAtLaunch = narrowingOf(stored);
         this.state.setState({ search: this.saved });
         this.catalog.state.subscribe(() => this.regroup());
         this.regroup();
@@ -79,6 +84,7 @@ export class Searching {
             groupCount: 0,
             picks: before?.picks ?? [],
             keptIds: before?.keptIds ?? [],
+            preferredIds: [],
             waivers: {},
             rules: [],
             waivedSetIds: options.skipIntentional ? [] : inputs.intentionalSets.map(idOf),
@@ -109,13 +115,27 @@ export class Searching {
         return this.revise({ waivers: { ...this.state.getState().search?.waivers, ...waivers } });
     }
 
-    /** The rules choose in every group, but the override releases only the picks in those that `view` covers. */
+    prefer(preferredIds: Search['preferredIds']): Promise<void> {
+        return this.revise({ preferredIds });
+    }
+
+    /** On a full disk the view is still shown, and the next launch shows the last one that was stored. */
+    async storeView(view: Narrowing): Promise<void> {
+        const { search } = this.state.getState();
+        if (search)
+            await this.store
+                .put('views', [{ id: 'current', searchId: search.id, ...narrowingOf(view) }])
+                .catch(() => undefined);
+    }
+
+    /** The rules choose in every group, but the override releases only the picks and preferences in those that `view` covers. */
     async applyFilter(rules: readonly FilterRule[], overrideManual: boolean, view?: GroupView): Promise<void> {
         const results = overrideManual ? await this.results(view) : null;
         if (!results) return this.revise({ rules });
-        const { picks } = results.search;
-        const released = picksAmong(results.groups, picks);
-        return this.revise({ rules, picks: picks.filter((id) => !released.has(id)) });
+        const { picks, preferredIds } = results.search;
+        const released = idsAmong(results.groups, picks.concat(preferredIds));
+        const holds = (id: string) => !released.has(id);
+        return this.revise({ rules, picks: picks.filter(holds), preferredIds: preferredIds.filter(holds) });
     }
 
     /** The groups and verdicts once they are up to date with the library; null before the first search. */
@@ -174,10 +194,16 @@ export class Searching {
             if (waiver && isPresent(id) && isPresent(waiver.keeperId)) present[id] = waiver;
         });
         return () => {
-            const { picks = [], keptIds = [], waivers = before } = this.state.getState().search ?? {};
+            const {
+                picks = [],
+                keptIds = [],
+                preferredIds = [],
+                waivers = before,
+            } = this.state.getState().search ?? {};
             return {
                 picks: picks.every(isPresent) ? picks : picks.filter(isPresent),
                 keptIds: keptIds.filter(isPresent),
+                preferredIds: preferredIds.filter(isPresent),
                 waivers: waivers === before ? present : waivers,
             };
         };

@@ -1,4 +1,5 @@
 import type { ImportFailure } from './errors';
+import type { StoredView } from './groupView';
 import { MISMATCHES, type Doubt, type Search } from './search';
 import type { Track } from './track';
 
@@ -127,12 +128,14 @@ export interface Removal {
 
 /** A note that lasts until its work has run to the end, so that a cancel or a kill doesn't lose it. */
 export interface UnfinishedWork {
+    /** Only format 3 wrote `purgeToTrash`. It doesn't say which groups were being purged, so it is not acted on. */
     id: 'recoverKeptCopies' | 'purgeToTrash';
 }
 
 export interface Records {
     tracks: Track;
     searches: Search;
+    views: StoredView;
     playlists: Playlist;
     intentionalSets: IntentionalSet;
     operations: Operation;

@@ -2,9 +2,6 @@ import type { Track } from './track';
 
 export const TEXT_FIELDS = ['title', 'artist', 'album'] as const;
 export const CRITERIA = [...TEXT_FIELDS, 'duration'] as const;
-/** Fields that a rule can rank by in either direction. */
-const MEASURES = ['playCount', 'dateAdded', 'bitRateKbps', 'durationMs', 'sizeBytes'] as const;
-export const RULE_FIELDS = [...MEASURES, 'ownership', 'use', 'capitalisation'] as const;
 export const MAX_TOLERANCE_SEC = 10;
 export const MAX_RULES = 3;
 
@@ -25,26 +22,36 @@ export const DEFAULT_SEARCH: SearchOptions = {
     skipIntentional: true,
 };
 
+type Direction = 'max' | 'min';
+
+/** The fields that a rule can rank by, each with its directions, in the order offered. The rest follows from this table. */
+const RULE_DIRECTIONS = {
+    playCount: ['max', 'min'],
+    dateAdded: ['min', 'max'],
+    bitRateKbps: ['max', 'min'],
+    durationMs: ['max', 'min'],
+    sizeBytes: ['max', 'min'],
+    ownership: ['max'],
+    use: ['max'],
+    capitalisation: ['max'],
+} as const satisfies Record<string, readonly [Direction, ...Direction[]]>;
+
+export type RuleField = keyof typeof RULE_DIRECTIONS;
+export type DirectionOf<Field extends RuleField> = (typeof RULE_DIRECTIONS)[Field][number];
+
+export const RULE_FIELDS = Object.keys(RULE_DIRECTIONS) as RuleField[];
+
 export interface FilterRule {
     position: number;
-    field: (typeof RULE_FIELDS)[number];
-    direction: 'max' | 'min';
+    field: RuleField;
+    direction: Direction;
 }
 
 export type RuleChoice = Omit<FilterRule, 'position'>;
 
-/** Every rule that can be chosen, in the order offered. */
-export const RULE_CHOICES: readonly RuleChoice[] = [
-    ...MEASURES.flatMap((field) =>
-        (field === 'dateAdded' ? (['min', 'max'] as const) : (['max', 'min'] as const)).map((direction) => ({
-            field,
-            direction,
-        })),
-    ),
-    { field: 'ownership', direction: 'max' },
-    { field: 'use', direction: 'max' },
-    { field: 'capitalisation', direction: 'max' },
-];
+export const RULE_CHOICES: readonly RuleChoice[] = RULE_FIELDS.flatMap((field) =>
+    RULE_DIRECTIONS[field].map((direction) => ({ field, direction })),
+);
 
 export const DEFAULT_RULES: readonly FilterRule[] = [
     { position: 1, field: 'ownership', direction: 'max' },
@@ -107,6 +114,8 @@ export interface Search extends SearchOptions {
     picks: readonly string[];
     /** Ids of the non-keepers for which the user chose "Keep too". Like the picks, they pass to the next search. */
     keptIds: readonly string[];
+    /** Ids of the copies that "Keep these instead" prefers. Unlike a pick, one yields to damage and ends with the search. */
+    preferredIds: readonly string[];
     /** By the id of each track for which the user chose "Remove anyway". */
     waivers: Readonly<Partial<Record<string, Waiver>>>;
     /** Empty until Filter is applied. */
@@ -156,12 +165,10 @@ export interface Keeper {
     /**
      * The rule that decided, or else:
      * - `tie`: no rule did, so the first import won;
-     * - `default`: the others are damaged, lost or queued;
+     * - `default`: the others are damaged, lost, queued or kept too;
+     * - `preference`: "Keep these instead" chose it;
      * - `rivals`: several hand-picked tracks met in this group, so it has no keeper;
      * - `allQueued`: every member waits in a cloud purge playlist, for a keeper outside this group.
      */
-    chosenBy: FilterRule | 'hand' | 'tie' | 'default' | 'rivals' | 'allQueued' | 'nobody';
+    chosenBy: FilterRule | 'hand' | 'preference' | 'tie' | 'default' | 'rivals' | 'allQueued' | 'nobody';
 }
-
-/** Every group, those that depend on case, or the others. */
-export type CaseScope = 'all' | 'dependent' | 'independent';

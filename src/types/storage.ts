@@ -3,6 +3,7 @@ import type { Collection, Records } from './records';
 export const COLLECTIONS_STORED = [
     'tracks',
     'searches',
+    'views',
     'playlists',
     'intentionalSets',
     'operations',

@@ -11,6 +11,8 @@ export const pluralize = (count: number, noun: string, plural = `${noun}s`): str
 
 export const copies = (count: number): string => pluralize(count, 'copy', 'copies');
 
+export const capitalised = (text: string): string => text.replace(/^./, (first) => first.toUpperCase());
+
 export const baseName = (path: string): string => path.slice(path.lastIndexOf('/') + 1);
 
 export const messageOf = (error: unknown): string =>

@@ -53,8 +53,10 @@ const fromFormat1 = (track) => ({
 const ENTRY_SINCE_3 = { waivedDoubt: null, heldBesideId: null };
 
 /** Adds what format 4 added to the records that are not tracks. */
-const sinceFormat3 = ({ trash, musicDeletions, playlists, removals, ...unchanged }) => ({
+const sinceFormat3 = ({ trash, musicDeletions, playlists, removals, searches, ...unchanged }) => ({
     ...unchanged,
+    views: [],
+    searches: searches.map((search) => ({ ...search, preferredIds: [] })),
     trash: trash.map((entry) => ({ ...entry, ...ENTRY_SINCE_3 })),
     musicDeletions: musicDeletions.map((deletion) => ({ ...deletion, waivedDoubt: null })),
     playlists: playlists.map((playlist) => ({ ...playlist, waivedDoubts: {} })),

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { SCOPE_LABELS, scopeChoices } from '../../content/searchWording';
-import type { GroupView } from '../../dedupe/views/groupView';
 import { choose } from '../../store/dialogs';
-import { changeGroupView } from '../../store/groupView';
+import { narrowGroups } from '../../store/groupView';
 import { GUTTER, TAP_SIZE, useAppTheme } from '../../theme/theme';
+import type { GroupView } from '../../types/groupView';
 import type { Matches } from '../../types/search';
 import { Icon } from '../display/Icon';
 import { SearchPill } from '../controls/SearchPill';
@@ -24,7 +24,7 @@ export const DupeControls = ({ matches, caseSensitive, scope, text }: DupeContro
             current: choice.scope === scope,
         }));
         const chosen = await choose('Show', choices);
-        if (chosen) changeGroupView({ scope: chosen.scope });
+        if (chosen) narrowGroups({ scope: chosen.scope });
     };
     const [backgroundColor, color] = scope === 'all' ? [colors.tint, colors.text] : [colors.primary, colors.onPrimary];
     const label = typeof scope === 'string' ? SCOPE_LABELS[scope] : 'To review';
@@ -34,7 +34,7 @@ export const DupeControls = ({ matches, caseSensitive, scope, text }: DupeContro
                 label="Narrow by title, artist or album"
                 placeholder="Title, artist, album"
                 text={text}
-                onChange={(typed) => changeGroupView({ text: typed })}
+                onChange={(typed) => narrowGroups({ text: typed })}
             />
             <Touchable aria-label={`Show: ${label}`} onPress={chooseScope} style={[styles.scope, { backgroundColor }]}>
                 <Text variant="labelMedium" maxFontSizeMultiplier={1.3} style={{ color }}>

@@ -4,7 +4,8 @@ import { fateControl } from '../../content/fateWording';
 import type { DupeRow } from '../../dedupe/views/dupeRows';
 import { waivableRisk, type Fate } from '../../dedupe/judging/fates';
 import { shownTitle } from '../../dedupe/trackKinds';
-import { removeAnyway, toggleKept } from '../../store/actions/searching';
+import { removeAnyway } from '../../store/actions/reviewing';
+import { toggleKept } from '../../store/actions/searching';
 import { useAppTheme } from '../../theme/theme';
 import { Touchable } from '../controls/Touchable';
 

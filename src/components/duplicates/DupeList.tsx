@@ -2,11 +2,12 @@ import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flas
 import { useCallback, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DupeRow } from '../../dedupe/views/dupeRows';
-import { isLeftOut, placesIn, type GroupView } from '../../dedupe/views/groupView';
+import { isLeftOut, placesIn } from '../../dedupe/views/groupView';
 import type { Judge } from '../../dedupe/judging/verdicts';
 import { useCursor } from '../../hooks/useCursor';
 import { useScrollAnchor } from '../../hooks/useScrollAnchor';
 import { openTrackInfo } from '../../store/actions/tracks';
+import type { GroupView } from '../../types/groupView';
 import type { DupeGroup, Search } from '../../types/search';
 import { DupeGroupHeading } from './DupeGroupHeading';
 import { DupeMemberRow } from './DupeMemberRow';
@@ -34,7 +35,6 @@ const NO_BUILT_IN_ANCHOR = { disabled: true };
 
 export const DupeList = ({
     rows,
-
     search,
     judge,
     intentionalIds,
@@ -63,6 +63,9 @@ export const DupeList = ({
     const chosen = cursor < 0 ? undefined : rows[cursor].group;
     const onScroll = useScrollAnchor(list, rows, placesIn(view.scope, caseSensitive), view);
 
+    const topic = typeof view.scope === 'object' && view.scope.topic;
+    const showsMismatch = topic === 'unsure' || topic === 'fromOtherAlbum';
+
     const renderItem: ListRenderItem<DupeRow> = ({ item, index }) => {
         const verdict = isLeftOut(item.group, caseSensitive) ? null : judge(item.group);
         return item.isHeader ? (
@@ -83,6 +86,7 @@ export const DupeList = ({
                 criteria={criteria}
                 verdict={verdict}
                 picked={pickedIds.has(item.track.id)}
+                showsMismatch={showsMismatch}
                 highlighted={index === cursor}
                 onOpen={open}
                 onSelect={selectMember}
@@ -100,7 +104,6 @@ export const DupeList = ({
                     renderItem={renderItem}
                     keyExtractor={keyOf}
                     getItemType={typeOf}
-
                     drawDistance={DRAW_DISTANCE}
                     onScroll={onScroll}
                     keyboardDismissMode="on-drag"

@@ -3,7 +3,7 @@ import { moreCopies, searchNotes } from '../../content/searchWording';
 import { underSetting } from '../../dedupe/matching/findMatches';
 import { useLookAhead } from '../../hooks/useLookAhead';
 import { runSearch } from '../../store/actions/searching';
-import { changeGroupView, showAllGroups } from '../../store/groupView';
+import { narrowGroups, showAllGroups } from '../../store/groupView';
 import { goHome } from '../../store/router';
 import { useCatalog } from '../../store/session';
 import { GUTTER } from '../../theme/theme';
@@ -36,7 +36,7 @@ const NoGroups = ({ search, matches, narrowed }: DupeListFootProps) => {
             {matches.ignoringCase.groups.length > 0 && (
                 <PillButton
                     label="Show what case hides"
-                    onPress={() => changeGroupView({ scope: 'dependent', text: '' })}
+                    onPress={() => narrowGroups({ scope: 'dependent', text: '' })}
                 />
             )}
         </EmptyState>

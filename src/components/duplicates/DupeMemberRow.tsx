@@ -2,18 +2,20 @@ import { Fragment, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { differingFacts } from '../../content/copyFacts';
+import { mismatchText } from '../../content/differenceWording';
 import { fateNote, fateReason } from '../../content/fateWording';
-import { accessibilityLabelOf, copyFactsOf, dayOf, shortLocationOf } from '../../content/trackWording';
+import { accessibilityLabelOf, copyFactsOf, dayOf, dotted, shortLocationOf } from '../../content/trackWording';
 import { textFieldsOf } from '../../dedupe/matching/candidates';
 import { aroundDifferences, caseRuns } from '../../dedupe/matching/caseDifferences';
 import type { DupeRow } from '../../dedupe/views/dupeRows';
-import { waivableRisk } from '../../dedupe/judging/fates';
+import { purgedBy, waivableRisk } from '../../dedupe/judging/fates';
 import { isWhole, shownTitle } from '../../dedupe/trackKinds';
 import type { Verdict } from '../../dedupe/judging/verdicts';
 import { useCatalog } from '../../store/session';
 import { useAppTheme } from '../../theme/theme';
 import type { Criterion } from '../../types/search';
 import type { Track } from '../../types/track';
+import { capitalised } from '../../utils/wording';
 import { Caption } from '../display/Caption';
 import { DupeFateControl } from './DupeFateControl';
 import { DupeStar } from './DupeStar';
@@ -32,6 +34,8 @@ interface DupeMemberRowProps {
     verdict: Verdict | null;
     /** Starred by hand, which a track can be without being the keeper when two picks meet. */
     picked: boolean;
+    /** A copy that goes without being a sure match says what differs. */
+    showsMismatch: boolean;
     highlighted: boolean;
     onOpen: (row: DupeRow) => void;
     onSelect: (position: number) => void;
@@ -45,7 +49,7 @@ const caseDifferencesOf = ({ group, track }: DupeRow, criteria: readonly Criteri
     });
 
 export const DupeMemberRow = memo(function DupeMemberRow(props: DupeMemberRowProps) {
-    const { row, position, criteria, verdict, picked, highlighted, onOpen, onSelect } = props;
+    const { row, position, criteria, verdict, picked, showsMismatch, highlighted, onOpen, onSelect } = props;
     const { group, track } = row;
     const { colors } = useAppTheme();
     const folders = useCatalog((state) => state.folders);
@@ -63,12 +67,15 @@ export const DupeMemberRow = memo(function DupeMemberRow(props: DupeMemberRowPro
     const location = shortLocationOf(track, others, folders);
     const nameOf = (copy: Track) => shortLocationOf(copy, others, folders) || `the copy added ${dayOf(copy.dateAdded)}`;
     const member = { track, keeper, libraries, nameOf };
-    const note = fate && fateNote(fate, member);
+    const mismatch =
+        showsMismatch && fate?.outcome === 'goes' && fate.despite.length === 0 && mismatchText(purgedBy(track, fate));
+    const note = fate && dotted([fateNote(fate, member), mismatch && capitalised(mismatch)]);
     const mayBeNamed = group.members.length > 2 && !!fate && !!waivableRisk(fate);
     const spoken = [
         accessibilityLabelOf(track, copyFactsOf(track)),
         location,
         fate && fateReason(fate, member),
+        mismatch,
         inOtherCase.length > 0 && `case differs in ${inOtherCase.map(({ field }) => field).join(' and ')}`,
     ];
 
@@ -86,7 +93,7 @@ export const DupeMemberRow = memo(function DupeMemberRow(props: DupeMemberRowPro
                     <Text variant="titleMedium" numberOfLines={title ? undefined : 1}>
                         {title ? <HighlightedText runs={title.runs} /> : shownTitle(track)}
                     </Text>
-                    <Caption testID="facts" warning={!isWhole(track)} numberOfLines={1}>
+                    <Caption testID="facts" warning={!isWhole(track)}>
                         {differingFacts(track, { others, keeper: verdict?.keeper, location, mayBeNamed })}
                     </Caption>
                     {byline.length > 0 && (

@@ -2,30 +2,33 @@ import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { topicText } from '../../content/purgeWording';
-import { planPurge, type Topic } from '../../dedupe/purging/purgePlan';
+import { offersPreference } from '../../dedupe/purging/preferences';
+import { planPurge } from '../../dedupe/purging/purgePlan';
 import type { SearchResults } from '../../dedupe/judging/verdicts';
 import { useInSteps } from '../../hooks/useInSteps';
-import { removeAllAnyway } from '../../store/actions/searching';
-import { showAllGroups } from '../../store/groupView';
+import { keepTheseInstead, removeAllAnyway } from '../../store/actions/reviewing';
+import { narrowGroups } from '../../store/groupView';
 import { useCatalog } from '../../store/session';
 import { GUTTER } from '../../theme/theme';
+import type { TopicScope } from '../../types/groupView';
 import { RISKS } from '../../types/search';
 import { IconButton } from '../controls/IconButton';
 import { PillButton } from '../controls/PillButton';
 import { RowGroup } from '../display/RowGroup';
 
 interface DupeTopicCardProps extends Omit<SearchResults, 'library'> {
-    topic: Topic;
+    scope: TopicScope;
 }
 
 /** Heads the groups that a line of the confirm opened, and keeps that line's count up to date. */
-export const DupeTopicCard = ({ topic, search, groups, judge }: DupeTopicCardProps) => {
+export const DupeTopicCard = ({ scope: { topic, within }, search, groups, judge }: DupeTopicCardProps) => {
     const library = useCatalog((state) => state);
     const plan = useInSteps(
         useCallback(() => planPurge({ search, groups, judge, library }), [search, groups, judge, library]),
     );
     const count = plan?.counted[topic]?.length ?? 0;
     const risk = RISKS.find((one) => one === topic);
+    const canPrefer = offersPreference(topic);
     return (
         <View style={styles.card}>
             <RowGroup>
@@ -33,11 +36,18 @@ export const DupeTopicCard = ({ topic, search, groups, judge }: DupeTopicCardPro
                     <Text variant="bodyMedium" aria-live="polite" style={styles.text}>
                         {count > 0 ? topicText(topic, count) : plan ? 'Nothing is left to review here.' : 'Counting'}
                     </Text>
-                    <IconButton icon="close" label="Show all groups" onPress={showAllGroups} />
+                    <IconButton icon="close" label="Close the review" onPress={() => narrowGroups(within)} />
                 </View>
-                {risk && count > 0 && (
-                    <View style={styles.button}>
-                        <PillButton label="Remove all anyway" onPress={() => removeAllAnyway(risk)} />
+                {count > 0 && (risk || canPrefer) && (
+                    <View style={styles.buttons}>
+                        {canPrefer && (
+                            <PillButton
+                                tone="main"
+                                label="Keep these instead"
+                                onPress={() => keepTheseInstead(topic)}
+                            />
+                        )}
+                        {risk && <PillButton label="Remove all anyway" onPress={() => removeAllAnyway(risk)} />}
                     </View>
                 )}
             </RowGroup>
@@ -49,5 +59,5 @@ const styles = StyleSheet.create({
     card: { paddingHorizontal: GUTTER - 8, paddingBottom: 8 },
     row: { flexDirection: 'row', alignItems: 'center', paddingLeft: 16, paddingRight: 4, paddingVertical: 4 },
     text: { flex: 1 },
-    button: { paddingHorizontal: 10, paddingBottom: 8 },
+    buttons: { gap: 8, paddingHorizontal: 10, paddingBottom: 8 },
 });

@@ -72,3 +72,16 @@ export const capitalisationRanks = (criteria: readonly Criterion[], library: rea
             return field === 'title' ? [titleCase] : [usesElsewhere, titleCase];
         });
 };
+
+/** Makes a function that says whether Best capitalisation prefers one member of a group to another. */
+export const spellingComparer = (criteria: readonly Criterion[], library: readonly Track[]) => {
+    const ranks = capitalisationRanks(criteria, library);
+    return (track: Track, other: Track, members: readonly Track[]): boolean => {
+        for (let index = 0; index < ranks.length; index++) {
+            const mine = ranks[index](track, members);
+            const theirs = ranks[index](other, members);
+            if (mine !== theirs) return mine > theirs;
+        }
+        return false;
+    };
+};

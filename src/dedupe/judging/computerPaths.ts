@@ -13,5 +13,14 @@ export const aliasKey = ({ filePath, sizeBytes }: Entry): string =>
 const VOLUME = /^\/(?:[a-z]:|\/[^/]+\/[^/]+|(?:Volumes|mnt|(?:run\/)?media\/[^/]+)\/[^/]+)(?=\/)/i;
 
 /** The drive, share or mounted volume that holds the file. Empty for the disk that the computer starts from. */
-export const volumeOf = ({ filePath }: Pick<Track, 'filePath'>): string =>
-    VOLUME.exec(filePath ?? '')?.[0].toLowerCase() ?? '';
+const volumePathOf = ({ filePath }: Pick<Track, 'filePath'>): string => VOLUME.exec(filePath ?? '')?.[0] ?? '';
+
+/** As `volumePathOf`, to compare by. */
+export const volumeOf = (entry: Pick<Track, 'filePath'>): string => volumePathOf(entry).toLowerCase();
+
+/** The volumes of the entries with these ids, and of those that may be the same files. */
+export const volumesSharedBy = (ids: ReadonlySet<string>, tracks: readonly Track[]): string[] => {
+    const aliases = tracks.filter(({ onComputer, aliasCount }) => aliasCount > 0 && onComputer);
+    const keys = new Set(aliases.filter(({ id }) => ids.has(id)).map(aliasKey));
+    return [...new Set(aliases.filter((track) => keys.has(aliasKey(track))).map(volumePathOf))];
+};

@@ -1,3 +1,4 @@
+import type { StayReason } from '../../types/reasons';
 import { DOUBTS, type Risk, type Search } from '../../types/search';
 import type { Track } from '../../types/track';
 import { appendTo } from '../../utils/collections';
@@ -6,13 +7,7 @@ import { aliasKey, pathKey } from './computerPaths';
 import { risksWithin } from './risks';
 import { secondKeeperFinder } from './secondKeepers';
 import type { Purged } from '../purging/sureMatch';
-import { isLost } from '../trackKinds';
-
-/** Why a purge leaves a whole group alone. */
-export type GroupBlock = 'noKeeper' | 'marked' | 'keeperUnreachable';
-
-export type StayReason =
-    Risk | GroupBlock | 'keptToo' | 'keeperLost' | 'unreachable' | 'samePath' | 'notPurged' | 'unlisted';
+import { haveSameDigest, isLost } from '../trackKinds';
 
 /** What a purge would do with one member, and what the control on its row offers. */
 export type Fate =
@@ -150,7 +145,11 @@ export class Fates {
         });
         this.secondKeepers ??= secondKeeperFinder(
             yield* given.inFilterOrder(atRisk, members),
-            (track, other) => !given.keptIds.has(track.id) && risksOf(track, other).length === 0,
+            // A track is kept too for being something apart, such as a live take, so it stands only for its own bytes.
+            (track, other) =>
+                !given.keptIds.has(track.id) &&
+                (!given.keptIds.has(other.id) || haveSameDigest(track, other)) &&
+                risksOf(track, other).length === 0,
         );
     }
 }

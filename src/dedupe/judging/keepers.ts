@@ -57,20 +57,51 @@ const bestOf = (tracks: readonly Track[], { rank, highestWins }: Test, members: 
     return best;
 };
 
-/** Keepers follow from a search's picks and rules, so regrouping never has to carry them over. */
+const winnerOf = (
+    tracks: readonly Track[],
+    tests: readonly Test[],
+    members: readonly Track[],
+): Keeper & { track: Track } => {
+    let contenders = tracks;
+    for (let index = 0; index < tests.length; index++) {
+        contenders = bestOf(contenders, tests[index], members);
+        if (contenders.length === 1) return { track: contenders[0], chosenBy: tests[index].chosenBy };
+    }
+    return { track: contenders[0], chosenBy: 'tie' };
+};
+
+/** Keepers follow from a search's choices and rules, so regrouping never has to carry them over. */
 export const createRanking = (
-    { picks, rules, criteria }: Pick<Search, 'picks' | 'rules' | 'criteria'>,
+    {
+        picks,
+        preferredIds,
+        keptIds,
+        rules,
+        criteria,
+    }: Pick<Search, 'picks' | 'preferredIds' | 'keptIds' | 'rules' | 'criteria'>,
     queuedIds: ReadonlySet<string>,
     library: readonly Track[],
 ) => {
-    const pickedIds = new Set(picks);
+    const [pickedIds, preferred, kept] = [new Set(picks), new Set(preferredIds), new Set(keptIds)];
     const testsOf = (rule: FilterRule): Test[] =>
         ranksOf(rule.field, criteria, library).map((rank) => ({
             rank,
             highestWins: rule.direction === 'max',
             chosenBy: rule,
         }));
-    const tests = [CONDITION, ...rules.flatMap(testsOf)];
+    const byRules = rules.flatMap(testsOf);
+    const tests = [CONDITION, ...byRules];
+    const isPreferred: Test = {
+        rank: ({ id }) => Number(preferred.has(id)),
+        highestWins: true,
+        chosenBy: 'preference',
+    };
+    const isNotKept: Test = { rank: ({ id }) => Number(kept.has(id)), highestWins: false, chosenBy: 'default' };
+    const byChoice = preferred.size > 0 ? [isPreferred, ...byRules] : byRules;
+    const [forKeeper, passingOverKept] = [
+        [CONDITION, ...byChoice],
+        [CONDITION, isNotKept, ...byChoice],
+    ];
 
     const chooseKeeper = (members: readonly Track[]): Keeper => {
         const picked = pickedIds.size > 0 ? members.filter(({ id }) => pickedIds.has(id)) : [];
@@ -78,13 +109,11 @@ export const createRanking = (
         if (picked.length > 1) return { track: null, chosenBy: 'rivals' };
         if (rules.length === 0) return { track: null, chosenBy: 'nobody' };
 
-        let contenders = queuedIds.size > 0 ? members.filter(({ id }) => !queuedIds.has(id)) : members;
+        const contenders = queuedIds.size > 0 ? members.filter(({ id }) => !queuedIds.has(id)) : members;
         if (contenders.length === 0) return { track: null, chosenBy: 'allQueued' };
-        for (let index = 0; index < tests.length; index++) {
-            contenders = bestOf(contenders, tests[index], members);
-            if (contenders.length === 1) return { track: contenders[0], chosenBy: tests[index].chosenBy };
-        }
-        return { track: contenders[0], chosenBy: 'tie' };
+        const keeper = winnerOf(contenders, forKeeper, members);
+        // "Keep too" asks for that track as well as the keeper. As the keeper itself, it would have the others go.
+        return kept.has(keeper.track.id) ? winnerOf(contenders, passingOverKept, members) : keeper;
     };
 
     /** Sorts some of a group's members, which are in import order, from the best keeper to the worst. */

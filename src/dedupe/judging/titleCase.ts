@@ -18,6 +18,8 @@ const NO_VOWEL = /^[b-df-hj-np-tv-xz\d]+$/i;
 const SPOKEN = /^(?:mrs?|ms|[djns]r|[fmps]t|pts|vs|rd|sgt|ltd|blvd|mvt|mm+|hm+|shh+|[bg]rr+|pss+t|zzz+)\d*$/i;
 const NUMBER_WITH_ENDING = /^\d+(?:['’`´]?s|st|nd|rd|th)$/i;
 const SMALL_WORD = /^(?:an?|the|and|but|n?or|as|at|by|for|in|of|on|to)$/i;
+/** These stay small wherever they follow a name: "Tide (feat. Ebb)". */
+const CREDIT = /^(?:feat|ft|vs)$/i;
 const BRAND = /^[ei][A-Z][a-z]{2,}$/;
 
 /** For a word with a capital after its first letter: the signs that it was not meant. */
@@ -87,6 +89,8 @@ const isMidPhrase = (pieces: readonly string[], at: number): boolean => {
     return !PHRASE_START.test(before) && !PHRASE_END.test(after);
 };
 
+const isCredit = (pieces: readonly string[], at: number): boolean => pieces[at + 1] === '. ' && CREDIT.test(pieces[at]);
+
 /**
  * Makes a function that says how well a normalised text follows English title case. Each miscased word costs one point,
  * and capitals add less than one in all, so they only break a tie.
@@ -107,10 +111,11 @@ export const createTitleCaseScore = (): ((text: string) => number) => {
             for (let at = 1; at < pieces.length; at += 2) {
                 const word = wordOf(pieces[at]);
                 const startsEitherWay = word.kind === 'otherScript' && pastFirstWord;
-                const isMiscased =
-                    word.kind === 'small' && isMidPhrase(pieces, at)
-                        ? word.capitals > 0
-                        : word.faulty || (word.startsSmall && !startsEitherWay);
+                const staysSmall =
+                    word.kind === 'small' ? isMidPhrase(pieces, at) : pastFirstWord && isCredit(pieces, at);
+                const isMiscased = staysSmall
+                    ? word.capitals > 0
+                    : word.faulty || (word.startsSmall && !startsEitherWay);
                 if (isMiscased) miscased++;
                 else if (word.kind !== 'fixed') miscasedIfAllCapitals++;
                 if (!startsEitherWay) capitals += word.capitals;

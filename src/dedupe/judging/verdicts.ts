@@ -1,9 +1,10 @@
+import type { GroupBlock } from '../../types/reasons';
 import type { IntentionalSet, Playlist } from '../../types/records';
 import type { DupeGroup, Keeper, Search } from '../../types/search';
 import type { Track } from '../../types/track';
 import { memoizeWeakly, toggled } from '../../utils/collections';
 import { STEP_SIZE, type Steps } from '../../utils/steps';
-import { Fates, isDup, stays, type Circumstances, type Fate, type GroupBlock } from './fates';
+import { Fates, isDup, stays, type Circumstances, type Fate } from './fates';
 import { createRanking } from './keepers';
 import type { PendingLists } from '../purging/pendingLists';
 import { markedIds, queuedIds } from '../marks';
@@ -39,7 +40,7 @@ export interface JudgedLibrary {
  * purge all ask it, so they can't disagree.
  */
 export const createJudge = (
-    search: Pick<Search, 'picks' | 'keptIds' | 'waivers' | 'rules' | 'criteria' | 'waivedSetIds'>,
+    search: Pick<Search, 'picks' | 'preferredIds' | 'keptIds' | 'waivers' | 'rules' | 'criteria' | 'waivedSetIds'>,
     { tracks, playlists, intentionalSets, unreachableRootIds }: JudgedLibrary,
 ): Judge => {
     const marked = markedIds(intentionalSets, search.waivedSetIds);

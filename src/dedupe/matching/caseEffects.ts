@@ -33,7 +33,7 @@ export function* linkCounterparts(ignoring: readonly DupeGroup[], respecting: re
 export const fieldInOtherCase = (a: Track, b: Track, fields: readonly TextField[]): TextField | undefined =>
     fields.find((field) => a[field] !== b[field] && normalizeText(a[field]) !== normalizeText(b[field]));
 
-export const differsInCase = ({ dependsOnCase, members }: DupeGroup, fields: readonly TextField[]): boolean =>
+const differsInCase = ({ dependsOnCase, members }: DupeGroup, fields: readonly TextField[]): boolean =>
     dependsOnCase && members.some((track) => fieldInOtherCase(track, members[0], fields));
 
 /** What the other case setting does to a group that depends on case. */

@@ -1,11 +1,13 @@
 import { MUSIC_ROOT } from '../../types/files';
+import type { Topic } from '../../types/reasons';
 import type { DupeGroup } from '../../types/search';
 import type { Track } from '../../types/track';
 import { countIn, type Tally } from '../../utils/collections';
 import { STEP_SIZE, type Steps } from '../../utils/steps';
 import { textFieldsOf } from '../matching/candidates';
 import { fieldInOtherCase } from '../matching/caseEffects';
-import { purgedBy, type StayReason } from '../judging/fates';
+import { spellingComparer } from '../judging/capitalisation';
+import { purgedBy } from '../judging/fates';
 import { sameText } from '../matching/matchText';
 import { markedIds } from '../marks';
 import { canFollow, listedByKeeper } from './pendingLists';
@@ -33,26 +35,6 @@ export interface Removed {
     appCopies: number;
 }
 
-/** What the user should know about the copies that go. */
-export type Caution =
-    /** A copy goes for a keeper from another album. */
-    | 'fromOtherAlbum'
-    /** Any other copy goes without being a sure match for its keeper. */
-    | 'unsure'
-    /** A song that has a file now would be left with only a cloud copy. */
-    | 'cloudOnly'
-    /** A keeper has a lower bit rate than a copy that goes for it, or is lossy where that is lossless. */
-    | 'poorerKeeper'
-    /** A copy goes although it is marked intentional, since the search did not skip those. */
-    | 'intentional'
-    /** A copy leaves an earlier list to delete, since its keeper goes for one that it can't follow. */
-    | 'leavesList'
-    /** A copy goes that differs from its keeper in case. */
-    | 'otherCase';
-
-/** What one line of the confirm counts. */
-export type Topic = Caution | StayReason | 'queued';
-
 export interface PurgePlan {
     /** The groups in which something goes. */
     groups: GroupPlan[];
@@ -77,6 +59,7 @@ export function* planPurge({ search, groups, judge, library }: SearchResults): S
     const plan: PurgePlan = { groups: [], going: noneRemoved(), counted: {} };
     const count = (topic: Topic, track: Track) => (plan.counted[topic] ??= []).push(track);
     const fields = textFieldsOf(search.criteria);
+    const isBetterSpelled = spellingComparer(search.criteria, library.tracks);
     const intentionalIds = markedIds(library.intentionalSets);
     const listedFor = yield* listedByKeeper(library, library.tracks);
     const [poorerKeepers, leaving] = [new Set<Track>(), new Set<Track>()];
@@ -108,7 +91,6 @@ export function* planPurge({ search, groups, judge, library }: SearchResults): S
             countRemoved(plan.going, track);
             fileGoes ||= isFile(track);
             if (intentionalIds.size > 0 && intentionalIds.has(track.id)) count('intentional', track);
-            if (group.dependsOnCase && fieldInOtherCase(track, fate.keeper, fields)) count('otherCase', track);
             if (listedFor.size > 0) {
                 for (const listed of listedFor.get(track.id) ?? []) {
                     if (++seen % (STEP_SIZE / 4) === 0) yield;
@@ -119,6 +101,14 @@ export function* planPurge({ search, groups, judge, library }: SearchResults): S
             }
             if (isLost(track)) continue;
             if (isPoorer(fate.keeper, track)) poorerKeepers.add(fate.keeper);
+            if (
+                group.dependsOnCase &&
+                !track.damaged &&
+                !isPoorer(track, fate.keeper) &&
+                fieldInOtherCase(track, fate.keeper, fields) &&
+                isBetterSpelled(track, fate.keeper, group.members)
+            )
+                count('betterSpelled', track);
             if (mismatchOf(purged))
                 count(sameText(track.album, fate.keeper.album) ? 'unsure' : 'fromOtherAlbum', track);
         }

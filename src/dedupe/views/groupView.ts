@@ -1,34 +1,27 @@
-import type { CaseScope, DupeGroup, Matches } from '../../types/search';
-import type { Track, TrackOrder } from '../../types/track';
+import type { GroupView, Narrowing } from '../../types/groupView';
+import type { Topic } from '../../types/reasons';
+import type { DupeGroup, Matches } from '../../types/search';
+import type { Track } from '../../types/track';
 import { memoize, memoizeWeakly } from '../../utils/collections';
 import { idOf } from '../../utils/ids';
 import { underSetting } from '../matching/findMatches';
-import type { Topic } from '../purging/purgePlan';
 import { groupsHolding } from './textSearch';
 import { IMPORT_ORDER } from './trackOrder';
 
-/** The groups behind one line of the confirm. It names tracks, so a group stays in view while the user works on it. */
-export interface TopicScope {
-    topic: Topic;
-    trackIds: ReadonlySet<string>;
-    /** The setting under which they were counted. */
-    caseSensitive: boolean;
-}
+export const ALL_GROUPS: GroupView = { scope: 'all', text: '', trashingUnder: null, order: IMPORT_ORDER };
 
-/** Which groups Duplicates shows, and so which ones Purge, Export and Filter's override cover. */
-export interface GroupView {
-    scope: CaseScope | TopicScope;
-    text: string;
-    /** Of the members within each group. */
-    order: TrackOrder;
-}
+export const narrowingOf = ({ scope, text, trashingUnder }: Narrowing): Narrowing => ({ scope, text, trashingUnder });
 
-export const ALL_GROUPS: GroupView = { scope: 'all', text: '', order: IMPORT_ORDER };
-
-export const topicScope = (topic: Topic, tracks: readonly Track[], caseSensitive: boolean): TopicScope => ({
-    topic,
-    trackIds: new Set(tracks.map(idOf)),
-    caseSensitive,
+/** The groups behind a line of the confirm, within those that it was counted in. Their text has done its work. */
+export const topicView = (
+    shown: Narrowing,
+    topic: Topic,
+    tracks: readonly Track[],
+    caseSensitive: boolean,
+): Narrowing => ({
+    scope: { topic, trackIds: new Set(tracks.map(idOf)), caseSensitive, within: narrowingOf(shown) },
+    text: '',
+    trashingUnder: null,
 });
 
 /** A number that rises down the list. */
@@ -64,7 +57,9 @@ const groupsInScope = (matches: Matches, caseSensitive: boolean, scope: GroupVie
     // The switch can take the counted copy out of its group, and what is left of that stays in view.
     const heldOne = memoize(holdsOne);
     const isSwitched = caseSensitive !== scope.caseSensitive;
-    const found = groups.filter((group) => holdsOne(group) || (isSwitched && group.counterparts.some(heldOne)));
+    const found = groupsInView(matches, caseSensitive, scope.within).covered.filter(
+        (group) => holdsOne(group) || (isSwitched && group.counterparts.some(heldOne)),
+    );
     return caseSensitive ? inCounterpartsOrder(found) : found;
 };
 
@@ -84,8 +79,9 @@ export const groupsInView = (
     };
 };
 
-export const picksAmong = (groups: readonly DupeGroup[], picks: readonly string[]): Set<string> => {
-    const [all, found] = [new Set(picks), new Set<string>()];
+/** Those of `ids` that are members of the groups. */
+export const idsAmong = (groups: readonly DupeGroup[], ids: readonly string[]): Set<string> => {
+    const [all, found] = [new Set(ids), new Set<string>()];
     const note = ({ id }: Track) => all.has(id) && found.add(id);
     for (let index = 0; index < groups.length && found.size < all.size; index++) groups[index].members.forEach(note);
     return found;

@@ -8,11 +8,12 @@ import { memoizeWeakly } from '../../utils/collections';
 import { createQueue } from '../../utils/queue';
 import { applyChange, emptyTables } from '../storage/memoryStore';
 
-/** `Searching` and `Operations` hold their own records. */
-type Held = Exclude<Collection, 'searches' | 'operations'>;
-const HELD = COLLECTIONS_STORED.filter((name): name is Held => name !== 'searches' && name !== 'operations');
+/** `Searching` and `Operations` keep their own records. */
+const ELSEWHERE = ['searches', 'views', 'operations'] as const;
+type Cataloged = Exclude<Collection, (typeof ELSEWHERE)[number]>;
+const CATALOGED = COLLECTIONS_STORED.filter((name): name is Cataloged => ELSEWHERE.every((other) => other !== name));
 
-type Lists = { [C in Held]: readonly Records[C][] };
+type Lists = { [C in Cataloged]: readonly Records[C][] };
 
 export interface CatalogState extends Lists {
     /** The picked folders that could not be read when they were last asked. It is not stored. */
@@ -43,16 +44,17 @@ export class Catalog {
 
     static async open(store: LibraryStore): Promise<Catalog> {
         const tables = emptyTables();
-        for (const collection of HELD) applyChange(tables, { put: { [collection]: await store.query(collection) } });
+        for (const collection of CATALOGED)
+            applyChange(tables, { put: { [collection]: await store.query(collection) } });
         return new Catalog(store, tables);
     }
 
-    get<C extends Held>(collection: C, id: string | null | undefined): Records[C] | undefined {
+    get<C extends Cataloged>(collection: C, id: string | null | undefined): Records[C] | undefined {
         return this.tables[collection].get(id ?? '');
     }
 
     /** The same array until the collection changes. Tracks are in import order. */
-    all<C extends Held>(collection: C): Lists[C] {
+    all<C extends Cataloged>(collection: C): Lists[C] {
         if (!this.lists[collection]) {
             const list: unknown[] = Array.from(this.tables[collection].values());
             if (collection === 'tracks' && !this.tracksInOrder) {
@@ -88,7 +90,7 @@ export class Catalog {
     commit(describe: () => Change): Promise<void> {
         return this.queue(async () => {
             const change = describe();
-            const changed = HELD.filter((name) => change.put?.[name]?.length || change.delete?.[name]?.length);
+            const changed = CATALOGED.filter((name) => change.put?.[name]?.length || change.delete?.[name]?.length);
             if (changed.length === 0) return;
             await this.store.transaction(change);
             applyChange(this.tables, change);
@@ -112,7 +114,9 @@ export class Catalog {
 
     /** Ahead of `state` while an operation runs. */
     allLists(): Lists {
-        return Object.fromEntries(HELD.map((collection) => [collection, this.all(collection)])) as unknown as Lists;
+        return Object.fromEntries(
+            CATALOGED.map((collection) => [collection, this.all(collection)]),
+        ) as unknown as Lists;
     }
 
     /** Brings `state` up to date now, even within `batched`. */

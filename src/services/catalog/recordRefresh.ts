@@ -1,25 +1,17 @@
 import { shallow } from 'zustand/vanilla/shallow';
-import { MATCHED_FIELDS, queuedIn, staysListed, type Listed } from '../../dedupe/purging/pendingLists';
-import { RECORDING_TAGS } from '../../types/recordingTags';
+import { queuedIn, staysListed, type Listed } from '../../dedupe/purging/pendingLists';
 import type { Change } from '../../types/storage';
 import type { Track } from '../../types/track';
 import { idOf } from '../../utils/ids';
 import type { Catalog } from './catalog';
 
-/** What a purge goes by when it gives one track up for another. Damage and loss are left to `updateReferences`. */
-const EVIDENCE: (keyof Track)[] = [
-    ...MATCHED_FIELDS,
-    ...RECORDING_TAGS.map(({ name }) => name),
-    'onComputer',
-    'libraryId',
-    'ownership',
-    'stars',
-    'loved',
-    'musicPlaylistIds',
-    'sizeBytes',
-    'filePath',
-    'readByFormat',
-];
+/** These change at nearly every reading, and no list rests on them. Any other field may bear on one. */
+const ROUTINE_FIELDS: ReadonlySet<string> = new Set<keyof Track>(['exportedAt', 'playCount', 'lastCheckedAt']);
+
+const differInEvidence = (a: Track, b: Track): boolean =>
+    (Object.keys(a) as (keyof Track)[]).some(
+        (field) => a[field] !== b[field] && !ROUTINE_FIELDS.has(field) && !shallow(a[field], b[field]),
+    );
 
 /**
  * The way to store records that were read anew. If a track on a list to delete, or its keeper, has changed so that the
@@ -29,7 +21,7 @@ export const refreshOf = (catalog: Catalog, tracks: readonly Track[]): Change =>
     const changed = new Map<string, Track>();
     for (const track of tracks) {
         const known = catalog.get('tracks', track.id);
-        if (known && EVIDENCE.some((field) => !shallow(known[field], track[field]))) changed.set(track.id, track);
+        if (known && differInEvidence(known, track)) changed.set(track.id, track);
     }
     if (changed.size === 0) return { put: { tracks } };
 

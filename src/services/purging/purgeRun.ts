@@ -39,7 +39,6 @@ export class PurgeRun {
     ) {}
 
     async run(trashFiles: boolean): Promise<void> {
-        await this.noteTrashChoice(trashFiles);
         await recoverTrash(this.context);
         const whySkipped = groupChecker(this.context, this.job, this.plan.search.waivedSetIds);
         const passes = async (group: GroupPlan): Promise<boolean> => {
@@ -58,15 +57,6 @@ export class PurgeRun {
             await this.writeQueue();
         }
         await this.writeRemovals();
-        await this.noteTrashChoice(false);
-    }
-
-    /** If this purge is cut short, the confirm that finishes it starts with the same choice. A full disk loses only that. */
-    private async noteTrashChoice(isOn: boolean): Promise<void> {
-        const [{ catalog }, id] = [this.context, 'purgeToTrash' as const];
-        if (isOn === !!catalog.get('unfinishedWork', id)) return;
-        const change = isOn ? { put: { unfinishedWork: [{ id }] } } : { delete: { unfinishedWork: [id] } };
-        await catalog.commit(() => change).catch(() => undefined);
     }
 
     private async purgeRecords(groups: GroupPlan[], passes: (group: GroupPlan) => Promise<boolean>): Promise<void> {

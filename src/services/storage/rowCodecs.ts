@@ -1,4 +1,6 @@
 import * as v from 'valibot';
+import { CASE_SCOPES, type Narrowing, type StoredView } from '../../types/groupView';
+import { TOPICS } from '../../types/reasons';
 import { HOLD_REASONS, OPERATION_KINDS, type Collection, type OperationName, type Records } from '../../types/records';
 import { CRITERIA, DOUBTS, MAX_TOLERANCE_SEC, RISKS, RULE_FIELDS, type Risk } from '../../types/search';
 import { decodeTrack, encodeTrack, isInstant } from './trackRow';
@@ -29,6 +31,7 @@ const SEARCH = {
     ranAt: instant,
     groupCount: number,
     picks: ids,
+    preferredIds: v.optional(ids, []),
     rules: v.array(
         v.object({ position: number, field: v.picklist(RULE_FIELDS), direction: v.picklist(['max', 'min']) }),
     ),
@@ -52,6 +55,31 @@ const waiversOf = (overrides: Record<string, string>) =>
     Object.fromEntries(
         Object.entries(overrides).map(([trackId, keeperId]) => [trackId, { keeperId, risks: RISKS_OF_FORMAT_2 }]),
     );
+
+const narrowing: v.GenericSchema<unknown, Narrowing> = v.object({
+    scope: v.union([
+        v.picklist(CASE_SCOPES),
+        v.object({
+            topic: v.picklist(TOPICS),
+            trackIds: v.pipe(
+                ids,
+                v.transform((list) => new Set(list)),
+            ),
+            caseSensitive: v.boolean(),
+            within: v.lazy(() => narrowing),
+        }),
+    ]),
+    text,
+    trashingUnder: v.nullable(v.boolean()),
+});
+
+const encodeNarrowing = ({ scope, ...rest }: Narrowing): object => ({
+    ...rest,
+    scope:
+        typeof scope === 'string'
+            ? scope
+            : { ...scope, trackIds: [...scope.trackIds], within: encodeNarrowing(scope.within) },
+});
 
 const asObject = <T>(
     schema: v.GenericSchema<unknown, NoInfer<T>>,
@@ -96,6 +124,10 @@ export const ROW_CODECS: { [C in Collection]: RowCodec<Records[C]> } = {
                 v.transform((search) => ({ ...search, keptIds: [], waivers: {} })),
             ),
         ]),
+    ),
+    views: asObject<StoredView>(
+        v.intersect([v.object({ id: v.literal('current'), searchId: id }), narrowing]),
+        encodeNarrowing,
     ),
     operations: asObject(
         v.object({

@@ -6,7 +6,7 @@ const TABLES = [
     ['tracks', 'searches', 'playlists', 'intentionalSets', 'operations', 'folders', 'trash'],
     ['removals', 'musicDeletions', 'musicLibraries', 'importFailures', 'damagedRows'],
     ['unfinishedWork'],
-    [],
+    ['views'],
 ];
 
 export const CURRENT_FORMAT = TABLES.length;

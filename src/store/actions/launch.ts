@@ -40,6 +40,7 @@ export const openLibrary = (): Promise<void> =>
         if (useSession.getState().engine) return;
         const [engine, settings] = await Promise.all([openOnDevice(), readSettings()]);
         useSettings.setState(settings);
+        useGroupView.setState(engine.searching.viewAtLaunch);
         useSession.setState({ engine, failure: null });
         const { damagedCollections, commands } = engine;
         if (damagedCollections.size > 0)

@@ -59,18 +59,24 @@ const ENDINGS: Partial<Record<Operation['state'], string>> = {
 
 export const endingOf = ({ id, state }: Operation): string => `${OPERATION_WORDING[id].name} ${ENDINGS[state]}`;
 
-/** Posts a notification for a finished operation, if that is allowed. The screen says the same, so failing is no loss. */
-const notify = (outcome: Operation, detail: string): void => {
+const toastEnding = (outcome: Operation, detail: string): void => showToast(`${endingOf(outcome)}:\n${detail}`);
+
+/**
+ * For an operation whose result is on the screen: posts a notification, or shows a toast in its place if the system
+ * forbids that. Since the screen says the same, failing is no loss.
+ */
+export const notify = (outcome: Operation, detail: string, ifDenied = () => toastEnding(outcome, detail)): void => {
     const post = async (): Promise<void> => {
         const permission = await notificationPermission();
         const answer = permission === 'undetermined' ? await requestNotificationPermission() : permission;
         if (answer === 'granted') await postNotification(endingOf(outcome), detail);
+        else if (answer === 'denied') ifDenied();
     };
     if (outcome.state === 'done' && useSettings.getState().notificationsOn) post().catch(() => undefined);
 };
 
 /** Says how an operation ended, in a toast and a notification. */
 export const announce = (outcome: Operation, detail: string): void => {
-    showToast(`${endingOf(outcome)}:\n${detail}`);
-    notify(outcome, detail);
+    toastEnding(outcome, detail);
+    notify(outcome, detail, () => undefined);
 };

@@ -223,10 +223,10 @@ describe('copies that stay are compared with each other', () => {
         ['and one that is kept too stays', [FOLDER, FOLDER], { keptIds: ['t2'] }, ['otherPlace', 'keptToo']],
         ['and a waiver frees only its own copy', [FOLDER, FOLDER], waiving('otherPlace'), ['goes', 'otherPlace']],
         [
-            'unless it is then kept',
-            [FOLDER, FOLDER],
-            { ...waiving('otherPlace'), keptIds: ['t1'] },
-            ['keptToo', 'for t1'],
+            'one that is kept too stands only for its own bytes',
+            [{ ...FOLDER, digest: 'a' }, { ...FOLDER, digest: 'a' }, FOLDER],
+            { keptIds: ['t1'] },
+            ['keptToo', 'for t1', 'otherPlace'],
         ],
     ])('%s', (_, list, choices, fates) => expect(fatesOf([CLOUD, ...list], choices)).toEqual(fates));
 

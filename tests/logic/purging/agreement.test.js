@@ -1,7 +1,8 @@
 // The rows, the confirm, every export and the purge name the same tracks, and no list to delete holds a whole song.
 import path from 'node:path';
-import { ALL_GROUPS, topicScope } from '../../../src/dedupe/views/groupView';
+import { ALL_GROUPS, topicView } from '../../../src/dedupe/views/groupView';
 import { pendingKeeperIds } from '../../../src/dedupe/purging/pendingLists';
+import { offersPreference, planPreference } from '../../../src/dedupe/purging/preferences';
 import { planWaiver } from '../../../src/dedupe/judging/waivers';
 import { CRITERIA, RISKS, RULE_CHOICES } from '../../../src/types/search';
 import { mp3File } from '../../support/audioBytes';
@@ -33,6 +34,7 @@ const addTracks = async ({ library, pick, chance }, first, count) => {
             playCount: pick([0, 1, 2]),
             bitRateKbps: pick([128, 256]),
             ownership: chance(10) ? 'appleMusic' : 'owned',
+            stars: chance(10) ? 4 : 0,
             musicPlaylistIds: chance(10) ? ['P'] : [],
             status: kind === 'cloud' ? 'cloud' : 'dead',
             filePath: kind === 'computer' ? `/Music/E${number}.mp3` : null,
@@ -41,17 +43,18 @@ const addTracks = async ({ library, pick, chance }, first, count) => {
     if (entries.length > 0) await library.importExport(entries, { libraryId: 'L' });
 };
 
-/** Flips the switch, stars tracks and turns fates round. Gives the view to purge. */
+/** Flips the switch, stars tracks, turns fates round and applies other rules. Gives the view to purge. */
 const review = async ({ library, pick, chance, note }) => {
     const { searching } = library.engine;
     for (let taps = pick([0, 1, 2, 4, 6]); taps > 0; taps--) {
         const { groups, search } = await searching.results();
         const [tap, name] = [
-            pick(['switch', 'star', 'turnRound', 'turnRound']),
+            pick(['switch', 'star', 'turnRound', 'turnRound', 'filter']),
             nameOf(pick(pick(groups)?.members ?? [{}])),
         ];
         note(`${tap} ${name}`);
         if (tap === 'switch') await searching.setCaseSensitive(!search.caseSensitive);
+        else if (tap === 'filter') await searching.applyFilter([{ position: 1, ...pick(RULE_CHOICES) }], chance(4));
         else if (name) await library[tap](name);
     }
     const group = pick((await searching.results()).groups);
@@ -66,16 +69,42 @@ const rowsOf = ({ groups, judge }) =>
         return group.members.map((track) => ({ group, track, keeper, fate: fateOf(track) }));
     });
 
-/** Opens one of the confirm's lines, and taps "Remove all anyway" if that is offered. Gives the view that it opened. */
-const openLine = async ({ library, pick, meet }, from) => {
+/** Only groups that are shown change keeper, each old keeper then goes, and the action counts just those. */
+const keepInstead = async ({ library, meet }, view, results) => {
+    const { searching } = library.engine;
+    const before = await searching.results();
+    const { preferredIds, changed } = finish(planPreference(results, view.scope.topic));
+    await searching.prefer(preferredIds);
+    const { judge, search } = await searching.results();
+    const moved = before.groups.filter((group) => judge(group).keeper.track !== before.judge(group).keeper.track);
+    expect([moved.length, search.rules, search.picks]).toEqual([changed, before.search.rules, before.search.picks]);
+    for (const group of moved) {
+        const [old, now] = [before.judge(group).keeper.track, judge(group)];
+        expect([results.groups.includes(group), now.fateOf(old).outcome]).toEqual([true, 'goes']);
+        meet('kept instead');
+    }
+    return view;
+};
+
+/** Opens one of the confirm's lines, and taps one of its actions. Gives the view that it opened. */
+const openLine = async (story, from) => {
+    const { library, pick, chance, meet } = story;
     const { searching } = library.engine;
     const { counted, search } = await library.plan(from);
-    const [topic, tracks] = pick(Object.entries(counted)) ?? [];
+    const lines = Object.entries(counted).filter(([, tracks]) => tracks.length > 0);
+    const [topic, tracks] = pick([...lines, ...lines.filter(([name]) => offersPreference(name))]) ?? [];
     if (!topic) return from;
-    const view = { ...from, scope: topicScope(topic, tracks, search.caseSensitive), text: '' };
+    const view = { ...from, ...topicView(from, topic, tracks, search.caseSensitive) };
     const results = await searching.results(view);
     expect((await library.plan(view)).counted[topic].map(nameOf).sort()).toEqual(tracks.map(nameOf).sort());
     expect(results.groups.every(({ members }) => members.some((track) => tracks.includes(track)))).toBe(true);
+    const shown = (await searching.results(from)).groups;
+    expect([results.groups.filter((group) => !shown.includes(group)), view.scope.within]).toMatchObject([
+        [],
+        { scope: from.scope, text: from.text },
+    ]);
+    if (from.scope !== 'all' || from.text) meet('a review inside a narrowing');
+    if (offersPreference(topic) && !chance(3)) return keepInstead(story, view, results);
     if (!RISKS.includes(topic)) return view;
 
     const before = await library.fates();
@@ -139,6 +168,16 @@ const purgeAndCompare = async ({ library, chance, meet }, view, songOf) => {
     const [before, listedBefore, trash] = [library.remains, await listedNames(library), !chance(4)];
     const keeperIds = pendingKeeperIds(library.engine.catalog.allLists());
 
+    // Under any rules, a track that is kept too neither goes nor has another go for it, unless it is starred or alone whole.
+    const isKept = ({ id }) => search.keptIds.includes(id);
+    for (const { track, keeper, fate } of going) {
+        const competes = isWhole(track) && keeper.chosenBy !== 'hand';
+        expect([isKept(track), isKept(fate.keeper) && (competes || fate.keeper !== keeper.track)]).toEqual([
+            false,
+            false,
+        ]);
+    }
+
     const plan = await library.plan(view);
     expect(namesOf(plan.groups.flatMap((group) => group.going))).toEqual(namesOf(going));
     expect(Object.values(plan.going.kinds).reduce((sum, count) => sum + count, 0)).toBe(going.length);
@@ -151,8 +190,10 @@ const purgeAndCompare = async ({ library, chance, meet }, view, songOf) => {
         records: before.records.filter((name) => !removed.includes(name)),
         files: before.files.filter((name) => !trash || !removed.includes(name)),
     });
-    // A queued copy whose keeper has now gone leaves its list, unless it is a sure match for the new one.
+    // A queued copy whose keeper has now gone leaves its list, if the confirm counted it.
     const listed = await listedNames(library);
+    const left = listedBefore.filter((name) => !listed.includes(name));
+    expect(left.length).toBe(plan.counted.leavesList?.length ?? 0);
     const isReleased = ({ track }) => summary.purgedIds.has(keeperIds.get(track.id)) && !listed.includes(nameOf(track));
     const inPurgedGroups = rows
         .filter(({ group }) => going.some((row) => row.group === group))
@@ -187,7 +228,7 @@ const purgeAndCompare = async ({ library, chance, meet }, view, songOf) => {
 };
 
 test('the rows, the confirm, the exports and the purge agree on which tracks go', async () => {
-    const met = await playStories(60, async (story) => {
+    const met = await playStories(110, async (story) => {
         const { library, pick, chance, note } = story;
         const songOf = new Map();
         for (let round = 0; round < 3; round++) {
@@ -198,7 +239,8 @@ test('the rows, the confirm, the exports and the purge agree on which tracks go'
                 await library.search({ criteria: chance(3) ? ['title'] : CRITERIA, skipIntentional: chance(2) }, rules);
             }
             const reviewed = await review(story);
-            const view = chance(2) ? await openLine(story, reviewed) : reviewed;
+            let view = reviewed;
+            for (let lines = pick([0, 1, 1, 2]); lines > 0; lines--) view = await openLine(story, view);
             note(JSON.stringify([view, await library.fates()]));
             await purgeAndCompare(story, view, songOf);
         }
@@ -210,6 +252,7 @@ test('the rows, the confirm, the exports and the purge agree on which tracks go'
         ...['scope all', 'scope dependent', 'scope independent', 'narrowed by text', 'respecting case'],
         ...['picked by hand', 'added to an earlier list', 'second keeper'],
         ...['a line of the confirm', 'removed all anyway', 'next reason shown'],
+        ...['kept instead', 'a review inside a narrowing'],
     ];
     expect(seldomMet(met, 3, cases)).toEqual([]);
 });

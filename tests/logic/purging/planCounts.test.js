@@ -89,10 +89,17 @@ test.each([
     ],
     ['a copy marked intentional', [local(), local(), local()], { marked: ['t0', 't1'] }, { intentional: ['t1'] }],
     [
-        'case, only in the fields compared',
-        [local(), local({ artist: 'BAND' }), local({ album: 'FIRST' }), local({ title: 'Tide ' })],
+        'a better spelling, only in the fields compared',
+        [local({ title: 'TIDE' }), local(), local({ title: 'TIDE', album: 'first' }), local({ title: 'TIDE ' })],
         {},
-        { otherCase: ['t1'] },
+        { betterSpelled: ['t1'] },
+    ],
+    ['a worse spelling', [local(), local({ title: 'TIDE' })], {}, {}],
+    [
+        'a better spelling on a poorer or damaged copy',
+        [local({ title: 'TIDE', bitRateKbps: 320 }), MP3, local({ damaged: true })],
+        {},
+        {},
     ],
     ['a group with no keeper, once', [local(), local(), local()], { picks: [] }, { noKeeper: ['t0'] }],
 ])('the plan counts rightly: %s', (_, tracks, choices, expected) => {

@@ -306,7 +306,7 @@ const perform = async (owner, name) => {
 
     // A keeper can't stand for two recordings, nor for a copy that went by a waived doubt.
     const hasRival = ({ keeperId, copy }) =>
-        !after.some((other) => isOnDevice(other) && other.recording === copy.recording) &&
+        !owner.files.some((file) => file.copy.recording === copy.recording) &&
         trashed.some(
             (other) =>
                 other.keeperId === keeperId &&

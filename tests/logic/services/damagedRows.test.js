@@ -1,3 +1,4 @@
+import { ALL_GROUPS } from '../../../src/dedupe/views/groupView';
 import { COLLECTIONS_STORED } from '../../../src/types/storage';
 import { TestLibrary } from '../../support/testLibrary';
 
@@ -13,6 +14,7 @@ const filled = async () => {
     await library.engine.catalog.commit(() => ({
         put: { removals: [{ id: 'r', replacements: [], files: [] }], unfinishedWork: [{ id: 'purgeToTrash' }] },
     }));
+    await library.engine.searching.storeView(ALL_GROUPS);
     await library.engine.searching.regrouped();
     return library;
 };
@@ -23,6 +25,7 @@ const BAD_BYTES = [
     ['tracks', '"dead"', '"deaf"'],
     ['searches', '"picks"', '"pickz"'],
     ['searches', '"waivers"', '"waiverz"'],
+    ['views', '"all"', '"alk"'],
     ['playlists', '"trackIds"', '"trackIdz"'],
     ['intentionalSets', '"trackIds"', '"trackIdz"'],
     ['operations', '"kind":"search"', '"kind":"seardh"'],

@@ -1,0 +1,41 @@
+import { RISKS } from './search';
+
+/** Why a purge leaves a whole group alone. */
+const GROUP_BLOCKS = ['noKeeper', 'marked', 'keeperUnreachable'] as const;
+export type GroupBlock = (typeof GROUP_BLOCKS)[number];
+
+/** Why a copy stays. The last two arise only in the list of a finished purge. */
+const STAY_REASONS = [
+    ...RISKS,
+    ...GROUP_BLOCKS,
+    'keptToo',
+    'keeperLost',
+    'unreachable',
+    'samePath',
+    'notPurged',
+    'unlisted',
+] as const;
+export type StayReason = (typeof STAY_REASONS)[number];
+
+/** What the user should know about the copies that go. */
+const CAUTIONS = [
+    // A copy goes for a keeper from another album.
+    'fromOtherAlbum',
+    // Any other copy goes without being a sure match for its keeper.
+    'unsure',
+    // A song that has a file now would be left with only a cloud copy.
+    'cloudOnly',
+    // A keeper has a lower bit rate than a copy that goes for it, or is lossy where that is lossless.
+    'poorerKeeper',
+    // A copy goes although it is marked intentional, since the search did not skip those.
+    'intentional',
+    // A copy leaves an earlier list to delete, since its keeper goes for one that it can't follow.
+    'leavesList',
+    // A copy goes that Best capitalisation prefers to its keeper, and that is no poorer.
+    'betterSpelled',
+] as const;
+export type Caution = (typeof CAUTIONS)[number];
+
+/** What one line of the confirm counts. */
+export const TOPICS = [...CAUTIONS, ...STAY_REASONS, 'queued'] as const;
+export type Topic = (typeof TOPICS)[number];
