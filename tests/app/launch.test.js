@@ -33,31 +33,52 @@ test('when the disk fills during an import, the message shows and earlier tracks
     expect(app.stored('tracks')).toHaveLength(length);
 });
 
-test('an operation that a kill left running is shown as failed, once', async () => {
-    await app.importTracks([{}]);
-    const release = app.holdAtCall(Job.prototype, 'inSteps', 1);
-    await app.tap('Get duplicates');
-    await app.tap('Run');
+/** Does `start`, and launches again from the database as it was when the operation first called `method`. */
+const killDuring = async (method, start) => {
+    const release = app.holdAtCall(Job.prototype, method, 1);
+    await start();
     await release(() => phone.database.backup(onDisk('killed.db')));
+    Job.prototype[method].mockRestore();
     await app.quit();
     fs.copyFileSync(onDisk('killed.db'), onDisk(DATABASE));
     await app.launch();
-    await app.sees('Search was interrupted');
+};
+
+const startSearch = () => app.tap('Get duplicates').then(() => app.tap('Run'));
+const startImport = (text) => {
+    phone.picked = [writeOnDisk('Library.xml', text)];
+    return app.startImport('Import library export');
+};
+
+test('each operation that a kill cut short has its notice, which lasts through restarts until it is dismissed', async () => {
+    await app.importTracks([{}]);
+    await killDuring('reportProgress', () => startImport(exportXml([])));
+    await killDuring('inSteps', startSearch);
+    for (const notice of ['Import was interrupted', 'Search was interrupted']) {
+        await app.relaunch();
+        await app.sees(notice);
+        await app.tap('Dismiss');
+        await app.seesNo(notice);
+    }
     await app.relaunch();
     await app.sees('1 track');
-    expect(screen.queryByText('Search was interrupted')).toBeNull();
+    expect(screen.queryByText(/was interrupted/)).toBeNull();
+});
+
+test('the notice outlasts a second attempt that fails', async () => {
+    await app.importTracks([{}]);
+    await killDuring('reportProgress', () => startImport(exportXml([])));
+    await startImport('junk');
+    await app.sees("This file isn't a library export");
+    await app.relaunch();
+    await app.sees('Import was interrupted');
 });
 
 test('an interrupted Delete all is named, says how to finish, and goes once that is done', async () => {
     await app.importTracks([{ status: 'dead' }]);
-    const release = app.holdAtCall(Job.prototype, 'reportProgress', 1);
     await app.goTo('Dead Tracks');
     const deleteAll = () => app.tap('Delete all').then(() => app.tap('Delete'));
-    await deleteAll();
-    await release(() => phone.database.backup(onDisk('killed.db')));
-    await app.quit();
-    fs.copyFileSync(onDisk('killed.db'), onDisk(DATABASE));
-    await app.launch();
+    await killDuring('reportProgress', deleteAll);
     await app.sees('Delete all was interrupted');
     await app.sees(/Tap Delete all in Dead Tracks to finish it/);
     await app.goTo('Dead Tracks');
@@ -65,6 +86,9 @@ test('an interrupted Delete all is named, says how to finish, and goes once that
     await app.sees('1 track deleted');
     await app.goTo('Library');
     await app.seesNo('Delete all was interrupted');
+    await app.relaunch();
+    await app.sees('Your library is empty');
+    expect(screen.queryByText(/was interrupted/)).toBeNull();
 });
 
 test.each([

@@ -10,7 +10,7 @@ import { Job, type Progress } from './job';
 export interface OperationsState {
     /** The operation that is running, or else the last one. */
     current: Progress | null;
-    /** The one that a kill cut short, until it is dismissed or has been run to its end. */
+    /** One that a kill cut short, until it is dismissed or has been run to its end. Then the next, if there is one. */
     interrupted: Operation | null;
 }
 
@@ -26,6 +26,7 @@ export class Operations {
     private readonly queue = createQueue();
     private readonly jobs = new Set<Job>();
     private readonly backgroundJobs = new Set<Job>();
+    private readonly notices = new Map<OperationName, Operation>();
     private closed = false;
 
     constructor(
@@ -34,17 +35,18 @@ export class Operations {
         private readonly around: <T>(work: () => Promise<T>) => Promise<T>,
     ) {}
 
+    /** An interrupted operation stays stored as running for as long as its notice lasts, so each launch finds it. */
     async failInterrupted(): Promise<void> {
         for (const operation of await this.store.query('operations')) {
             if (operation.state !== 'running') continue;
-            const interrupted: Operation = { ...operation, state: 'failed', error: 'The app closed while it ran.' };
-            this.state.setState({ interrupted });
-            await this.record(interrupted);
+            this.notices.set(operation.id, { ...operation, state: 'failed', error: 'The app closed while it ran.' });
         }
+        this.showNotice();
     }
 
     dismissInterrupted(): void {
-        this.state.setState({ interrupted: null });
+        const { interrupted } = this.state.getState();
+        if (interrupted) void this.settle(interrupted);
     }
 
     /** Resolves with how the operation ended; it never rejects. Work done before a cancel or a failure stays. */
@@ -54,8 +56,7 @@ export class Operations {
         return this.exclusively(async () => {
             await this.record({ ...job.progress, state: 'running' });
             const outcome = await this.perform(job, this.jobs, work);
-            await this.record(outcome);
-            if (outcome.state === 'done' && this.state.getState().interrupted?.id === name) this.dismissInterrupted();
+            if (outcome.state === 'done' || !this.notices.has(name)) await this.settle(outcome);
             return outcome;
         });
     }
@@ -107,6 +108,17 @@ export class Operations {
         }
         among.delete(job);
         return { ...job.progress, failure };
+    }
+
+    private showNotice(): void {
+        const [interrupted = null] = this.notices.values();
+        this.state.setState({ interrupted });
+    }
+
+    /** Stores how an operation ended, and takes down any notice that it was interrupted. */
+    private settle(operation: Operation): Promise<void> {
+        if (this.notices.delete(operation.id)) this.showNotice();
+        return this.record(operation);
     }
 
     /** On a full disk this note is lost, and the operation goes ahead. */
