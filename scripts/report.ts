@@ -1,7 +1,7 @@
 import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
-import { OUTDATED_EXPORT } from '../src/content/importWording';
+import { importSummary, OUTDATED_EXPORT } from '../src/content/importWording';
 import { criteriaWarnings, topicLines } from '../src/content/purgeWording';
 import { leftOutLines } from '../src/content/searchWording';
 import { ALL_GROUPS } from '../src/dedupe/views/groupView';
@@ -28,7 +28,7 @@ const importPath = async (engine: Engine, given: string): Promise<void> => {
     // npm runs scripts in the project's root, and says in INIT_CWD where it was called from.
     const { failure, tally } = await startImport(engine, path.resolve(process.env.INIT_CWD ?? '', given));
     if (failure) throw new Error(`${given}: ${describe(failure)}`);
-    console.error(`${given}: ${tally.added} added, ${tally.skipped} skipped, ${tally.failures.length} failed`);
+    console.error(`${given}: ${importSummary(tally)}`);
     for (const { name, cause } of tally.failures) console.error(`  ${JSON.stringify(name)}: ${cause}`);
     if (tally.newerExport) console.error(`  ${OUTDATED_EXPORT[tally.newerExport]}`);
 };

@@ -1,6 +1,8 @@
+import { exportXml } from '../../bench/exportXml';
 import { isOurPlaylistName } from '../../src/formats/m3u';
-import { phone } from '../support/phone/phone';
+import { phone, writeOnDisk } from '../support/phone/phone';
 import * as app from '../support/renderedApp';
+import { makeTracks } from '../support/tracks';
 
 const entry = (cloudId, fields) => ({ cloudId, filePath: `/Music/${cloudId}.mp3`, ...fields });
 const KEEPER = entry('X', { musicPlaylistIds: ['P'] });
@@ -39,11 +41,19 @@ test('cloud copies get their own steps, and not those for files', async () => {
     await app.seesNo(/Send both playlists/);
 });
 
-test('an import says how many copies it has brought back from the list', async () => {
-    await purge(entry('Y'));
+test.each([
+    [['Y', 'Z', 'C', 'D'], '2 added, 3 skipped, 0 failed. Copies to delete: 2 came back, 2 still in the cloud'],
+    [['Y', 'C'], '1 added, 2 skipped, 0 failed. Copies to delete: 2 gone, 1 came back, 1 still in the cloud'],
+    [[], '0 added, 1 skipped, 0 failed. Copies to delete: 4 gone'],
+])('the next import says what became of the listed copies, when Music still has %j', async (left, summary) => {
+    const listed = [entry('Y'), entry('Z'), { cloudId: 'C', status: 'cloud' }, { cloudId: 'D', status: 'cloud' }];
+    await purge(...listed);
     await app.goTo('Library');
-    await app.importTracks([entry('Y')], { libraryId: 'L' });
-    await app.sees(/^The export still holds 1 copy from "To delete in Music"/);
+    const tracks = makeTracks([KEEPER, ...listed.filter(({ cloudId }) => left.includes(cloudId))]);
+    phone.picked = [writeOnDisk('Library.xml', exportXml(tracks, { libraryId: 'L', whole: true }))];
+    await app.startImport('Import library export');
+    await app.sees(`Import finished: ${summary}`);
+    if (left.length > 0) await app.sees(/^The export still holds \d cop(y|ies) from "To delete in Music"/);
 });
 
 test("Track Info names a keeper's playlists, and deleting it warns of the copies that leave the lists", async () => {

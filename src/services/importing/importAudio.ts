@@ -17,7 +17,7 @@ import { compareFiles } from '../files/reading';
 import { adoptFolder, type PickedFolder } from '../editing/folders';
 import type { Job } from '../operations/job';
 import type { LibraryContext } from '../catalog/libraryContext';
-import { chosenFileId, noteTaken } from './importFailures';
+import { chosenFileIds, noteFailed, noteTaken, type FailureIds } from './importFailures';
 import { fileDraft, withBatchedInsert, type TrackDraft, type ImportTally } from './trackWriter';
 
 const whyUnsupported = (name: string): string =>
@@ -33,8 +33,15 @@ const causeOf = (error: unknown): string => {
 /** A new track, or else the records to refresh for a file that is known. */
 type Admission = TrackDraft | Track[];
 
+interface Item {
+    name: string;
+    /** Asked only if the file fails, or one of its name has failed before. */
+    failureIds(): Promise<FailureIds>;
+    release?(): Promise<void>;
+}
+
 /** A file that can't be read counts as failed and the import goes on; only a full disk stops it. */
-const importEach = <T extends { id: string; name: string }>(
+const importEach = <T extends Item>(
     { catalog }: LibraryContext,
     job: Job,
     tally: ImportTally,
@@ -43,25 +50,28 @@ const importEach = <T extends { id: string; name: string }>(
     admit: (item: T) => Promise<Admission>,
 ): Promise<void> =>
     withBatchedInsert(catalog, tally, batchSize, async ({ add, refresh }) => {
-        job.begin('Importing audio files', items.length);
-        for (const [index, item] of items.entries()) {
-            await job.reportProgress(index);
-            const outcome = !audioTypeOf(item.name)
-                ? whyUnsupported(item.name)
+        const failedBefore = new Set(catalog.all('importFailures').map(({ name }) => name));
+        const take = async (item: T): Promise<void> => {
+            const { name } = item;
+            const outcome = !audioTypeOf(name)
+                ? whyUnsupported(name)
                 : await admit(item).catch((error: unknown) => {
                       if (isDiskFull(error)) throw error;
                       return causeOf(error);
                   });
-            if (typeof outcome === 'string') {
-                tally.failures.push({ id: item.id, name: item.name, cause: outcome });
-                continue;
-            }
-            noteTaken(catalog, tally, item.id);
+            if (typeof outcome === 'string')
+                return noteFailed(catalog, tally, await item.failureIds(), { name, cause: outcome });
             if (!Array.isArray(outcome)) await add(outcome);
             else {
                 tally.skipped++;
                 for (const track of outcome) await refresh(track);
             }
+            if (failedBefore.has(name)) noteTaken(catalog, tally, await item.failureIds());
+        };
+        job.begin('Importing audio files', items.length);
+        for (const [index, item] of items.entries()) {
+            await job.reportProgress(index);
+            await take(item).finally(item.release);
         }
     });
 
@@ -91,7 +101,7 @@ export const importFolder = async (
     const usersOf = await indexFileUsers(context, job);
     const taken = new Set<string>();
 
-    const items = listing.paths.map((name) => ({ id: `${folder.id}/${name}`, name }));
+    const items = listing.paths.map((name) => ({ name, failureIds: async () => [`${folder.id}/${name}`] }));
     await importEach(context, job, tally, FILE_BATCH_SIZE, items, async ({ name: path }) => {
         const ref = { root: folder.uri, path };
         const identity = await files.identify(ref);
@@ -145,11 +155,11 @@ export const importChosenFiles = async (
         return fileDraft(facts, MUSIC_ROOT, copy.path);
     };
 
-    const items = chosen.map((file) => ({ id: chosenFileId(file.name), name: file.name, file }));
+    const items = chosen.map((file) => ({ ...file, failureIds: () => chosenFileIds(context, job, file) }));
     items.sort((a, b) => compareFileNames(a.name, b.name));
     try {
         // Each record is written before the next copy can fill the disk.
-        await importEach(context, job, tally, 1, items, ({ file }) => keep(file).finally(file.release));
+        await importEach(context, job, tally, 1, items, keep);
     } finally {
         if (last && tally.added < last.recordedAt) await files.remove(last.copy);
     }

@@ -3,6 +3,9 @@ import { plainLocation, type ExportEntry } from '../../formats/libraryExport/exp
 import { readLibraryExport, type LibraryExport } from '../../formats/libraryExport/readLibraryExport';
 import type { ChosenFile, FileRef } from '../../types/files';
 import type { MusicLibrary } from '../../types/records';
+import type { Track } from '../../types/track';
+import { forEachInSteps } from '../../utils/steps';
+import type { Catalog } from '../catalog/catalog';
 import { BATCH_SIZE } from '../operations/batches';
 import { readFileFacts, withFacts } from '../files/fileRecords';
 import { indexFileUsers } from '../files/fileUsers';
@@ -10,7 +13,7 @@ import type { Job } from '../operations/job';
 import type { LibraryContext } from '../catalog/libraryContext';
 import { matchEntries, otherPathUsers, pathUsersAfter, type EntryMatches } from './entryMatching';
 import { draftOf, isComplete, isNewerThan, nowInSeconds, refreshedFrom, trustedDate } from './exportRecords';
-import { chosenFileId, noteTaken } from './importFailures';
+import { chosenFileIds, failedEntryIds, noteFailed, noteLibraryRead, noteTaken, takenEntryIds } from './importFailures';
 import { writeSafeguards } from './safeguards';
 import { lowerCounts, raiseCounts, type CountsOf } from './sharedFiles';
 import { withBatchedInsert, type TrackDraft, type ImportTally } from './trackWriter';
@@ -42,8 +45,6 @@ const asFolderTrack = async (
     return facts ? { ...withFacts(inFolder, facts), status: 'local' } : inFolder;
 };
 
-const failureIdOf = (cloudIdOrName: string): string => `entry/${cloudIdOrName}`;
-
 const addAndRefresh = async (
     context: LibraryContext,
     job: Job,
@@ -62,8 +63,8 @@ const addAndRefresh = async (
         entries.reverse();
         for (let index = 0, entry: ExportEntry | undefined; (entry = entries.pop()); index++) {
             await job.reportProgress(index);
-            const { cloudId, location, inCloud } = entry;
-            if (hasFailures && cloudId) noteTaken(catalog, tally, failureIdOf(cloudId));
+            const { location, inCloud } = entry;
+            if (hasFailures) noteTaken(catalog, tally, takenEntryIds(header.libraryId, entry));
             const track = catalog.get('tracks', known.get(entry)?.id);
             const found = hasFolders && location && !inCloud ? await findInFolders(context, location) : null;
             if (skipped.has(entry) || (!track && found && (await usersOf(found.ref)).certain.length > 0)) {
@@ -87,31 +88,40 @@ const addAndRefresh = async (
     });
 };
 
+/** Whether any track, or any copy on the list to delete, rests on what an export of that library said. */
+const holdsAnyOf = (catalog: Catalog, id: string): boolean => {
+    const isOfIt = ({ libraryId, pathUsedBy }: Track) => libraryId === id || pathUsedBy.includes(id);
+    return catalog.all('tracks').some(isOfIt) || catalog.all('musicDeletions').some(({ track }) => isOfIt(track));
+};
+
 export const importLibraryExport = async (
     context: LibraryContext,
     job: Job,
     tally: ImportTally,
-    file: Pick<ChosenFile, 'open'> & { name?: string },
+    { open, name = '' }: Pick<ChosenFile, 'open'> & { name?: string },
 ): Promise<void> => {
     const { catalog, files } = context;
     job.begin('Opening the export', 0);
-    const library = await files.reading(await file.open(), (source) => {
+    const library = await files.reading(await open(), (source) => {
         job.begin('Reading the export', source.size, 'bytes');
         return readLibraryExport(source, (bytesRead) => job.reportProgress(bytesRead));
     });
     library.exportedAt = Math.min(library.exportedAt, nowInSeconds());
     const { libraryId: id, exportedAt } = library;
-    const earlier = catalog.get('musicLibraries', id) ?? { id, exportedAt: 0, unfinished: false, playlistNames: {} };
-    if (exportedAt < trustedDate(earlier)) {
-        tally.newerExport = earlier.unfinished ? 'unfinished' : 'imported';
+    const unknown = { id, exportedAt: 0, unfinished: false, playlistNames: {} };
+    const stored = catalog.get('musicLibraries', id) ?? unknown;
+    const isOlder = exportedAt < trustedDate(stored);
+    if (isOlder && holdsAnyOf(catalog, id)) {
+        tally.newerExport = stored.unfinished ? 'unfinished' : 'imported';
         return;
     }
-    if (file.name) noteTaken(catalog, tally, chosenFileId(file.name));
-    tally.failures = library.failures.map(({ cloudId, name, cause }) => ({
-        id: failureIdOf(cloudId ?? name),
-        name,
-        cause,
-    }));
+    const earlier = isOlder ? unknown : stored;
+    // The export may have been chosen as audio before.
+    if (catalog.all('importFailures').some((failure) => failure.name === name))
+        noteTaken(catalog, tally, await chosenFileIds(context, job, { name, open }));
+    await job.run(
+        forEachInSteps(library.failures, (failure) => noteFailed(catalog, tally, failedEntryIds(id, failure), failure)),
+    );
 
     const matches = await job.run(matchEntries(catalog.all('tracks'), library));
     const countsOf = await raiseCounts(catalog, job, library, matches);
@@ -122,5 +132,7 @@ export const importLibraryExport = async (
     await record(isComplete(library) ? { playlistNames, exportedAt, unfinished: true } : { playlistNames });
     await addAndRefresh(context, job, tally, library, matches, countsOf);
     await lowerCounts(catalog, job);
-    if (isComplete(library)) await record({ playlistNames: library.playlistNames, exportedAt, unfinished: false });
+    if (!isComplete(library)) return;
+    await record({ playlistNames: library.playlistNames, exportedAt, unfinished: false });
+    await job.run(noteLibraryRead(catalog, tally, id));
 };

@@ -1,3 +1,4 @@
+import { isLost } from '../../dedupe/trackKinds';
 import type { ImportFailure } from '../../types/errors';
 import { withRecordingTags } from '../../types/recordingTags';
 import { TRACK_DEFAULTS, type Track } from '../../types/track';
@@ -13,10 +14,16 @@ export interface ImportTally {
     failures: ImportFailure[];
     /** The ids of earlier failures whose files or entries have now been taken. */
     mended: string[];
-    /** Tracks that a newer export no longer holds. */
+    /** Lost tracks that are back. They count as skipped too. */
+    foundAgain: number;
+    /** Tracks that a newer export no longer holds, but for those counted as `gone`. */
     lost: number;
+    /** Copies from the list to delete in Music, or from a cloud purge playlist, that a newer export no longer holds. */
+    gone: number;
     /** Copies that were on the list to delete in Music, and that the export still holds. */
     returned: number;
+    /** Tracks in a cloud purge playlist that the export still holds. */
+    stillInCloud: number;
     /** The export is older than another, whose import is as this says, so nothing was done. */
     newerExport: 'imported' | 'unfinished' | null;
 }
@@ -26,8 +33,11 @@ export const emptyTally = (): ImportTally => ({
     skipped: 0,
     failures: [],
     mended: [],
+    foundAgain: 0,
     lost: 0,
+    gone: 0,
     returned: 0,
+    stillInCloud: 0,
     newerExport: null,
 });
 
@@ -110,7 +120,11 @@ export const withBatchedInsert = (
         await catalog.commit(() => ({ put: { tracks } }));
         tally.added += tracks.length;
     };
-    const writeRefreshed = (tracks: Track[]) => catalog.commit(() => refreshOf(catalog, tracks));
+    const writeRefreshed = async (tracks: Track[]): Promise<void> => {
+        const found = tracks.filter((track) => !isLost(track) && isLost(catalog.get('tracks', track.id) ?? track));
+        await catalog.commit(() => refreshOf(catalog, tracks));
+        tally.foundAgain += found.length;
+    };
     return withBatchedWrites(batchSize, writeAdded, (put) =>
         withBatchedWrites(batchSize, writeRefreshed, (refresh) =>
             work({ add: (draft) => put(makeTrack(draft)), refresh }),

@@ -129,6 +129,26 @@ describe('a newer export', () => {
         },
     );
 
+    test.each([on(1), on(1, { whole: false })])(
+        'blocks no older one once its tracks are deleted (%j)',
+        async (older) => {
+            const library = await imported(X, Y);
+            await library.importExport([entry('Z')], on(2, { libraryId: 'M' }));
+            await library.commands.deleteTracks(library.idsOf('X', 'Y'));
+            expect(await library.importExport([X], older)).toMatchObject({ newerExport: null, added: 1 });
+            expect(await library.importExport([X], older)).toMatchObject({ newerExport: null, skipped: 1 });
+        },
+    );
+
+    test('still blocks an older one while only its list to delete remains', async () => {
+        const library = await imported(Y);
+        await library.importExport([X], on(2, { libraryId: 'M' }));
+        await library.turnRound('Y');
+        await library.purge();
+        expect(library.remains.records).toEqual(['X']);
+        expect(await library.importExport([Y], on(1))).toMatchObject({ newerExport: 'imported' });
+    });
+
     test('of one playlist leaves an entry in its other playlists, and a whole one does not', async () => {
         const library = await imported(X, { ...Y, musicPlaylistIds: ['P'] });
         await library.importExport([Y], on(3, { whole: false }));
@@ -187,6 +207,17 @@ describe('the list to delete in Music', () => {
         const library = await purged(X, Y);
         await change(library);
         expect(await lists(library)).toEqual([[], []]);
+    });
+
+    test.each([
+        ['lacks them', [X], on(3), { gone: 2, lost: 1 }],
+        ['is of one playlist', [X], on(3, { whole: false }), {}],
+        ['is of another library', [entry('Z')], on(3, { libraryId: 'M' }), {}],
+        ['has them, but they fail', [X, { ...Y, playCount: -1 }, { cloudId: 'C', playCount: -1 }], on(3), { lost: 1 }],
+    ])('counts each copy as gone only once, and only if it is: the export %s', async (_, entries, options, counts) => {
+        const library = await purged(X, Y, { cloudId: 'C', status: 'cloud' }, entry('E', { title: 'Ebb' }));
+        const none = { gone: 0, lost: 0, returned: 0, stillInCloud: 0 };
+        expect(await library.importExport(entries, options)).toMatchObject({ ...none, ...counts });
     });
 
     test('gains nothing from Delete all', async () => {

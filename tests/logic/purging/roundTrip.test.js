@@ -49,7 +49,12 @@ test.each([
         await library.search({}, DEFAULT_RULES);
         const listed = await purgeAndSend(library, music, rename);
         music.deleteFromLibrary(listed.slice(0, count));
-        expect(await music.exportTo(library)).toMatchObject({ returned: 3 - count, added: 3 - count, lost: 0 });
+        expect(await music.exportTo(library)).toMatchObject({
+            gone: count,
+            returned: 3 - count,
+            added: 3 - count,
+            lost: 0,
+        });
         expect(library.all('musicDeletions')).toEqual([]);
 
         const rest = await purgeAndSend(library, music, rename);
@@ -93,6 +98,7 @@ describe('a Date in the future', () => {
 
 test('after a cancelled import, an older export is refused because the newer one is unfinished', async () => {
     const library = await TestLibrary.with([]);
+    await library.importExport([entry('B', '')], on('2026-02-01'));
     const { operations } = library.engine;
     const stop = operations.state.subscribe(
         ({ current }) => current.label === 'Adding tracks' && current.state === 'running' && operations.cancel(),

@@ -189,7 +189,7 @@ test('failures last through other imports and a refused export, until they are m
     await library.importFolder();
     await library.importChosen('in/a.mp3');
     await library.importEntries({ cloudId: 'X' });
-    expect(failed()).toEqual(['in/b.mp3']);
+    expect(failed()).toEqual(['in/b.mp3', 'a.mp3']);
     await library.commands.clearImportFailures();
     expect(failed()).toEqual([]);
 });
