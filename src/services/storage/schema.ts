@@ -43,8 +43,8 @@ const FIRST_WORK = `INSERT INTO unfinishedWork VALUES ('recoverKeptCopies', '{"i
 /** Adds the missing tables in one transaction. Old rows stay as they are: `ROW_CODECS` fills them in as they are read. */
 export const migrate = async (sql: SqlConnection): Promise<void> => {
     const format = await readFormat(sql);
+    if (format === CURRENT_FORMAT) return;
     const missing = TABLES.slice(format).flat();
-    if (missing.length === 0) return;
     const tables = missing.map((name) => `CREATE TABLE ${name} (id TEXT PRIMARY KEY NOT NULL, data TEXT NOT NULL);`);
     await inTransaction(sql, () =>
         sql.exec(`${tables.join('')} ${format === 0 ? FIRST_WORK : ''} PRAGMA user_version = ${CURRENT_FORMAT}`),
