@@ -51,9 +51,10 @@ for (const theme of ['dark', 'light']) {
         await app.sees('Ignoring case finds 3 more copies');
         await press('Control+f');
         await shot('09-filter');
-        await app.tap(/Put Best capitalisation first/);
+        await app.tap(/^Own file first/);
+        await app.tap('Best capitalisation');
         await app.tap('Apply');
-        await app.page.getByText('Search finished').waitFor({ state: 'hidden' });
+        await app.page.getByText('Import finished').waitFor({ state: 'hidden' });
         await shot('10-duplicates');
         await app.tap('Show: All groups');
         await shot('11-views');
@@ -85,7 +86,7 @@ for (const theme of ['dark', 'light']) {
         await app.sees('Purge duplicates?');
         await shot('13-confirm');
         await app.tap('Confirm');
-        await app.sees('Holds 4 cloud tracks');
+        await app.sees(/^\d to delete in Music/);
         await shot('14-summary');
         await app.tap('Done');
 

@@ -34,19 +34,19 @@ for (const theme of ['dark', 'light']) {
             { libraryId: 'A1', whole: true },
         );
         await searchAndFilter(app);
-        await app.page.getByText('Search finished').waitFor({ state: 'hidden' });
+        await app.page.getByText('Import finished').waitFor({ state: 'hidden' });
         await shot('40-review');
         assert.ok((await wholeGroupsInView(app)) >= 2, 'two whole groups are in view on arrival');
         await scrollBy(app, (await headingsInView(app))[0].y);
         assert.equal(await wholeGroupsInView(app), 3);
 
         await app.tap('Purge');
-        await app.sees('Nothing has changed in Music yet');
+        await app.sees('You delete these in Music afterwards');
         await shot('41-confirm');
         await app.tap('Confirm');
-        await app.control(/^To delete in Music/).waitFor();
+        await app.sees('2 to delete in Music');
         await shot('42-summary');
-        await app.tap(/^To delete in Music/);
+        await app.tap('Show steps');
         await app.sees('In Music it must show 2 songs');
         await shot('43-music');
         const folder = '/Users/sam/Music/Band/First';
@@ -77,7 +77,7 @@ for (const theme of ['dark', 'light']) {
         await shot('50-review');
         await app.tap('Purge');
         await app.flip('Also move local files to trash');
-        await app.sees('7.7 MB comes back when you empty the trash');
+        await app.sees('Emptying it frees 7.7 MB');
         await shot('51-confirm');
         await app.tap('Confirm');
         await app.control(/^Open the trash/).waitFor();
@@ -114,7 +114,7 @@ journey(
         await app.tap('Purge');
         await app.sees('Covers all groups (53), found respecting case.');
         await app.tap('Confirm');
-        const queued = Number(/Holds (\d+) cloud tracks/.exec(await app.page.getByText(/^Holds/).textContent())[1]);
+        const queued = parseInt(await app.page.getByText(/^\d+ to delete in Music/).textContent());
         assert.ok(queued > 0);
         await app.tap('Done');
         const lines = String(await app.downloaded(() => app.tap('Export')))

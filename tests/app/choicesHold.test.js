@@ -90,7 +90,6 @@ test.each([
     await app.tap('Most played');
     await app.tap('Apply');
     await app.sees('Your choice');
-    await app.tap('Purge');
-    await app.sees(/^1 track stays: your choice/);
+    await app.seesNo('Override manual keepers');
     expect([app.stars(), screen.queryByText('Goes')]).toEqual([stars, null]);
 });

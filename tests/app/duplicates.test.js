@@ -14,7 +14,7 @@ test('Run needs a criterion', async () => {
 test('a search of an empty library says that it is empty, and leads to the imports', async () => {
     await app.goTo('Duplicates');
     await app.search();
-    await app.sees('Search finished: the library is empty');
+    await app.sees('Your library is empty');
     await app.controls('Go to Library');
     await app.seesNo('No duplicates found');
     await app.tap('Go to Library');

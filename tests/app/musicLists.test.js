@@ -28,7 +28,7 @@ test('the copies that are not sure matches are named before the list is shared, 
     await app.seesNo('For cloud tracks:');
     await app.tap(/^Share "To delete"/);
     await app.sees('1 copy may be another recording');
-    await app.sees(/^Z.mp3: its length/);
+    await app.sees('1.0 s longer than the keeper');
     expect(phone.shared).toEqual([]);
     await app.tap('Share');
     expect(isOurPlaylistName((await app.lastShared()).name)).toBe(true);

@@ -109,7 +109,7 @@ test('every field of a track is stored', async () => {
     });
     expect(Object.keys(TRACK_DEFAULTS).filter((key) => track[key] === TRACK_DEFAULTS[key])).toEqual([]);
     const store = await openOnSqlite();
-    const deletion = { id: track.id, track, keeperId: 'k' };
+    const deletion = { id: track.id, track, keeperId: 'k', waivedDoubt: 'video' };
     await store.transaction({ put: { tracks: [track], musicDeletions: [deletion] } });
     expect([await store.query('tracks'), await store.query('musicDeletions')]).toEqual([[track], [deletion]]);
     await store.close();

@@ -23,7 +23,7 @@ beforeEach(async () => {
 
 test('with trash off, the confirm and the summary say that the space stays in use, and how to free it', async () => {
     await app.tap('Purge');
-    await app.sees('Off: no file is touched, so 97 KB stays in use');
+    await app.sees('Off: 97 KB stays in use');
     await app.tap('Confirm');
     await app.sees('No file was touched, so 97 KB still takes space.');
     await app.sees(/import the folder again and purge with trash on/);
@@ -51,7 +51,7 @@ test('progress counts only the files that have moved', async () => {
 test('a skipped group is named and explained, and the next confirm knows better', async () => {
     writeOnDisk(`${app.MUSIC}/a/Tide.mp3`, song('Tide').fill(0, 7000));
     await app.purge({ trash: true });
-    await app.sees(`1 group skipped: the keeper's file proved to be damaged ("Tide").`);
+    await app.sees(`1 group skipped: the keeper's file proved to be damaged ("Tide"). Purge again.`);
     await app.tap('Done');
     await app.sees(/^damaged/);
     await app.purge({ trash: true });
@@ -60,15 +60,15 @@ test('a skipped group is named and explained, and the next confirm knows better'
 
 test('Empty trash deletes what is safe, and asks separately about a last copy, which Dead Tracks points to', async () => {
     await app.purge({ trash: true });
-    await app.tap(/^97 KB comes back/);
+    await app.tap(/^Emptying it frees 97 KB/);
     await app.sees(/Music\/b\/Tide\.mp3/);
     fs.rmSync(onDisk(app.MUSIC, 'a/Tide.mp3'));
     await app.tap('Empty trash');
     await app.tap('Delete');
-    await app.sees('"Tide" may be the last copy');
-    await app.sees('Tide.mp3: no file in Library is sure to be the same recording');
+    await app.sees('1 file may be the last copy');
+    await app.sees('no file of this song is left in Library');
     await app.tap('Keep');
-    await app.sees(/Held: no file in Library/);
+    await app.sees(/Held: no file of this song/);
     await app.sees('1 file deleted, 49 KB freed');
     await app.tap('Back');
     await app.goTo('Dead Tracks');
