@@ -11,12 +11,19 @@ import { computerEntriesIn, countAmong, raised } from './sharedFiles';
  * Format 3 counted shared files last, and noted that it had got that far only for a whole export, whose entries bear
  * its Date. Formats 1 and 2 did not count aliases.
  */
-const mayBeUncounted = (catalog: Catalog, track: Track): boolean => {
-    const library = catalog.get('musicLibraries', track.libraryId);
-    if (library?.unfinished) return true;
-    if (!isFromOlderFormat(track)) return false;
-    return isPartialEntry(track) || track.exportedAt === 0 || track.exportedAt !== library?.exportedAt;
-};
+function* mayBeUncounted(catalog: Catalog): Steps<boolean> {
+    const libraries = catalog.all('musicLibraries');
+    if (libraries.some(({ unfinished }) => unfinished)) return true;
+    const countedDates = new Map<string | null, number | null>(
+        libraries.map(({ id, exportedAt }) => [id, exportedAt || null]),
+    );
+    let found = false;
+    yield* forEachInSteps(catalog.all('tracks'), (track) => {
+        if (!track.onComputer || !isFromOlderFormat(track)) return;
+        found ||= track.exportedAt !== countedDates.get(track.libraryId) || isPartialEntry(track);
+    });
+    return found;
+}
 
 /** The ids of the listed copies whose file a remaining entry uses, or may use without the user having been asked. */
 function* wronglyListed(deletions: readonly MusicDeletion[], entries: readonly Track[]): Steps<string[]> {
@@ -35,10 +42,8 @@ function* wronglyListed(deletions: readonly MusicDeletion[], entries: readonly T
 }
 
 function* repairOf(catalog: Catalog): Steps<Change> {
+    if (!(yield* mayBeUncounted(catalog))) return {};
     const entries = yield* computerEntriesIn(catalog);
-    let isNeeded = false;
-    yield* forEachInSteps(entries, (track) => (isNeeded ||= mayBeUncounted(catalog, track)));
-    if (!isNeeded) return {};
     return {
         put: { tracks: yield* raised(entries, yield* countAmong(entries)) },
         delete: { musicDeletions: yield* wronglyListed(catalog.all('musicDeletions'), entries) },
