@@ -54,7 +54,6 @@ for (const theme of ['dark', 'light']) {
         await app.tap(/^Own file first/);
         await app.tap('Best capitalisation');
         await app.tap('Apply');
-        await app.page.getByText('Import finished').waitFor({ state: 'hidden' });
         await shot('10-duplicates');
         await app.tap('Show: All groups');
         await shot('11-views');

@@ -34,14 +34,13 @@ for (const theme of ['dark', 'light']) {
             { libraryId: 'A1', whole: true },
         );
         await searchAndFilter(app);
-        await app.page.getByText('Import finished').waitFor({ state: 'hidden' });
         await shot('40-review');
         assert.ok((await wholeGroupsInView(app)) >= 2, 'two whole groups are in view on arrival');
         await scrollBy(app, (await headingsInView(app))[0].y);
         assert.equal(await wholeGroupsInView(app), 3);
 
         await app.tap('Purge');
-        await app.sees('You delete these in Music afterwards');
+        await app.sees('Music is not changed');
         await shot('41-confirm');
         await app.tap('Confirm');
         await app.sees('2 to delete in Music');

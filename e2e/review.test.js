@@ -120,9 +120,10 @@ journey('a real export: cleaning up what case hides', { skip: !fs.existsSync(REA
     await app.tap('Close the review');
     await app.sees(/^3 of 56 groups/);
     await shot('real-case-kept');
+    // The third keeper has something that its better-spelled copy lacks.
     assert.deepEqual(
-        (await keptTitles(app)).filter((title) => /\w (Of|To|On) \w/.test(title)),
-        [],
+        (await keptTitles(app)).map((title) => / (of|to|on) /i.exec(title)[1]),
+        ['of', 'to', 'On'],
     );
     await app.tap('Purge');
     await app.tap('Confirm');

@@ -54,7 +54,7 @@ export const differenceText = (difference: Difference): string => {
     const gap = gapSeconds(difference);
     const length = gap !== 0 && `${Math.abs(gap).toFixed(1)} s ${gap < 0 ? 'shorter' : 'longer'}`;
     if (reason === 'otherLength' && length) return `${length} than the keeper`;
-    return dotted([(keeper && factOf(track, keeper, reason)) ?? IN_GENERAL[reason], length]);
+    return dotted([length, (keeper && factOf(track, keeper, reason)) ?? IN_GENERAL[reason]]);
 };
 
 /** Null for a sure match. */

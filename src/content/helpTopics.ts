@@ -59,7 +59,7 @@ export const HELP_TOPICS: HelpTopic[] = [
             ],
             [
                 'Acting on some groups',
-                'Choose Depends on case to see only the groups that the switch changes or leaves out, or Same either way for the rest. The text box finds a track that has every word you type. Put a name in quotes, as in "Queen", to match a whole title, artist or album. Purge and Export cover the groups shown, but never one that is left out.',
+                'Choose Depends on case to see only the groups that the switch changes or leaves out, or Same either way for the rest. The text box finds a track that has every word you type. Put a name in quotes, as in "Queen", to match a whole title, artist or album. Purge and Export cover the groups shown, but never one that is left out. What is shown lasts until the next search.',
             ],
             [
                 'Duration',
@@ -85,7 +85,7 @@ export const HELP_TOPICS: HelpTopic[] = [
             ],
             [
                 'Three more rules',
-                'Own file first prefers what you own to what is protected or from Apple Music, and then a file to a cloud track. Most used prefers the copy in more of your playlists in Music, then a rated or loved one, then the most played. Best capitalisation prefers the spelling of artist and album that the rest of your library uses, and then the most capitalised words.',
+                'Own file first prefers what you own to what is protected or from Apple Music, and then a file to a cloud track. Most used prefers the copy in more of your playlists in Music, then love, then stars, then plays. Best capitalisation prefers the spelling of artist and album that the rest of your library uses, and then English title case, as in The Taste of Ink.',
             ],
             [
                 'By hand',
@@ -93,7 +93,11 @@ export const HELP_TOPICS: HelpTopic[] = [
             ],
             [
                 'Goes or stays',
-                "Each other row says whether a purge would remove it. Keep too spares a copy, in later searches as well, until you tap Undo keep. Remove anyway waives the one reason shown, for this search and this keeper. In the purge's confirm, tap a counted line to see its groups, where Remove all anyway waives that reason for all of them.",
+                'Each other row says whether a purge would remove it. Keep too spares a copy beside the keeper, under any Filter and in later searches, until you tap Undo keep. Remove anyway waives the one reason shown, for this search and this keeper.',
+            ],
+            [
+                'Many groups at once',
+                "In the purge's confirm, tap a counted line to see its groups. Where the copies have something that their keepers lack, such as a playlist or the better spelling, Keep these instead makes them the keepers, if the old keeper would then go. That lasts for this search, or until you override manual keepers. Remove all anyway waives the line's reason instead.",
             ],
         ],
     },
@@ -107,11 +111,11 @@ export const HELP_TOPICS: HelpTopic[] = [
             ],
             [
                 'Equal tags are not proof',
-                'A copy stays if it may be another recording: another disc or track number, another version, a video, a voice memo, podcast or audiobook, or a title that names nothing, such as "Track 01". Files with the same bytes are exempt.',
+                'A copy stays if it may be another recording: another disc or track number, another version or ISRC, a video, a surround mix, a voice memo, podcast or audiobook, or a title that names nothing, such as "Track 01". Files with the same bytes are exempt.',
             ],
             [
                 'When the keeper is not enough',
-                'A copy also stays if the keeper is damaged, protected or from Apple Music, lacks its rating or its place in a playlist in Music, or is not a file in the same place: this device, or the same computer. A star waives none of this. Copies that stay are compared with each other, so each place ends with one.',
+                'A copy also stays if the keeper is damaged, protected or from Apple Music, has fewer stars, lacks its love or its place in a playlist in Music, or is not a file in the same place: this device, or the same computer. A star waives none of this. Copies that stay are compared with each other, so each place ends with one.',
             ],
             [
                 'Checked once more',
@@ -119,11 +123,15 @@ export const HELP_TOPICS: HelpTopic[] = [
             ],
             [
                 'Restoring',
-                'Open Settings > Trash. Restore brings back the record and the file, adding " (2)" to a name that is taken. Restore all does so for one purge.',
+                'Only a file in the trash can be restored. Open Settings > Trash. Restore brings back the record and the file, adding " (2)" to a name that is taken. Restore all does so for one purge.',
             ],
             [
                 'Freeing the space',
-                "Empty trash deletes each file that is a sure match for one that you keep: the same bytes, or the same title, artist and album, a length within a quarter of a second, and nothing else in doubt. After 30 days those are deleted for you. Any other file is held until you have seen the reason and said yes. The app can't hear, so two recordings whose tags and lengths all agree can still pass for copies. Uninstalling the app deletes its trash and its copies of chosen files.",
+                'Empty trash deletes each file that is a sure match for one that you keep. After 30 days those are deleted for you. Any other file is held until you have seen what differs and said yes. Uninstalling the app deletes its trash and its copies of chosen files.',
+            ],
+            [
+                'A sure match',
+                "It has the keeper's title, artist and album, a length within a quarter of a second, and nothing in doubt. Its audio is the keeper's too, unless another format or a clearly different bit rate explains why not. The app can't hear, so two recordings whose tags and lengths agree still pass for copies in different formats or at far different bit rates.",
             ],
         ],
     },

@@ -7,8 +7,8 @@ export const MUSIC_STEPS = numbered([
     'Back up your library and its files. In the settings of Music or iTunes, switch off "Copy files to Media folder".',
     'Send both playlists to the computer without renaming them, and choose File > Library > Import Playlist for each.',
     'Count the songs in "Keepers". If there are fewer than this app says, or one won\'t play, delete nothing.',
-    'Select all in "To delete", and choose Delete from Library. When Music asks about the files, choose Move to Trash: Keep Files frees no space.',
-    'Delete both playlists and their .m3u8 files. Imported again later, "To delete" could list a keeper.',
+    'Select all in "To delete", and choose Delete from Library. When Music asks about the files, choose Move to Trash (or Recycle Bin), not Keep Files.',
+    'Delete both playlists, and the two files that you sent. They are safe to use only once.',
     'Export the library again and import it here. Any copy that is still there comes back, for the next purge.',
 ]);
 

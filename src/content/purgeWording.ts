@@ -140,7 +140,7 @@ export const unfinishedLines = ({ going: planned }: PurgePlan, dealtWith: number
     ]);
 
 export const musicNote = ({ kinds: { computer = 0, cloud = 0 } }: Removed): string[] =>
-    countedLines([[computer + cloud, () => 'You delete these in Music afterwards, from a list.']]);
+    countedLines([[computer + cloud, () => 'Music is not changed: you get a list to delete there.']]);
 
 /** It reads right before a purge and after it. */
 export const originalsNote = ({ appCopies }: Removed): string[] =>

@@ -177,7 +177,9 @@ export const searchOutcome = ({ groupCount, caseSensitive }: Search, trackCount:
     trackCount === 0 ? 'the library is empty' : groupCountLine(groupCount, caseSensitive);
 
 /** What "Keep these instead" did. */
-export const preferenceOutcome = ({ changed, poorer }: PreferencePlan): string => {
-    if (changed === 0) return 'No keeper changed: each is starred, or has something that its copy lacks.';
-    return `${pluralize(changed, 'keeper')} changed${poorer > 0 ? `, ${formatCount(poorer)} to a copy of lower quality` : ''}`;
-};
+export const preferenceOutcome = ({ changed, poorer, unchanged }: PreferencePlan): string =>
+    `${pluralize(changed, 'keeper')} changed` +
+    (poorer > 0 ? `, ${formatCount(poorer)} to a copy of lower quality` : '') +
+    (unchanged > 0
+        ? `. ${pluralize(unchanged, 'keeper stays', 'keepers stay')}: picked by hand, or has something that the copy lacks`
+        : '');

@@ -57,7 +57,7 @@ test('a keeper that would not go stays the keeper', async () => {
     const buttons = await app.controls(/^(Keep these instead|Remove all anyway)$/);
     expect(buttons[0]).toHaveTextContent('Keep these instead');
     await app.tap('Keep these instead');
-    await app.sees(/^No keeper changed/);
+    await app.sees(/^0 keepers changed. 1 keeper stays/);
     await app.sees(/keeper by highest bit rate/);
 });
 

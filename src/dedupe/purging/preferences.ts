@@ -18,6 +18,8 @@ export interface PreferencePlan {
     /** How many keepers that changes, and how many of the new ones are poorer. */
     changed: number;
     poorer: number;
+    /** The groups with such a copy whose keeper is starred, or would not go. */
+    unchanged: number;
 }
 
 /** The line about poorer keepers counts the keepers, and every other the copies. */
@@ -60,5 +62,5 @@ export function* planPreference(results: SearchResults, topic: Topic): Steps<Pre
         changed++;
         if (isPoorer(copy, present)) poorer++;
     }
-    return { preferredIds: [...preferred], changed, poorer };
+    return { preferredIds: [...preferred], changed, poorer, unchanged: candidates.size - changed };
 }

@@ -23,6 +23,7 @@ export const runSearch = action(async ({ catalog, commands, searching }, options
     if (outcome?.state !== 'done' || !search) return;
     useGroupView.setState(ALL_GROUPS);
     goHome('Duplicates');
+    hideToast();
     notify(outcome, searchOutcome(search, catalog.all('tracks').length));
 });
 
