@@ -10,17 +10,21 @@ const isNear = (a: number, b: number): boolean => Math.abs(a - b) <= 1;
 
 /**
  * Scrolls to a row. The rows above it are measured over the next frames, which moves it, so it is followed until they
- * are, or until `stop`.
+ * are, or until `stop`. Only `reported`, the offset of the last scroll event, says where the list is: FlashList notes
+ * an offset before the view has moved, and Android, which scrolls before it mounts, stops at the list's old end.
  */
-const followRow = (list: FlashListRef<DupeRow>, { index, offset }: { index: number; offset: number }) => {
+const followRow = (
+    list: FlashListRef<DupeRow>,
+    { index, offset }: { index: number; offset: number },
+    reported: RefObject<number>,
+) => {
     const wanted = () => (index < 0 ? 0 : (list.getLayout(index)?.y ?? 0) + offset + list.getFirstItemOffset());
-    const visited = [list.getAbsoluteLastScrollOffset(), wanted()];
+    const visited = [reported.current, wanted()];
     let framesLeft = SETTLING_FRAMES;
     const follow = (): void => {
         if (framesLeft-- <= 0) return;
         visited.push(wanted());
-        if (!isNear(wanted(), list.getAbsoluteLastScrollOffset()))
-            list.scrollToOffset({ offset: wanted(), animated: false });
+        if (!isNear(wanted(), reported.current)) list.scrollToOffset({ offset: wanted(), animated: false });
         requestAnimationFrame(follow);
     };
     void list.scrollToIndex({ index, viewOffset: offset, animated: false });
@@ -58,7 +62,7 @@ export const useScrollAnchor = (
 
     useLayoutEffect(() => {
         if (!list.current || !anchor.current) return;
-        following.current = followRow(list.current, findAnchor(rows, anchor.current, placeOf));
+        following.current = followRow(list.current, findAnchor(rows, anchor.current, placeOf), lastOffset);
         return following.current.stop;
     }, [list, rows, placeOf]);
 
