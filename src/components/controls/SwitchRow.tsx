@@ -41,5 +41,6 @@ export const SwitchRow = ({ value, onChange, disabled, ...row }: SwitchRowProps)
 };
 
 const styles = StyleSheet.create({
-    control: { marginRight: 8, pointerEvents: Platform.OS === 'web' ? 'none' : 'auto' },
+    // A native switch would flip under any touch, even one that `DoubleTapGuard` holds back.
+    control: { marginRight: 8, pointerEvents: 'none' },
 });

@@ -1,6 +1,6 @@
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import { UNWATCHED } from '../../hooks/useTaps';
 import { TAP_SIZE, useAppTheme } from '../../theme/theme';
+import { REPEATABLE } from '../root/DoubleTapGuard';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
     onPress: () => unknown;
@@ -16,7 +16,7 @@ export const Touchable = ({ onPress, repeatable, style, ...props }: TouchablePro
         <Pressable
             role="button"
             onPress={() => onPress()}
-            {...(repeatable && UNWATCHED)}
+            {...(repeatable && REPEATABLE)}
             style={({ pressed }) => [
                 { minHeight: TAP_SIZE, minWidth: TAP_SIZE },
                 style,

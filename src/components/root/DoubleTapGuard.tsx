@@ -1,40 +1,40 @@
-import { useEffect, useState, type PropsWithChildren } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { UNWATCHED, useTaps } from '../../hooks/useTaps';
-import { TAP_SIZE } from '../../theme/theme';
-import type { Point } from '../../types/device';
+import { useRef, type PropsWithChildren } from 'react';
+import { StyleSheet, View, type GestureResponderEvent, type ViewProps } from 'react-native';
+import { isSameSpot, isSecondHalf, type Contact } from './doubleTap';
 
-const DOUBLE_TAP_MS = 450;
+/** The props of a view on which quick taps in a row all count. */
+export const REPEATABLE: ViewProps = { onTouchEnd: (event) => event.stopPropagation() };
 
-/**
- * Covers the spot of every tap inside it for a moment. A tap often brings something else under the finger, such as a new
- * page, the next row or what lay behind a card, and the second half of a double tap must not land on that.
- */
+const contactOf = ({ nativeEvent: { pageX, pageY, timestamp } }: GestureResponderEvent): Contact => ({
+    x: pageX,
+    y: pageY,
+    time: timestamp,
+});
+
+/** Keeps the second half of a double tap from every control inside it. */
 export const DoubleTapGuard = ({ children }: PropsWithChildren) => {
-    const [point, setPoint] = useState<Point | null>(null);
-    const { width } = useWindowDimensions();
-    useEffect(() => {
-        if (!point) return;
-        const timer = setTimeout(() => setPoint(null), DOUBLE_TAP_MS);
-        return () => clearTimeout(timer);
-    }, [point]);
+    const firstDown = useRef<Contact | null>(null);
+    const lastTap = useRef<Contact | null>(null);
+
+    const onDown = (event: GestureResponderEvent): boolean => {
+        const down = contactOf(event);
+        firstDown.current = isSecondHalf(down, lastTap.current) ? null : down;
+        // No view is offered the touch. Were this one to take it, the native lists inside it would not scroll.
+        if (!firstDown.current) event.stopPropagation();
+        return false;
+    };
+    const onUp = (event: GestureResponderEvent): void => {
+        const up = contactOf(event);
+        if (firstDown.current && isSameSpot(firstDown.current, up)) lastTap.current = up;
+    };
+
     return (
-        <View style={styles.fill} {...useTaps(setPoint)}>
+        <View style={styles.fill} onStartShouldSetResponderCapture={onDown} onTouchEnd={onUp}>
             {children}
-            {point && (
-                <View
-                    {...UNWATCHED}
-                    testID="double-tap-shield"
-                    collapsable={false}
-                    // Placed from the centre, since a right-to-left layout swaps `left` and `right`.
-                    style={[styles.shield, { top: point.y, transform: [{ translateX: point.x - width / 2 }] }]}
-                />
-            )}
         </View>
     );
 };
 
 const styles = StyleSheet.create({
-    fill: { flex: 1, overflow: 'hidden' },
-    shield: { position: 'absolute', alignSelf: 'center', width: TAP_SIZE, height: TAP_SIZE, marginTop: -TAP_SIZE / 2 },
+    fill: { flex: 1 },
 });
