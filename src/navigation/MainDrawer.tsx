@@ -1,6 +1,8 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
-import type { ComponentType } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useContext, type ComponentType, type PropsWithChildren } from 'react';
 import { Icon } from '../components/display/Icon';
+import { InFront } from '../hooks/useAnnouncement';
 import { DeadTracksPage } from '../screens/DeadTracksPage';
 import { DuplicatesPage } from '../screens/DuplicatesPage';
 import { HelpPage } from '../screens/HelpPage';
@@ -24,10 +26,17 @@ const PAGES: [name: keyof DrawerRoutes, title: string, icon: IconName, page: Com
     ['Help', 'Help', 'help-circle-outline', HelpPage],
 ];
 
+/** A page stays mounted once it has been opened, also behind another. */
+const DrawerPage = ({ children }: PropsWithChildren) => {
+    const isFocused = useIsFocused();
+    return <InFront value={useContext(InFront) && isFocused}>{children}</InFront>;
+};
+
 export const MainDrawer = () => {
     const { colors } = useAppTheme();
     return (
         <Drawer.Navigator
+            screenLayout={({ children }) => <DrawerPage>{children}</DrawerPage>}
             screenOptions={{
                 headerShown: false,
                 drawerType: 'front',

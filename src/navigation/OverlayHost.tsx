@@ -5,6 +5,7 @@ import { NameCard } from '../components/overlays/NameCard';
 import { OverlayLayer } from '../components/overlays/OverlayLayer';
 import { QuestionCard } from '../components/overlays/QuestionCard';
 import { ToastHost } from '../components/overlays/ToastHost';
+import { InFront } from '../hooks/useAnnouncement';
 import { useBackButton } from '../hooks/useBackButton';
 import { FilterSheet } from '../screens/FilterSheet';
 import { MusicListsSheet } from '../screens/MusicListsSheet';
@@ -54,7 +55,7 @@ export const OverlayHost = ({ children }: PropsWithChildren) => {
         <View style={styles.host}>
             {/* A plain view is flattened away until it is hidden, which would detach the native navigator each time. */}
             <View testID="pages" collapsable={false} style={styles.pages} aria-hidden={!!top}>
-                {children}
+                <InFront value={!top}>{children}</InFront>
             </View>
             {[...stack, ...closing]
                 .sort((a, b) => a.id - b.id)

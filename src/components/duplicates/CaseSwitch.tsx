@@ -1,8 +1,8 @@
-import { useEffect, useRef } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, Text } from 'react-native';
+import { Platform, StyleSheet, Text } from 'react-native';
 import { switchEffect } from '../../content/caseWording';
 import { caseSetting } from '../../content/searchWording';
 import { underSetting } from '../../dedupe/matching/findMatches';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { switchCase } from '../../store/actions/searching';
 import type { Matches } from '../../types/search';
 import { pluralize } from '../../utils/wording';
@@ -18,11 +18,7 @@ interface CaseSwitchProps {
 export const CaseSwitch = ({ caseSensitive, matches }: CaseSwitchProps) => {
     const count = matches ? `: ${pluralize(underSetting(matches, caseSensitive).groups.length, 'group')}` : '';
     const spoken = `Now ${caseSetting(caseSensitive)}${count}`;
-    const announced = useRef(caseSensitive);
-    useEffect(() => {
-        if (announced.current !== caseSensitive) AccessibilityInfo.announceForAccessibility(spoken);
-        announced.current = caseSensitive;
-    }, [caseSensitive, spoken]);
+    const announced = useAnnouncement(spoken, caseSensitive);
 
     return (
         <>
@@ -33,7 +29,7 @@ export const CaseSwitch = ({ caseSensitive, matches }: CaseSwitchProps) => {
                 onChange={switchCase}
             />
             {Platform.OS === 'web' && (
-                <Text aria-live="polite" style={styles.spokenOnly}>
+                <Text {...announced} style={styles.spokenOnly}>
                     {spoken}
                 </Text>
             )}

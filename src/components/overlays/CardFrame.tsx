@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { GUTTER, useAppTheme } from '../../theme/theme';
 import type { IconName } from '../../types/icons';
 import { IconTile } from '../display/IconTile';
@@ -21,12 +22,13 @@ interface CardFrameProps {
 /** The centred card of every confirm, message and progress. */
 export const CardFrame = ({ title, icon, destructive, sticky, onDismiss, buttons, children }: CardFrameProps) => {
     const { colors } = useAppTheme();
+    const announced = useAnnouncement(title);
     return (
         <Overlay title={title} sticky={sticky} onDismiss={onDismiss} surfaceStyle={styles.card}>
             <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
                 <View style={styles.heading}>
                     {icon && <IconTile icon={icon} size={56} color={destructive ? colors.destructive : undefined} />}
-                    <Text variant="titleLarge" role="heading" aria-live="polite" style={styles.title}>
+                    <Text variant="titleLarge" role="heading" {...announced} style={styles.title}>
                         {title}
                     </Text>
                 </View>

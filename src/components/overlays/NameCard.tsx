@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { TextInput } from 'react-native-paper';
 import type { NameRequest } from '../../store/overlays';
 import { restartKeyListening } from '../../store/shortcuts';
-import { Caption } from '../display/Caption';
+import { FieldError } from '../display/FieldError';
 import { CardFrame } from './CardFrame';
 import { PillButton } from '../controls/PillButton';
 
@@ -39,11 +39,7 @@ export const NameCard = ({ request, onSave, onDismiss }: NameCardProps) => {
                 onChangeText={setName}
                 onSubmitEditing={save}
             />
-            {tried && problem && (
-                <Caption warning role="alert">
-                    {problem}
-                </Caption>
-            )}
+            {tried && problem && <FieldError>{problem}</FieldError>}
         </CardFrame>
     );
 };

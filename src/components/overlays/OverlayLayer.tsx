@@ -1,5 +1,6 @@
 import { createContext, useEffect, useState, type ReactNode } from 'react';
 import { Animated, Easing, Platform, StyleSheet, View } from 'react-native';
+import { InFront } from '../../hooks/useAnnouncement';
 import { forgetOverlay } from '../../store/overlays';
 
 const ENTER = { toValue: 1, duration: 260, easing: Easing.out(Easing.cubic) };
@@ -34,7 +35,9 @@ export const OverlayLayer = ({ id, onTop, closing, children }: OverlayLayerProps
             {...(Platform.OS === 'web' && { inert: closing })}
             style={[StyleSheet.absoluteFill, closing && styles.closing]}
         >
-            <OverlayPresence value={presence}>{children}</OverlayPresence>
+            <OverlayPresence value={presence}>
+                <InFront value={onTop}>{children}</InFront>
+            </OverlayPresence>
         </View>
     );
 };

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { GUTTER } from '../../theme/theme';
 import { IconButton } from '../controls/IconButton';
 import { Overlay } from './Overlay';
@@ -14,10 +15,11 @@ interface SheetFrameProps {
 
 export const SheetFrame = ({ title, onClose, children }: SheetFrameProps) => {
     const { bottom } = useSafeAreaInsets();
+    const announced = useAnnouncement(title);
     return (
         <Overlay sheet title={title} onDismiss={onClose} surfaceStyle={styles.sheet}>
             <View style={styles.header}>
-                <Text variant="titleLarge" role="heading" aria-live="polite" numberOfLines={2} style={styles.title}>
+                <Text variant="titleLarge" role="heading" {...announced} numberOfLines={2} style={styles.title}>
                     {title}
                 </Text>
                 <IconButton icon="close" label="Close" onPress={onClose} />
