@@ -60,6 +60,7 @@ export const importExample = async (app) => {
 export const pickMadeUp = async (app, button, files) => {
     const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'picked-'));
     for (const [name, content] of Object.entries(files)) fs.writeFileSync(path.join(folder, name), content);
+    await app.page.getByText(/^Import finished/).waitFor({ state: 'detached' });
     await app.pick(
         button,
         Object.keys(files).map((name) => path.join(folder, name)),

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs';
-import { importTracks, journey, REAL_EXPORT, searchAndFilter } from './journey';
+import { mp3File } from '../tests/support/audioBytes';
+import { importTracks, journey, pickMadeUp, REAL_EXPORT, searchAndFilter } from './journey';
 import { headingsInView, scrollBy } from './dupeList';
 
 const importTitles = (app, titles) =>
@@ -149,3 +150,33 @@ journey('a covered Library renders no more rows, and keeps its place and its ord
     assert.equal(await rowInView(), before);
     assert.doesNotMatch(before, /^Song 299/);
 });
+
+journey(
+    'Library shows what an import puts at its top, unless it is scrolled away from there',
+    {},
+    async (app, shot) => {
+        const importSongs = async (titles, others) => {
+            for (const name of ['Import', 'Import audio files']) await app.tap(name);
+            const songs = titles.map((title) => [`${title}.mp3`, mp3File({ title })]);
+            await pickMadeUp(app, /^Chosen files/, { ...Object.fromEntries(songs), ...others });
+            await app.settled();
+        };
+        const topOf = async (name) => (await app.control(name).boundingBox()).y;
+        await importTitles(
+            app,
+            Array.from({ length: 40 }, (_, n) => `Song ${n}`),
+        );
+        for (const name of ['Sort', /^Import order/]) await app.tap(name);
+        await app.settled();
+        const top = await topOf(/^Song 39,/);
+
+        await importSongs(['Ebb', 'Flow'], { 'cover.jpg': 'no audio' });
+        await shot('library-after-import');
+        for (const name of [/^1 not imported/, /^Flow,/]) assert.ok((await topOf(name)) >= top, `${name} is in view`);
+
+        await jump(app, 1000);
+        const place = await topOf(/^Song 25,/);
+        await importSongs(['Neap', 'Spring', 'Slack']);
+        assert.ok(Math.abs((await topOf(/^Song 25,/)) - place) <= 2);
+    },
+);

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import fs from 'node:fs';
 import { mp3File } from '../tests/support/audioBytes';
 import { importTracks, journey, pickMadeUp, searchAndFilter } from './journey';
 
@@ -61,6 +62,27 @@ journey(
         assert.equal(await app.control('Remove Tide').count(), 6);
     },
 );
+
+journey('a double tap that the browser does not count acts once, and a switch flips twice', {}, async (app) => {
+    await importTracks(app, [{}, {}]);
+    const session = await app.page.context().newCDPSession(app.page);
+    /** The taps carry their own times, and each is a first click. */
+    const tapTwice = async (control) => {
+        await app.settled();
+        const { x, y, width, height } = await control.boundingBox();
+        const start = Date.now() / 1000;
+        for (const timestamp of [start, start + 0.15]) {
+            const at = { x: x + width / 2, y: y + height / 2, button: 'left', clickCount: 1, pointerType: 'pen' };
+            for (const type of ['mousePressed', 'mouseReleased'])
+                await session.send('Input.dispatchMouseEvent', { ...at, type, timestamp });
+        }
+        await app.settled();
+    };
+    await tapTwice(app.control('Get duplicates'));
+    await app.sees('Match on');
+    await tapTwice(app.control('Album', 'switch'));
+    assert.equal(await app.control('Album', 'switch').isChecked(), true);
+});
 
 /** What the sheet or card and its scrim did, frame by frame, from a tap until all was still. */
 const motionAfter = async (app, name) => {
@@ -129,6 +151,35 @@ journey('a held seek thumb stays under the finger while the track plays', {}, as
     assert.equal(await app.page.getByText('0:06 / 0:08').count(), 1);
     await app.page.mouse.up();
     await app.sees('0:07 / 0:08');
+});
+
+journey('the player stops past the end of a file that is cut off, and can go back', {}, async (app, shot) => {
+    const song = fs.readFileSync('tests/fixtures/audio-long/song.mp3');
+    await app.tap('Import audio files');
+    await pickMadeUp(app, /^Chosen files/, { 'song.mp3': song.subarray(0, song.length / 2) });
+    await app.tap(/^Tide, /);
+    await app.tap('Audition');
+    await app.control('Pause').waitFor();
+    await app.settled();
+    const { width } = await app.control('Seek', 'slider').boundingBox();
+    const seek = (part) => app.control('Seek', 'slider').click({ position: { x: width * part, y: 22 } });
+    await seek(0.9);
+    await app.control('Play').waitFor();
+    await shot('player-stopped');
+    await seek(0.2);
+    await app.sees('0:01 / 0:08');
+    await app.tap('Play');
+    await app.sees('0:02 / 0:08');
+});
+
+journey("Help sets Music's steps apart", {}, async (app, shot) => {
+    await app.goTo('Help');
+    await app.tap(/Music/);
+    await shot('help-steps');
+    const [first, second] = await Promise.all(
+        [/^1\. Back up/, /^2\. Send/].map((step) => app.page.getByText(step).boundingBox()),
+    );
+    assert.ok(second.y >= first.y + first.height + 8);
 });
 
 journey(

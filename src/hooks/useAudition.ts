@@ -23,6 +23,12 @@ export const useAudition = (track: Track) => {
             let started = false;
             // A load error arrives as a status, so the listener must be there before the file is.
             const listening = audio.addListener('playbackStatusUpdate', (next) => {
+                if (next.error && next.currentTime > 0) {
+                    // The file plays, but not here, as past the end of one that is cut off. A player that has failed
+                    // takes no seek until it is loaded again.
+                    audio.pause();
+                    return audio.replace({ uri: opened.uri });
+                }
                 setStatus(next);
                 if (next.error) setProblem('unplayable');
                 else if (next.isLoaded && !started) {

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Caption } from '../components/display/Caption';
 import { PageFrame } from '../components/display/PageFrame';
@@ -14,9 +14,19 @@ export const HelpTopicPage = ({ route }: PageProps<'HelpTopic'>) => {
                     <Text variant="titleMedium" role="heading">
                         {heading}
                     </Text>
-                    <Caption large>{text}</Caption>
+                    <View style={styles.paragraphs}>
+                        {text.split('\n').map((paragraph) => (
+                            <Caption large key={paragraph}>
+                                {paragraph}
+                            </Caption>
+                        ))}
+                    </View>
                 </View>
             ))}
         </PageFrame>
     );
 };
+
+const styles = StyleSheet.create({
+    paragraphs: { gap: 10 },
+});

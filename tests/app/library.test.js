@@ -52,6 +52,13 @@ test('numbers sort by their value, and the order lasts across a launch', async (
     await waitFor(() => expect(app.titles()).toEqual(titles));
 });
 
+test('a Library that is at its top shows the tracks that an import puts there', async () => {
+    await app.importTracks([{ title: 'Old' }]);
+    for (const name of ['Sort', /^Import order/]) await app.tap(name);
+    await app.importTracks(Array.from({ length: 60 }, (_, n) => ({ title: `New ${n}` })));
+    await waitFor(() => expect(app.titles()[0]).toBe('New 59'));
+});
+
 test('a sort by status puts like badges together', async () => {
     const kinds = [
         { status: 'dead', onComputer: true },
@@ -91,6 +98,17 @@ test('Delete asks first, and leaves no id in a group, a playlist or an intention
         ),
     );
     expect(going.filter((id) => everything.includes(id))).toEqual([]);
+});
+
+test('the question before one track is deleted names it', async () => {
+    await app.importTracks([{ title: 'Ebb', status: 'dead' }, {}]);
+    await app.select([/^Tide/]);
+    await app.tap('Delete');
+    await app.sees('Delete "Tide"?');
+    await app.tap('Cancel');
+    await app.goTo('Dead Tracks');
+    await app.tap('Delete Ebb');
+    await app.sees('Delete "Ebb"?');
 });
 
 test('untagged files are sorted by the names shown, whole', async () => {
@@ -207,9 +225,19 @@ describe('the player', () => {
         await app.tap('Play');
         expect(player.status.playing).toBe(true);
         await app.tap('Close');
-        await waitFor(() =>
-            expect([player.status.playing, player.removed, player.released]).toEqual([false, true, true]),
-        );
+        expect([player.status.playing, player.removed, player.released]).toEqual([false, true, true]);
+    });
+
+    test('stops past the end of a file that is cut off, and can go back', async () => {
+        phone.audioEndsAt = 60;
+        await app.tap('Audition');
+        await app.controls('Pause');
+        await app.fire(screen.getByLabelText('Seek'), 'slidingComplete', 100);
+        await app.controls('Play');
+        await app.fire(screen.getByLabelText('Seek'), 'slidingComplete', 30);
+        await app.tap('Play');
+        await app.sees('0:30 / 2:05');
+        expect(phone.players.map(({ status }) => status.playing)).toEqual([true]);
     });
 
     test.each([

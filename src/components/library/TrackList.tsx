@@ -5,7 +5,6 @@ import { useCursor } from '../../hooks/useCursor';
 import { openTrackInfo } from '../../store/actions/tracks';
 import type { IconName } from '../../types/icons';
 import type { Track } from '../../types/track';
-import { idOf } from '../../utils/ids';
 import { IconButton } from '../controls/IconButton';
 import { TrackRow } from './TrackRow';
 
@@ -64,6 +63,11 @@ const Line = memo(function Line({ track, position, rowAction, onToggle, onOpen, 
 });
 
 const itself = (track: Track): Track => track;
+/**
+ * When the rows change, FlashList follows the key of the first one in view. The top row's never moves, so a list that
+ * is at the top stays there, and shows what arrives.
+ */
+const keyOf = ({ id }: Track, position: number): string => (position === 0 ? 'top' : id);
 const keyWithPosition = ({ id }: Track, position: number): string => `${id}/${position}`;
 
 export const TrackList = ({
@@ -111,7 +115,7 @@ export const TrackList = ({
             ref={list}
             data={tracks}
             renderItem={renderItem}
-            keyExtractor={repeats ? keyWithPosition : idOf}
+            keyExtractor={repeats ? keyWithPosition : keyOf}
             ListHeaderComponent={header}
         />
     );

@@ -1,6 +1,6 @@
 import { passedOverLines } from '../../content/operationWording';
 import { countLeaving } from '../../dedupe/purging/pendingLists';
-import { isLost } from '../../dedupe/trackKinds';
+import { isLost, shownTitle } from '../../dedupe/trackKinds';
 import type { Catalog } from '../../services/catalog/catalog';
 import type { Track } from '../../types/track';
 import { idOf } from '../../utils/ids';
@@ -24,7 +24,10 @@ export const showInLibrary = ({ id }: Track): void => {
     useBrowsing.setState({ reveal: { trackId: id } });
 };
 
-const confirmDelete = (catalog: Catalog, ids: readonly string[], what: string, effect: string): Promise<boolean> => {
+/** One track is asked about by its title, and several as `counted`. */
+const confirmDelete = (catalog: Catalog, ids: readonly string[], counted: string, effect: string): Promise<boolean> => {
+    const only = ids.length === 1 && catalog.get('tracks', ids[0]);
+    const what = only ? `"${shownTitle(only)}"` : counted;
     const leaving = countLeaving(catalog.state.getState(), ids);
     const message =
         leaving > 0

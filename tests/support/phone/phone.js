@@ -36,6 +36,8 @@ export const resetPhone = () =>
         posted: [],
         notificationChannels: [],
         players: [],
+        /** The second past which a player finds no data, as in a file that is cut off. */
+        audioEndsAt: Infinity,
         /** Whether the screen is being kept on. */
         awake: false,
         awakeTags: new Set(),

@@ -75,6 +75,8 @@ export const keepAwake = {
 
 class Player {
     status = { isLoaded: false, playing: false, currentTime: 0, duration: 0, error: null };
+    /** Outlasts an error and a new source, as ExoPlayer's `playWhenReady` does. */
+    wantsToPlay = false;
     removed = false;
     released = false;
     requireAlive() {
@@ -93,20 +95,31 @@ class Player {
     replace({ uri }) {
         this.requireAlive();
         this.file = pathOfUri(uri);
+        this.status = { ...this.status, isLoaded: false, currentTime: 0, error: null };
         const playable = fs.statSync(this.file).size > 100;
-        setTimeout(() => this.report(playable ? { isLoaded: true, duration: 125 } : { error: 'Source error' }));
+        setTimeout(() =>
+            playable ? this.report({ isLoaded: true, duration: 125, playing: this.wantsToPlay }) : this.fail(),
+        );
+    }
+    /** From here it neither plays nor seeks, until it is given a source again. */
+    fail(fields) {
+        this.report({ ...fields, isLoaded: false, playing: false, error: 'Source error' });
     }
     play() {
         this.requireAlive();
-        this.report({ playing: true });
+        this.wantsToPlay = true;
+        if (!this.status.error) this.report({ playing: true });
     }
     pause() {
         this.requireAlive();
-        this.report({ playing: false });
+        this.wantsToPlay = false;
+        if (this.status.playing) this.report({ playing: false });
     }
     async seekTo(currentTime) {
         this.requireAlive();
-        this.report({ currentTime });
+        if (this.status.error) return;
+        if (currentTime > phone.audioEndsAt) this.fail({ currentTime });
+        else this.report({ currentTime });
     }
     /** Only takes the player off the module's list. It lives, and plays, on. */
     remove() {
