@@ -5,7 +5,10 @@ import { isOwnRoot, type FileRef } from '../../types/files';
 import { baseName } from '../../utils/wording';
 import { childOf, parentOf, uriOf } from './fileUris';
 
-/** iCloud swaps a file that it evicts, such as `Song.mp3`, for a placeholder named `.Song.mp3.icloud`. */
+/**
+ * On iOS 16, iCloud swaps a file that it evicts, such as `Song.mp3`, for a placeholder named `.Song.mp3.icloud`. Later
+ * systems leave a file with its name and size but no data, which expo-file-system can't tell from any other.
+ */
 const PLACEHOLDER = /^\.(.+)\.icloud$/s;
 
 const canBeEvicted = ({ root }: FileRef): boolean => Platform.OS === 'ios' && !isOwnRoot(root);
