@@ -5,13 +5,13 @@ const { projects } = require('./jest.config');
 
 module.exports = {
     mutate: [
-        'src/dedupe/judging/{verdicts,fates,risks,doubts,secondKeepers,keepers}.ts',
-        'src/dedupe/purging/{sureMatch,pendingLists}.ts',
+        'src/dedupe/judging/{verdicts,fates,risks,doubts,secondKeepers,keepers,waivers}.ts',
+        'src/dedupe/purging/{sureMatch,rivalCopies,pendingLists}.ts',
         'src/services/{purging,trash}/*.ts',
         'src/services/files/{fileChecks,fileRecords,fileUsers}.ts',
         'src/services/catalog/{recordRefresh,references,removal}.ts',
         'src/services/checks/deadCheck.ts',
-        'src/services/importing/{importExport,exportRecords,exportCautions,entryMatching,sharedFiles}.ts',
+        'src/services/importing/{importExport,exportRecords,safeguards,olderCounts,entryMatching,sharedFiles}.ts',
     ],
     // Texts are wording or names that the type check holds.
     mutator: { excludedMutations: ['StringLiteral'] },

@@ -2,7 +2,7 @@ import { tagsInDoubt } from '../dedupe/judging/doubts';
 import { isBlank, sameText } from '../dedupe/matching/matchText';
 import { haveSameLength, mismatchOf, type Purged } from '../dedupe/purging/sureMatch';
 import { fileNameOf, shownTitle } from '../dedupe/trackKinds';
-import type { HoldReason } from '../types/records';
+import type { HoldReason } from '../types/reasons';
 import type { Track } from '../types/track';
 import { STAY_REASONS } from './fateWording';
 import { bitRateOf, dotted, formatOf, recordingLabel } from './trackWording';

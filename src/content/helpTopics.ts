@@ -20,7 +20,7 @@ export const HELP_TOPICS: HelpTopic[] = [
             ],
             [
                 'A newer export',
-                'Known entries are brought up to date, and one that a newer export of the whole library no longer holds becomes lost. An export older than one already imported changes nothing.',
+                'Known entries are brought up to date, and one that a newer export of the whole library no longer holds becomes lost. An export older than one already imported changes nothing while any of that library remains here.',
             ],
             [
                 'A folder',

@@ -1,4 +1,5 @@
-import type { Collection, Folder, OperationName } from '../types/records';
+import { AppError } from '../types/errors';
+import type { Collection, Folder, Operation, OperationName } from '../types/records';
 
 /** What an operation is called, and how to finish one that a kill cut short. */
 export const OPERATION_WORDING: Record<OperationName, { name: string; toFinish: string }> = {
@@ -14,6 +15,14 @@ export const OPERATION_WORDING: Record<OperationName, { name: string; toFinish: 
     emptyTrash: { name: 'Empty trash', toFinish: 'Open Settings > Trash to finish it.' },
     restoreAll: { name: 'Restore', toFinish: 'Open Settings > Trash to finish it.' },
 };
+
+const ENDINGS: Partial<Record<Operation['state'], string>> = {
+    done: 'finished',
+    cancelled: 'cancelled',
+    failed: 'stopped',
+};
+
+export const endingOf = ({ id, state }: Operation): string => `${OPERATION_WORDING[id].name} ${ENDINGS[state]}`;
 
 export const passedOverLines = (unreachable: readonly Folder[]): string[] =>
     unreachable.map(({ name }) => `"${name}" can't be read, so its tracks were passed over.`);
@@ -33,6 +42,16 @@ const DAMAGED_RECORDS: Record<Collection, string> = {
     importFailures: 'a note of a failed import',
     unfinishedWork: 'a note of unfinished work',
 };
+
+export const START_AFRESH = 'Start afresh';
+
+export const launchFailure = (cause: string, inBrowser: boolean): AppError =>
+    new AppError(
+        "The library couldn't be opened",
+        `${inBrowser ? 'If the app is open in another tab, close that tab and reload this one. ' : ''}Nothing was changed. (${cause})`,
+    );
+
+export const DAMAGED_RECORDS_TITLE = 'Some stored data was damaged';
 
 export const damagedRecordsMessage = (collections: Iterable<Collection>): string =>
     `Dropped: ${Array.from(collections, (name) => DAMAGED_RECORDS[name]).join('; ')}. The rest of the library is as it was.`;

@@ -117,6 +117,9 @@ export const coverage = (shownCount: number, groupCount: number): string =>
         ? `all groups (${formatCount(groupCount)})`
         : `the ${pluralize(shownCount, 'group')} shown, of ${formatCount(groupCount)}`;
 
+export const exportedLine = (shownCount: number, groupCount: number): string =>
+    `Export covers ${coverage(shownCount, groupCount)}`;
+
 /** What a group's members have in common, as its first member spells it. */
 export const matchKeyOf = ({ members: [first], identicalFiles }: DupeGroup, criteria: readonly Criterion[]): string => {
     if (identicalFiles) return 'Identical files';

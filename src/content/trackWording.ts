@@ -19,6 +19,9 @@ export const SORT_LABELS: Record<SortField, string> = {
     status: 'Status',
 };
 
+export const directionNote = (descending: boolean): string =>
+    `${descending ? 'Descending' : 'Ascending'}. Tap to reverse.`;
+
 const FORMAT_LABELS: Partial<Record<AudioFormat, string>> = { vorbis: 'Vorbis', opus: 'Opus', other: '' };
 
 export const OWNERSHIP_LABELS: Record<Ownership, string> = {

@@ -1,5 +1,5 @@
 import type { WaiverPlan } from '../dedupe/judging/waivers';
-import type { Risk } from '../types/search';
+import type { Risk } from '../types/reasons';
 import { baseName, copies, formatCount, pluralize } from '../utils/wording';
 
 /** What "Remove anyway" puts at stake. Each reads right for one copy and for many. */

@@ -2,9 +2,9 @@ import type { IntentionalSet, Playlist } from '../types/records';
 import { memoizeWeakly } from '../utils/collections';
 
 /** The tracks that an intentional set protects. */
-export const markedIds = (sets: readonly IntentionalSet[], waivedSetIds: readonly string[] = []): Set<string> => {
-    const waived = new Set(waivedSetIds);
-    return new Set(sets.flatMap((set) => (waived.has(set.id) ? [] : set.trackIds)));
+export const markedIds = (sets: readonly IntentionalSet[], unskippedSetIds: readonly string[] = []): Set<string> => {
+    const unskipped = new Set(unskippedSetIds);
+    return new Set(sets.flatMap((set) => (unskipped.has(set.id) ? [] : set.trackIds)));
 };
 
 /** The tracks that are in a cloud purge playlist. */

@@ -4,7 +4,15 @@ import { useCatalog } from '../store/session';
 import type { Search } from '../types/search';
 
 /** The verdicts on a search's groups, as the confirm, the exports and the purge would reach them now. */
-export const useJudge = ({ picks, preferredIds, rules, criteria, keptIds, waivers, waivedSetIds }: Search): Judge => {
+export const useJudge = ({
+    picks,
+    preferredIds,
+    rules,
+    criteria,
+    keptIds,
+    waivers,
+    unskippedSetIds,
+}: Search): Judge => {
     const tracks = useCatalog((state) => state.tracks);
     const playlists = useCatalog((state) => state.playlists);
     const intentionalSets = useCatalog((state) => state.intentionalSets);
@@ -13,7 +21,7 @@ export const useJudge = ({ picks, preferredIds, rules, criteria, keptIds, waiver
     return useMemo(
         () =>
             createJudge(
-                { picks, preferredIds, rules, criteria, keptIds, waivers, waivedSetIds },
+                { picks, preferredIds, rules, criteria, keptIds, waivers, unskippedSetIds },
                 { tracks, playlists, intentionalSets, unreachableRootIds },
             ),
         [
@@ -23,7 +31,7 @@ export const useJudge = ({ picks, preferredIds, rules, criteria, keptIds, waiver
             criteria,
             keptIds,
             waivers,
-            waivedSetIds,
+            unskippedSetIds,
             tracks,
             playlists,
             intentionalSets,

@@ -17,7 +17,7 @@ import {
 import { queuedIds } from '../dedupe/marks';
 import { exportPurged } from '../store/actions/exporting';
 import { openMusicLists } from '../store/actions/purging';
-import { endingOf } from '../store/actions/running';
+import { endingOf } from '../content/operationWording';
 import type { FinishedPurge } from '../store/overlays';
 import { router } from '../store/router';
 import { useCatalog } from '../store/session';

@@ -13,6 +13,7 @@ import { forgetFolder, relinkFolder, type PickedFolder } from './editing/folders
 import { importChosenFiles, importFolder } from './importing/importAudio';
 import { importLibraryExport } from './importing/importExport';
 import { clearFailures, storeFailures } from './importing/importFailures';
+import { finishOlderCounts } from './importing/olderCounts';
 import { emptyTally, type ImportTally } from './importing/trackWriter';
 import { markIntentional, putIntentionalSet, unmarkIntentional } from './editing/intentional';
 import type { Job } from './operations/job';
@@ -172,6 +173,8 @@ export const createCommands = (
             if (search?.id !== plan.search.id || search.caseSensitive !== plan.search.caseSensitive) {
                 throw new AppError('The search changed', 'Nothing was purged.');
             }
+            // At launch a full disk may have stopped this.
+            await finishOlderCounts(catalog);
             await new PurgeRun(context, job, summary, plan).run(trashFiles);
         }),
         deleteTracks: operation('deleteTracks', newDeleteTally, deleteTracks),

@@ -87,7 +87,7 @@ export class Searching {
             preferredIds: [],
             waivers: {},
             rules: [],
-            waivedSetIds: options.skipIntentional ? [] : inputs.intentionalSets.map(idOf),
+            unskippedSetIds: options.skipIntentional ? [] : inputs.intentionalSets.map(idOf),
         };
         if (this.grouping) this.grouping.pacer.cancelled = true;
         this.grouping = { inputs, pacer: new Pacer(), finished: Promise.resolve() };

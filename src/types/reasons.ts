@@ -1,4 +1,57 @@
-import { RISKS } from './search';
+// The table of reasons in docs/architecture.md says which is asked when.
+
+/** Why two tracks with matching tags may still be different recordings. Identical bytes remove any doubt. */
+export const DOUBTS = [
+    'otherTrack',
+    'otherAdvisory',
+    'otherVersion',
+    'otherIsrc',
+    'video',
+    'surround',
+    'textCut',
+    'speech',
+    'unnamed',
+] as const;
+export type Doubt = (typeof DOUBTS)[number];
+
+/** What could be lost with a copy even if its keeper is the same recording. */
+const LOSSES = [
+    'otherPlace',
+    'keeperOnlyInApp',
+    'keeperDamaged',
+    'keeperNotOwned',
+    'inMusicPlaylist',
+    'rated',
+    'otherVolume',
+    'awaitsImport',
+] as const;
+
+/** Why a copy stays unless the user chooses "Remove anyway". */
+export const RISKS = [...LOSSES, ...DOUBTS] as const;
+export type Risk = (typeof RISKS)[number];
+
+/** Why the records of a copy and its keeper don't make them a sure match. */
+export const MISMATCHES = [
+    'keeperDamaged',
+    'otherSong',
+    'otherAlbum',
+    'otherLength',
+    'mayBeSilence',
+    ...DOUBTS,
+] as const;
+export type Mismatch = (typeof MISMATCHES)[number];
+
+/** Why a trashed file is held: it is never deleted without a question. */
+export const HOLD_REASONS = [
+    ...MISMATCHES,
+    'otherAudio',
+    'rivalCopy',
+    'poorerFile',
+    'keeperUnreadable',
+    'unreadable',
+    'noCopy',
+] as const;
+export type HoldReason = (typeof HOLD_REASONS)[number];
 
 /** Why a purge leaves a whole group alone. */
 const GROUP_BLOCKS = ['noKeeper', 'marked', 'keeperUnreachable'] as const;
@@ -39,3 +92,7 @@ export type Caution = (typeof CAUTIONS)[number];
 /** What one line of the confirm counts. */
 export const TOPICS = [...CAUTIONS, ...STAY_REASONS, 'queued'] as const;
 export type Topic = (typeof TOPICS)[number];
+
+/** Why a purge skipped a group when its turn came. */
+export type SkipReason =
+    'libraryChanged' | 'marked' | 'unfinishedMove' | 'keeperMissing' | 'keeperDamaged' | 'fileChanged' | 'unreadable';

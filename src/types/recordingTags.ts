@@ -1,4 +1,4 @@
-import type { Doubt } from './search';
+import type { Doubt } from './reasons';
 
 /** The tags that tell two recordings apart when their title, artist, album and length agree. */
 export interface RecordingTags {

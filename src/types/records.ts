@@ -1,6 +1,7 @@
 import type { ImportFailure } from './errors';
 import type { StoredView } from './groupView';
-import { MISMATCHES, type Doubt, type Search } from './search';
+import type { Doubt, HoldReason } from './reasons';
+import type { Search } from './search';
 import type { Track } from './track';
 
 export const MAX_PLAYLIST_NAME = 100;
@@ -16,7 +17,7 @@ export interface Playlist {
     /** For a cloud purge: by track id, the doubt that the user waived to queue it. */
     waivedDoubts: Readonly<Partial<Record<string, Doubt>>>;
     /** For a cloud purge: the intentional sets that its search ignored, which therefore don't release its tracks. */
-    waivedSetIds: readonly string[];
+    unskippedSetIds: readonly string[];
 }
 
 export interface IntentionalSet {
@@ -58,18 +59,6 @@ export interface Folder {
     name: string;
     uri: string;
 }
-
-/** Why a trashed file is held: it is never deleted without a question. */
-export const HOLD_REASONS = [
-    ...MISMATCHES,
-    'otherAudio',
-    'rivalCopy',
-    'poorerFile',
-    'keeperUnreadable',
-    'unreadable',
-    'noCopy',
-] as const;
-export type HoldReason = (typeof HOLD_REASONS)[number];
 
 export interface TrashEntry {
     /** Also the name of the file in the trash folder. */
@@ -113,6 +102,8 @@ export interface MusicLibrary {
     unfinished: boolean;
     /** The names of the owner's own playlists, by their ids in `Track.musicPlaylistIds`. */
     playlistNames: Readonly<Partial<Record<string, string>>>;
+    /** The Persistent IDs of the tracks whose cloud purge playlist was deleted, until an export shows what became of them. */
+    deletedCloudIds: readonly string[];
 }
 
 /** A removed track's id, with that of the keeper that takes its place, if any does. */

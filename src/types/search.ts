@@ -1,3 +1,4 @@
+import type { Risk } from './reasons';
 import type { Track } from './track';
 
 export const TEXT_FIELDS = ['title', 'artist', 'album'] as const;
@@ -59,47 +60,6 @@ export const DEFAULT_RULES: readonly FilterRule[] = [
     { position: 3, field: 'use', direction: 'max' },
 ];
 
-/** Why two tracks with matching tags may still be different recordings. Identical bytes remove any doubt. */
-export const DOUBTS = [
-    'otherTrack',
-    'otherAdvisory',
-    'otherVersion',
-    'otherIsrc',
-    'video',
-    'surround',
-    'textCut',
-    'speech',
-    'unnamed',
-] as const;
-export type Doubt = (typeof DOUBTS)[number];
-
-/** What could be lost with a copy even if its keeper is the same recording. */
-const LOSSES = [
-    'otherPlace',
-    'keeperOnlyInApp',
-    'keeperDamaged',
-    'keeperNotOwned',
-    'inMusicPlaylist',
-    'rated',
-    'otherVolume',
-    'awaitsImport',
-] as const;
-
-/** Why a copy stays unless the user chooses "Remove anyway". */
-export const RISKS = [...LOSSES, ...DOUBTS] as const;
-export type Risk = (typeof RISKS)[number];
-
-/** Why the records of a copy and its keeper don't make them a sure match. */
-export const MISMATCHES = [
-    'keeperDamaged',
-    'otherSong',
-    'otherAlbum',
-    'otherLength',
-    'mayBeSilence',
-    ...DOUBTS,
-] as const;
-export type Mismatch = (typeof MISMATCHES)[number];
-
 /** The risks that the user accepted for one copy, and the keeper beside which they were shown. */
 export interface Waiver {
     keeperId: string;
@@ -121,7 +81,7 @@ export interface Search extends SearchOptions {
     /** Empty until Filter is applied. */
     rules: readonly FilterRule[];
     /** The intentional sets that the user chose not to skip. A set made later still protects its tracks. */
-    waivedSetIds: readonly string[];
+    unskippedSetIds: readonly string[];
 }
 
 export interface DupeGroup {

@@ -52,14 +52,17 @@ const fromFormat1 = (track) => ({
 
 const ENTRY_SINCE_3 = { waivedDoubt: null, heldBesideId: null };
 
+const withSetsRenamed = ({ waivedSetIds, ...record }) => ({ ...record, unskippedSetIds: waivedSetIds });
+
 /** Adds what format 4 added to the records that are not tracks. */
-const sinceFormat3 = ({ trash, musicDeletions, playlists, removals, searches, ...unchanged }) => ({
+const sinceFormat3 = ({ trash, musicDeletions, playlists, removals, searches, musicLibraries, ...unchanged }) => ({
+    musicLibraries: musicLibraries.map((library) => ({ ...library, deletedCloudIds: [] })),
     ...unchanged,
     views: [],
-    searches: searches.map((search) => ({ ...search, preferredIds: [] })),
+    searches: searches.map((search) => ({ ...withSetsRenamed(search), preferredIds: [] })),
     trash: trash.map((entry) => ({ ...entry, ...ENTRY_SINCE_3 })),
     musicDeletions: musicDeletions.map((deletion) => ({ ...deletion, waivedDoubt: null })),
-    playlists: playlists.map((playlist) => ({ ...playlist, waivedDoubts: {} })),
+    playlists: playlists.map((playlist) => ({ ...withSetsRenamed(playlist), waivedDoubts: {} })),
     removals: removals.map((removal) => ({ ...removal, files: [] })),
 });
 

@@ -15,6 +15,7 @@ const SUITES = [
     'purging/sureMatch',
     'purging/staying',
     'purging/roundTrip',
+    'purging/interruptedImport',
 ];
 
 for (const suite of SUITES) describe(suite, () => void require(`../logic/${suite}.test.js`));

@@ -11,7 +11,7 @@ import { narrowGroups } from '../../store/groupView';
 import { useCatalog } from '../../store/session';
 import { GUTTER } from '../../theme/theme';
 import type { TopicScope } from '../../types/groupView';
-import { RISKS } from '../../types/search';
+import { RISKS } from '../../types/reasons';
 import { IconButton } from '../controls/IconButton';
 import { PillButton } from '../controls/PillButton';
 import { RowGroup } from '../display/RowGroup';

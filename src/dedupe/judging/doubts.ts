@@ -1,6 +1,6 @@
 import { splitExtension } from '../../formats/fileNames';
 import { RECORDING_TAGS, type NamedTag, type RecordingValue } from '../../types/recordingTags';
-import type { Doubt } from '../../types/search';
+import type { Doubt } from '../../types/reasons';
 import type { Track } from '../../types/track';
 import { memoize } from '../../utils/collections';
 import { caselessKey, sameText } from '../matching/matchText';

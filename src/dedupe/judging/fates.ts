@@ -1,5 +1,5 @@
-import type { StayReason } from '../../types/reasons';
-import { DOUBTS, type Risk, type Search } from '../../types/search';
+import { type StayReason, DOUBTS, type Risk } from '../../types/reasons';
+import type { Search } from '../../types/search';
 import type { Track } from '../../types/track';
 import { appendTo } from '../../utils/collections';
 import { forEachInSteps, runAtOnce, type Steps } from '../../utils/steps';

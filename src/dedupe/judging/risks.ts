@@ -1,5 +1,5 @@
 import { MUSIC_ROOT } from '../../types/files';
-import type { Risk } from '../../types/search';
+import type { Risk } from '../../types/reasons';
 import { isPartialEntry, type Track } from '../../types/track';
 import { doubtsAmong, doubtsBetween } from './doubts';
 import { haveSameDigest, isLost, isRated, ownershipRank } from '../trackKinds';

@@ -40,10 +40,10 @@ export interface JudgedLibrary {
  * purge all ask it, so they can't disagree.
  */
 export const createJudge = (
-    search: Pick<Search, 'picks' | 'preferredIds' | 'keptIds' | 'waivers' | 'rules' | 'criteria' | 'waivedSetIds'>,
+    search: Pick<Search, 'picks' | 'preferredIds' | 'keptIds' | 'waivers' | 'rules' | 'criteria' | 'unskippedSetIds'>,
     { tracks, playlists, intentionalSets, unreachableRootIds }: JudgedLibrary,
 ): Judge => {
-    const marked = markedIds(intentionalSets, search.waivedSetIds);
+    const marked = markedIds(intentionalSets, search.unskippedSetIds);
     const { chooseKeeper, inFilterOrder } = createRanking(search, queuedIds(playlists), tracks);
     const given: Circumstances = {
         queuedIds: queuedIds(playlists),

@@ -1,4 +1,5 @@
-import type { DupeGroup, Risk, Waiver } from '../../types/search';
+import type { Risk } from '../../types/reasons';
+import type { DupeGroup, Waiver } from '../../types/search';
 import type { Track } from '../../types/track';
 import { STEP_SIZE, type Steps } from '../../utils/steps';
 import { waivableRisk, type Fate } from './fates';

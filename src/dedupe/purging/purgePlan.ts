@@ -15,10 +15,6 @@ import { mismatchOf, type Purged } from './sureMatch';
 import { isLost, isPoorer, kindOf, type TrackKind } from '../trackKinds';
 import type { SearchResults, Verdict } from '../judging/verdicts';
 
-/** Why a purge skipped a group when its turn came. */
-export type SkipReason =
-    'libraryChanged' | 'marked' | 'unfinishedMove' | 'keeperMissing' | 'keeperDamaged' | 'fileChanged' | 'unreadable';
-
 export interface GroupPlan {
     group: DupeGroup;
     verdict: Verdict;

@@ -1,4 +1,4 @@
-import type { Doubt, Mismatch } from '../../types/search';
+import type { Doubt, Mismatch } from '../../types/reasons';
 import type { Track } from '../../types/track';
 import { doubtsBetween } from '../judging/doubts';
 import { caselessKey, isBlank, sameText } from '../matching/matchText';

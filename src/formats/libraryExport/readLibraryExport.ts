@@ -12,7 +12,7 @@ export interface LibraryExport {
     /** The export's Date in seconds since 1970. 0 if there is none or it is unreadable. */
     exportedAt: number;
     /** It has a Master playlist, so it holds the whole library and not one playlist. */
-    isWhole: boolean;
+    isEntireLibrary: boolean;
     /** Of the owner's own playlists, by id. */
     playlistNames: Record<string, string>;
     entries: ExportEntry[];
@@ -80,7 +80,7 @@ export const readLibraryExport = async (
     return {
         libraryId: deepCopy(trimmed(values.get('Library Persistent ID'))),
         exportedAt: Math.max(0, Math.floor((timestamp(values.get('Date')) || 0) / 1000)),
-        isWhole: playlists.hasMaster,
+        isEntireLibrary: playlists.hasMaster,
         playlistNames: Object.fromEntries(playlists.own.map(({ id, name }) => [id, name])),
         entries: tracks.entries,
         failures: tracks.failures,

@@ -80,8 +80,8 @@ class ReferenceUpdate {
     }
 
     /** Whether a track is starred, kept too or marked intentional. Format 1 made such a track its own keeper. */
-    private releasedFrom({ keeperIds, waivedSetIds }: Playlist): (id: string) => boolean {
-        const marked = markedIds(this.catalog.all('intentionalSets'), waivedSetIds);
+    private releasedFrom({ keeperIds, unskippedSetIds }: Playlist): (id: string) => boolean {
+        const marked = markedIds(this.catalog.all('intentionalSets'), unskippedSetIds);
         return (id) => this.sparedIds.has(id) || marked.has(id) || (keeperIds[id] ?? id) === id;
     }
 

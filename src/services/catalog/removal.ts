@@ -1,5 +1,5 @@
 import type { MusicDeletion, Replacement } from '../../types/records';
-import type { Doubt } from '../../types/search';
+import type { Doubt } from '../../types/reasons';
 import type { Change } from '../../types/storage';
 import type { Track } from '../../types/track';
 import { idOf, newId } from '../../utils/ids';

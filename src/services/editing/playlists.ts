@@ -38,7 +38,7 @@ export const newPlaylist = (name: string, trackIds: readonly string[]): Playlist
     createdAt: new Date().toISOString(),
     keeperIds: {},
     waivedDoubts: {},
-    waivedSetIds: [],
+    unskippedSetIds: [],
 });
 
 const edit = (catalog: Catalog, id: string, fields: (playlist: Playlist) => Partial<Playlist>): Promise<void> =>

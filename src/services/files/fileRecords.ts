@@ -9,23 +9,23 @@ import { isPartialEntry, TRACK_DEFAULTS, type FileTags, type Track } from '../..
 import { nullUnlessCancelled } from '../../utils/steps';
 import { refreshOf } from '../catalog/recordRefresh';
 import type { LibraryContext } from '../catalog/libraryContext';
-import { compareFiles, paced, uninterrupted, type OnBlock } from './reading';
+import { compareFiles, paced, uninterrupted, type OnChunk } from './reading';
 
 export type FileFacts = FileTags & { sizeBytes: number };
 
 export interface ReadOptions {
     /** Reads the file through for damage, and does not only sample it. */
     thorough?: boolean;
-    onBlock?: OnBlock;
+    onChunk?: OnChunk;
 }
 
 export const readFileFacts = (
     { files, tags }: LibraryContext,
     ref: FileRef,
-    { thorough = false, onBlock = uninterrupted() }: ReadOptions = {},
+    { thorough = false, onChunk = uninterrupted() }: ReadOptions = {},
 ): Promise<FileFacts> =>
     files.reading(ref, async (source) => ({
-        ...(await tags.read(paced(source, onBlock), { thorough })),
+        ...(await tags.read(paced(source, onChunk), { thorough })),
         sizeBytes: source.size,
     }));
 
@@ -68,7 +68,7 @@ export const rereadRecord = async (
 
 export type FileState = 'asRecorded' | 'missing' | 'damaged' | 'changed' | 'unreadable';
 
-/** Checks a track against its file, and stores whatever has changed. A cancel in `onBlock` passes through. */
+/** Checks a track against its file, and stores whatever has changed. A cancel in `onChunk` passes through. */
 export const verifyRecord = async (context: LibraryContext, track: Track, options: ReadOptions): Promise<FileState> => {
     const { catalog, files } = context;
     const ref = catalog.fileRefOf(track);
@@ -87,12 +87,12 @@ export const verifyDigests = async (
     context: LibraryContext,
     a: Track,
     b: Track,
-    onBlock: OnBlock,
+    onChunk: OnChunk,
 ): Promise<FileState> => {
     const { catalog, files } = context;
     const [first, second] = [catalog.fileRefOf(a), catalog.fileRefOf(b)];
     if (!haveSameDigest(a, b) || !first || !second) return 'asRecorded';
-    const likeness = await compareFiles(files, first, second, onBlock).catch(nullUnlessCancelled);
+    const likeness = await compareFiles(files, first, second, onChunk).catch(nullUnlessCancelled);
     if (likeness === null) return 'unreadable';
     if (likeness === 'all') return 'asRecorded';
     await catalog.commit(() => ({ put: { tracks: [a, b].map((track) => ({ ...track, digest: null })) } }));

@@ -63,13 +63,13 @@ export function* matchEntries(tracks: readonly Track[], { entries, libraryId }: 
 
 /** A record's `pathUsedBy` after the import. Only a whole export can show that its library no longer needs the path. */
 export const pathUsersAfter = (
-    { libraryId, isWhole }: ExportHeader,
+    { libraryId, isEntireLibrary }: ExportHeader,
     isNeeded: boolean,
     before: readonly string[] = TRACK_DEFAULTS.pathUsedBy,
 ): readonly string[] => {
     if (isNeeded === before.includes(libraryId)) return before;
     if (isNeeded) return [...before, libraryId];
-    return isWhole ? before.filter((id) => id !== libraryId) : before;
+    return isEntireLibrary ? before.filter((id) => id !== libraryId) : before;
 };
 
 /** For an entry that keeps its path. If its record passes to this export's library, the one that had it still needs the file. */

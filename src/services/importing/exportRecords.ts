@@ -5,10 +5,11 @@ import { withRecordingTags } from '../../types/recordingTags';
 import { TRACK_DEFAULTS, type Track } from '../../types/track';
 import type { TrackDraft } from './trackWriter';
 
-export type ExportHeader = Pick<LibraryExport, 'libraryId' | 'exportedAt' | 'isWhole'>;
+export type ExportHeader = Pick<LibraryExport, 'libraryId' | 'exportedAt' | 'isEntireLibrary'>;
 
 /** Whether the export shows all that a known library holds. */
-export const isComplete = ({ isWhole, libraryId }: ExportHeader): boolean => isWhole && libraryId !== '';
+export const isComplete = ({ isEntireLibrary, libraryId }: ExportHeader): boolean =>
+    isEntireLibrary && libraryId !== '';
 
 export const isOnComputer = ({ inCloud, location }: ExportEntry): boolean =>
     !inCloud && location !== null && !isInBin(location);
@@ -64,10 +65,10 @@ const isSameValue = (a: unknown, b: unknown): boolean =>
     a === b || (Array.isArray(a) && Array.isArray(b) && a.length === b.length && a.every((item, at) => item === b[at]));
 
 /** A known entry's record as the export has it, or `track` itself if nothing has changed. */
-export const refreshedFrom = (track: Track, draft: TrackDraft, { isWhole }: ExportHeader): Track => {
+export const refreshedFrom = (track: Track, draft: TrackDraft, { isEntireLibrary }: ExportHeader): Track => {
     const fields: Partial<Track> = { ...draft, dateAdded: draft.dateAdded ?? track.dateAdded };
     // A playlist's export says nothing of the other playlists.
-    if (!isWhole && track.musicPlaylistIds.length > 0) {
+    if (!isEntireLibrary && track.musicPlaylistIds.length > 0) {
         fields.musicPlaylistIds = [...new Set([...track.musicPlaylistIds, ...draft.musicPlaylistIds])];
     }
     const names = Object.keys(fields) as (keyof Track)[];

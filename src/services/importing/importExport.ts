@@ -14,7 +14,7 @@ import type { LibraryContext } from '../catalog/libraryContext';
 import { matchEntries, otherPathUsers, pathUsersAfter, type EntryMatches } from './entryMatching';
 import { draftOf, isComplete, isNewerThan, nowInSeconds, refreshedFrom, trustedDate } from './exportRecords';
 import { chosenFileIds, failedEntryIds, noteFailed, noteLibraryRead, noteTaken, takenEntryIds } from './importFailures';
-import { writeSafeguards } from './safeguards';
+import { settleDeletedCloud, writeSafeguards } from './safeguards';
 import { lowerCounts, raiseCounts, type CountsOf } from './sharedFiles';
 import { withBatchedInsert, type TrackDraft, type ImportTally } from './trackWriter';
 
@@ -108,7 +108,7 @@ export const importLibraryExport = async (
     });
     library.exportedAt = Math.min(library.exportedAt, nowInSeconds());
     const { libraryId: id, exportedAt } = library;
-    const unknown = { id, exportedAt: 0, unfinished: false, playlistNames: {} };
+    const unknown = { id, exportedAt: 0, unfinished: false, playlistNames: {}, deletedCloudIds: [] };
     const stored = catalog.get('musicLibraries', id) ?? unknown;
     const isOlder = exportedAt < trustedDate(stored);
     if (isOlder && holdsAnyOf(catalog, id)) {
@@ -126,8 +126,9 @@ export const importLibraryExport = async (
     const matches = await job.run(matchEntries(catalog.all('tracks'), library));
     const countsOf = await raiseCounts(catalog, job, library, matches);
     await writeSafeguards(context, job, tally, library, matches);
+    const deletedCloudIds = await job.run(settleDeletedCloud(earlier.deletedCloudIds, library, tally));
     const record = (fields: Partial<MusicLibrary>) =>
-        catalog.commit(() => ({ put: { musicLibraries: [{ ...earlier, ...fields }] } }));
+        catalog.commit(() => ({ put: { musicLibraries: [{ ...earlier, deletedCloudIds, ...fields }] } }));
     const playlistNames = { ...earlier.playlistNames, ...library.playlistNames };
     await record(isComplete(library) ? { playlistNames, exportedAt, unfinished: true } : { playlistNames });
     await addAndRefresh(context, job, tally, library, matches, countsOf);

@@ -61,6 +61,21 @@ function* findUnlisted(catalog: Catalog, library: LibraryExport, { known }: Entr
     return unlisted;
 }
 
+/** Counts what became of the cloud copies that were deleted here, and gives those of which the export shows nothing. */
+export function* settleDeletedCloud(
+    cloudIds: readonly string[],
+    library: LibraryExport,
+    tally: ImportTally,
+): Steps<string[]> {
+    if (cloudIds.length === 0) return [];
+    const unseen = new Set<string | null>(cloudIds);
+    yield* forEachInSteps(library.entries, ({ cloudId }) => (tally.returned += Number(unseen.delete(cloudId))));
+    const failedIds = failedIdsOf(library);
+    const unsettled = cloudIds.filter((id) => unseen.has(id) && (failedIds.has(id) || !isComplete(library)));
+    tally.gone += unseen.size - unsettled.length;
+    return unsettled;
+}
+
 /** Writes what makes a purge more careful. That comes first, so an import that is cut short errs on the safe side. */
 export const writeSafeguards = async (
     { catalog }: LibraryContext,

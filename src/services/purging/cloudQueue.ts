@@ -21,7 +21,7 @@ export interface CloudTally {
 export const queueCloudTracks = async (
     catalog: Catalog,
     queued: readonly Purged[],
-    waivedSetIds: readonly string[],
+    unskippedSetIds: readonly string[],
 ): Promise<string> => {
     const base = `Cloud purge ${format(new Date(), 'yyyy-MM-dd HH:mm')}`;
     const name = await freeName(base, (wanted) => playlistNameProblem(catalog, wanted) !== null);
@@ -35,7 +35,7 @@ export const queueCloudTracks = async (
         waivedDoubts: Object.fromEntries(
             queued.flatMap(({ track, waivedDoubt }) => (waivedDoubt ? [[track.id, waivedDoubt]] : [])),
         ),
-        waivedSetIds,
+        unskippedSetIds,
     };
     await catalog.commit(() => ({ put: { playlists: [playlist] } }));
     return name;
@@ -61,7 +61,7 @@ export const checkKeepers = async (context: LibraryContext, job: Job, keeperIds:
     job.begin('Checking keepers', files.length);
     for (const [index, keeper] of files.entries()) {
         await job.reportProgress(index);
-        await verifyRecord(context, keeper, { thorough: true, onBlock: () => job.checkpoint() });
+        await verifyRecord(context, keeper, { thorough: true, onChunk: () => job.checkpoint() });
     }
     await updateReferences(context);
 };
@@ -84,7 +84,14 @@ export const deleteCloudPlaylist = async (
             catalog,
             trackIds.map((trackId) => ({ id: trackId, keeperId: keeperIds[trackId] })),
         );
-        return { ...removal, delete: { ...removal.delete, playlists: [id] } };
+        const tracks = catalog.tracksOf(trackIds);
+        const musicLibraries = catalog.all('musicLibraries').map((library) => ({
+            ...library,
+            deletedCloudIds: library.deletedCloudIds.concat(
+                tracks.flatMap(({ libraryId, cloudId }) => (libraryId === library.id && cloudId) || []),
+            ),
+        }));
+        return { put: { ...removal.put, musicLibraries }, delete: { ...removal.delete, playlists: [id] } };
     });
     tally.removed = trackIds.length;
     tally.spared = asked.trackIds.length - trackIds.length;

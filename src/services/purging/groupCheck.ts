@@ -1,5 +1,6 @@
 import { markedIds, queuedIds } from '../../dedupe/marks';
-import type { GroupPlan, SkipReason } from '../../dedupe/purging/purgePlan';
+import type { SkipReason } from '../../types/reasons';
+import type { GroupPlan } from '../../dedupe/purging/purgePlan';
 import { verifyDigests, verifyRecord, type FileState } from '../files/fileRecords';
 import type { Job } from '../operations/job';
 import { unfinishedEntries } from '../trash/recoverTrash';
@@ -16,13 +17,13 @@ const KEEPER_PROBLEMS: Record<Exclude<FileState, 'asRecorded'>, SkipReason> = {
 export const groupChecker = (
     context: LibraryContext,
     job: Job,
-    waivedSetIds: readonly string[],
+    unskippedSetIds: readonly string[],
 ): ((plan: GroupPlan) => Promise<SkipReason | null>) => {
     const { catalog } = context;
-    const marked = markedIds(catalog.all('intentionalSets'), waivedSetIds);
+    const marked = markedIds(catalog.all('intentionalSets'), unskippedSetIds);
     const queued = queuedIds(catalog.all('playlists'));
     const unfinished = new Set(unfinishedEntries(catalog).map(({ track }) => track.id));
-    const onBlock = () => job.checkpoint();
+    const onChunk = () => job.checkpoint();
 
     return async ({ group: { members }, going }) => {
         // A record is replaced, never edited, so one that has changed is another object.
@@ -33,15 +34,15 @@ export const groupChecker = (
 
         for (const keeper of new Set(going.map((purged) => purged.keeper))) {
             if (keeper.status !== 'local') continue;
-            const state = await verifyRecord(context, keeper, { thorough: true, onBlock });
+            const state = await verifyRecord(context, keeper, { thorough: true, onChunk });
             if (state !== 'asRecorded') return KEEPER_PROBLEMS[state];
         }
         // Every file is read, even after one has failed, so that the next plan knows of them all.
         let reason: SkipReason | null = null;
         for (const { track, keeper } of going) {
             if (track.rootId === null) continue;
-            let state = await verifyRecord(context, track, { onBlock });
-            if (state === 'asRecorded') state = await verifyDigests(context, track, keeper, onBlock);
+            let state = await verifyRecord(context, track, { onChunk });
+            if (state === 'asRecorded') state = await verifyDigests(context, track, keeper, onChunk);
             if (state !== 'asRecorded') reason ??= state === 'unreadable' ? state : 'fileChanged';
         }
         return reason;

@@ -40,7 +40,7 @@ export class PurgeRun {
 
     async run(trashFiles: boolean): Promise<void> {
         await recoverTrash(this.context);
-        const whySkipped = groupChecker(this.context, this.job, this.plan.search.waivedSetIds);
+        const whySkipped = groupChecker(this.context, this.job, this.plan.search.unskippedSetIds);
         const passes = async (group: GroupPlan): Promise<boolean> => {
             const reason = await whySkipped(group);
             if (reason) this.summary.skipped.push({ group, reason });
@@ -161,7 +161,7 @@ export class PurgeRun {
         this.summary.cloudPlaylist = await queueCloudTracks(
             this.context.catalog,
             this.toQueue,
-            this.plan.search.waivedSetIds,
+            this.plan.search.unskippedSetIds,
         );
         for (const { track } of this.toQueue) this.count(track);
     }

@@ -1,10 +1,5 @@
-import {
-    noneRemoved,
-    type GroupPlan,
-    type PurgePlan,
-    type Removed,
-    type SkipReason,
-} from '../../dedupe/purging/purgePlan';
+import type { SkipReason } from '../../types/reasons';
+import { noneRemoved, type GroupPlan, type PurgePlan, type Removed } from '../../dedupe/purging/purgePlan';
 import type { Search } from '../../types/search';
 
 export interface PreparedPurge extends PurgePlan {

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import { CASE_SCOPES, type Narrowing, type StoredView } from '../../types/groupView';
-import { TOPICS } from '../../types/reasons';
-import { HOLD_REASONS, OPERATION_KINDS, type Collection, type OperationName, type Records } from '../../types/records';
-import { CRITERIA, DOUBTS, MAX_TOLERANCE_SEC, RISKS, RULE_FIELDS, type Risk } from '../../types/search';
+import { TOPICS, HOLD_REASONS, DOUBTS, RISKS, type Risk } from '../../types/reasons';
+import { OPERATION_KINDS, type Collection, type OperationName, type Records } from '../../types/records';
+import { CRITERIA, MAX_TOLERANCE_SEC, RULE_FIELDS } from '../../types/search';
 import { decodeTrack, encodeTrack, isInstant } from './trackRow';
 
 /** How a record is written as the JSON in its row. `decode` takes the rows of every format, and throws on damage. */
@@ -35,7 +35,7 @@ const SEARCH = {
     rules: v.array(
         v.object({ position: number, field: v.picklist(RULE_FIELDS), direction: v.picklist(['max', 'min']) }),
     ),
-    waivedSetIds: ids,
+    unskippedSetIds: ids,
 };
 
 /** In format 2, "Remove anyway" waived every risk that the app then knew. */
@@ -54,6 +54,14 @@ const RISKS_OF_FORMAT_2: Risk[] = [
 const waiversOf = (overrides: Record<string, string>) =>
     Object.fromEntries(
         Object.entries(overrides).map(([trackId, keeperId]) => [trackId, { keeperId, risks: RISKS_OF_FORMAT_2 }]),
+    );
+
+/** Up to format 3, `unskippedSetIds` was stored as `waivedSetIds`. */
+const withSetsRenamed = <T>(schema: v.GenericSchema<unknown, T>) =>
+    v.pipe(
+        v.looseObject({}),
+        v.transform(({ waivedSetIds, ...record }): unknown => ({ unskippedSetIds: waivedSetIds, ...record })),
+        schema,
     );
 
 const narrowing: v.GenericSchema<unknown, Narrowing> = v.object({
@@ -108,22 +116,24 @@ export const ROW_CODECS: { [C in Collection]: RowCodec<Records[C]> } = {
         ),
     },
     searches: asObject(
-        v.union([
-            v.object({
-                ...SEARCH,
-                keptIds: ids,
-                waivers: v.record(id, v.object({ keeperId: id, risks: v.array(v.picklist(RISKS)) })),
-            }),
-            // Format 2, and then format 1.
-            v.pipe(
-                v.object({ ...SEARCH, keptIds: ids, overrides: v.record(id, id) }),
-                v.transform(({ overrides, ...search }) => ({ ...search, waivers: waiversOf(overrides) })),
-            ),
-            v.pipe(
-                v.strictObject(SEARCH),
-                v.transform((search) => ({ ...search, keptIds: [], waivers: {} })),
-            ),
-        ]),
+        withSetsRenamed(
+            v.union([
+                v.object({
+                    ...SEARCH,
+                    keptIds: ids,
+                    waivers: v.record(id, v.object({ keeperId: id, risks: v.array(v.picklist(RISKS)) })),
+                }),
+                // Format 2, and then format 1.
+                v.pipe(
+                    v.object({ ...SEARCH, keptIds: ids, overrides: v.record(id, id) }),
+                    v.transform(({ overrides, ...search }) => ({ ...search, waivers: waiversOf(overrides) })),
+                ),
+                v.pipe(
+                    v.strictObject(SEARCH),
+                    v.transform((search) => ({ ...search, keptIds: [], waivers: {} })),
+                ),
+            ]),
+        ),
     ),
     views: asObject<StoredView>(
         v.intersect([v.object({ id: v.literal('current'), searchId: id }), narrowing]),
@@ -160,16 +170,18 @@ export const ROW_CODECS: { [C in Collection]: RowCodec<Records[C]> } = {
         (entry) => ({ ...entry, track: encodeTrack(entry.track) }),
     ),
     playlists: asObject(
-        v.object({
-            id,
-            name: text,
-            trackIds: ids,
-            kind: v.picklist(['user', 'cloudPurge']),
-            createdAt: instant,
-            keeperIds: v.record(id, id),
-            waivedDoubts: v.optional(v.record(id, v.picklist(DOUBTS)), {}),
-            waivedSetIds: ids,
-        }),
+        withSetsRenamed(
+            v.object({
+                id,
+                name: text,
+                trackIds: ids,
+                kind: v.picklist(['user', 'cloudPurge']),
+                createdAt: instant,
+                keeperIds: v.record(id, id),
+                waivedDoubts: v.optional(v.record(id, v.picklist(DOUBTS)), {}),
+                unskippedSetIds: ids,
+            }),
+        ),
     ),
     intentionalSets: asObject(v.object({ id, trackIds: ids, note: v.nullable(text) })),
     folders: asObject(v.object({ id, name: text, uri: text })),
@@ -183,6 +195,7 @@ export const ROW_CODECS: { [C in Collection]: RowCodec<Records[C]> } = {
             exportedAt: number,
             unfinished: v.optional(v.boolean(), false),
             playlistNames: v.optional(names, {}),
+            deletedCloudIds: v.optional(ids, []),
         }),
     ),
     importFailures: asObject(v.object({ id, name: text, cause: text })),

@@ -1,7 +1,8 @@
 import { doubtsAmong } from '../../dedupe/judging/doubts';
 import { areOtherEncodings, haveSameLength, mismatchBetween, songKey } from '../../dedupe/purging/sureMatch';
 import { isPoorer } from '../../dedupe/trackKinds';
-import type { HoldReason, TrashEntry } from '../../types/records';
+import type { HoldReason } from '../../types/reasons';
+import type { TrashEntry } from '../../types/records';
 import { isFromOlderFormat, type Track } from '../../types/track';
 import { appendTo, memoize } from '../../utils/collections';
 import { forEachInSteps, nullUnlessCancelled, type Pacer } from '../../utils/steps';
@@ -42,10 +43,10 @@ export class DeletionCheck {
         this.trashed = new TrashedFiles(context, pacer);
     }
 
-    private readonly onBlock = () => this.pacer.checkpoint();
+    private readonly onChunk = () => this.pacer.checkpoint();
 
     private readonly readThrough = memoize((file: Track) =>
-        verifyRecord(this.context, file, { thorough: true, onBlock: this.onBlock }),
+        verifyRecord(this.context, file, { thorough: true, onChunk: this.onChunk }),
     );
 
     /** Each file of a size is read once, however many entries have that size. */
@@ -53,7 +54,7 @@ export class DeletionCheck {
         const found = new Map<string, Track[]>();
         for (const file of await this.filesWith(size)) {
             const ref = this.context.catalog.fileRefOf(file);
-            const digest = ref && (await digestOf(this.context.files, ref, this.onBlock).catch(nullUnlessCancelled));
+            const digest = ref && (await digestOf(this.context.files, ref, this.onChunk).catch(nullUnlessCancelled));
             if (digest) appendTo(found, digest, file);
         }
         return found;
@@ -83,7 +84,7 @@ export class DeletionCheck {
             const copy = await this.trashed.open(entry);
             const state =
                 keeper?.status === 'local'
-                    ? await verifyRecord(this.context, keeper, { onBlock: this.onBlock })
+                    ? await verifyRecord(this.context, keeper, { onChunk: this.onChunk })
                     : 'missing';
             if (state === 'unreadable') return held('keeperUnreadable');
             const hasRival = (await this.withRivals(songKey(entry.track))).has(entry.id);
@@ -121,7 +122,7 @@ export class DeletionCheck {
     private async whyNoneInLibrary(copy: TrashedFile, hasRival: boolean): Promise<Hold | null> {
         const { track, ref } = copy;
         if ((await this.filesWith(track.sizeBytes)).length > 0) {
-            const digest = await digestOf(this.context.files, ref, this.onBlock);
+            const digest = await digestOf(this.context.files, ref, this.onChunk);
             const identical = (await this.byDigest(track.sizeBytes)).get(digest) ?? [];
             for (const { id } of identical.slice(0, MAX_COMPARED))
                 if (!(await this.whyNot(copy, id, { hasRival }))) return null;

@@ -31,7 +31,7 @@ export class TrashedFiles {
         private readonly pacer: Pacer,
     ) {}
 
-    private readonly onBlock = () => this.pacer.checkpoint();
+    private readonly onChunk = () => this.pacer.checkpoint();
 
     async open({ id, track: stored }: TrashEntry): Promise<TrashedFile> {
         const known = this.opened.get(id);
@@ -44,13 +44,13 @@ export class TrashedFiles {
     }
 
     private async compare(track: Track, ref: FileRef, file: Track): Promise<Likeness> {
-        const { context, onBlock } = this;
+        const { context, onChunk } = this;
         const fileRef = context.catalog.fileRefOf(file);
         if (!fileRef) return 'none';
-        if (file.sizeBytes === track.sizeBytes && (await compareFiles(context.files, fileRef, ref, onBlock)) === 'all')
+        if (file.sizeBytes === track.sizeBytes && (await compareFiles(context.files, fileRef, ref, onChunk)) === 'all')
             return 'bytes';
         const mayBeSame = file.format === track.format && !track.damaged && !file.damaged;
-        return mayBeSame && (await haveSameAudio(context, fileRef, ref, onBlock)) ? 'audio' : 'none';
+        return mayBeSame && (await haveSameAudio(context, fileRef, ref, onChunk)) ? 'audio' : 'none';
     }
 
     /**
@@ -58,7 +58,7 @@ export class TrashedFiles {
      * before any copy of the song is deleted and can no longer be compared.
      */
     readonly withRivals = memoize(async (song: string): Promise<Map<string, TrashedCopy>> => {
-        const { context, onBlock } = this;
+        const { context, onChunk } = this;
         const entries = (this.bySong ??= await this.indexSongs()).get(song) ?? [];
         const copies: (TrashedCopy & { id: string })[] = [];
         for (const entry of entries.length > 1 ? entries : []) {
@@ -70,7 +70,7 @@ export class TrashedFiles {
             // A keeper that can't be read is no reason to hold the copies of another.
             const likeness = keeper && keeperId ? await likenessTo(keeper).catch(nullUnlessCancelled) : null;
             const audio =
-                keeperId && likeness && likeness !== 'none' ? keeperId : await audioDigestOf(context, ref, onBlock);
+                keeperId && likeness && likeness !== 'none' ? keeperId : await audioDigestOf(context, ref, onChunk);
             copies.push({ id, track, keeperId, audio });
         }
         const opposed = copiesWithRivals(copies).filter(({ audio, keeperId }) => audio !== keeperId);

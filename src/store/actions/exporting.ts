@@ -1,6 +1,7 @@
 import type { Difference } from '../../content/differenceWording';
+import { FILE_MISSING, NO_SHARING } from '../../content/libraryWording';
 import { unsureQuestion } from '../../content/musicWording';
-import { coverage } from '../../content/searchWording';
+import { exportedLine } from '../../content/searchWording';
 import { mismatchOf } from '../../dedupe/purging/sureMatch';
 import { fileNameOf } from '../../dedupe/trackKinds';
 import { safeFileName } from '../../formats/fileNames';
@@ -17,8 +18,6 @@ import { useGroupView } from '../groupView';
 import type { FinishedPurge } from '../overlays';
 import { showToast } from '../toast';
 import { action, operate } from './running';
-
-const NO_SHARING = "Sharing isn't available on this device.";
 
 /** Excel reads a CSV as UTF-8 only if it starts with a byte order mark. */
 const FILE_TYPES = {
@@ -45,7 +44,7 @@ export const exportDuplicates = action(async ({ commands, searching }, format: L
     const view = useGroupView.getState();
     const results = await searching.results(view);
     if (results && (await shareList('Duplicates', format, () => commands.exportDuplicates(format, view)))) {
-        showToast(`Export covers ${coverage(results.groups.length, results.search.groupCount)}`);
+        showToast(exportedLine(results.groups.length, results.search.groupCount));
     }
 });
 
@@ -77,6 +76,6 @@ export const exportMusicPlaylist = action(async ({ catalog, commands }, libraryI
 
 export const showFile = action(async ({ catalog, files }, track: Track) => {
     const ref = catalog.fileRefOf(track);
-    if (!ref || (await files.sizeOf(ref)) === null) return showToast('File missing');
+    if (!ref || (await files.sizeOf(ref)) === null) return showToast(FILE_MISSING);
     if (!(await shareFile(safeFileName(fileNameOf(track)), ref))) showToast(NO_SHARING);
 });

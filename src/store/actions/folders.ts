@@ -1,3 +1,4 @@
+import { forgetQuestion } from '../../content/libraryWording';
 import { chooseFolder } from '../../services/device/pickers';
 import type { Folder } from '../../types/records';
 import { ask } from '../dialogs';
@@ -9,8 +10,5 @@ export const pickFolderAgain = action(async ({ commands }, folder: Folder) => {
 });
 
 export const forgetUnreachable = action(async ({ commands }, folder: Folder) => {
-    const message = 'Its tracks become lost. No file is deleted.';
-    if (await ask({ icon: 'folder-outline', title: `Forget "${folder.name}"?`, message, action: 'Forget' })) {
-        await commands.forgetFolder(folder.id);
-    }
+    if (await ask({ icon: 'folder-outline', ...forgetQuestion(folder) })) await commands.forgetFolder(folder.id);
 });

@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { damagedRecordsMessage } from '../../content/operationWording';
+import { DAMAGED_RECORDS_TITLE, damagedRecordsMessage, launchFailure } from '../../content/operationWording';
 import { deleteDeviceDatabase, openDeviceSql } from '../../services/device/database';
 import { deviceFiles } from '../../services/device/files';
 import { readSettings } from '../../services/device/settingsStorage';
@@ -19,12 +19,11 @@ import { hideToast } from '../toast';
 
 const inTurn = createQueue();
 
-const HINT = Platform.OS === 'web' ? 'If the app is open in another tab, close that tab and reload this one. ' : '';
-
 const showLaunchFailure = (error: unknown): void => {
     const isKnown = error instanceof AppError || isDiskFull(error);
-    const unknown = new AppError("The library couldn't be opened", `${HINT}Nothing was changed. (${messageOf(error)})`);
-    useSession.setState({ failure: isKnown ? toAppError(error) : unknown });
+    useSession.setState({
+        failure: isKnown ? toAppError(error) : launchFailure(messageOf(error), Platform.OS === 'web'),
+    });
 };
 
 const openOnDevice = async (): Promise<Engine> => {
@@ -43,8 +42,7 @@ export const openLibrary = (): Promise<void> =>
         useGroupView.setState(engine.searching.viewAtLaunch);
         useSession.setState({ engine, failure: null });
         const { damagedCollections, commands } = engine;
-        if (damagedCollections.size > 0)
-            inform('Some stored data was damaged', damagedRecordsMessage(damagedCollections));
+        if (damagedCollections.size > 0) inform(DAMAGED_RECORDS_TITLE, damagedRecordsMessage(damagedCollections));
         // The first screen doesn't wait for the checks.
         setTimeout(() => void commands.runLaunchChecks(), 0);
     }).catch(showLaunchFailure);

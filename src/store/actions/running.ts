@@ -1,4 +1,4 @@
-import { OPERATION_WORDING } from '../../content/operationWording';
+import { endingOf, START_AFRESH } from '../../content/operationWording';
 import { keepAwakeDuring } from '../../services/device/keepAwake';
 import {
     requestNotificationPermission,
@@ -19,7 +19,7 @@ import { startAfresh } from './launch';
 
 export const showFailure = (error: unknown): void => {
     const { title, message } = toAppError(error);
-    const offer = error instanceof LibraryDamaged ? 'Start afresh' : undefined;
+    const offer = error instanceof LibraryDamaged ? START_AFRESH : undefined;
     void ask({ icon: 'alert-circle-outline', title, message, action: offer }).then((yes) =>
         yes ? startAfresh() : undefined,
     );
@@ -50,14 +50,6 @@ export const operate = async <T extends Outcome>(start: () => Promise<T>): Promi
     if (result?.failure) showFailure(result.failure);
     return result;
 };
-
-const ENDINGS: Partial<Record<Operation['state'], string>> = {
-    done: 'finished',
-    cancelled: 'cancelled',
-    failed: 'stopped',
-};
-
-export const endingOf = ({ id, state }: Operation): string => `${OPERATION_WORDING[id].name} ${ENDINGS[state]}`;
 
 const toastEnding = (outcome: Operation, detail: string): void => showToast(`${endingOf(outcome)}:\n${detail}`);
 

@@ -1,4 +1,4 @@
-import { SORT_LABELS } from '../../content/trackWording';
+import { directionNote, SORT_LABELS } from '../../content/trackWording';
 import { choose } from '../dialogs';
 import type { SortField, TrackOrder } from '../../types/track';
 
@@ -12,7 +12,7 @@ export const chooseOrder = async (
         field,
         label: SORT_LABELS[field],
         current: field === order.field,
-        detail: field === order.field ? `${order.descending ? 'Descending' : 'Ascending'}. Tap to reverse.` : undefined,
+        detail: field === order.field ? directionNote(order.descending) : undefined,
     }));
     const chosen = await choose(title, choices);
     if (chosen) onChosen({ field: chosen.field, descending: chosen.current && !order.descending });

@@ -204,7 +204,7 @@ describe('the library and its playlists', () => {
         expect(await read(plist({ ...top, Date: '1970-01-02T00:00:00Z' }))).toMatchObject({
             libraryId: 'L1',
             exportedAt: 86_400,
-            isWhole: true,
+            isEntireLibrary: true,
             entries: [{ title: 'One', musicPlaylistIds: ['P1'] }],
         });
     });
@@ -213,7 +213,7 @@ describe('the library and its playlists', () => {
         'an export may have no id, readable date or Master playlist (%#)',
         async (top) => {
             const library = await read(plist({ Tracks, ...top }));
-            expect(library).toMatchObject({ libraryId: '', exportedAt: 0, isWhole: false });
+            expect(library).toMatchObject({ libraryId: '', exportedAt: 0, isEntireLibrary: false });
         },
     );
 
@@ -385,7 +385,7 @@ describe('any export', () => {
                 expected: {
                     libraryId: 'L1',
                     exportedAt: seconds,
-                    isWhole: whole,
+                    isEntireLibrary: whole,
                     playlistNames,
                     entries,
                     failures: [],

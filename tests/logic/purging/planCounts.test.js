@@ -19,7 +19,7 @@ const countedFor = (list, { marked = [], ...choices } = {}) => {
         rules: [],
         keptIds: [],
         waivers: {},
-        waivedSetIds: ['set'],
+        unskippedSetIds: ['set'],
         ...choices,
     };
     const library = {

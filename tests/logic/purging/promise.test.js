@@ -3,7 +3,8 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { mismatchOf } from '../../../src/dedupe/purging/sureMatch';
-import { CRITERIA, DEFAULT_RULES, DOUBTS } from '../../../src/types/search';
+import { DOUBTS } from '../../../src/types/reasons';
+import { CRITERIA, DEFAULT_RULES } from '../../../src/types/search';
 import { id3v2, join, mp3File, noise, opusFile } from '../../support/audioBytes';
 import { readDisk } from '../../support/savedLibrary';
 import { playStories, seldomMet } from '../../support/stories';

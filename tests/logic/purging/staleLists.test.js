@@ -159,3 +159,20 @@ test("Remove anyway for a keeper does not take the computer's other copy with it
     await library.purge();
     expect(listed(library)).toEqual(['C', 'D', 'Z', 'K']);
 });
+
+test('the next export says once what became of the cloud copies whose playlist was deleted here', async () => {
+    const library = await TestLibrary.with([]);
+    const importing = (ids, whole = true) =>
+        library.importExport(
+            [...ids].map((id) => cloud(id)),
+            { libraryId: 'L', whole },
+        );
+    await importing('KABC');
+    await library.search();
+    await library.purge();
+    await library.deletePlaylist(library.all('playlists')[0]);
+    await library.launch();
+    expect(await importing('KA', false)).toMatchObject({ returned: 1, gone: 0 });
+    expect(await importing('KAB')).toMatchObject({ returned: 1, gone: 1 });
+    expect(await importing('KAB')).toMatchObject({ returned: 0, gone: 0 });
+});
