@@ -47,6 +47,7 @@ export const HOLD_REASONS = [
     'otherAudio',
     'rivalCopy',
     'poorerFile',
+    'rated',
     'keeperUnreadable',
     'unreadable',
     'noCopy',

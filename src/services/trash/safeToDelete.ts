@@ -89,17 +89,18 @@ export class DeletionCheck {
             if (state === 'unreadable') return held('keeperUnreadable');
             const hasRival = (await this.withRivals(songKey(entry.track))).has(entry.id);
             if (!keeper || state === 'missing') return await this.whyNoneInLibrary(copy, hasRival);
-            // An older release also passed an entry on to the successor of a damaged keeper, which the user never chose for it.
-            return await this.whyNot(copy, keeper.id, { hasRival, mayBePoorer: !isFromOlderFormat(entry.track) });
+            // An older release read no stars, and passed an entry on to whatever took the place of a damaged keeper.
+            return await this.whyNot(copy, keeper.id, { hasRival, wasChosen: !isFromOlderFormat(entry.track) });
         } catch (error) {
             return nullUnlessCancelled(error) ?? held('unreadable');
         }
     }
 
+    /** `wasChosen`: the user gave the copy up for this file, knowing what it lacks. */
     private async whyNot(
         { track, likenessTo }: TrashedFile,
         fileId: string,
-        { hasRival = false, mayBePoorer = false },
+        { hasRival = false, wasChosen = false },
     ): Promise<Hold | null> {
         const file = this.context.catalog.get('tracks', fileId);
         if (file?.status !== 'local') return held('noCopy');
@@ -109,11 +110,12 @@ export class DeletionCheck {
         if (likeness === 'none') {
             if (!track.damaged && !areOtherEncodings(track, file)) return held('otherAudio', file);
             if (hasRival) return held('rivalCopy', file);
-            if (!mayBePoorer && isPoorer(file, track)) return held('poorerFile', file);
+            if (!wasChosen && isPoorer(file, track)) return held('poorerFile', file);
             const others = (await this.filesWith(songKey(track))).slice(0, MAX_COMPARED);
             const [doubt] = doubtsAmong([track, ...others.filter((one) => haveSameLength(one, track))])(track, file);
             if (doubt) return held(doubt, file);
         }
+        if (!wasChosen && track.stars > file.stars) return held('rated', file);
         const state = await this.readThrough(file);
         return state === 'asRecorded' ? null : held(state === 'damaged' ? 'keeperDamaged' : 'keeperUnreadable', file);
     }

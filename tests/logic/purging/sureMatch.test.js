@@ -269,6 +269,25 @@ describe('a trashed flac, with only a poor mp3 left', () => {
     });
 });
 
+describe('a file that format 3 trashed is read again', () => {
+    const RATED = make.join(make.id3v2(4, { POPM: make.join('a', [0, 255]) }), song());
+
+    test.each([
+        ['a plain copy', song({ kbps: 64 }), {}],
+        ['a rated copy', RATED, { 'b.mp3': 'rated' }],
+        ['a better copy', song({ kbps: 320 }), { 'b.mp3': 'poorerFile' }],
+    ])('and %s is held only if its keeper lacks something', async (_, copy, held) => {
+        const library = await TestLibrary.with({ 'a.mp3': song(), 'b.mp3': copy });
+        await library.search();
+        if (copy === RATED) await library.turnRound('b.mp3');
+        await library.purge();
+        const [entry] = library.all('trash');
+        const track = { ...entry.track, stars: 0, readByFormat: 3 };
+        await library.engine.catalog.commit(() => ({ put: { trash: [{ ...entry, track }] } }));
+        expect(await heldIn(library)).toEqual(held);
+    });
+});
+
 describe('a poorer encoding in the trash', () => {
     const POOR = song({ kbps: 64 });
     const JUNK = overwritten(song(), make.noise(170_000), 170_000);
