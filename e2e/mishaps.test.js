@@ -25,7 +25,7 @@ journey('the second half of a double tap does nothing, and Remove can be undone'
     assert.equal(await app.page.getByRole('dialog').count(), 0);
     await app.tap('Purge');
     await doubleTap(app, app.control('Confirm'));
-    await app.sees('Holds 3 cloud tracks');
+    await app.sees('3 to delete in Music');
     await app.page.keyboard.press('Escape');
     await app.goTo('Playlists');
     await app.tap(/^Cloud purge/);
