@@ -24,6 +24,13 @@ describe('the native projects that app.json gives', () => {
         expect(config._internal.modResults.ios.entitlements).toEqual({});
     });
 
+    test('start in a scene on iOS, without which a build by Xcode 27 stops at launch', () => {
+        const { UISceneConfigurations } = config._internal.modResults.ios.infoPlist.UIApplicationSceneManifest;
+        expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+            { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+        ]);
+    });
+
     test("keep only the Android permissions that are used, of their own and of the packages' manifests", async () => {
         const files = fs
             .readdirSync('node_modules')
