@@ -32,7 +32,7 @@ export const HELP_TOPICS: HelpTopic[] = [
             ],
             [
                 'On iPhone and iPad',
-                'Pick a folder in Files. iOS takes the access back when the app closes, so Library asks you to pick the folder again. Until then its tracks are safe from any purge. Songs inside the Music app can only come in through an export.',
+                'Pick a folder in Files. If it is in iCloud Drive, first hold it there and choose Keep Downloaded, or Download Now before iOS 18. iOS takes the access back when the app closes, so Library asks you to pick the folder again. Until then its tracks are safe from any purge. Songs inside the Music app can only come in through an export.',
             ],
             ['On Android', "Pick a folder under the phone's own storage or a memory card. The access lasts."],
             [

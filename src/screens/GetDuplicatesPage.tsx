@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Caption } from '../components/display/Caption';
+import { FieldError } from '../components/display/FieldError';
 import { CriteriaRows } from '../components/controls/CriteriaRows';
 import { IconButton } from '../components/controls/IconButton';
 import { OptionRow } from '../components/controls/OptionRow';
@@ -40,11 +40,7 @@ export const GetDuplicatesPage = ({ route }: PageProps<'GetDuplicates'>) => {
             <RowGroup heading="Match on">
                 <CriteriaRows criteria={criteria} onChange={(chosen) => change({ criteria: chosen })} />
             </RowGroup>
-            {criteria.length === 0 && (
-                <Caption warning role="alert">
-                    {NO_CRITERIA}
-                </Caption>
-            )}
+            {criteria.length === 0 && <FieldError>{NO_CRITERIA}</FieldError>}
             <RowGroup heading="How closely">
                 <SwitchRow
                     title="Case-sensitive"

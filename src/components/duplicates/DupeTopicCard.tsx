@@ -5,6 +5,7 @@ import { topicText } from '../../content/purgeWording';
 import { offersPreference } from '../../dedupe/purging/preferences';
 import { planPurge } from '../../dedupe/purging/purgePlan';
 import type { SearchResults } from '../../dedupe/judging/verdicts';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useInSteps } from '../../hooks/useInSteps';
 import { keepTheseInstead, removeAllAnyway } from '../../store/actions/reviewing';
 import { narrowGroups } from '../../store/groupView';
@@ -27,14 +28,16 @@ export const DupeTopicCard = ({ scope: { topic, within }, search, groups, judge 
         useCallback(() => planPurge({ search, groups, judge, library }), [search, groups, judge, library]),
     );
     const count = plan?.counted[topic]?.length ?? 0;
+    const text = plan && (count > 0 ? topicText(topic, count) : 'Nothing is left to review here.');
+    const announced = useAnnouncement(text);
     const risk = RISKS.find((one) => one === topic);
     const canPrefer = offersPreference(topic);
     return (
         <View style={styles.card}>
             <RowGroup>
                 <View style={styles.row}>
-                    <Text variant="bodyMedium" aria-live="polite" style={styles.text}>
-                        {count > 0 ? topicText(topic, count) : plan ? 'Nothing is left to review here.' : 'Counting'}
+                    <Text variant="bodyMedium" {...announced} style={styles.text}>
+                        {text ?? 'Counting'}
                     </Text>
                     <IconButton icon="close" label="Close the review" onPress={() => narrowGroups(within)} />
                 </View>
