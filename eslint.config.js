@@ -1,3 +1,5 @@
+const typescriptPlugin = require('@typescript-eslint/eslint-plugin');
+const typescriptParser = require('@typescript-eslint/parser');
 const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 
@@ -39,6 +41,28 @@ module.exports = [
             '@typescript-eslint/no-explicit-any': 'error',
             'import/no-cycle': ['error', { ignoreExternal: true }],
         },
+    },
+    {
+        rules: {
+            'import/order': [
+                'error',
+                {
+                    alphabetize: { order: 'asc', caseInsensitive: true },
+                    groups: [['builtin', 'external'], 'parent', 'sibling'],
+                },
+            ],
+        },
+    },
+    {
+        // Types are inferred for the tests too, where a missing `await` makes an assertion check nothing.
+        files: ['**/*.ts', '**/*.tsx', '{tests,e2e}/**/*.js'],
+        ignores: ['**/*.d.ts'],
+        languageOptions: {
+            parser: typescriptParser,
+            parserOptions: { project: './tsconfig.eslint.json', tsconfigRootDir: __dirname },
+        },
+        plugins: { '@typescript-eslint': typescriptPlugin },
+        rules: { '@typescript-eslint/no-floating-promises': 'error' },
     },
     {
         files: ['src/**'],

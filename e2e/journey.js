@@ -27,7 +27,7 @@ const poorControls = (page) =>
 
 /** A test on a fresh install, which fails on any console error or request that leaves localhost. */
 export const journey = (name, options, steps) =>
-    test(name, { skip: options.skip }, async () => {
+    void test(name, { skip: options.skip }, async () => {
         const theme = options.theme ?? 'dark';
         const app = await AppInBrowser.open(theme);
         /** Checks the screen's controls. With SHOTS=1, also saves a picture of it in shots/. */

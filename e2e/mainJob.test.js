@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import { mp3File } from '../tests/support/audioBytes';
-import { importTracks, journey, pickMadeUp, REAL_EXPORT, searchAndFilter } from './journey';
 import { headingsInView, scrollBy, wholeGroupsInView } from './dupeList';
+import { importTracks, journey, pickMadeUp, REAL_EXPORT, searchAndFilter } from './journey';
 
 const MAX_TAPS = 14;
 

@@ -4,9 +4,9 @@ import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
+import { byteSource } from '../../src/services/device/byteSource';
 import { chosenFile } from '../../src/services/device/chosenFile';
 import { nameIsTaken, requireOwnRoots } from '../../src/services/device/fileErrors';
-import { byteSource } from '../../src/services/device/byteSource';
 import { isOwnRoot, type ChosenFile, type FileAccess, type FileRef } from '../../src/types/files';
 
 const orNullIfMissing = (error: NodeJS.ErrnoException): null => {

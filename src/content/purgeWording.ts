@@ -1,6 +1,6 @@
-import type { SkipReason, Caution, GroupBlock, Topic } from '../types/reasons';
 import type { PurgePlan, Removed } from '../dedupe/purging/purgePlan';
 import { shownTitle } from '../dedupe/trackKinds';
+import type { SkipReason, Caution, GroupBlock, Topic } from '../types/reasons';
 import type { SearchOptions } from '../types/search';
 import type { Track } from '../types/track';
 import { appendTo } from '../utils/collections';

@@ -1,7 +1,7 @@
-import type { PreferencePlan } from '../dedupe/purging/preferences';
 import { underSetting } from '../dedupe/matching/findMatches';
-import { isLeftOut } from '../dedupe/views/groupView';
 import { normalizeText, sameText } from '../dedupe/matching/matchText';
+import type { PreferencePlan } from '../dedupe/purging/preferences';
+import { isLeftOut } from '../dedupe/views/groupView';
 import type { CaseScope } from '../types/groupView';
 import { MAX_TOLERANCE_SEC } from '../types/search';
 import type {

@@ -1,14 +1,14 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ButtonRow } from '../components/controls/ButtonRow';
+import { PillButton } from '../components/controls/PillButton';
 import { EmptyState } from '../components/display/EmptyState';
 import { NoteLines } from '../components/display/NoteLines';
 import { PageFrame } from '../components/display/PageFrame';
-import { PillButton } from '../components/controls/PillButton';
-import { ButtonRow } from '../components/controls/ButtonRow';
 import { TrackList, type RowAction } from '../components/library/TrackList';
 import { COMPUTER_EXPLAINED, LOST_EXPLAINED } from '../content/purgeWording';
-import { isLost } from '../dedupe/trackKinds';
 import { trashedCopyFinder } from '../dedupe/purging/trashedCopies';
+import { isLost } from '../dedupe/trackKinds';
 import { deleteDead, recheckFiles } from '../store/actions/tracks';
 import { useCatalog } from '../store/session';
 import { GUTTER } from '../theme/theme';

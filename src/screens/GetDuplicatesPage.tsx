@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { FieldError } from '../components/display/FieldError';
 import { CriteriaRows } from '../components/controls/CriteriaRows';
 import { IconButton } from '../components/controls/IconButton';
 import { OptionRow } from '../components/controls/OptionRow';
-import { PageFrame } from '../components/display/PageFrame';
 import { PillButton } from '../components/controls/PillButton';
-import { RowGroup } from '../components/display/RowGroup';
 import { SwitchRow } from '../components/controls/SwitchRow';
+import { FieldError } from '../components/display/FieldError';
+import { PageFrame } from '../components/display/PageFrame';
+import { RowGroup } from '../components/display/RowGroup';
 import { NO_CRITERIA } from '../content/searchWording';
 import { runSearch } from '../store/actions/searching';
 import { useSettings } from '../store/settings';

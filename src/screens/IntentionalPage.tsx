@@ -1,7 +1,7 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { EmptyState } from '../components/display/EmptyState';
-import { IntentionalRow } from '../components/library/IntentionalRow';
 import { PageFrame } from '../components/display/PageFrame';
+import { IntentionalRow } from '../components/library/IntentionalRow';
 import { useCatalog } from '../store/session';
 import type { IntentionalSet } from '../types/records';
 import { idOf } from '../utils/ids';

@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
-import { EmptyState } from '../components/display/EmptyState';
-import { IconButton } from '../components/controls/IconButton';
-import { LibraryAlerts } from '../components/library/LibraryAlerts';
-import { PageFrame } from '../components/display/PageFrame';
-import { PillButton } from '../components/controls/PillButton';
 import { ButtonRow } from '../components/controls/ButtonRow';
+import { IconButton } from '../components/controls/IconButton';
+import { PillButton } from '../components/controls/PillButton';
+import { EmptyState } from '../components/display/EmptyState';
+import { PageFrame } from '../components/display/PageFrame';
+import { LibraryAlerts } from '../components/library/LibraryAlerts';
 import { TrackList } from '../components/library/TrackList';
 import { IMPORT_ORDER, sortTracks } from '../dedupe/views/trackOrder';
 import { useBackButton } from '../hooks/useBackButton';

@@ -1,6 +1,6 @@
+import { OptionRow } from '../components/controls/OptionRow';
 import { Caption } from '../components/display/Caption';
 import { NoteLines } from '../components/display/NoteLines';
-import { OptionRow } from '../components/controls/OptionRow';
 import { RowGroup } from '../components/display/RowGroup';
 import { SheetFrame } from '../components/overlays/SheetFrame';
 import { CLOUD_STEPS, MUSIC_STEPS, NOT_TRIED_IN_MUSIC } from '../content/musicWording';

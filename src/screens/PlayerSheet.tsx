@@ -1,8 +1,8 @@
-import { Caption } from '../components/display/Caption';
 import { OptionRow, type OptionRowProps } from '../components/controls/OptionRow';
 import { PillButton } from '../components/controls/PillButton';
-import { RowGroup } from '../components/display/RowGroup';
 import { SeekBar } from '../components/controls/SeekBar';
+import { Caption } from '../components/display/Caption';
+import { RowGroup } from '../components/display/RowGroup';
 import { SheetFrame } from '../components/overlays/SheetFrame';
 import { bylineOf } from '../content/trackWording';
 import { kindOf, shownTitle } from '../dedupe/trackKinds';

@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
-import { EmptyState } from '../components/display/EmptyState';
+import { ButtonRow } from '../components/controls/ButtonRow';
 import { IconButton } from '../components/controls/IconButton';
+import { PillButton } from '../components/controls/PillButton';
+import { EmptyState } from '../components/display/EmptyState';
 import { NoteLines } from '../components/display/NoteLines';
 import { PageFrame } from '../components/display/PageFrame';
-import { PillButton } from '../components/controls/PillButton';
-import { ButtonRow } from '../components/controls/ButtonRow';
 import { TrackList, type RowAction } from '../components/library/TrackList';
 import { CLOUD_STEPS, NOT_TRIED_IN_MUSIC } from '../content/musicWording';
 import { useShortcuts } from '../hooks/useShortcuts';

@@ -1,8 +1,8 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { View } from 'react-native';
-import { EmptyState } from '../components/display/EmptyState';
 import { IconButton } from '../components/controls/IconButton';
 import { OPTION_LIST, OptionRow } from '../components/controls/OptionRow';
+import { EmptyState } from '../components/display/EmptyState';
 import { PageFrame } from '../components/display/PageFrame';
 import { useMusicLists } from '../hooks/useMusicLists';
 import { deleteOnePlaylist } from '../store/actions/playlists';

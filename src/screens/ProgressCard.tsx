@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
-import { Caption } from '../components/display/Caption';
-import { CardFrame } from '../components/overlays/CardFrame';
-import { CaseSwitch } from '../components/duplicates/CaseSwitch';
 import { PillButton } from '../components/controls/PillButton';
+import { Caption } from '../components/display/Caption';
 import { RowGroup } from '../components/display/RowGroup';
+import { CaseSwitch } from '../components/duplicates/CaseSwitch';
+import { CardFrame } from '../components/overlays/CardFrame';
 import type { Progress } from '../services/operations/job';
 import { useOperations, useSearchState } from '../store/session';
 import { formatBytes, formatCount } from '../utils/wording';

@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { PillButton } from '../components/controls/PillButton';
+import { SwitchRow } from '../components/controls/SwitchRow';
 import { Caption } from '../components/display/Caption';
-import { CardFrame } from '../components/overlays/CardFrame';
 import { FactRows } from '../components/display/FactRows';
 import { NoteLines } from '../components/display/NoteLines';
-import { PillButton } from '../components/controls/PillButton';
 import { RowGroup } from '../components/display/RowGroup';
-import { SwitchRow } from '../components/controls/SwitchRow';
 import { TopicRows } from '../components/duplicates/TopicRows';
+import { CardFrame } from '../components/overlays/CardFrame';
 import {
     criteriaWarnings,
     musicNote,

@@ -1,10 +1,11 @@
 import { useMemo } from 'react';
-import { CardFrame } from '../components/overlays/CardFrame';
-import { FactRows } from '../components/display/FactRows';
-import { NoteLines } from '../components/display/NoteLines';
 import { OptionRow } from '../components/controls/OptionRow';
 import { PillButton } from '../components/controls/PillButton';
+import { FactRows } from '../components/display/FactRows';
+import { NoteLines } from '../components/display/NoteLines';
 import { RowGroup } from '../components/display/RowGroup';
+import { CardFrame } from '../components/overlays/CardFrame';
+import { endingOf } from '../content/operationWording';
 import {
     stayLines,
     originalsNote,
@@ -17,7 +18,6 @@ import {
 import { queuedIds } from '../dedupe/marks';
 import { exportPurged } from '../store/actions/exporting';
 import { openMusicLists } from '../store/actions/purging';
-import { endingOf } from '../content/operationWording';
 import type { FinishedPurge } from '../store/overlays';
 import { router } from '../store/router';
 import { useCatalog } from '../store/session';

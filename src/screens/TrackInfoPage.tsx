@@ -1,8 +1,8 @@
-import { FactRows } from '../components/display/FactRows';
-import { IconButton } from '../components/controls/IconButton';
-import { PageFrame } from '../components/display/PageFrame';
-import { PillButton } from '../components/controls/PillButton';
 import { ButtonRow } from '../components/controls/ButtonRow';
+import { IconButton } from '../components/controls/IconButton';
+import { PillButton } from '../components/controls/PillButton';
+import { FactRows } from '../components/display/FactRows';
+import { PageFrame } from '../components/display/PageFrame';
 import {
     dayOf,
     editionOf,

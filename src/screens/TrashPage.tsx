@@ -1,9 +1,9 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { useMemo } from 'react';
+import { PillButton } from '../components/controls/PillButton';
 import { EmptyState } from '../components/display/EmptyState';
 import { NoteLines } from '../components/display/NoteLines';
 import { PageFrame } from '../components/display/PageFrame';
-import { PillButton } from '../components/controls/PillButton';
 import { PurgeHeading } from '../components/library/PurgeHeading';
 import { TrashRow, type TrashRowProps } from '../components/library/TrashRow';
 import { sizeOfDoubt } from '../content/differenceWording';

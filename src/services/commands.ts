@@ -6,21 +6,12 @@ import type { OperationName } from '../types/records';
 import type { DupeGroup, SearchOptions } from '../types/search';
 import type { Track } from '../types/track';
 import { Pacer } from '../utils/steps';
+import type { LibraryContext } from './catalog/libraryContext';
+import { deleteTracks } from './catalog/removal';
 import { checkFiles, deleteDeadTracks } from './checks/deadCheck';
-import { digestFiles } from './files/digests';
-import { checkFolders } from './files/fileChecks';
-import { forgetFolder, relinkFolder, type PickedFolder } from './editing/folders';
-import { importChosenFiles, importFolder } from './importing/importAudio';
-import { importLibraryExport } from './importing/importExport';
-import { clearFailures, storeFailures } from './importing/importFailures';
-import { finishOlderCounts } from './importing/olderCounts';
-import { emptyTally, type ImportTally } from './importing/trackWriter';
-import { markIntentional, putIntentionalSet, unmarkIntentional } from './editing/intentional';
-import type { Job } from './operations/job';
 import { checkLibrary } from './checks/launchChecks';
-import { duplicatesList, playlistList, purgedList, type ListFormat } from './lists/textLists';
-import { musicPlaylist } from './lists/musicLists';
-import type { Operations, Outcome } from './operations/operations';
+import { forgetFolder, relinkFolder, type PickedFolder } from './editing/folders';
+import { markIntentional, putIntentionalSet, unmarkIntentional } from './editing/intentional';
 import {
     createPlaylist,
     deleteUserPlaylist,
@@ -28,15 +19,24 @@ import {
     renamePlaylist,
     returnToPlaylist,
 } from './editing/playlists';
+import { digestFiles } from './files/digests';
+import { checkFolders } from './files/fileChecks';
+import { importChosenFiles, importFolder } from './importing/importAudio';
+import { importLibraryExport } from './importing/importExport';
+import { clearFailures, storeFailures } from './importing/importFailures';
+import { finishOlderCounts } from './importing/olderCounts';
+import { emptyTally, type ImportTally } from './importing/trackWriter';
+import { musicPlaylist } from './lists/musicLists';
+import { duplicatesList, playlistList, purgedList, type ListFormat } from './lists/textLists';
+import type { Job } from './operations/job';
+import type { Operations, Outcome } from './operations/operations';
 import { deleteCloudPlaylist, unqueue } from './purging/cloudQueue';
 import { PurgeRun } from './purging/purgeRun';
 import { emptySummary, type PreparedPurge } from './purging/purgeSummary';
-import { deleteTracks } from './catalog/removal';
 import type { Searching } from './searching';
 import { deleteEntries, emptyTrashTally } from './trash/emptyTrash';
 import { measureLeftoverCopies, recoverKeptCopies, trashLeftoverCopies } from './trash/strayFiles';
 import { restoreEntries } from './trash/trashRestore';
-import type { LibraryContext } from './catalog/libraryContext';
 
 /** How an operation ended, with what it did up to then. */
 export interface Result<T> extends Outcome {

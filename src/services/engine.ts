@@ -3,11 +3,11 @@ import type { FileAccess, TagReader } from '../types/files';
 import type { Collection } from '../types/records';
 import type { LibraryStore } from '../types/storage';
 import { Catalog } from './catalog/catalog';
+import type { LibraryContext } from './catalog/libraryContext';
+import { referenceUpdater } from './catalog/references';
 import { createCommands, type Commands } from './commands';
 import { Operations } from './operations/operations';
-import { referenceUpdater } from './catalog/references';
 import { Searching } from './searching';
-import type { LibraryContext } from './catalog/libraryContext';
 
 /** The whole app below its screens. The app, the report script, the benchmark and the tests all open one. */
 export interface Engine extends LibraryContext {

@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
-import { searchLibrary, underSetting } from '../dedupe/matching/findMatches';
-import { ALL_GROUPS, groupsInView, idsAmong, narrowingOf } from '../dedupe/views/groupView';
 import { togglePick } from '../dedupe/judging/keepers';
 import { createJudge, toggleKept, type SearchResults } from '../dedupe/judging/verdicts';
+import { searchLibrary, underSetting } from '../dedupe/matching/findMatches';
+import { ALL_GROUPS, groupsInView, idsAmong, narrowingOf } from '../dedupe/views/groupView';
 import type { AppError } from '../types/errors';
 import type { GroupView, Narrowing } from '../types/groupView';
 import type { DupeGroup, FilterRule, Matches, Search, SearchOptions, Waiver } from '../types/search';

@@ -49,6 +49,16 @@ test('a card that is leaving says nothing', async () => {
     expect(said()).toEqual(['Now respecting case: 0 groups']);
 });
 
+test('a review says its count', async () => {
+    await app.search();
+    await app.tap('Purge');
+    said();
+    await app.tap(/^1 group skipped/);
+    await app.controls('Close the review');
+    await app.seesNo('Counting');
+    expect(said()).toEqual([expect.stringMatching(/^1 group skipped/)]);
+});
+
 test('a page behind another keeps its news until it is in front', async () => {
     await app.search();
     await app.goTo('Library');

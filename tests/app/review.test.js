@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { exportXml } from '../../bench/exportXml';
 import { openedEngine } from '../../src/store/session';
 import { mp3File } from '../support/audioBytes';
 import { phone, writeOnDisk } from '../support/phone/phone';
 import * as app from '../support/renderedApp';
-import { exportXml } from '../../bench/exportXml';
 import { makeTracks } from '../support/tracks';
 
 const song = (fields) => mp3File({ title: 'Tide', artist: 'Band', album: 'First', ...fields });

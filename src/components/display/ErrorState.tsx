@@ -1,5 +1,5 @@
-import { EmptyState } from './EmptyState';
 import { PillButton } from '../controls/PillButton';
+import { EmptyState } from './EmptyState';
 
 interface ErrorStateProps {
     title: string;

@@ -7,8 +7,8 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useShortcuts } from '../../hooks/useShortcuts';
 import { openGetDuplicates } from '../../store/actions/searching';
 import { GUTTER, useAppTheme } from '../../theme/theme';
-import { Caption } from './Caption';
 import { IconButton } from '../controls/IconButton';
+import { Caption } from './Caption';
 
 const MAX_TEXT_SCALE = 1.4;
 

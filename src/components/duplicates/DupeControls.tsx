@@ -6,9 +6,9 @@ import { narrowGroups } from '../../store/groupView';
 import { GUTTER, TAP_SIZE, useAppTheme } from '../../theme/theme';
 import type { GroupView } from '../../types/groupView';
 import type { Matches } from '../../types/search';
-import { Icon } from '../display/Icon';
 import { SearchPill } from '../controls/SearchPill';
 import { Touchable } from '../controls/Touchable';
+import { Icon } from '../display/Icon';
 
 interface DupeControlsProps extends Pick<GroupView, 'scope' | 'text'> {
     matches: Matches;

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 import { fateControl } from '../../content/fateWording';
-import type { DupeRow } from '../../dedupe/views/dupeRows';
 import { waivableRisk, type Fate } from '../../dedupe/judging/fates';
 import { shownTitle } from '../../dedupe/trackKinds';
+import type { DupeRow } from '../../dedupe/views/dupeRows';
 import { removeAnyway } from '../../store/actions/reviewing';
 import { toggleKept } from '../../store/actions/searching';
 import { useAppTheme } from '../../theme/theme';

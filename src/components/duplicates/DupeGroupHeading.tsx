@@ -8,10 +8,10 @@ import { textFieldsOf } from '../../dedupe/matching/candidates';
 import { GUTTER, useAppTheme } from '../../theme/theme';
 import type { DupeGroup, Keeper, SearchOptions } from '../../types/search';
 import { pluralize } from '../../utils/wording';
-import { Caption } from '../display/Caption';
-import { HighlightedText } from './HighlightedText';
-import { Icon } from '../display/Icon';
 import { Touchable } from '../controls/Touchable';
+import { Caption } from '../display/Caption';
+import { Icon } from '../display/Icon';
+import { HighlightedText } from './HighlightedText';
 
 interface DupeGroupHeadingProps extends Pick<SearchOptions, 'criteria' | 'caseSensitive'> {
     group: DupeGroup;

@@ -1,9 +1,9 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Judge } from '../../dedupe/judging/verdicts';
 import type { DupeRow } from '../../dedupe/views/dupeRows';
 import { isLeftOut, placesIn } from '../../dedupe/views/groupView';
-import type { Judge } from '../../dedupe/judging/verdicts';
 import { useCursor } from '../../hooks/useCursor';
 import { useScrollAnchor } from '../../hooks/useScrollAnchor';
 import { openTrackInfo } from '../../store/actions/tracks';

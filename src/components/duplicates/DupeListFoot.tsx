@@ -8,10 +8,10 @@ import { goHome } from '../../store/router';
 import { useCatalog } from '../../store/session';
 import { GUTTER } from '../../theme/theme';
 import type { Matches, Search } from '../../types/search';
-import { Caption } from '../display/Caption';
-import { EmptyState } from '../display/EmptyState';
 import { OptionRow } from '../controls/OptionRow';
 import { PillButton } from '../controls/PillButton';
+import { Caption } from '../display/Caption';
+import { EmptyState } from '../display/EmptyState';
 import { RowGroup } from '../display/RowGroup';
 
 interface DupeListFootProps {

@@ -5,23 +5,23 @@ import { differingFacts } from '../../content/copyFacts';
 import { mismatchText } from '../../content/differenceWording';
 import { fateNote, fateReason } from '../../content/fateWording';
 import { accessibilityLabelOf, copyFactsOf, dayOf, dotted, shortLocationOf } from '../../content/trackWording';
+import { purgedBy, waivableRisk } from '../../dedupe/judging/fates';
+import type { Verdict } from '../../dedupe/judging/verdicts';
 import { textFieldsOf } from '../../dedupe/matching/candidates';
 import { aroundDifferences, caseRuns } from '../../dedupe/matching/caseDifferences';
-import type { DupeRow } from '../../dedupe/views/dupeRows';
-import { purgedBy, waivableRisk } from '../../dedupe/judging/fates';
 import { isWhole, shownTitle } from '../../dedupe/trackKinds';
-import type { Verdict } from '../../dedupe/judging/verdicts';
+import type { DupeRow } from '../../dedupe/views/dupeRows';
 import { useCatalog } from '../../store/session';
 import { useAppTheme } from '../../theme/theme';
 import type { Criterion } from '../../types/search';
 import type { Track } from '../../types/track';
 import { capitalised } from '../../utils/wording';
+import { Touchable } from '../controls/Touchable';
 import { Caption } from '../display/Caption';
+import { RowHighlight } from '../display/RowHighlight';
 import { DupeFateControl } from './DupeFateControl';
 import { DupeStar } from './DupeStar';
 import { HighlightedText } from './HighlightedText';
-import { RowHighlight } from '../display/RowHighlight';
-import { Touchable } from '../controls/Touchable';
 
 /** How many members a row is told apart from, besides the keeper. A group can be huge. */
 const MAX_COMPARED = 8;

@@ -1,13 +1,13 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { FATE_LABELS } from '../../content/fateWording';
-import type { DupeRow } from '../../dedupe/views/dupeRows';
 import type { Fate } from '../../dedupe/judging/fates';
 import { shownTitle } from '../../dedupe/trackKinds';
+import type { DupeRow } from '../../dedupe/views/dupeRows';
 import { togglePick } from '../../store/actions/searching';
 import { useAppTheme } from '../../theme/theme';
-import { Icon } from '../display/Icon';
 import { Touchable } from '../controls/Touchable';
+import { Icon } from '../display/Icon';
 
 /** Room for the longest word at the usual size of text. */
 const WORD_WIDTH = 48;

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { TOOLBAR_ITEMS } from '../../content/toolbarWording';
-import { useSettings } from '../../store/settings';
 import { goHome } from '../../store/router';
+import { useSettings } from '../../store/settings';
 import { useAppTheme } from '../../theme/theme';
 import type { ToolbarAction } from '../../types/settings';
-import { Icon } from '../display/Icon';
 import { OptionRow } from '../controls/OptionRow';
 import { Touchable } from '../controls/Touchable';
+import { Icon } from '../display/Icon';
 
 interface DupeToolbarProps {
     /** An action without a handler is disabled. */

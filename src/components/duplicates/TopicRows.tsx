@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import type { TopicLine } from '../../content/purgeWording';
+import { Touchable } from '../controls/Touchable';
 import { Caption } from '../display/Caption';
 import { Icon } from '../display/Icon';
 import { RowGroup } from '../display/RowGroup';
-import { Touchable } from '../controls/Touchable';
 
 interface TopicRowsProps {
     lines: TopicLine[];

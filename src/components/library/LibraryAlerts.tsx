@@ -7,10 +7,10 @@ import { router } from '../../store/router';
 import { useOperations, useCatalog } from '../../store/session';
 import { GUTTER } from '../../theme/theme';
 import { formatCount } from '../../utils/wording';
+import { ButtonRow } from '../controls/ButtonRow';
 import { IconButton } from '../controls/IconButton';
 import { OptionRow } from '../controls/OptionRow';
 import { PillButton } from '../controls/PillButton';
-import { ButtonRow } from '../controls/ButtonRow';
 import { RowGroup } from '../display/RowGroup';
 
 /** An operation that a kill cut short, what the last import couldn't take, and the folders that can't be read. */

@@ -4,8 +4,8 @@ import { momentOf, sizeOfEntries } from '../../content/trackWording';
 import { restoreEntries } from '../../store/actions/trash';
 import { GUTTER, useAppTheme } from '../../theme/theme';
 import type { TrashEntry } from '../../types/records';
-import { Caption } from '../display/Caption';
 import { PillButton } from '../controls/PillButton';
+import { Caption } from '../display/Caption';
 
 interface PurgeHeadingProps {
     entries: readonly TrashEntry[];

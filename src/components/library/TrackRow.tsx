@@ -7,12 +7,12 @@ import { isWhole, kindOf, shownTitle, type TrackKind } from '../../dedupe/trackK
 import { GUTTER, useAppTheme } from '../../theme/theme';
 import type { IconName } from '../../types/icons';
 import type { Track } from '../../types/track';
+import { Touchable } from '../controls/Touchable';
 import { Badge } from '../display/Badge';
 import { Caption } from '../display/Caption';
 import { Icon } from '../display/Icon';
 import { IconTile } from '../display/IconTile';
 import { RowHighlight } from '../display/RowHighlight';
-import { Touchable } from '../controls/Touchable';
 
 const KIND_ICONS: Record<TrackKind, IconName> = {
     local: 'musical-note',

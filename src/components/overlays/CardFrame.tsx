@@ -4,9 +4,9 @@ import { Text } from 'react-native-paper';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { GUTTER, useAppTheme } from '../../theme/theme';
 import type { IconName } from '../../types/icons';
+import { ButtonRow } from '../controls/ButtonRow';
 import { IconTile } from '../display/IconTile';
 import { Overlay } from './Overlay';
-import { ButtonRow } from '../controls/ButtonRow';
 
 interface CardFrameProps {
     title: string;

@@ -1,6 +1,6 @@
 import type { Choice } from '../../store/overlays';
-import { Icon } from '../display/Icon';
 import { OptionRow } from '../controls/OptionRow';
+import { Icon } from '../display/Icon';
 import { RowGroup } from '../display/RowGroup';
 import { SheetFrame } from './SheetFrame';
 

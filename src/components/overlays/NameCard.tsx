@@ -2,9 +2,9 @@ import { useEffect, useState } from 'react';
 import { TextInput } from 'react-native-paper';
 import type { NameRequest } from '../../store/overlays';
 import { restartKeyListening } from '../../store/shortcuts';
+import { PillButton } from '../controls/PillButton';
 import { FieldError } from '../display/FieldError';
 import { CardFrame } from './CardFrame';
-import { PillButton } from '../controls/PillButton';
 
 interface NameCardProps {
     request: NameRequest;

@@ -2,10 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import type { Question } from '../../store/overlays';
-import { Caption } from '../display/Caption';
-import { CardFrame } from './CardFrame';
 import { PillButton } from '../controls/PillButton';
+import { Caption } from '../display/Caption';
 import { RowGroup } from '../display/RowGroup';
+import { CardFrame } from './CardFrame';
 
 const ITEM_HEIGHT = 64;
 const MAX_LIST_HEIGHT = 340;

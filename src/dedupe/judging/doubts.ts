@@ -1,11 +1,11 @@
 import { splitExtension } from '../../formats/fileNames';
-import { RECORDING_TAGS, type NamedTag, type RecordingValue } from '../../types/recordingTags';
 import type { Doubt } from '../../types/reasons';
+import { RECORDING_TAGS, type NamedTag, type RecordingValue } from '../../types/recordingTags';
 import type { Track } from '../../types/track';
 import { memoize } from '../../utils/collections';
 import { caselessKey, sameText } from '../matching/matchText';
-import { isUnnamedTrack } from './standIns';
 import { fileNameOf } from '../trackKinds';
+import { isUnnamedTrack } from './standIns';
 
 const areEqual = (a: RecordingValue, b: RecordingValue): boolean =>
     a === b || (typeof a === 'string' && typeof b === 'string' && sameText(a, b));

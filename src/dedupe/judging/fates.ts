@@ -3,11 +3,11 @@ import type { Search } from '../../types/search';
 import type { Track } from '../../types/track';
 import { appendTo } from '../../utils/collections';
 import { forEachInSteps, runAtOnce, type Steps } from '../../utils/steps';
+import type { Purged } from '../purging/sureMatch';
+import { haveSameDigest, isLost } from '../trackKinds';
 import { aliasKey, pathKey } from './computerPaths';
 import { risksWithin } from './risks';
 import { secondKeeperFinder } from './secondKeepers';
-import type { Purged } from '../purging/sureMatch';
-import { haveSameDigest, isLost } from '../trackKinds';
 
 /** What a purge would do with one member, and what the control on its row offers. */
 export type Fate =

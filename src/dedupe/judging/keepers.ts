@@ -1,8 +1,8 @@
 import type { DupeGroup, FilterRule, Keeper, Search } from '../../types/search';
 import type { Track } from '../../types/track';
 import { forEachInSteps, sortInSteps, type Steps } from '../../utils/steps';
-import { capitalisationRanks } from './capitalisation';
 import { isLost, ownershipRank } from '../trackKinds';
+import { capitalisationRanks } from './capitalisation';
 
 /** One of the values that a rule compares, in turn. */
 type Rank = (track: Track, members: readonly Track[]) => number | string;

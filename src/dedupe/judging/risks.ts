@@ -1,8 +1,8 @@
 import { MUSIC_ROOT } from '../../types/files';
 import type { Risk } from '../../types/reasons';
 import { isPartialEntry, type Track } from '../../types/track';
-import { doubtsAmong, doubtsBetween } from './doubts';
 import { haveSameDigest, isLost, isRated, ownershipRank } from '../trackKinds';
+import { doubtsAmong, doubtsBetween } from './doubts';
 
 const isInSamePlace = (copy: Track, keeper: Track): boolean =>
     copy.status === 'local'

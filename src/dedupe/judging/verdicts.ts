@@ -4,10 +4,10 @@ import type { DupeGroup, Keeper, Search } from '../../types/search';
 import type { Track } from '../../types/track';
 import { memoizeWeakly, toggled } from '../../utils/collections';
 import { STEP_SIZE, type Steps } from '../../utils/steps';
+import { markedIds, queuedIds } from '../marks';
+import type { PendingLists } from '../purging/pendingLists';
 import { Fates, isDup, stays, type Circumstances, type Fate } from './fates';
 import { createRanking } from './keepers';
-import type { PendingLists } from '../purging/pendingLists';
-import { markedIds, queuedIds } from '../marks';
 
 export interface Verdict {
     keeper: Keeper;

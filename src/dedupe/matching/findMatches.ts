@@ -3,9 +3,9 @@ import type { ByCase, DupeGroup, Matches, SearchOptions } from '../../types/sear
 import type { Track } from '../../types/track';
 import { appendTo } from '../../utils/collections';
 import { forEachInSteps, sortInSteps, stage, STEP_SIZE, type Steps } from '../../utils/steps';
+import { markedIds } from '../marks';
 import { siftCandidates, textFieldsOf } from './candidates';
 import { linkCounterparts } from './caseEffects';
-import { markedIds } from '../marks';
 import { classifyByText, type TextClass } from './textClasses';
 
 const NO_GROUPS: readonly DupeGroup[] = [];

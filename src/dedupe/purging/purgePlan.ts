@@ -4,16 +4,16 @@ import type { DupeGroup } from '../../types/search';
 import type { Track } from '../../types/track';
 import { countIn, type Tally } from '../../utils/collections';
 import { STEP_SIZE, type Steps } from '../../utils/steps';
-import { textFieldsOf } from '../matching/candidates';
-import { fieldInOtherCase } from '../matching/caseEffects';
 import { spellingComparer } from '../judging/capitalisation';
 import { purgedBy } from '../judging/fates';
-import { sameText } from '../matching/matchText';
+import type { SearchResults, Verdict } from '../judging/verdicts';
 import { markedIds } from '../marks';
+import { textFieldsOf } from '../matching/candidates';
+import { fieldInOtherCase } from '../matching/caseEffects';
+import { sameText } from '../matching/matchText';
+import { isLost, isPoorer, kindOf, type TrackKind } from '../trackKinds';
 import { canFollow, listedByKeeper } from './pendingLists';
 import { mismatchOf, type Purged } from './sureMatch';
-import { isLost, isPoorer, kindOf, type TrackKind } from '../trackKinds';
-import type { SearchResults, Verdict } from '../judging/verdicts';
 
 export interface GroupPlan {
     group: DupeGroup;

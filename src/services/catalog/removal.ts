@@ -1,11 +1,11 @@
-import type { MusicDeletion, Replacement } from '../../types/records';
 import type { Doubt } from '../../types/reasons';
+import type { MusicDeletion, Replacement } from '../../types/records';
 import type { Change } from '../../types/storage';
 import type { Track } from '../../types/track';
 import { idOf, newId } from '../../utils/ids';
 import { inBatches } from '../operations/batches';
-import type { Catalog } from './catalog';
 import type { Job } from '../operations/job';
+import type { Catalog } from './catalog';
 import type { LibraryContext } from './libraryContext';
 
 export interface DeleteTally {

@@ -3,15 +3,15 @@ import { isFromOlderFormat, type Track } from '../../types/track';
 import { memoize } from '../../utils/collections';
 import { forEachInSteps } from '../../utils/steps';
 import { baseName } from '../../utils/wording';
-import { inBatches } from '../operations/batches';
+import type { LibraryContext } from '../catalog/libraryContext';
+import { refreshOf } from '../catalog/recordRefresh';
+import { deleteTracks, type DeleteTally } from '../catalog/removal';
+import { withoutFolder } from '../editing/folders';
 import { checkFolders } from '../files/fileChecks';
 import { rereadRecord } from '../files/fileRecords';
-import { withoutFolder } from '../editing/folders';
+import { inBatches } from '../operations/batches';
 import type { Job } from '../operations/job';
-import { refreshOf } from '../catalog/recordRefresh';
 import { recoverTrash } from '../trash/recoverTrash';
-import { deleteTracks, type DeleteTally } from '../catalog/removal';
-import type { LibraryContext } from '../catalog/libraryContext';
 
 /** Tells whether a file is there from one listing of its folder, which on Android is far cheaper than asking for each. */
 const listingsOf = ({ files }: LibraryContext): ((file: FileRef) => Promise<boolean>) => {

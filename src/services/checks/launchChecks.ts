@@ -1,9 +1,9 @@
-import { checkFiles } from './deadCheck';
+import type { LibraryContext } from '../catalog/libraryContext';
 import { finishOlderCounts } from '../importing/olderCounts';
 import type { Job } from '../operations/job';
 import { deleteExpiredEntries } from '../trash/emptyTrash';
 import { recoverTrashFiles } from '../trash/strayFiles';
-import type { LibraryContext } from '../catalog/libraryContext';
+import { checkFiles } from './deadCheck';
 
 /** What is checked at launch, and when a folder is picked again. */
 export const checkLibrary = async (context: LibraryContext, job: Job): Promise<void> => {

@@ -2,8 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as v from 'valibot';
 import { SORT_LABELS } from '../../content/trackWording';
 import { IMPORT_ORDER } from '../../dedupe/views/trackOrder';
-import { TOOLBAR_ACTIONS, type Settings } from '../../types/settings';
 import { CRITERIA, DEFAULT_RULES, DEFAULT_SEARCH, MAX_RULES, RULE_CHOICES } from '../../types/search';
+import { TOOLBAR_ACTIONS, type Settings } from '../../types/settings';
 import type { SortField } from '../../types/track';
 
 const SETTINGS_KEY = 'settings';

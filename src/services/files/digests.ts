@@ -1,12 +1,12 @@
-import { textFieldsOf, whyLeftOut } from '../../dedupe/matching/candidates';
 import { doubtsBetween } from '../../dedupe/judging/doubts';
+import { textFieldsOf, whyLeftOut } from '../../dedupe/matching/candidates';
 import type { Criterion } from '../../types/search';
 import type { Track } from '../../types/track';
 import { appendTo } from '../../utils/collections';
 import { forEachInSteps, nullUnlessCancelled, type Steps } from '../../utils/steps';
+import type { LibraryContext } from '../catalog/libraryContext';
 import { withBatchedWrites, FILE_BATCH_SIZE } from '../operations/batches';
 import type { Job } from '../operations/job';
-import type { LibraryContext } from '../catalog/libraryContext';
 import { digestOf } from './reading';
 
 /** The files that share their size with another, and of which a search by `criteria` can't trust the tags. */

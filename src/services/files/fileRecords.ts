@@ -7,8 +7,8 @@ import type { FileRef } from '../../types/files';
 import { withRecordingTags } from '../../types/recordingTags';
 import { isPartialEntry, TRACK_DEFAULTS, type FileTags, type Track } from '../../types/track';
 import { nullUnlessCancelled } from '../../utils/steps';
-import { refreshOf } from '../catalog/recordRefresh';
 import type { LibraryContext } from '../catalog/libraryContext';
+import { refreshOf } from '../catalog/recordRefresh';
 import { compareFiles, paced, uninterrupted, type OnChunk } from './reading';
 
 export type FileFacts = FileTags & { sizeBytes: number };

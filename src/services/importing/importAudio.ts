@@ -8,15 +8,15 @@ import { appendTo } from '../../utils/collections';
 import { isDiskFull } from '../../utils/errors';
 import { newId } from '../../utils/ids';
 import { messageOf } from '../../utils/wording';
-import { FILE_BATCH_SIZE } from '../operations/batches';
+import type { LibraryContext } from '../catalog/libraryContext';
+import { adoptFolder, type PickedFolder } from '../editing/folders';
 import { copyWhole } from '../files/fileChecks';
 import { readFileFacts, rereadRecord } from '../files/fileRecords';
 import { indexFileUsers } from '../files/fileUsers';
 import { listFiles } from '../files/listFiles';
 import { compareFiles } from '../files/reading';
-import { adoptFolder, type PickedFolder } from '../editing/folders';
+import { FILE_BATCH_SIZE } from '../operations/batches';
 import type { Job } from '../operations/job';
-import type { LibraryContext } from '../catalog/libraryContext';
 import { chosenFileIds, noteFailed, noteTaken, type FailureIds } from './importFailures';
 import { fileDraft, withBatchedInsert, type TrackDraft, type ImportTally } from './trackWriter';
 

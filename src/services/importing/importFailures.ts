@@ -4,10 +4,10 @@ import type { ChosenFile } from '../../types/files';
 import { idOf } from '../../utils/ids';
 import { forEachInSteps, nullUnlessCancelled, Pacer, type Steps } from '../../utils/steps';
 import { baseName } from '../../utils/wording';
-import { BATCH_SIZE } from '../operations/batches';
 import type { Catalog } from '../catalog/catalog';
 import type { LibraryContext } from '../catalog/libraryContext';
 import { digestOf } from '../files/reading';
+import { BATCH_SIZE } from '../operations/batches';
 import type { Job } from '../operations/job';
 import type { ImportTally } from './trackWriter';
 

@@ -3,10 +3,10 @@ import type { ImportFailure } from '../../types/errors';
 import { withRecordingTags } from '../../types/recordingTags';
 import { TRACK_DEFAULTS, type Track } from '../../types/track';
 import { newId } from '../../utils/ids';
-import { withBatchedWrites } from '../operations/batches';
 import type { Catalog } from '../catalog/catalog';
-import type { FileFacts } from '../files/fileRecords';
 import { refreshOf } from '../catalog/recordRefresh';
+import type { FileFacts } from '../files/fileRecords';
+import { withBatchedWrites } from '../operations/batches';
 
 export interface ImportTally {
     added: number;

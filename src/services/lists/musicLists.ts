@@ -3,8 +3,8 @@ import { M3U_HEADER, m3uEntry, type MusicPlaylistKind } from '../../formats/m3u'
 import { joinLines } from '../../formats/textExport';
 import type { Track } from '../../types/track';
 import type { Steps } from '../../utils/steps';
-import type { Job } from '../operations/job';
 import type { LibraryContext } from '../catalog/libraryContext';
+import type { Job } from '../operations/job';
 import { checkKeepers } from '../purging/cloudQueue';
 
 export function* m3uOf(tracks: readonly Track[]): Steps<string> {

@@ -2,20 +2,20 @@ import { mismatchText } from '../../content/differenceWording';
 import { fateReason } from '../../content/fateWording';
 import { locationOf } from '../../content/trackWording';
 import { isDup, stays, type Fate } from '../../dedupe/judging/fates';
+import type { SearchResults, Verdict } from '../../dedupe/judging/verdicts';
 import { pendingKeeperIds, queuedIn } from '../../dedupe/purging/pendingLists';
 import { isWhole, shownTitle } from '../../dedupe/trackKinds';
 import { IMPORT_ORDER, sortTracks } from '../../dedupe/views/trackOrder';
-import type { SearchResults, Verdict } from '../../dedupe/judging/verdicts';
 import { DETAILS_HEADER, detailsLine, groupLine, joinLines, trackLine } from '../../formats/textExport';
 import type { Playlist } from '../../types/records';
 import type { Track, TrackOrder } from '../../types/track';
 import { appendTo, memoize } from '../../utils/collections';
 import { forEachInSteps, STEP_SIZE, type Steps } from '../../utils/steps';
 import type { Catalog } from '../catalog/catalog';
+import type { LibraryContext } from '../catalog/libraryContext';
 import type { Job } from '../operations/job';
 import { checkKeepers } from '../purging/cloudQueue';
 import type { PreparedPurge, PurgeSummary } from '../purging/purgeSummary';
-import type { LibraryContext } from '../catalog/libraryContext';
 
 /** The spec's tab-separated text, or the detailed CSV. */
 export type ListFormat = 'text' | 'details';

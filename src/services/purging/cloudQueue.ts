@@ -3,13 +3,13 @@ import type { Purged } from '../../dedupe/purging/sureMatch';
 import type { Playlist } from '../../types/records';
 import { freeName } from '../../utils/wording';
 import type { Catalog } from '../catalog/catalog';
+import type { LibraryContext } from '../catalog/libraryContext';
+import { updateReferences } from '../catalog/references';
+import { removalOf } from '../catalog/removal';
+import { newPlaylist, playlistNameProblem, removeFromPlaylist } from '../editing/playlists';
 import { checkFolders } from '../files/fileChecks';
 import { verifyRecord } from '../files/fileRecords';
 import type { Job } from '../operations/job';
-import { newPlaylist, playlistNameProblem, removeFromPlaylist } from '../editing/playlists';
-import { updateReferences } from '../catalog/references';
-import { removalOf } from '../catalog/removal';
-import type { LibraryContext } from '../catalog/libraryContext';
 
 export interface CloudTally {
     removed: number;

@@ -1,10 +1,10 @@
 import { markedIds, queuedIds } from '../../dedupe/marks';
-import type { SkipReason } from '../../types/reasons';
 import type { GroupPlan } from '../../dedupe/purging/purgePlan';
+import type { SkipReason } from '../../types/reasons';
+import type { LibraryContext } from '../catalog/libraryContext';
 import { verifyDigests, verifyRecord, type FileState } from '../files/fileRecords';
 import type { Job } from '../operations/job';
 import { unfinishedEntries } from '../trash/recoverTrash';
-import type { LibraryContext } from '../catalog/libraryContext';
 
 const KEEPER_PROBLEMS: Record<Exclude<FileState, 'asRecorded'>, SkipReason> = {
     missing: 'keeperMissing',

@@ -1,5 +1,5 @@
-import type { SkipReason } from '../../types/reasons';
 import { noneRemoved, type GroupPlan, type PurgePlan, type Removed } from '../../dedupe/purging/purgePlan';
+import type { SkipReason } from '../../types/reasons';
 import type { Search } from '../../types/search';
 
 export interface PreparedPurge extends PurgePlan {

@@ -4,9 +4,9 @@ import { COLLECTIONS_STORED, type Change, type LibraryStore, type SqlConnection 
 import { isDiskFull } from '../../utils/errors';
 import { createQueue } from '../../utils/queue';
 import { messageOf } from '../../utils/wording';
-import { withSingleWrites } from './singleWrites';
 import { ROW_CODECS } from './rowCodecs';
 import { CURRENT_FORMAT, hasTable, inTransaction, migrate, readFormat } from './schema';
+import { withSingleWrites } from './singleWrites';
 
 const PAGE_ROWS = 4000;
 

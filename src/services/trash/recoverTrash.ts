@@ -1,8 +1,8 @@
 import type { TrashEntry } from '../../types/records';
 import type { Track } from '../../types/track';
 import type { Catalog } from '../catalog/catalog';
-import { compareFiles } from '../files/reading';
 import type { LibraryContext } from '../catalog/libraryContext';
+import { compareFiles } from '../files/reading';
 import { finishMove, trashRefOf } from './trashMove';
 
 /** Takes a recorded restore to its end, judging only by what is on disk. */

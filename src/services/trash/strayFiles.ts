@@ -6,12 +6,12 @@ import type { TrashEntry } from '../../types/records';
 import type { Track } from '../../types/track';
 import { newId } from '../../utils/ids';
 import type { Pacer } from '../../utils/steps';
-import { FILE_BATCH_SIZE, withBatchedWrites } from '../operations/batches';
+import type { LibraryContext } from '../catalog/libraryContext';
 import { rereadRecord } from '../files/fileRecords';
 import { listFiles } from '../files/listFiles';
 import { fileDraft, trackFactory } from '../importing/trackWriter';
+import { FILE_BATCH_SIZE, withBatchedWrites } from '../operations/batches';
 import type { Job } from '../operations/job';
-import type { LibraryContext } from '../catalog/libraryContext';
 import { recoverTrash, unfinishedEntries } from './recoverTrash';
 import { discardEntry, moveToTrash, trashRefOf } from './trashMove';
 

@@ -1,12 +1,12 @@
 import { MUSIC_ROOT, TRASH_ROOT, type FileAccess, type FileRef } from '../../types/files';
 import type { TrashEntry } from '../../types/records';
 import { newId } from '../../utils/ids';
+import type { LibraryContext } from '../catalog/libraryContext';
+import { refreshOf } from '../catalog/recordRefresh';
+import { removalOf } from '../catalog/removal';
 import { copyWhole, hasRecordedSize } from '../files/fileChecks';
 import { rereadRecord } from '../files/fileRecords';
 import { compareFiles } from '../files/reading';
-import { refreshOf } from '../catalog/recordRefresh';
-import { removalOf } from '../catalog/removal';
-import type { LibraryContext } from '../catalog/libraryContext';
 
 /** `stayed`: the file never left. `undone`: it was put back. `waiting`: a folder can't be read, so the copy is kept. */
 type MoveOutcome = 'trashed' | 'stayed' | 'undone' | 'waiting';

@@ -2,9 +2,9 @@ import { splitExtension } from '../../formats/fileNames';
 import { AppError } from '../../types/errors';
 import { isDiskFull } from '../../utils/errors';
 import { freeName } from '../../utils/wording';
+import type { LibraryContext } from '../catalog/libraryContext';
 import { adoptFolder, relinkFolder, type PickedFolder } from '../editing/folders';
 import type { Job } from '../operations/job';
-import type { LibraryContext } from '../catalog/libraryContext';
 import { finishEntry } from './recoverTrash';
 import { transfer, trashRefOf } from './trashMove';
 

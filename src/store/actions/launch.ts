@@ -13,8 +13,8 @@ import { useBrowsing } from '../browsing';
 import { inform } from '../dialogs';
 import { useGroupView } from '../groupView';
 import { clearOverlays } from '../overlays';
-import { useSettings } from '../settings';
 import { useSession } from '../session';
+import { useSettings } from '../settings';
 import { hideToast } from '../toast';
 
 const inTurn = createQueue();

@@ -12,8 +12,8 @@ import type { Operation } from '../../types/records';
 import { toAppError } from '../../utils/errors';
 import { ask } from '../dialogs';
 import { isOverlayOpen, openOverlay } from '../overlays';
-import { useSettings } from '../settings';
 import { openedEngine } from '../session';
+import { useSettings } from '../settings';
 import { showToast } from '../toast';
 import { startAfresh } from './launch';
 

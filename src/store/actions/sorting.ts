@@ -1,6 +1,6 @@
 import { directionNote, SORT_LABELS } from '../../content/trackWording';
-import { choose } from '../dialogs';
 import type { SortField, TrackOrder } from '../../types/track';
+import { choose } from '../dialogs';
 
 /** Opens the sort menu. Choosing the current field again reverses it. */
 export const chooseOrder = async (

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { aroundDifferences, findCaseDifferences } from '../../../src/dedupe/matching/caseDifferences';
-import { findAnchor, layOutMatches } from '../../../src/dedupe/views/dupeRows';
 import { findMatches } from '../../../src/dedupe/matching/findMatches';
+import { findAnchor, layOutMatches } from '../../../src/dedupe/views/dupeRows';
 import { ALL_GROUPS, groupsInView, placesIn } from '../../../src/dedupe/views/groupView';
 import { IMPORT_ORDER, sortTracks } from '../../../src/dedupe/views/trackOrder';
 import { DEFAULT_SEARCH } from '../../../src/types/search';

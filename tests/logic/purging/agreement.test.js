@@ -1,9 +1,9 @@
 // The rows, the confirm, every export and the purge name the same tracks, and no list to delete holds a whole song.
 import path from 'node:path';
-import { ALL_GROUPS, topicView } from '../../../src/dedupe/views/groupView';
+import { planWaiver } from '../../../src/dedupe/judging/waivers';
 import { pendingKeeperIds } from '../../../src/dedupe/purging/pendingLists';
 import { offersPreference, planPreference } from '../../../src/dedupe/purging/preferences';
-import { planWaiver } from '../../../src/dedupe/judging/waivers';
+import { ALL_GROUPS, topicView } from '../../../src/dedupe/views/groupView';
 import { RISKS } from '../../../src/types/reasons';
 import { CRITERIA, RULE_CHOICES } from '../../../src/types/search';
 import { mp3File } from '../../support/audioBytes';

@@ -1,7 +1,7 @@
 // Each fate that a purge can give a track. `testInterruptions` says what a scenario holds, and what is checked.
 import fs from 'node:fs';
-import { copyOfSong, libraryOf, testInterruptions } from '../../support/interruptions';
 import { mp3File } from '../../support/audioBytes';
+import { copyOfSong, libraryOf, testInterruptions } from '../../support/interruptions';
 import { SONG_TAGS } from '../../support/songs';
 import { hidingLinks } from '../../support/testLibrary';
 

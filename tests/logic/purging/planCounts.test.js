@@ -1,8 +1,8 @@
-import { makeTracks, finish, idsOf } from '../../support/tracks';
+import { createJudge } from '../../../src/dedupe/judging/verdicts';
 import { findMatches } from '../../../src/dedupe/matching/findMatches';
 import { planPurge } from '../../../src/dedupe/purging/purgePlan';
-import { createJudge } from '../../../src/dedupe/judging/verdicts';
 import { DEFAULT_SEARCH } from '../../../src/types/search';
+import { makeTracks, finish, idsOf } from '../../support/tracks';
 
 const local = (fields) => ({ status: 'local', source: 'file', rootId: 'folder', ...fields });
 const cloud = (fields) => ({ status: 'cloud', ...fields });
