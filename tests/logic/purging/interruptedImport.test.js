@@ -1,4 +1,5 @@
 // Two entries can name one file. However far an import got, no plan or list may give that file up.
+import { removalOf } from '../../../src/services/catalog/removal';
 import { FaultInjector, FAULTS } from '../../support/faults';
 import { saveLibrary } from '../../support/savedLibrary';
 import { TestLibrary } from '../../support/testLibrary';
@@ -105,11 +106,18 @@ describe.each(Object.entries(SHARERS))('a copy that stays for %s', (reason, copy
             expect(await library.fates()).toEqual({ K: 'keeper', C: reason });
         });
 
+        test('is not purged if the launch could not finish the count', async () => {
+            const library = await uncounted({ whole: false }, false);
+            expect(await library.purge()).toMatchObject({ removed: 0, skipped: ['libraryChanged'] });
+        });
+
         test('leaves the list to delete, which keeps its other copies', async () => {
             const library = await uncounted({ whole: false }, false);
             const other = { ...library.track('C'), id: 'other', importOrder: 9, filePath: '/Music/Other.mp3' };
             await library.engine.catalog.commit(() => ({ put: { tracks: [other] } }));
-            await library.purge();
+            const { catalog } = library.engine;
+            const purged = [library.track('C').id, other.id].map((id) => ({ id, keeperId: library.track('K').id }));
+            await catalog.commit(() => removalOf(catalog, purged));
             expect(await library.musicPaths('toDelete', 'L')).toEqual([copy.filePath, other.filePath]);
             await library.launch();
             expect(await library.musicPaths('toDelete', 'L')).toEqual([other.filePath]);
