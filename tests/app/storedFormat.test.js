@@ -108,6 +108,12 @@ const expectedOfFormat3 = () => {
     };
 };
 
+const expectedOfFormat4 = () => {
+    const stored = jsonOf(4, 'expected');
+    const [view] = stored.views;
+    return { ...stored, views: [{ ...view, scope: { ...view.scope, trackIds: new Set(view.scope.trackIds) } }] };
+};
+
 const install = async (format) => {
     // The clock runs on from the day of the fixture, so that its trash is never old.
     const [now, shift] = [Date.now, Date.now() - Date.parse(jsonOf(format, 'expected').trash[0].trashedAt)];
@@ -139,6 +145,7 @@ test.each([
     [1, sinceFormat3(expectedOfFormat1())],
     [2, sinceFormat3(expectedOfFormat2())],
     [3, sinceFormat3(expectedOfFormat3())],
+    [4, expectedOfFormat4()],
 ])(
     'format %d opens with every key of every record and setting, before and after the first write',
     async (format, expected) => {
@@ -216,9 +223,20 @@ test('format 2 keeps its choices and its list for Music, finishes a removal, and
     await restoresAndFindsItsFiles();
 });
 
-test('format 3 keeps its lists, and its trash restores', async () => {
+test('format 3 keeps its lists, its files are read again at launch, and its trash restores', async () => {
     await install(3);
     await app.launch();
+    await waitFor(() => expect(openedEngine().catalog.localTracks().filter(isFromOlderFormat)).toEqual([]));
+    await app.goTo('Playlists');
+    for (const text of [/^1 copy on your computer/, /^1 track waiting/]) await app.sees(text);
+    await restoresAndFindsItsFiles();
+});
+
+test('format 4 keeps its review, its preference and its lists, and its trash restores', async () => {
+    await install(4);
+    await app.launch();
+    await app.goTo('Duplicates');
+    for (const text of ['Nothing is left to review here.', /keeper by your choice/]) await app.sees(text);
     await app.goTo('Playlists');
     for (const text of [/^1 copy on your computer/, /^1 track waiting/]) await app.sees(text);
     await restoresAndFindsItsFiles();
