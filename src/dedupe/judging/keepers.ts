@@ -7,20 +7,15 @@ import { capitalisationRanks } from './capitalisation';
 /** One of the values that a rule compares, in turn. */
 type Rank = (track: Track, members: readonly Track[]) => number | string;
 
-/** An entry that is only known to be loved or to have stars ranks between the two. */
-const loveRank: Rank = ({ loved }) => (loved === null ? 0.5 : Number(loved));
+/** Love, and then stars, as one number under 100. An entry that is only known to have one of them ranks between the two. */
+const ratingRank = ({ loved, stars }: Track): number => (loved ? 20 : loved === null ? 10 : 0) + stars;
 
 const ranksOf = (field: FilterRule['field'], criteria: Search['criteria'], library: readonly Track[]): Rank[] => {
     switch (field) {
         case 'ownership':
             return [(track) => 2 * ownershipRank(track) + Number(track.status !== 'cloud')];
         case 'use':
-            return [
-                (track) => track.musicPlaylistIds.length,
-                loveRank,
-                (track) => track.stars,
-                (track) => track.playCount,
-            ];
+            return [(track) => 100 * track.musicPlaylistIds.length + ratingRank(track), (track) => track.playCount];
         case 'capitalisation':
             return capitalisationRanks(criteria, library);
         default:

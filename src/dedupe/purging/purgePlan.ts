@@ -13,7 +13,7 @@ import { fieldInOtherCase } from '../matching/caseEffects';
 import { sameText } from '../matching/matchText';
 import { isLost, isPoorer, kindOf, type TrackKind } from '../trackKinds';
 import { canFollow, listedByKeeper } from './pendingLists';
-import { mismatchOf, type Purged } from './sureMatch';
+import { mismatchBesidesDoubts, mismatchOf, type Purged } from './sureMatch';
 
 export interface GroupPlan {
     group: DupeGroup;
@@ -105,7 +105,7 @@ export function* planPurge({ search, groups, judge, library }: SearchResults): S
                 isBetterSpelled(track, fate.keeper, group.members)
             )
                 count('betterSpelled', track);
-            if (mismatchOf(purged))
+            if (mismatchOf(purged, mismatchBesidesDoubts))
                 count(sameText(track.album, fate.keeper.album) ? 'unsure' : 'fromOtherAlbum', track);
         }
         if (going.length > 0) plan.groups.push({ group, verdict, keeper, going });

@@ -21,23 +21,26 @@ export const songKey = ({ title, artist, album }: Track): string => [title, arti
 export const haveSameLength = (a: Track, b: Track): boolean =>
     a.durationMs > 0 && b.durationMs > 0 && Math.abs(a.durationMs - b.durationMs) <= MAX_LENGTH_GAP_MS;
 
-/** What the two records show, without a look at their bytes. */
-export const mismatchBetween = (copy: Track, keeper: Track): Mismatch | null => {
+/** All that is left to ask of a copy that a verdict lets go, since it has no doubts but those that were waived. */
+export const mismatchBesidesDoubts = (copy: Track, keeper: Track): Mismatch | null => {
     if (keeper.damaged) return 'keeperDamaged';
     if (!sameText(copy.title, keeper.title) || !sameText(copy.artist, keeper.artist)) return 'otherSong';
     if (!sameText(copy.album, keeper.album)) return 'otherAlbum';
     if (isBlank(copy.title)) return 'unnamed';
     if (!haveSameLength(copy, keeper)) return 'otherLength';
-    if (copy.mayBeSilence) return 'mayBeSilence';
-    return doubtsBetween(copy, keeper)[0] ?? null;
+    return copy.mayBeSilence ? 'mayBeSilence' : null;
 };
+
+/** What the two records show, without a look at their bytes. */
+export const mismatchBetween = (copy: Track, keeper: Track): Mismatch | null =>
+    mismatchBesidesDoubts(copy, keeper) ?? doubtsBetween(copy, keeper)[0] ?? null;
 
 /**
  * A purge follows the user's search. Whatever deletes for good asks this as well, and null means a sure match. Before a
  * trashed file is deleted, its audio is compared too.
  */
-export const mismatchOf = ({ track, keeper, waivedDoubt }: Purged): Mismatch | null =>
-    waivedDoubt ?? (haveSameDigest(track, keeper) ? null : mismatchBetween(track, keeper));
+export const mismatchOf = ({ track, keeper, waivedDoubt }: Purged, compare = mismatchBetween): Mismatch | null =>
+    waivedDoubt ?? (haveSameDigest(track, keeper) ? null : compare(track, keeper));
 
 const followsTheSound = ({ format, variableBitRate }: Track): boolean =>
     variableBitRate || format === 'vorbis' || format === 'opus';

@@ -70,7 +70,19 @@ test('one pick beats the rules, two leave no keeper, and a new pick clears only 
 
 test.each([
     ['ownership', [{ ownership: 'notInLibrary' }, { ownership: 'appleMusic' }, { ownership: 'protected' }, {}]],
-    ['use', [{}, { playCount: 9 }, { loved: true }, { musicPlaylistIds: ['a'] }, { musicPlaylistIds: ['a', 'b'] }]],
+    [
+        'use',
+        [
+            {},
+            { playCount: 9 },
+            { stars: 1 },
+            { stars: 5 },
+            { loved: true },
+            { loved: true, stars: 1 },
+            { musicPlaylistIds: ['a'] },
+            { musicPlaylistIds: ['a', 'b'] },
+        ],
+    ],
 ])('by %s each of %j beats those before it', (field, list) => {
     for (let last = 1; last < list.length; last++)
         expect(keeperAmong(list.slice(0, last + 1), [`${field}:max`])).toBe(`t${last} by ${field}`);
