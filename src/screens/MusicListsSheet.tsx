@@ -4,9 +4,8 @@ import { NoteLines } from '../components/display/NoteLines';
 import { RowGroup } from '../components/display/RowGroup';
 import { SheetFrame } from '../components/overlays/SheetFrame';
 import { CLOUD_STEPS, MUSIC_STEPS, NOT_TRIED_IN_MUSIC } from '../content/musicWording';
-import { queuedIds } from '../dedupe/marks';
 import { useMusicLists } from '../hooks/useMusicLists';
-import { exportMusicPlaylist } from '../store/actions/exporting';
+import { exportMusicPlaylist, exportPlaylist } from '../store/actions/exporting';
 import { useCatalog } from '../store/session';
 import { copies, pluralize } from '../utils/wording';
 
@@ -17,7 +16,10 @@ interface MusicListsSheetProps {
 export const MusicListsSheet = ({ onClose }: MusicListsSheetProps) => {
     const lists = useMusicLists();
     const hasFiles = !!lists?.some(({ toDelete }) => toDelete.length > 0);
-    const hasCloud = useCatalog(({ playlists }) => queuedIds(playlists).size > 0);
+    const cloudPurges = useCatalog((state) => state.playlists).filter(
+        ({ kind, trackIds }) => kind === 'cloudPurge' && trackIds.length > 0,
+    );
+    const hasCloud = cloudPurges.length > 0;
     return (
         <SheetFrame title="To delete in Music" onClose={onClose}>
             {lists && !hasFiles && !hasCloud && <Caption large>Nothing is waiting to be deleted in Music.</Caption>}
@@ -44,6 +46,19 @@ export const MusicListsSheet = ({ onClose }: MusicListsSheetProps) => {
                     )}
                 </RowGroup>
             ))}
+            {hasCloud && (
+                <RowGroup>
+                    {cloudPurges.map((playlist) => (
+                        <OptionRow
+                            key={playlist.id}
+                            icon="cloud-offline-outline"
+                            title={`Share "${playlist.name}"`}
+                            detail={`A detailed list of ${pluralize(playlist.trackIds.length, 'cloud copy', 'cloud copies')}`}
+                            onPress={() => exportPlaylist(playlist, 'details')}
+                        />
+                    ))}
+                </RowGroup>
+            )}
             {(hasFiles || hasCloud) && <NoteLines lines={[NOT_TRIED_IN_MUSIC]} />}
             {hasFiles && <NoteLines lines={['For files on your computer:', ...MUSIC_STEPS]} />}
             {hasCloud && <NoteLines lines={['For cloud tracks:', ...CLOUD_STEPS]} />}

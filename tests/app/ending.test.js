@@ -22,6 +22,8 @@ test("an export's summary leads with what is left to do in Music, and no toast r
     expect(screen.queryByText(/^Purge finished/)).toBeNull();
     await app.tap('Show steps');
     await app.sees(/choose Move to Trash/);
+    await app.tap(/^Share "Cloud purge/);
+    expect((await app.lastSharedLines()).slice(1).map((line) => line.split(',')[1])).toEqual(['KEEP', 'DUP']);
     expect(phone.posted.map(({ title }) => title)).toEqual(['Import finished', 'Search finished', 'Purge finished']);
 });
 
