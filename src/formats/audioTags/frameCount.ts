@@ -138,7 +138,7 @@ export const countFrames = async (file: ByteWindow, first: FoundFrame, end: numb
         seconds,
         bitsPerSecond: (bytes * 8) / seconds,
         truncated,
-        variableRate: parts.some(({ variableRate, declared }) => variableRate && !declared?.isConstant),
+        variableRate: parts.some(({ variableRate, declared }) => (declared ? !declared.isConstant : variableRate)),
         ranges: parts.map(({ start, end }) => ({ start, end })),
     };
 };

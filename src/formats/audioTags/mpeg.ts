@@ -76,6 +76,6 @@ export const measureMpeg = async (file: ByteWindow, stream: MpegStream): Promise
     const { xing, length } = stream.first;
     if (!xing?.seconds || xing.bytes <= length) return measureByRate(file, stream);
     const measured = await measureByHeader(file, stream, xing);
-    // Some encoders write a Xing or VBRI header for a constant rate too.
-    return measured && { ...measured, variableRate: !xing.isConstant && !(await measureByRate(file, stream)) };
+    // The header decides, since a quiet recording at a variable rate can be steady throughout.
+    return measured && { ...measured, variableRate: !xing.isConstant };
 };

@@ -61,7 +61,7 @@ describe.each([
         ['varied frames after a VBRI header', [vbri, varied], true],
         ['steady frames', [steady], false],
         ['steady frames after an Info header', [header('Info'), steady], false],
-        ['steady frames after a Xing header', [header('Xing'), steady], false],
+        ['steady frames after a Xing header', [header('Xing'), steady], true],
         ['two steady files joined', [header('Info'), steady, make.mp3File({ kbps: 64 })], false],
     ])('with %s', async (_, parts, variableBitRate) => {
         expect(await tagsOf(...parts)).toMatchObject({ variableBitRate, damaged: false });

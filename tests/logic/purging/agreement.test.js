@@ -191,11 +191,14 @@ const purgeAndCompare = async ({ library, chance, meet }, view, songOf) => {
         records: before.records.filter((name) => !removed.includes(name)),
         files: before.files.filter((name) => !trash || !removed.includes(name)),
     });
-    // A queued copy whose keeper has now gone leaves its list, if the confirm counted it.
+    // A queued copy whose keeper has now gone leaves its list, if the confirm counted it. An entry that went for a
+    // damaged keeper never joins one.
     const listed = await listedNames(library);
     const left = listedBefore.filter((name) => !listed.includes(name));
     expect(left.length).toBe(plan.counted.leavesList?.length ?? 0);
-    const isReleased = ({ track }) => summary.purgedIds.has(keeperIds.get(track.id)) && !listed.includes(nameOf(track));
+    const isReleased = ({ track, fate }) =>
+        (summary.purgedIds.has(keeperIds.get(track.id)) || (track.onComputer && fate.keeper?.damaged)) &&
+        !listed.includes(nameOf(track));
     const inPurgedGroups = rows
         .filter(({ group }) => going.some((row) => row.group === group))
         .map((row) => (isReleased(row) ? { ...row, fate: { outcome: 'stays' } } : row));
