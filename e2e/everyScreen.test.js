@@ -51,7 +51,7 @@ for (const theme of ['dark', 'light']) {
         await app.sees('Ignoring case finds 3 more copies');
         await press('Control+f');
         await shot('09-filter');
-        await app.tap(/^Own file first/);
+        await app.tap(/^Most used/);
         await app.tap('Best capitalisation');
         await app.tap('Apply');
         await shot('10-duplicates');
@@ -85,7 +85,7 @@ for (const theme of ['dark', 'light']) {
         await app.sees('Purge duplicates?');
         await shot('13-confirm');
         await app.tap('Confirm');
-        await app.sees(/^\d to delete in Music/);
+        await app.sees('6 to delete in Music');
         await shot('14-summary');
         await app.tap('Done');
 

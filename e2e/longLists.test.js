@@ -58,8 +58,8 @@ journey('Library and Dead Tracks show rows after long jumps in a large library',
 /** Songs come in threes: found either way, only ignoring case, and with one more copy ignoring case, imported apart. */
 const searchSongs = async (app) => {
     const numbers = Array.from({ length: 900 }, (_, n) => n);
-    const strays = numbers.filter((n) => n % 3 === 2).map((n) => `song ${n}`);
-    const pairs = numbers.flatMap((n) => [`Song ${n}`, n % 3 === 1 ? `SONG ${n}` : `Song ${n}`]);
+    const strays = numbers.filter((n) => n % 3 === 2).map((n) => `Song ${n}`);
+    const pairs = numbers.flatMap((n) => [`song ${n}`, n % 3 === 1 ? `Song ${n}` : `song ${n}`]);
     await importTitles(app, [...strays.slice(0, 20), ...pairs, ...strays.slice(20)]);
     await searchAndFilter(app);
     await app.sees('Ignoring case finds 600 more copies');
@@ -83,7 +83,7 @@ const VIEWS = {
     'All groups': { taps: [], remainder: 0, sameSongs: 1 },
     'Depends on case': { taps: [/^Show: /, /^Depends on case/], remainder: 1, sameSongs: 3 },
     'Same either way': { taps: [/^Show: /, /^Same either way/], remainder: 0, sameSongs: 3 },
-    'a line of the confirm': { taps: ['Purge', /from the keeper in case/], remainder: 2, sameSongs: 1 },
+    'a line of the confirm': { taps: ['Purge', /may be better spelled/], remainder: 2, sameSongs: 1 },
 };
 
 for (const [view, { taps, remainder, sameSongs }] of Object.entries(VIEWS)) {

@@ -57,7 +57,7 @@ test('Remove all anyway asks first, waives only its own reason, and the next one
     await app.tap('Remove');
     await app.sees(/^Goes by your choice/);
     await app.sees('More stars than the keeper, or loved');
-    await app.seesNo('Remove all anyway');
+    await screen.findByRole('button', { name: 'Remove all anyway', disabled: true });
     await app.tap('Purge');
     await app.seesFact('Cloud, to a new playlist: 1');
     await app.sees(/^1 track stays: more stars/);

@@ -89,7 +89,7 @@ export const titles = () => rows().map((row) => row.split(', ')[0]);
 
 /** Whether each member row in view is starred. */
 export const stars = () =>
-    labelsOnScreen(/^(Keep (?!too)|Keeper: |Picked: )/).map((label) => label.startsWith('Keeper'));
+    labelsOnScreen(/^(Keep (?!too|these instead)|Keeper: |Picked: )/).map((label) => label.startsWith('Keeper'));
 
 export const stored = (collection) => openedEngine().catalog.all(collection);
 

@@ -41,16 +41,24 @@ export const DupeTopicCard = ({ scope: { topic, within }, search, groups, judge 
                     </Text>
                     <IconButton icon="close" label="Close the review" onPress={() => narrowGroups(within)} />
                 </View>
-                {count > 0 && (risk || canPrefer) && (
+                {/* They stay when nothing is left, since a change in the card's height would move the list under it. */}
+                {(risk || canPrefer) && (
                     <View style={styles.buttons}>
                         {canPrefer && (
                             <PillButton
                                 tone="main"
                                 label="Keep these instead"
+                                disabled={count === 0}
                                 onPress={() => keepTheseInstead(topic)}
                             />
                         )}
-                        {risk && <PillButton label="Remove all anyway" onPress={() => removeAllAnyway(risk)} />}
+                        {risk && (
+                            <PillButton
+                                label="Remove all anyway"
+                                disabled={count === 0}
+                                onPress={() => removeAllAnyway(risk)}
+                            />
+                        )}
                     </View>
                 )}
             </RowGroup>
