@@ -31,14 +31,7 @@ export const RISKS = [...LOSSES, ...DOUBTS] as const;
 export type Risk = (typeof RISKS)[number];
 
 /** Why the records of a copy and its keeper don't make them a sure match. */
-export const MISMATCHES = [
-    'keeperDamaged',
-    'otherSong',
-    'otherAlbum',
-    'otherLength',
-    'mayBeSilence',
-    ...DOUBTS,
-] as const;
+const MISMATCHES = ['keeperDamaged', 'otherSong', 'otherAlbum', 'otherLength', 'mayBeSilence', ...DOUBTS] as const;
 export type Mismatch = (typeof MISMATCHES)[number];
 
 /** Why a trashed file is held: it is never deleted without a question. */

@@ -73,6 +73,23 @@ export const createJudge = (
     });
 };
 
+/** Visits every member of the groups with its fate, in steps however large a group is. */
+export function* forEachFate(
+    groups: readonly DupeGroup[],
+    judge: Judge,
+    visit: (track: Track, fate: Fate, group: DupeGroup) => void,
+): Steps<void> {
+    let seen = 0;
+    for (const group of groups) {
+        const { prepare, fateOf } = judge(group);
+        if (prepare) yield* prepare();
+        for (const track of group.members) {
+            if (++seen % (STEP_SIZE / 8) === 0) yield;
+            visit(track, fateOf(track), group);
+        }
+    }
+}
+
 /** The tracks that are kept too, after "Keep too" on a row or a second tap that undoes it. */
 export const toggleKept = (keptIds: Search['keptIds'], { fateOf }: Verdict, track: Track): Search['keptIds'] =>
     isDup(fateOf(track)) || keptIds.includes(track.id) ? toggled(keptIds, track.id) : keptIds;

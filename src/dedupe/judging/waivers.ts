@@ -1,9 +1,9 @@
 import type { Risk } from '../../types/reasons';
 import type { DupeGroup, Waiver } from '../../types/search';
 import type { Track } from '../../types/track';
-import { STEP_SIZE, type Steps } from '../../utils/steps';
+import type { Steps } from '../../utils/steps';
 import { waivableRisk, type Fate } from './fates';
-import { createJudge, type Judge, type SearchResults } from './verdicts';
+import { createJudge, forEachFate, type SearchResults } from './verdicts';
 
 export interface WaiverPlan {
     /** To add to the search's own. */
@@ -11,22 +11,6 @@ export interface WaiverPlan {
     count: number;
     /** How many other copies would be removed with those: they go for one of them, or share its file. */
     followers: number;
-}
-
-function* forEachFate(
-    groups: readonly DupeGroup[],
-    judge: Judge,
-    visit: (track: Track, fate: Fate, group: DupeGroup) => void,
-): Steps<void> {
-    let seen = 0;
-    for (const group of groups) {
-        const { prepare, fateOf } = judge(group);
-        if (prepare) yield* prepare();
-        for (const track of group.members) {
-            if (++seen % (STEP_SIZE / 8) === 0) yield;
-            visit(track, fateOf(track), group);
-        }
-    }
 }
 
 /**

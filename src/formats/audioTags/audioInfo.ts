@@ -19,7 +19,7 @@ export interface Measurement {
     truncated: boolean;
     /** Where the audio lies, in rising order, without the tags and padding around it. */
     ranges: ByteRange[];
-    /** For MPEG audio: its frames differ in bit rate. */
+    /** For MPEG audio: its header says that the bit rate varies, or it has none and its frames differ. */
     variableRate?: boolean;
 }
 

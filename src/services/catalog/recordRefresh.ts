@@ -25,8 +25,8 @@ export const refreshOf = (catalog: Catalog, tracks: readonly Track[]): Change =>
     }
     if (changed.size === 0) return { put: { tracks } };
 
+    const isTouched = (id: string, keeperId: string): boolean => changed.has(id) || changed.has(keeperId);
     const mustLeave = ({ track, waivedDoubt }: Listed, keeperId: string): boolean => {
-        if (!changed.has(track.id) && !changed.has(keeperId)) return false;
         const keeper = catalog.get('tracks', keeperId);
         if (!keeper) return true;
         return !staysListed(
@@ -36,14 +36,18 @@ export const refreshOf = (catalog: Catalog, tracks: readonly Track[]): Change =>
     };
     const playlists = catalog.all('playlists').flatMap((playlist) => {
         if (playlist.kind !== 'cloudPurge') return [];
-        const trackIds = catalog
-            .tracksOf(playlist.trackIds)
-            .filter((track) => !mustLeave(queuedIn(playlist, track), playlist.keeperIds[track.id]))
-            .map(idOf);
+        const trackIds = playlist.trackIds.filter((id) => {
+            const keeperId = playlist.keeperIds[id];
+            if (!isTouched(id, keeperId)) return true;
+            const track = catalog.get('tracks', id);
+            return !!track && !mustLeave(queuedIn(playlist, track), keeperId);
+        });
         if (trackIds.length === playlist.trackIds.length) return [];
         const keeperIds = Object.fromEntries(trackIds.map((id) => [id, playlist.keeperIds[id]]));
         return { ...playlist, trackIds, keeperIds };
     });
-    const leaving = catalog.all('musicDeletions').filter((deletion) => mustLeave(deletion, deletion.keeperId));
+    const leaving = catalog
+        .all('musicDeletions')
+        .filter((deletion) => isTouched(deletion.id, deletion.keeperId) && mustLeave(deletion, deletion.keeperId));
     return { put: { tracks, playlists }, delete: { musicDeletions: leaving.map(idOf) } };
 };

@@ -13,7 +13,7 @@ export interface DeleteTally {
 }
 
 /** A track that leaves the library, with the keeper that takes its place, if any does. */
-export interface Leaving {
+interface Leaving {
     id: string;
     keeperId: string | null;
     waivedDoubt?: Doubt | null;

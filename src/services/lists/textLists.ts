@@ -2,7 +2,7 @@ import { mismatchText } from '../../content/differenceWording';
 import { fateReason } from '../../content/fateWording';
 import { locationOf } from '../../content/trackWording';
 import { isDup, stays, type Fate } from '../../dedupe/judging/fates';
-import type { SearchResults, Verdict } from '../../dedupe/judging/verdicts';
+import { forEachFate, type SearchResults, type Verdict } from '../../dedupe/judging/verdicts';
 import { pendingKeeperIds, queuedIn } from '../../dedupe/purging/pendingLists';
 import { isWhole, shownTitle } from '../../dedupe/trackKinds';
 import { IMPORT_ORDER, sortTracks } from '../../dedupe/views/trackOrder';
@@ -75,16 +75,10 @@ function* filesRelied(catalog: Catalog, { groups, judge }: SearchResults): Steps
     if (catalog.localTracks().length === 0) return [];
     const pending = pendingKeeperIds(catalog.allLists());
     const ids = new Set<string>();
-    for (const [index, group] of groups.entries()) {
-        const { fateOf, prepare } = judge(group);
-        if (prepare) yield* prepare();
-        yield* forEachInSteps(group.members, (track) => {
-            const fate = fateOf(track);
-            const keeper = fate.outcome === 'goes' ? fate.keeper : catalog.get('tracks', pending.get(track.id));
-            if (keeper?.status === 'local') ids.add(keeper.id);
-        });
-        if (index % (STEP_SIZE / 8) === 0) yield;
-    }
+    yield* forEachFate(groups, judge, (track, fate) => {
+        const keeper = fate.outcome === 'goes' ? fate.keeper : catalog.get('tracks', pending.get(track.id));
+        if (keeper?.status === 'local') ids.add(keeper.id);
+    });
     return [...ids];
 }
 
